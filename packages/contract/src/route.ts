@@ -1,0 +1,50 @@
+import type { Role } from '@ivf/domain/people';
+import type { z } from 'zod';
+import type { Frame } from './frames';
+import type { ProblemKind } from './problems';
+
+/** One route of the API. The server, the app and the OpenAPI document all read this. */
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Under `/api`, with `:name` for each parameter. */
+  path: string;
+  summary: string;
+  who: 'anyone' | readonly Role[];
+  params?: z.ZodType;
+  query?: z.ZodType;
+  body?: z.ZodType;
+  /** Takes a multipart field `file` of at most this size, in place of a JSON body. */
+  uploadBytes?: number;
+  /** Left out when the route answers with nothing, or with a file. */
+  reply?: z.ZodType;
+  /** Answers with a file. */
+  download?: true;
+  /** Its reply carries an ETag, and it answers 304 to one that is current. */
+  conditional?: true;
+  /** Answers 201. */
+  creates?: true;
+  /** Writes nothing in spite of its method, as a preview does. */
+  readOnly?: true;
+  /** The server drops a repeat of this POST or PATCH, so the app may send it again. */
+  repeatable?: true;
+  /** Its refusals, beyond those that any route can give. */
+  problems?: readonly ProblemKind[];
+  /** Frames after which a screen that shows this reply fetches it again. */
+  refreshOn?: readonly Frame['type'][];
+}
+
+export function route<const R extends Route>(definition: R): R {
+  return definition;
+}
+
+type Part = 'params' | 'query' | 'body';
+
+/** What a caller sends. */
+export type InputOf<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> };
+
+/** What the server has once the input is checked. */
+export type ParsedOf<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
+
+export type ReplyOf<R extends Route> = R extends { reply: z.ZodType }
+  ? z.output<R['reply']>
+  : undefined;

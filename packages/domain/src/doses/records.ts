@@ -1,0 +1,68 @@
+import type { Amount, Route } from '../orders/records';
+import type { PlainDate } from '../time/dates';
+import type { Instant } from '../time/instants';
+
+/** A log of `due` undoes the one that it supersedes. */
+export const LOG_STATES = ['due', 'taken', 'skipped', 'snoozed'] as const;
+export type LogState = (typeof LOG_STATES)[number];
+
+/** Missed is never stored: it follows from the clock. */
+export const DOSE_STATES = [...LOG_STATES, 'missed'] as const;
+export type DoseState = (typeof DOSE_STATES)[number];
+
+/** What a dose's logs add up to. */
+export interface Outcome {
+  logState: LogState;
+  /** The log that stands, which a correction or undo must name. */
+  logClientId: string | null;
+  loggedAt: Instant | null;
+  skipReason: string | null;
+  snoozeUntil: Instant | null;
+  timingWarning: boolean;
+  minutesOutside: number;
+}
+
+/** A dose carries its own amount and time, so a later edit never rewrites what she took. */
+export interface Dose extends Amount, Outcome {
+  id: string;
+  medicationId: string;
+  cycleId: string;
+  /** The version of the order that gave it this amount and time. */
+  version: number;
+  date: PlainDate;
+  slot: number;
+  name: string;
+  unit: string;
+  route: Route;
+  scheduledAt: Instant;
+  windowMin: number;
+  /** The window's last minute: `scheduledAt` plus `windowMin`, or later for a dose ordered late. */
+  dueUntil: Instant;
+  critical: boolean;
+  callToday: boolean;
+  /** A stop, hold or edit took it off the plan. Doses are never deleted. */
+  withdrawnAt: Instant | null;
+  /** Staff have dealt with a critical dose that went wrong. */
+  reviewedAt: Instant | null;
+}
+
+export const LOG_FLAGS = ['early', 'too_soon', 'outdated', 'withdrawn', 'after_stop'] as const;
+export type LogFlag = (typeof LOG_FLAGS)[number];
+
+/** A fact, only ever appended. */
+export interface DoseLog {
+  clientId: string;
+  doseId: string;
+  authorId: string;
+  state: LogState;
+  /** When she says it happened. */
+  loggedAt: Instant;
+  receivedAt: Instant;
+  shownVersion: number;
+  supersedes: string | null;
+  skipReason: string | null;
+  snoozeMin: number | null;
+  /** Staff recorded what she told them by phone. */
+  byPhone: boolean;
+  flags: LogFlag[];
+}

@@ -1,0 +1,44 @@
+import type { Zone, WallTime } from './time/zones';
+import type { Language } from './wording';
+
+export const CLINICIANS = ['nurse', 'doctor'] as const;
+export const STAFF = [...CLINICIANS, 'manager'] as const;
+export const ROLES = ['patient', ...STAFF] as const;
+export type Role = (typeof ROLES)[number];
+
+export function isStaff(role: Role): boolean {
+  return STAFF.some((staffRole) => staffRole === role);
+}
+
+export function isClinician(role: Role): boolean {
+  return CLINICIANS.some((clinicianRole) => clinicianRole === role);
+}
+
+export interface Preferences {
+  pushEnabled: boolean;
+  quietStart: WallTime | null;
+  quietEnd: WallTime | null;
+  reminderLeadMin: number;
+  /** Keeps drug names out of every notification. */
+  hideNames: boolean;
+  /** Her own zone, once one of her devices has reported it. */
+  timezone: Zone | null;
+  language: Language;
+}
+
+export interface OpeningHours {
+  /** 0 is Sunday. A day with no entry is closed. */
+  weekday: number;
+  opens: WallTime;
+  closes: WallTime;
+}
+
+/** What every patient of a clinic may know about it. */
+export interface Clinic {
+  id: string;
+  name: string;
+  timezone: Zone;
+  phone: string | null;
+  urgentPhone: string | null;
+  hours: OpeningHours[];
+}

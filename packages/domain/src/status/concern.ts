@@ -1,0 +1,33 @@
+import type { Instant } from '../time/instants';
+
+export const LEVELS = ['red', 'amber', 'green'] as const;
+export type Level = (typeof LEVELS)[number];
+
+export const ALERT_KINDS = [
+  'critical_dose',
+  'urgent_answer',
+  'missed_dose',
+  'call_today',
+  'taken_after_stop',
+  'taken_outdated',
+  'unconfirmed_change',
+  'unreachable',
+  'support_lapsing',
+  'red_under_override',
+] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+/**
+ * A reason for the team to look at a patient, over a span of time. Each topic states its own,
+ * those still ahead too: the light, the worklist and the next moment to look again follow from them.
+ */
+export interface Concern {
+  level: Exclude<Level, 'green'>;
+  /** In the clinic's words: "1 missed dose". */
+  reason: string;
+  since: Instant;
+  /** When it lapses by itself, or null if it lasts until a record changes. */
+  until: Instant | null;
+  /** The worklist item that it raises, if any. */
+  alert: AlertKind | null;
+}
