@@ -1,0 +1,112 @@
+import type { ProblemReply } from '@ivf/contract/problems';
+import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isProblem } from './errors';
+import type { DeviceStorage } from './storage';
+
+const FORMAT = 1;
+const KEPT_MIN = 7 * DAY_MIN;
+/** Statuses that are about the session or the moment, and not about the write. */
+const PASSING = [401, 403, 408, 429];
+
+export interface Write {
+  clientId: string;
+  /** Writes of one lane go in order, and no lane waits for another. */
+  lane: 'doses' | 'answers' | 'messages';
+  kind: string;
+  input: unknown;
+}
+
+type Outcome =
+  | { state: 'pending' }
+  | { state: 'sent'; sentAt: Instant }
+  | { state: 'failed'; problem: ProblemReply };
+
+export type OutboxItem = Write & { outcome: Outcome };
+
+interface OutboxParts {
+  userId: string;
+  storage: DeviceStorage;
+  now: () => Instant;
+  send: (write: Write) => Promise<unknown>;
+}
+
+export interface Outbox {
+  items: StoreApi<OutboxItem[]>;
+  /** Resolves once the write is stored. */
+  add: (write: Write) => Promise<void>;
+  drain: () => Promise<void>;
+  discard: (clientId: string) => Promise<void>;
+  /** Queues the last week's writes again, for a server that was restored from a backup. */
+  requeueSent: () => Promise<void>;
+}
+
+export function createOutbox({ userId, storage, now, send }: OutboxParts): Outbox {
+  const key = `user/${userId}/outbox/v${String(FORMAT)}`;
+  const items = createStore<OutboxItem[]>(() => []);
+
+  async function read(): Promise<OutboxItem[]> {
+    const stored = ((await storage.get(key)) ?? []) as OutboxItem[];
+    items.setState(stored, true);
+    return stored;
+  }
+  const load = (): Promise<OutboxItem[]> => storage.exclusive(key, read);
+
+  function change(edit: (stored: OutboxItem[]) => OutboxItem[]): Promise<void> {
+    return storage.exclusive(key, async () => {
+      const oldest = addMinutes(now(), -KEPT_MIN);
+      const edited = edit(
+        (await read()).filter(
+          ({ outcome }) => outcome.state !== 'sent' || outcome.sentAt >= oldest,
+        ),
+      );
+      await storage.set(key, edited);
+      items.setState(edited, true);
+    });
+  }
+
+  async function attempt(write: Write): Promise<Outcome> {
+    try {
+      await send(write);
+      return { state: 'sent', sentAt: now() };
+    } catch (error) {
+      return isProblem(error) &&
+        error.problem.status < 500 &&
+        !PASSING.includes(error.problem.status)
+        ? { state: 'failed', problem: error.problem }
+        : { state: 'pending' };
+    }
+  }
+
+  async function drainLane(lane: Write['lane']): Promise<void> {
+    for (;;) {
+      const next = (await load()).find(
+        (one) => one.lane === lane && one.outcome.state === 'pending',
+      );
+      if (!next) return;
+      const outcome = await attempt(next);
+      if (outcome.state === 'pending') return;
+      await change((all) =>
+        all.map((one) => (one.clientId === next.clientId ? { ...one, outcome } : one)),
+      );
+    }
+  }
+
+  return {
+    items,
+    add: (write) => change((all) => [...all, { ...write, outcome: { state: 'pending' } }]),
+    discard: (clientId) => change((all) => all.filter((one) => one.clientId !== clientId)),
+    requeueSent: () =>
+      change((all) =>
+        all.map((one) =>
+          one.outcome.state === 'sent' ? { ...one, outcome: { state: 'pending' } } : one,
+        ),
+      ),
+    async drain() {
+      const lanes = new Set((await load()).map((one) => one.lane));
+      await Promise.all(
+        [...lanes].map((lane) => storage.exclusive(`${key}/${lane}`, () => drainLane(lane))),
+      );
+    },
+  };
+}
