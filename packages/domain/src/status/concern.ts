@@ -30,4 +30,28 @@ export interface Concern {
   until: Instant | null;
   /** The worklist item that it raises, if any. */
   alert: AlertKind | null;
+  /**
+   * What it is about, such as a dose's id, where the reason alone does not say. It stays the same
+   * while the concern lasts: a resolved alert opens again only for another cause.
+   */
+  cause?: string;
+}
+
+export function isCurrent({ since, until }: Concern, now: Instant): boolean {
+  return since <= now && (until === null || now < until);
+}
+
+/** Tells one concern from every other of the same patient. */
+export function keyOf({ alert, cause, reason }: Concern): string {
+  return `${alert ?? 'light'}:${cause ?? reason}`;
+}
+
+export function worstOf(concerns: readonly Concern[]): Level {
+  return LEVELS.find((level) => concerns.some((one) => one.level === level)) ?? 'green';
+}
+
+/** Red reasons first, each said once. */
+export function reasonsOf(concerns: readonly Concern[]): string[] {
+  const ordered = LEVELS.flatMap((level) => concerns.filter((one) => one.level === level));
+  return [...new Set(ordered.map(({ reason }) => reason))];
 }
