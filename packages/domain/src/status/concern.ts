@@ -46,6 +46,11 @@ export function keyOf({ alert, cause, reason }: Concern): string {
   return `${alert ?? 'light'}:${cause ?? reason}`;
 }
 
+/** The `cause` of the concern that has this key. */
+export function causeOf(key: string): string {
+  return key.slice(key.indexOf(':') + 1);
+}
+
 export function worstOf(concerns: readonly Concern[]): Level {
   return LEVELS.find((level) => concerns.some((one) => one.level === level)) ?? 'green';
 }

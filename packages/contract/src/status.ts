@@ -1,0 +1,83 @@
+import { CLINICIANS, STAFF } from '@ivf/domain/people';
+import { LEVELS } from '@ivf/domain/status/concern';
+import { type PatientStatus, UPDATE_STATES } from '@ivf/domain/status/status';
+import { z } from 'zod';
+import { pageOf, pageQuery } from './lists';
+import { route } from './route';
+import { id, idParams, instant, text } from './values';
+
+const level = z.enum(LEVELS, 'Choose red, amber or green');
+
+export const patientStatus = z.object({
+  patientId: id,
+  displayName: z.string(),
+  phone: z.string().nullable(),
+  assignedNurseId: id.nullable(),
+  level,
+  computedLevel: level,
+  sortLevel: level,
+  reasons: z.array(z.string()),
+  newReasons: z.array(z.string()),
+  override: z.object({ level, reason: z.string(), setBy: z.string(), setAt: instant }).nullable(),
+  cycleDay: z.int().nullable(),
+  phase: z.string().nullable(),
+  adherence: z.int().min(0).max(100).nullable(),
+  skips: z.array(z.object({ name: z.string(), reason: z.string(), scheduledAt: instant })),
+  lastActivityAt: instant.nullable(),
+  reach: z.string().nullable(),
+  update: z.enum(UPDATE_STATES).nullable(),
+  awaitingUpdate: z.boolean(),
+}) satisfies z.ZodType<PatientStatus>;
+
+/** Over the whole clinic, whatever the filters. */
+export const levelCounts = z.record(level, z.int());
+export type LevelCounts = z.infer<typeof levelCounts>;
+
+export const dashboardFilters = z.object({
+  level: level.optional(),
+  nurseId: id.optional(),
+  phase: text(40).optional(),
+  awaitingUpdate: z.literal('true', 'Give true, or leave it out').optional(),
+});
+export type DashboardFilters = z.infer<typeof dashboardFilters>;
+
+export const getDashboard = route({
+  method: 'GET',
+  path: '/dashboard',
+  summary: 'List patients by status: red, then amber, then green',
+  who: STAFF,
+  query: pageQuery.extend(dashboardFilters.shape),
+  reply: pageOf(patientStatus).extend({ counts: levelCounts }),
+  refreshOn: ['status.changed'],
+});
+
+export const getStatus = route({
+  method: 'GET',
+  path: '/patients/:id/status',
+  summary: "Read a patient's status",
+  who: STAFF,
+  params: idParams,
+  reply: patientStatus,
+  refreshOn: ['status.changed'],
+});
+
+export const overrideInput = z.object({ level, reason: text(500) });
+
+export const setOverride = route({
+  method: 'PUT',
+  path: '/patients/:id/override',
+  summary: "Set a patient's level by hand, until it is cleared",
+  who: CLINICIANS,
+  params: idParams,
+  body: overrideInput,
+  reply: patientStatus,
+});
+
+export const clearOverride = route({
+  method: 'DELETE',
+  path: '/patients/:id/override',
+  summary: "Go back to the level that a patient's records give",
+  who: CLINICIANS,
+  params: idParams,
+  reply: patientStatus,
+});

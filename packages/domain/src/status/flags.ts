@@ -1,0 +1,36 @@
+import type { LogFlag } from '../doses/records';
+import type { Instant } from '../time/instants';
+import type { Concern } from './concern';
+
+/** A log of "taken" that stands, with what the server noticed about it. */
+export interface FlaggedLog {
+  clientId: string;
+  name: string;
+  receivedAt: Instant;
+  flags: LogFlag[];
+}
+
+/** The gravest first: a log gets one reason. */
+const OFF_PLAN = [
+  { flag: 'after_stop', alert: 'taken_after_stop', what: 'after it was stopped' },
+  { flag: 'withdrawn', alert: 'taken_outdated', what: 'after that dose was withdrawn' },
+  { flag: 'outdated', alert: 'taken_outdated', what: 'by an outdated order' },
+] as const;
+
+export const OFF_PLAN_FLAGS: LogFlag[] = OFF_PLAN.map(({ flag }) => flag);
+
+/** She took something that her plan no longer held. Time does not cure that; a person must look. */
+export function offPlanConcerns(logs: readonly FlaggedLog[]): Concern[] {
+  return logs.flatMap(({ clientId, name, receivedAt, flags }) => {
+    const fault = OFF_PLAN.find(({ flag }) => flags.includes(flag));
+    if (!fault) return [];
+    return {
+      level: 'amber',
+      reason: `Took ${name} ${fault.what}`,
+      since: receivedAt,
+      until: null,
+      alert: fault.alert,
+      cause: clientId,
+    };
+  });
+}
