@@ -1,0 +1,56 @@
+import { ALERT_RULES, type AlertStep, type Grounds } from '@ivf/domain/status/alerts';
+import type { Instant } from '@ivf/domain/time/instants';
+import { sql } from 'kysely';
+import type { PatientRef, StatusDb } from '../status/database';
+
+export type OpenAlert = Grounds & { id: string };
+
+export const UNCLAIMED = { claimedBy: null, claimedByName: null, claimedAt: null };
+
+export function openAlertsOf(db: StatusDb, patientId: string): Promise<OpenAlert[]> {
+  return db
+    .selectFrom('alerts')
+    .select(['id', 'kind', 'level', 'reasons', 'causes'])
+    .where('patientId', '=', patientId)
+    .where('closedAt', 'is', null)
+    .execute();
+}
+
+function rankOf({ kind, level }: Grounds): number {
+  if (ALERT_RULES[kind].pages) return 0;
+  return level === 'red' ? 1 : 2;
+}
+
+export async function applyStep(
+  db: StatusDb,
+  { clinicId, patientId }: PatientRef,
+  step: AlertStep<OpenAlert>,
+  now: Instant,
+): Promise<void> {
+  if (step.step === 'close') {
+    await db.updateTable('alerts').set({ closedAt: now }).where('id', '=', step.alert.id).execute();
+    return;
+  }
+
+  const grounds = { ...step.grounds, rank: rankOf(step.grounds) };
+  const pageDueAt = ALERT_RULES[grounds.kind].pages ? now : null;
+  if (step.step === 'open') {
+    await db
+      .insertInto('alerts')
+      .values({ clinicId, patientId, ...grounds, openedAt: now, pageDueAt })
+      .execute();
+    return;
+  }
+
+  await db
+    .updateTable('alerts')
+    .set({
+      ...grounds,
+      ...(step.hasNewCause && { version: sql`version + 1` }),
+      // Whoever claimed a page for the earlier cause may have gone home since.
+      ...(step.hasNewCause && pageDueAt !== null && { ...UNCLAIMED, paged: [], pageDueAt }),
+      ...(grounds.causes.length === 0 && { pageDueAt: null }),
+    })
+    .where('id', '=', step.alert.id)
+    .execute();
+}
