@@ -1,6 +1,6 @@
 import { CLINICIANS, STAFF } from '@ivf/domain/people';
 import { LEVELS } from '@ivf/domain/status/concern';
-import { type PatientStatus, UPDATE_STATES } from '@ivf/domain/status/status';
+import type { PatientStatus } from '@ivf/domain/status/status';
 import { z } from 'zod';
 import { pageOf, pageQuery } from './lists';
 import { route } from './route';
@@ -12,7 +12,6 @@ export const patientStatus = z.object({
   patientId: id,
   displayName: z.string(),
   phone: z.string().nullable(),
-  assignedNurseId: id.nullable(),
   level,
   computedLevel: level,
   sortLevel: level,
@@ -20,33 +19,21 @@ export const patientStatus = z.object({
   newReasons: z.array(z.string()),
   override: z.object({ level, reason: z.string(), setBy: z.string(), setAt: instant }).nullable(),
   cycleDay: z.int().nullable(),
-  phase: z.string().nullable(),
   adherence: z.int().min(0).max(100).nullable(),
   skips: z.array(z.object({ name: z.string(), reason: z.string(), scheduledAt: instant })),
   lastActivityAt: instant.nullable(),
-  reach: z.string().nullable(),
-  update: z.enum(UPDATE_STATES).nullable(),
-  awaitingUpdate: z.boolean(),
 }) satisfies z.ZodType<PatientStatus>;
 
-/** Over the whole clinic, whatever the filters. */
+/** Over the whole clinic, whatever the filter. */
 export const levelCounts = z.record(level, z.int());
 export type LevelCounts = z.infer<typeof levelCounts>;
-
-export const dashboardFilters = z.object({
-  level: level.optional(),
-  nurseId: id.optional(),
-  phase: text(40).optional(),
-  awaitingUpdate: z.literal('true', 'Give true, or leave it out').optional(),
-});
-export type DashboardFilters = z.infer<typeof dashboardFilters>;
 
 export const getDashboard = route({
   method: 'GET',
   path: '/dashboard',
   summary: 'List patients by status: red, then amber, then green',
   who: STAFF,
-  query: pageQuery.extend(dashboardFilters.shape),
+  query: pageQuery.extend({ level: level.optional() }),
   reply: pageOf(patientStatus).extend({ counts: levelCounts }),
   refreshOn: ['status.changed'],
 });

@@ -3,26 +3,20 @@ import { ALERT_KINDS, type AlertKind, type Concern, keyOf, reasonsOf } from './c
 
 interface AlertRule {
   title: string;
-  /** It goes to whoever is on call, and stays until a person resolves it. */
-  pages: boolean;
   /**
    * What resolving does to the concern behind it: marks its record reviewed, ends it, or leaves
-   * it on the light until the facts change.
+   * it on the light until the facts change. An alert that reviews never closes by itself.
    */
   resolving: 'reviews' | 'ends' | 'leaves';
 }
 
 export const ALERT_RULES: Record<AlertKind, AlertRule> = {
-  critical_dose: { title: 'Critical dose', pages: true, resolving: 'reviews' },
-  urgent_answer: { title: 'Urgent answer', pages: true, resolving: 'reviews' },
-  missed_dose: { title: 'Missed doses', pages: false, resolving: 'leaves' },
-  call_today: { title: 'Call today', pages: false, resolving: 'leaves' },
-  taken_after_stop: { title: 'Taken after a stop', pages: false, resolving: 'ends' },
-  taken_outdated: { title: 'Taken by an old order', pages: false, resolving: 'ends' },
-  unconfirmed_change: { title: 'Phone her', pages: false, resolving: 'leaves' },
-  unreachable: { title: 'Reminders cannot reach her', pages: false, resolving: 'leaves' },
-  support_lapsing: { title: 'Support about to lapse', pages: false, resolving: 'ends' },
-  red_under_override: { title: 'Red under an override', pages: false, resolving: 'leaves' },
+  critical_dose: { title: 'Critical dose', resolving: 'reviews' },
+  missed_dose: { title: 'Missed doses', resolving: 'leaves' },
+  call_today: { title: 'Call today', resolving: 'leaves' },
+  taken_after_stop: { title: 'Taken after a stop', resolving: 'ends' },
+  taken_outdated: { title: 'Taken by an old order', resolving: 'ends' },
+  red_under_override: { title: 'Red under an override', resolving: 'leaves' },
 };
 
 /** What an open alert says. */
@@ -30,7 +24,7 @@ export interface Grounds {
   kind: AlertKind;
   level: Concern['level'];
   reasons: string[];
-  /** The keys of its concerns. Empty on a page whose cause has gone. */
+  /** The keys of its concerns. Empty once they have gone. */
   causes: string[];
 }
 
@@ -41,12 +35,9 @@ export interface Alert extends Omit<Grounds, 'causes'> {
   phone: string | null;
   /** Moves when a new cause joins it, so that nobody resolves what she has not seen. */
   version: number;
-  /** A page that waits for a person although its cause has gone. */
+  /** It waits for a person although its cause has gone. */
   causeGone: boolean;
   openedAt: Instant;
-  claimedBy: string | null;
-  claimedByName: string | null;
-  claimedAt: Instant | null;
   closedAt: Instant | null;
   /** Null on a closed alert that closed by itself. */
   resolvedByName: string | null;
@@ -58,7 +49,7 @@ export type AlertStep<Open> =
   | { step: 'revise'; alert: Open; grounds: Grounds; hasNewCause: boolean }
   | { step: 'close'; alert: Open };
 
-/** What brings a patient's worklist into line with her concerns: at most one alert of each kind. */
+/** What brings a patient's alerts into line with her concerns: at most one alert of each kind. */
 export function alertSteps<Open extends Grounds>(
   open: readonly Open[],
   current: readonly Concern[],
@@ -70,7 +61,7 @@ export function alertSteps<Open extends Grounds>(
 
     if (concerns.length === 0) {
       if (!alert) return [];
-      if (!ALERT_RULES[kind].pages) return { step: 'close', alert };
+      if (ALERT_RULES[kind].resolving !== 'reviews') return { step: 'close', alert };
       const grounds = { kind, level: alert.level, reasons: alert.reasons, causes: [] };
       return alert.causes.length > 0 ? { step: 'revise', alert, grounds, hasNewCause: false } : [];
     }

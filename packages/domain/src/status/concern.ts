@@ -5,21 +5,17 @@ export type Level = (typeof LEVELS)[number];
 
 export const ALERT_KINDS = [
   'critical_dose',
-  'urgent_answer',
   'missed_dose',
   'call_today',
   'taken_after_stop',
   'taken_outdated',
-  'unconfirmed_change',
-  'unreachable',
-  'support_lapsing',
   'red_under_override',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 /**
  * A reason for the team to look at a patient, over a span of time. Each topic states its own,
- * those still ahead too: the light, the worklist and the next moment to look again follow from them.
+ * those still ahead too: the light, the alerts and the next moment to look again follow from them.
  */
 export interface Concern {
   level: Exclude<Level, 'green'>;
@@ -28,7 +24,7 @@ export interface Concern {
   since: Instant;
   /** When it lapses by itself, or null if it lasts until a record changes. */
   until: Instant | null;
-  /** The worklist item that it raises, if any. */
+  /** The alert that it raises, if any. */
   alert: AlertKind | null;
   /**
    * What it is about, such as a dose's id, where the reason alone does not say. It stays the same

@@ -131,11 +131,11 @@ describe('a critical dose', () => {
     expect(alerts([trigger(0, { reviewedAt: at(20) })], at(HOUR))).toEqual([]);
   });
 
-  test('does not page again when she injects late after staff reviewed the miss', () => {
+  test('does not alert again when she injects late after staff reviewed the miss', () => {
     expect(alerts([trigger(0, { ...late, reviewedAt: at(20) })], at(HOUR))).toEqual([]);
   });
 
-  test('pages for the real miss after an earlier, mistaken log was reviewed and undone', () => {
+  test('alerts for the real miss after an earlier, mistaken log was reviewed and undone', () => {
     expect(alerts([trigger(0, { reviewedAt: at(-5 * HOUR) })], at(16))).toEqual(['critical_dose']);
   });
 

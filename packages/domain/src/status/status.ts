@@ -5,23 +5,13 @@ import type { Concern } from './concern';
 import { doseStanding, type Skip, type WatchedDose } from './doses';
 import { assess, type Decisions, type Light, type Override } from './light';
 
-export const UPDATE_STATES = ['sent', 'reached', 'confirmed'] as const;
-
 /** What her row shows besides the light. */
 export interface Particulars {
   patientId: string;
   displayName: string;
   phone: string | null;
-  assignedNurseId: string | null;
   cycleDay: number | null;
-  phase: string | null;
   lastActivityAt: Instant | null;
-  /** Whether reminders get to her, in words. */
-  reach: string | null;
-  /** How far her latest update has got. */
-  update: (typeof UPDATE_STATES)[number] | null;
-  /** Seen today, no update yet. */
-  awaitingUpdate: boolean;
 }
 
 /** Her row on the dashboard. */
@@ -57,7 +47,7 @@ export function statusOf(facts: Facts, before: Decisions, now: Instant): Verdict
     before,
     now,
   );
-  // Her cycle day and phase turn with the clinic's date.
+  // Her cycle day turns with the clinic's date.
   const midnight = startOfDay(addDays(dateAt(now, facts.zone), 1), facts.zone);
   return {
     status: { ...facts.particulars, ...light, adherence, skips, override: decisions.override },

@@ -5,8 +5,6 @@ import type { PatientRef, StatusDb } from '../status/database';
 
 export type OpenAlert = Grounds & { id: string };
 
-export const UNCLAIMED = { claimedBy: null, claimedByName: null, claimedAt: null };
-
 export function openAlertsOf(db: StatusDb, patientId: string): Promise<OpenAlert[]> {
   return db
     .selectFrom('alerts')
@@ -17,7 +15,7 @@ export function openAlertsOf(db: StatusDb, patientId: string): Promise<OpenAlert
 }
 
 function rankOf({ kind, level }: Grounds): number {
-  if (ALERT_RULES[kind].pages) return 0;
+  if (ALERT_RULES[kind].resolving === 'reviews') return 0;
   return level === 'red' ? 1 : 2;
 }
 
@@ -33,11 +31,10 @@ export async function applyStep(
   }
 
   const grounds = { ...step.grounds, rank: rankOf(step.grounds) };
-  const pageDueAt = ALERT_RULES[grounds.kind].pages ? now : null;
   if (step.step === 'open') {
     await db
       .insertInto('alerts')
-      .values({ clinicId, patientId, ...grounds, openedAt: now, pageDueAt })
+      .values({ clinicId, patientId, ...grounds, openedAt: now })
       .execute();
     return;
   }
@@ -47,9 +44,6 @@ export async function applyStep(
     .set({
       ...grounds,
       ...(step.hasNewCause && { version: sql`version + 1` }),
-      // Whoever claimed a page for the earlier cause may have gone home since.
-      ...(step.hasNewCause && pageDueAt !== null && { ...UNCLAIMED, paged: [], pageDueAt }),
-      ...(grounds.causes.length === 0 && { pageDueAt: null }),
     })
     .where('id', '=', step.alert.id)
     .execute();

@@ -1,4 +1,4 @@
-import type { DashboardFilters, LevelCounts } from '@ivf/contract/status';
+import type { LevelCounts } from '@ivf/contract/status';
 import { type Level, LEVELS } from '@ivf/domain/status/concern';
 import type { PatientStatus } from '@ivf/domain/status/status';
 import { sql } from 'kysely';
@@ -10,18 +10,13 @@ export type RowKey = [rank: number, sortName: string, patientId: string];
 export async function dashboardRows(
   db: StatusDb,
   clinicId: string,
-  { level, nurseId, phase, awaitingUpdate }: DashboardFilters,
-  page: { limit: number; after?: RowKey },
+  page: { level?: Level; limit: number; after?: RowKey },
 ): Promise<{ item: PatientStatus; key: RowKey }[]> {
   let query = db
     .selectFrom('statuses')
     .select(['status', 'rank', 'sortName', 'patientId'])
     .where('clinicId', '=', clinicId);
-  if (level) query = query.where('rank', '=', LEVELS.indexOf(level));
-  if (nurseId) query = query.where('nurseId', '=', nurseId.toLowerCase());
-  if (phase) query = query.where('phase', '=', phase);
-  // As a parameter, this would keep a prepared statement off the partial index.
-  if (awaitingUpdate) query = query.where('awaitingUpdate', '=', sql.lit(true));
+  if (page.level) query = query.where('rank', '=', LEVELS.indexOf(page.level));
   if (page.after) {
     query = query.where(sql`(rank, sort_name, patient_id)`, '>', sql`(${sql.join(page.after)})`);
   }

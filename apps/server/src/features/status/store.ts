@@ -72,7 +72,7 @@ export function lockDuePatients(db: StatusDb, now: Instant, limit: number): Prom
     .where('checkAt', '<=', now)
     .orderBy('checkAt')
     .limit(limit)
-    .forNoKeyUpdate('patients')
+    .forNoKeyUpdate(['patients', 'statuses'])
     .skipLocked()
     .execute();
 }

@@ -19,9 +19,6 @@ export interface StatusTables {
     /** The place of her `sortLevel` in `LEVELS`. */
     rank: number;
     sortName: Generated<string>;
-    nurseId: Generated<string | null>;
-    phase: Generated<string | null>;
-    awaitingUpdate: Generated<boolean>;
   };
   statusCounts: Tally;
   statusCountChanges: Tally;
@@ -35,17 +32,10 @@ export const statusTablesSql = `
     decisions jsonb NOT NULL,
     check_at timestamptz,
     rank smallint NOT NULL,
-    sort_name text NOT NULL GENERATED ALWAYS AS (lower(status->>'displayName')) STORED,
-    nurse_id text GENERATED ALWAYS AS (status->>'assignedNurseId') STORED,
-    phase text GENERATED ALWAYS AS (status->>'phase') STORED,
-    awaiting_update boolean GENERATED ALWAYS AS ((status->'awaitingUpdate')::boolean) STORED
+    sort_name text NOT NULL GENERATED ALWAYS AS (lower(status->>'displayName')) STORED
   );
   CREATE INDEX statuses_due ON statuses (check_at) WHERE check_at IS NOT NULL;
   CREATE INDEX statuses_in_order ON statuses (clinic_id, rank, sort_name, patient_id);
-  CREATE INDEX statuses_by_nurse ON statuses (clinic_id, nurse_id, rank, sort_name, patient_id);
-  CREATE INDEX statuses_by_phase ON statuses (clinic_id, phase, rank, sort_name, patient_id);
-  CREATE INDEX statuses_awaiting_update ON statuses (clinic_id, rank, sort_name, patient_id)
-    WHERE awaiting_update;
 
   CREATE TABLE status_counts (
     clinic_id uuid NOT NULL REFERENCES clinics,

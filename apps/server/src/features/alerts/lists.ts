@@ -1,4 +1,3 @@
-import { BADGE_LIMIT } from '@ivf/contract/alerts';
 import type { Alert } from '@ivf/domain/status/alerts';
 import type { Instant } from '@ivf/domain/time/instants';
 import { type SelectQueryBuilder, sql } from 'kysely';
@@ -6,7 +5,7 @@ import type { StatusDb } from '../status/database';
 import type { StatusTables } from '../status/tables';
 import type { AlertTables } from './tables';
 
-/** An alert's place in the worklist's order. */
+/** An alert's place in the list's order. */
 export type OpenKey = [rank: number, openedAt: Instant, id: string];
 export type ClosedKey = [closedAt: Instant, id: string];
 
@@ -27,8 +26,7 @@ function alertsOf(
     .selectFrom('alerts')
     .innerJoin('statuses', 'statuses.patientId', 'alerts.patientId')
     .select(['id', 'alerts.patientId', 'kind', 'level', 'reasons', 'alerts.rank', 'version'])
-    .select(['openedAt', 'claimedBy', 'claimedByName', 'claimedAt'])
-    .select(['closedAt', 'resolvedByName', 'note'])
+    .select(['openedAt', 'closedAt', 'resolvedByName', 'note'])
     .select([
       sql<string>`status->>'displayName'`.as('displayName'),
       sql<string | null>`status->>'phone'`.as('phone'),
@@ -60,16 +58,4 @@ export function closedAlerts(
   let query = alertsOf(db, clinicId, patientId).where('closedAt', 'is not', null);
   if (after) query = query.where(sql`(closed_at, id)`, '<', sql`(${sql.join(after)})`);
   return query.orderBy('closedAt', 'desc').orderBy('id', 'desc').limit(limit).execute();
-}
-
-export async function countUnclaimed(db: StatusDb, clinicId: string): Promise<number> {
-  const unclaimed = await db
-    .selectFrom('alerts')
-    .select('clinicId')
-    .where('clinicId', '=', clinicId)
-    .where('closedAt', 'is', null)
-    .where('claimedBy', 'is', null)
-    .limit(BADGE_LIMIT)
-    .execute();
-  return unclaimed.length;
 }
