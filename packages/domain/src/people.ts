@@ -19,18 +19,7 @@ export interface Preferences {
   quietStart: WallTime | null;
   quietEnd: WallTime | null;
   reminderLeadMin: number;
-  /** Keeps drug names out of every notification. */
-  hideNames: boolean;
-  /** Her own zone, once one of her devices has reported it. */
-  timezone: Zone | null;
   language: Language;
-}
-
-export interface OpeningHours {
-  /** 0 is Sunday. A day with no entry is closed. */
-  weekday: number;
-  opens: WallTime;
-  closes: WallTime;
 }
 
 /** What every patient of a clinic may know about it. */
@@ -38,7 +27,5 @@ export interface Clinic {
   id: string;
   name: string;
   timezone: Zone;
-  phone: string | null;
   urgentPhone: string | null;
-  hours: OpeningHours[];
 }

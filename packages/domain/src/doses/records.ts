@@ -22,15 +22,9 @@ export interface Outcome {
   minutesOutside: number;
 }
 
-/** A dose carries its own amount and time, so a later edit never rewrites what she took. */
-export interface Dose extends Amount, Outcome {
-  id: string;
-  medicationId: string;
-  cycleId: string;
-  /** The version of the order that gave it this amount and time. */
+/** What one version of an order asks of one dose. */
+export interface Terms extends Amount {
   version: number;
-  date: PlainDate;
-  slot: number;
   name: string;
   unit: string;
   route: Route;
@@ -40,10 +34,26 @@ export interface Dose extends Amount, Outcome {
   dueUntil: Instant;
   critical: boolean;
   callToday: boolean;
+}
+
+/** A dose carries its own amount and time, so a later edit never rewrites what she took. */
+export interface Dose extends Terms, Outcome {
+  id: string;
+  medicationId: string;
+  cycleId: string;
+  date: PlainDate;
+  slot: number;
   /** A stop, hold or edit took it off the plan. Doses are never deleted. */
   withdrawnAt: Instant | null;
   /** Staff have dealt with a critical dose that went wrong. */
   reviewedAt: Instant | null;
+}
+
+/** A dose with all that happened to it, oldest first. */
+export interface PlanDose extends Dose {
+  /** Its terms under each version that changed them; empty if none did. */
+  history: Terms[];
+  logs: DoseLog[];
 }
 
 export const LOG_FLAGS = ['early', 'too_soon', 'outdated', 'withdrawn', 'after_stop'] as const;
@@ -62,7 +72,5 @@ export interface DoseLog {
   supersedes: string | null;
   skipReason: string | null;
   snoozeMin: number | null;
-  /** Staff recorded what she told them by phone. */
-  byPhone: boolean;
   flags: LogFlag[];
 }

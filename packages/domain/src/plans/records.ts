@@ -1,14 +1,11 @@
+import type { PlanDose } from '../doses/records';
+import type { Medication } from '../orders/records';
 import type { PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
+import type { Zone } from '../time/zones';
 
 export const CYCLE_STATUSES = ['planned', 'active', 'completed', 'cancelled'] as const;
 export type CycleStatus = (typeof CYCLE_STATUSES)[number];
-
-export const ANCHORS = ['stimulation', 'trigger', 'retrieval', 'progesterone', 'transfer'] as const;
-export type Anchor = (typeof ANCHORS)[number];
-
-/** The days that a cycle's drugs and visits hang on. */
-export type Anchors = Partial<Record<Anchor, { date: PlainDate; estimated: boolean }>>;
 
 export interface Cycle {
   id: string;
@@ -18,9 +15,6 @@ export interface Cycle {
   /** Null while the cycle is open; planned or active then follows from the date. */
   closedAs: 'completed' | 'cancelled' | null;
   closedAt: Instant | null;
-  /** A frozen transfer names the cycle that its embryos came from. */
-  previousCycleId: string | null;
-  anchors: Anchors;
 }
 
 export const EVENT_KINDS = ['test', 'appointment', 'milestone'] as const;
@@ -37,8 +31,6 @@ export interface ClinicEvent {
   /** What she must do beforehand, such as fasting. */
   preparation: string | null;
   status: (typeof EVENT_STATUSES)[number];
-  /** Its date hangs on an anchor that is still an estimate. */
-  estimated: boolean;
 }
 
 export interface NurseNote {
@@ -50,4 +42,18 @@ export interface NurseNote {
   text: string;
   visibleToPatient: boolean;
   createdAt: Instant;
+}
+
+/** All of a patient's treatment that its reader may see. Today and the Timeline follow from it. */
+export interface Plan {
+  patientId: string;
+  revision: number;
+  /** The clinic's. */
+  timezone: Zone;
+  cycles: Cycle[];
+  medications: Medication[];
+  /** By scheduled time, withdrawn ones too: a queued log must still find its dose. */
+  doses: PlanDose[];
+  events: ClinicEvent[];
+  notes: NurseNote[];
 }

@@ -1,0 +1,88 @@
+import { SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
+import { DOSE_STATES, LOG_FLAGS, LOG_STATES } from '@ivf/domain/doses/records';
+import { ROUTES } from '@ivf/domain/orders/records';
+import { z } from 'zod';
+import { medicationStopped } from './medications';
+import { problem } from './problems';
+import { route } from './route';
+import { clientId, id, idParams, instant, optionalText, plainDate } from './values';
+
+export const cannotSnooze = problem('cannot_snooze', 409, 'A critical dose cannot be snoozed.');
+
+const terms = z.object({
+  version: z.int(),
+  name: z.string(),
+  dose: z.number(),
+  unit: z.string(),
+  route: z.enum(ROUTES),
+  scheduledAt: instant,
+  windowMin: z.int(),
+  dueUntil: instant,
+  critical: z.boolean(),
+  callToday: z.boolean(),
+});
+
+const doseLog = z.object({
+  clientId: z.string(),
+  doseId: id,
+  authorId: id,
+  state: z.enum(LOG_STATES),
+  loggedAt: instant,
+  receivedAt: instant,
+  shownVersion: z.int(),
+  supersedes: z.string().nullable(),
+  skipReason: z.string().nullable(),
+  snoozeMin: z.int().nullable(),
+  flags: z.array(z.enum(LOG_FLAGS)),
+});
+
+export const planDose = terms.extend({
+  id,
+  medicationId: id,
+  cycleId: id,
+  date: plainDate,
+  slot: z.int(),
+  withdrawnAt: instant.nullable(),
+  reviewedAt: instant.nullable(),
+  logState: z.enum(LOG_STATES),
+  logClientId: z.string().nullable(),
+  loggedAt: instant.nullable(),
+  skipReason: z.string().nullable(),
+  snoozeUntil: instant.nullable(),
+  timingWarning: z.boolean(),
+  minutesOutside: z.int(),
+  history: z.array(terms),
+  logs: z.array(doseLog),
+});
+
+/** A dose with its state at the moment of the reply. */
+export const dose = planDose.extend({ state: z.enum(DOSE_STATES) });
+
+export const logDose = route({
+  method: 'POST',
+  path: '/doses/:id/log',
+  summary: 'Log a dose as taken, skipped or snoozed; `due` undoes a log',
+  who: ['patient'],
+  params: idParams,
+  body: z
+    .object({
+      clientId,
+      state: z.enum(LOG_STATES),
+      loggedAt: instant.optional(),
+      skipReason: optionalText(500),
+      snoozeMin: z.literal(SNOOZE_MINUTES).optional(),
+      shownVersion: z.int32().min(1).optional(),
+      supersedes: clientId.optional(),
+    })
+    .refine((log) => log.state !== 'skipped' || log.skipReason !== null, {
+      path: ['skipReason'],
+      error: 'Give a reason for skipping',
+    })
+    .refine((log) => log.state !== 'snoozed' || log.snoozeMin !== undefined, {
+      path: ['snoozeMin'],
+      error: 'Snooze for 15, 30 or 60 minutes',
+    }),
+  reply: dose,
+  repeatable: true,
+  problems: [medicationStopped, cannotSnooze],
+});

@@ -1,0 +1,71 @@
+import { ROLES, STAFF } from '@ivf/domain/people';
+import type { Plan } from '@ivf/domain/plans/records';
+import { z } from 'zod';
+import { clinicEvent, cycle, nurseNote } from './cycles';
+import { dose, planDose } from './doses';
+import { medication } from './medications';
+import { route } from './route';
+import { id, idParams, plainDate } from './values';
+
+const plan = z.object({
+  patientId: id,
+  revision: z.int(),
+  timezone: z.string(),
+  cycles: z.array(cycle),
+  medications: z.array(medication),
+  doses: z.array(planDose),
+  events: z.array(clinicEvent),
+  notes: z.array(nurseNote),
+}) satisfies z.ZodType<Plan>;
+
+export const getPlan = route({
+  method: 'GET',
+  path: '/plan',
+  summary: "The caller's whole plan, from which the app derives Today and the Timeline",
+  who: ['patient'],
+  reply: plan,
+  refreshOn: ['plan.changed'],
+});
+
+export const getPatientPlan = route({
+  method: 'GET',
+  path: '/patients/:id/plan',
+  summary: "A patient's whole plan, with the notes hidden from her",
+  who: STAFF,
+  params: idParams,
+  reply: plan,
+  refreshOn: ['plan.changed', 'record.changed'],
+});
+
+export const getToday = route({
+  method: 'GET',
+  path: '/today',
+  summary: "Today's doses, tonight's included, and events",
+  who: ['patient'],
+  reply: z.object({
+    date: plainDate,
+    doses: z.array(dose),
+    events: z.array(clinicEvent),
+    /** Unread chat messages. There is no chat yet, so there are none. */
+    unreadCount: z.int(),
+  }),
+});
+
+export const getTimeline = route({
+  method: 'GET',
+  path: '/cycles/:id/timeline',
+  summary: 'A cycle day by day',
+  who: ROLES,
+  params: idParams,
+  reply: z.object({
+    days: z.array(
+      z.object({
+        date: plainDate,
+        cycleDay: z.int().nullable(),
+        doses: z.array(dose),
+        events: z.array(clinicEvent),
+        notes: z.array(nurseNote),
+      }),
+    ),
+  }),
+});

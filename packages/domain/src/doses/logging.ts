@@ -1,0 +1,57 @@
+import type { Instant } from '../time/instants';
+import { currentTerms, settled, termsShown } from './outcome';
+import { isEarly, takenTooClose } from './questions';
+import type { Dose, DoseLog, LogFlag, LogState, PlanDose } from './records';
+
+/** What she says happened. */
+export interface LogEntry {
+  clientId: string;
+  state: LogState;
+  loggedAt?: Instant;
+  skipReason?: string | null;
+  snoozeMin?: number;
+  shownVersion?: number;
+  supersedes?: string;
+}
+
+export interface LogContext {
+  authorId: string;
+  now: Instant;
+  /** When the dose's medication was stopped, if it was. */
+  stoppedAt: Instant | null;
+  /** Her other doses, to tell a second one that comes too soon. */
+  doses: readonly Dose[];
+}
+
+function flagsOf(dose: PlanDose, log: DoseLog, { stoppedAt, doses }: LogContext): LogFlag[] {
+  if (stoppedAt !== null && log.loggedAt >= stoppedAt) return ['after_stop'];
+  if (log.state !== 'taken') return [];
+  const [shown, current] = [termsShown(dose, log.shownVersion), currentTerms(dose)];
+  const raised: [LogFlag, boolean][] = [
+    ['early', isEarly({ ...dose, ...shown }, log.loggedAt)],
+    ['too_soon', takenTooClose(dose, doses, log.loggedAt) !== undefined],
+    ['outdated', (['name', 'dose', 'unit'] as const).some((key) => shown[key] !== current[key])],
+    ['withdrawn', dose.withdrawnAt !== null && dose.withdrawnAt !== stoppedAt],
+  ];
+  return raised.filter(([, applies]) => applies).map(([flag]) => flag);
+}
+
+/** The dose with this log appended. The server and the phone's outbox both go through here. */
+export function withLog(dose: PlanDose, entry: LogEntry, context: LogContext): PlanDose {
+  if (dose.logs.some((log) => log.clientId === entry.clientId)) return dose;
+  const { now } = context;
+  const log: DoseLog = {
+    clientId: entry.clientId,
+    doseId: dose.id,
+    authorId: context.authorId,
+    state: entry.state,
+    loggedAt: entry.loggedAt !== undefined && entry.loggedAt < now ? entry.loggedAt : now,
+    receivedAt: now,
+    shownVersion: entry.shownVersion ?? currentTerms(dose).version,
+    supersedes: entry.supersedes ?? (entry.state === 'due' ? dose.logClientId : null),
+    skipReason: entry.state === 'skipped' ? (entry.skipReason ?? null) : null,
+    snoozeMin: entry.state === 'snoozed' ? (entry.snoozeMin ?? null) : null,
+    flags: [],
+  };
+  return settled({ ...dose, logs: [...dose.logs, { ...log, flags: flagsOf(dose, log, context) }] });
+}

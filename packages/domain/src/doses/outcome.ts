@@ -1,0 +1,82 @@
+import { addMinutes, type Instant, minutesBetween } from '../time/instants';
+import type { DoseLog, Outcome, PlanDose, Terms } from './records';
+
+export const UNLOGGED: Outcome = {
+  logState: 'due',
+  logClientId: null,
+  loggedAt: null,
+  skipReason: null,
+  snoozeUntil: null,
+  timingWarning: false,
+  minutesOutside: 0,
+};
+
+export function termsOf(terms: Terms): Terms {
+  const { version, name, dose, unit, route, scheduledAt, windowMin, dueUntil } = terms;
+  const { critical, callToday } = terms;
+  return {
+    version,
+    name,
+    dose,
+    unit,
+    route,
+    scheduledAt,
+    windowMin,
+    dueUntil,
+    critical,
+    callToday,
+  };
+}
+
+export function currentTerms(dose: PlanDose): Terms {
+  return dose.history.at(-1) ?? termsOf(dose);
+}
+
+/** What a screen that held this version of the order showed for the dose. */
+export function termsShown(dose: PlanDose, version: number): Terms {
+  return dose.history.findLast((terms) => terms.version <= version) ?? currentTerms(dose);
+}
+
+export function minutesEarly(terms: Terms, at: Instant): number {
+  return Math.max(0, minutesBetween(at, terms.scheduledAt) - terms.windowMin);
+}
+
+/** Whole minutes beyond the window, early or late. */
+export function minutesOutside(terms: Terms, at: Instant): number {
+  return Math.max(minutesEarly(terms, at), minutesBetween(terms.dueUntil, at));
+}
+
+function outcomeOf(dose: PlanDose, log: DoseLog): Outcome {
+  const outside =
+    log.state === 'taken' ? minutesOutside(termsShown(dose, log.shownVersion), log.loggedAt) : 0;
+  return {
+    logState: log.state,
+    logClientId: log.clientId,
+    loggedAt: log.loggedAt,
+    skipReason: log.skipReason,
+    snoozeUntil: log.snoozeMin === null ? null : addMinutes(log.loggedAt, log.snoozeMin),
+    timingWarning: outside > 0,
+    minutesOutside: outside,
+  };
+}
+
+/** Taken outranks skipped and skipped snoozed, unless a log names the one that it replaces. */
+function standingLog(dose: PlanDose): DoseLog | undefined {
+  const counted = dose.logs.filter((log) => !log.flags.includes('after_stop'));
+  const live = counted.filter((log) => !counted.some((later) => later.supersedes === log.clientId));
+  const taken = live.filter((log) => log.state === 'taken');
+  return (
+    taken.find((log) => !outcomeOf(dose, log).timingWarning) ??
+    taken[0] ??
+    live.findLast((log) => log.state === 'skipped') ??
+    live.findLast((log) => log.state === 'snoozed')
+  );
+}
+
+/** The dose as its history and logs leave it. A logged one reads as it did when she logged it. */
+export function settled(dose: PlanDose): PlanDose {
+  const log = standingLog(dose);
+  if (!log) return { ...dose, ...currentTerms(dose), ...UNLOGGED };
+  const terms = log.state === 'snoozed' ? currentTerms(dose) : termsShown(dose, log.shownVersion);
+  return { ...dose, ...terms, ...outcomeOf(dose, log) };
+}

@@ -1,0 +1,30 @@
+import { addMinutes, type Instant } from '../time/instants';
+import { minutesEarly } from './outcome';
+import type { Dose } from './records';
+import { isOver } from './standing';
+
+export const SNOOZE_MINUTES = [15, 30, 60] as const;
+
+const apart = (one: Instant, other: Instant): number =>
+  Math.abs(Date.parse(one) - Date.parse(other));
+
+/** Its window has not opened. */
+export function isEarly(dose: Dose, at: Instant): boolean {
+  return minutesEarly(dose, at) > 0;
+}
+
+/** The dose of the same medication that she took within half their scheduled gap of `at`. */
+export function takenTooClose(dose: Dose, doses: readonly Dose[], at: Instant): Dose | undefined {
+  return doses.find(
+    (other) =>
+      other.medicationId === dose.medicationId &&
+      other.id !== dose.id &&
+      other.logState === 'taken' &&
+      other.loggedAt !== null &&
+      apart(at, other.loggedAt) < apart(dose.scheduledAt, other.scheduledAt) / 2,
+  );
+}
+
+export function snoozeOutlastsWindow(dose: Dose, minutes: number, now: Instant): boolean {
+  return isOver(dose, addMinutes(now, minutes));
+}

@@ -1,0 +1,44 @@
+import { currentTerms, settled, termsOf } from '../doses/outcome';
+import type { PlanDose, Terms } from '../doses/records';
+import { isOver } from '../doses/standing';
+import { addMinutes, type Instant } from '../time/instants';
+import { dosesOf, type Moment } from './generate';
+import type { Medication } from './records';
+
+/** A dose that the edit would move into the past keeps its time, and an open one stays open. */
+function reachable(wanted: Terms, old: Terms, now: Instant): Terms {
+  const scheduledAt = wanted.scheduledAt < now ? old.scheduledAt : wanted.scheduledAt;
+  const dueUntil = addMinutes(scheduledAt, wanted.windowMin);
+  const unmoved = scheduledAt === old.scheduledAt && wanted.windowMin === old.windowMin;
+  const kept = unmoved || isOver({ dueUntil }, now);
+  return { ...wanted, scheduledAt, dueUntil: kept ? old.dueUntil : dueUntil };
+}
+
+function revised(dose: PlanDose, wanted: PlanDose | undefined, now: Instant): PlanDose | null {
+  const old = currentTerms(dose);
+  if (isOver(old, now)) return null;
+  if (!wanted) return dose.withdrawnAt === null ? { ...dose, withdrawnAt: now } : null;
+  const terms = reachable(termsOf(wanted), old, now);
+  const same = JSON.stringify({ ...terms, version: old.version }) === JSON.stringify(termsOf(old));
+  if (same) return dose.withdrawnAt === null ? null : { ...dose, withdrawnAt: null };
+  const history = [...(dose.history.length > 0 ? dose.history : [old]), terms];
+  return settled({ ...dose, history, withdrawnAt: null });
+}
+
+/**
+ * The doses to write so that those whose windows are not over follow this version of the order.
+ * A logged dose goes on reading as it did; the new terms wait in its history in case she undoes it.
+ */
+export function revisedDoses(
+  medication: Medication,
+  doses: readonly PlanDose[],
+  moment: Moment,
+): PlanDose[] {
+  const ordered = medication.status === 'active' ? dosesOf(medication, moment) : [];
+  const wanted = new Map(ordered.map((dose) => [dose.id, dose]));
+  const known = new Set(doses.map(({ id }) => id));
+  return [
+    ...doses.flatMap((dose) => revised(dose, wanted.get(dose.id), moment.now) ?? []),
+    ...ordered.filter((dose) => !known.has(dose.id) && !isOver(dose, moment.now)),
+  ];
+}

@@ -1,0 +1,54 @@
+import type { PlanDose } from '../doses/records';
+import { isLogged, isOnPlan, isOver, needsReview } from '../doses/standing';
+import { addDays, type PlainDate } from '../time/dates';
+import { addMinutes, HOUR_MIN, type Instant } from '../time/instants';
+import { dateAt, instantAt, startOfDay } from '../time/zones';
+import type { ClinicEvent, Plan } from './records';
+
+const MISSED_STAYS_MIN = 12 * HOUR_MIN;
+const NIGHT_ENDS = '06:00';
+
+export interface Today {
+  date: PlainDate;
+  /** Today's, after any from before that still need her. */
+  doses: PlanDose[];
+  /** Tomorrow's before 06:00. */
+  tonight: PlanDose[];
+  events: ClinicEvent[];
+  /** Tomorrow's first test or appointment. */
+  tomorrow: ClinicEvent | null;
+}
+
+export function todayOf(
+  plan: Pick<Plan, 'timezone' | 'cycles' | 'doses' | 'events'>,
+  now: Instant,
+): Today {
+  const zone = plan.timezone;
+  const date = dateAt(now, zone);
+  const [yesterday, nextDate] = [addDays(date, -1), addDays(date, 1)];
+  const [midnight, morning] = [startOfDay(date, zone), instantAt(nextDate, NIGHT_ENDS, zone)];
+  const open = new Set(plan.cycles.filter((cycle) => !cycle.closedAs).map(({ id }) => id));
+  const doses = plan.doses.filter((dose) => isOnPlan(dose) && open.has(dose.cycleId));
+  const eventsOn = (day: PlainDate): ClinicEvent[] =>
+    plan.events.filter(
+      (event) =>
+        open.has(event.cycleId) && event.status !== 'cancelled' && dateAt(event.at, zone) === day,
+    );
+  // One that she logs after midnight stays in sight, so that she can undo it.
+  const lingers = (dose: PlanDose): boolean =>
+    isLogged(dose)
+      ? dose.loggedAt !== null && dose.loggedAt >= midnight
+      : !isOver(dose, addMinutes(now, -MISSED_STAYS_MIN));
+  return {
+    date,
+    doses: doses.filter(
+      (dose) =>
+        dose.date === date ||
+        (dose.date === yesterday && lingers(dose)) ||
+        (dose.date < date && needsReview(dose, now)),
+    ),
+    tonight: doses.filter((dose) => dose.date === nextDate && dose.scheduledAt < morning),
+    events: eventsOn(date),
+    tomorrow: eventsOn(nextDate).find((event) => event.kind !== 'milestone') ?? null,
+  };
+}
