@@ -1,0 +1,73 @@
+import type { Migration } from '../feature';
+import { CALLER_ID, IS_MANAGER, IS_STAFF, protect } from './row-security';
+
+const STAFF_OR_SELF = `${IS_STAFF} or id = ${CALLER_ID}`;
+
+export const coreSchema: Migration = {
+  name: '001-core',
+  sql: `
+    create table clinics (
+      id uuid primary key,
+      name text not null,
+      timezone text not null,
+      urgent_phone text,
+      demo boolean not null,
+      created_at timestamptz not null
+    );
+    ${protect('clinics', { select: 'true' }, 'id')}
+
+    create table users (
+      id uuid primary key,
+      clinic_id uuid not null references clinics,
+      role text not null check (role in ('patient', 'nurse', 'doctor', 'manager')),
+      email text not null unique,
+      display_name text not null,
+      push_enabled boolean not null default true,
+      quiet_start text,
+      quiet_end text,
+      reminder_lead_min integer not null default 0,
+      language text not null default 'en',
+      created_at timestamptz not null
+    );
+    ${protect('users', { select: STAFF_OR_SELF, update: `id = ${CALLER_ID}` })}
+
+    create table sessions (
+      id uuid primary key,
+      user_id uuid not null references users on delete cascade,
+      generation integer not null,
+      grace_from integer not null,
+      rotated_at timestamptz not null
+    );
+    create index on sessions (user_id);
+    ${protect('sessions', {})}
+
+    create table patients (
+      id uuid primary key references users on delete cascade,
+      clinic_id uuid not null references clinics,
+      display_name text not null,
+      named_by_clinic boolean not null,
+      email text not null,
+      date_of_birth date,
+      record_number text,
+      phone text,
+      search_text text not null,
+      joined_at timestamptz,
+      last_activity_at timestamptz,
+      revision integer not null default 0
+    );
+    create index on patients (clinic_id, search_text, id);
+    ${protect('patients', { select: STAFF_OR_SELF, update: STAFF_OR_SELF })}
+
+    create table audit_entries (
+      id bigint generated always as identity primary key,
+      clinic_id uuid not null,
+      actor_id uuid,
+      patient_id uuid,
+      action text not null,
+      subject_id uuid,
+      at timestamptz not null
+    );
+    create index on audit_entries (patient_id, id);
+    ${protect('audit_entries', { select: IS_MANAGER })}
+  `,
+};

@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import { type Migration as Step, Migrator } from 'kysely/migration';
+import type { Migration } from '../feature';
+import { StartError } from '../start-error';
+import { coreSchema } from './core-schema';
+import type { Db } from './database';
+import { REQUEST_ROLE } from './row-security';
+
+// Roles belong to the whole cluster, so another database may be making this one at the same moment.
+const ENSURE_ROLE = `do $$ begin
+  if to_regrole('${REQUEST_ROLE}') is null then create role ${REQUEST_ROLE} nologin; end if;
+  if not exists (select from pg_auth_members
+                 where roleid = '${REQUEST_ROLE}'::regrole and pg_get_userbyid(member) = current_user
+                   and coalesce((to_jsonb(pg_auth_members)->>'set_option')::boolean, true))
+  then grant ${REQUEST_ROLE} to current_user; end if;
+exception when duplicate_object or unique_violation then null;
+end $$`;
+
+export async function migrate(root: Db, migrations: readonly Migration[]): Promise<void> {
+  await sql
+    .raw(ENSURE_ROLE)
+    .execute(root)
+    .catch((cause: unknown) => {
+      const fix = `CREATE ROLE ${REQUEST_ROLE}; GRANT ${REQUEST_ROLE} TO <the user in DATABASE_URL>;`;
+      throw new StartError(
+        `The database user cannot make roles. Have an administrator run: ${fix}`,
+        { cause },
+      );
+    });
+  const steps = [coreSchema, ...migrations].map(({ name, sql: text }): [string, Step] => [
+    name,
+    { up: async (db) => void (await sql.raw(text).execute(db)) },
+  ]);
+  const { error } = await new Migrator({
+    db: root.withoutPlugins(),
+    provider: { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) },
+    allowUnorderedMigrations: true,
+  }).migrateToLatest();
+  if (error instanceof Error) {
+    throw new StartError(`The database cannot be migrated: ${error.message}`, { cause: error });
+  }
+}

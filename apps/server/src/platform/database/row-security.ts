@@ -1,0 +1,25 @@
+/** The role that requests run as. It owns nothing and bypasses nothing. */
+export const REQUEST_ROLE = 'ivf_request';
+
+const setting = (name: string): string => `nullif(current_setting('app.${name}', true), '')`;
+
+export const CALLER_ID = `${setting('user_id')}::uuid`;
+export const CALLER_CLINIC = `${setting('clinic_id')}::uuid`;
+export const IS_STAFF = `${setting('role')} in ('nurse', 'doctor', 'manager')`;
+export const IS_CLINICIAN = `${setting('role')} in ('nurse', 'doctor')`;
+export const IS_MANAGER = `${setting('role')} = 'manager'`;
+export const IS_HERS = `patient_id = ${CALLER_ID}`;
+
+type Access = Partial<Record<'select' | 'insert' | 'update', string>>;
+
+/** SQL that lets requests do only what is listed, to rows of their own clinic that meet its condition. */
+export function protect(table: string, access: Access, clinicColumn = 'clinic_id'): string {
+  const rules = Object.entries(access).map(
+    ([command, condition]) => `
+      grant ${command} on ${table} to ${REQUEST_ROLE};
+      create policy may_${command} on ${table} for ${command}
+        ${command === 'insert' ? 'with check' : 'using'}
+        (${clinicColumn} = ${CALLER_CLINIC} and (${condition}));`,
+  );
+  return `alter table ${table} enable row level security; ${rules.join('')}`;
+}

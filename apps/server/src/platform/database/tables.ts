@@ -1,0 +1,56 @@
+import type { Clinic, Preferences, Role } from '@ivf/domain/people';
+import type { PlainDate } from '@ivf/domain/time/dates';
+import type { Instant } from '@ivf/domain/time/instants';
+import type { Generated } from 'kysely';
+
+export interface OfPatient {
+  clinicId: string;
+  patientId: string;
+}
+
+/** The tables that every request touches. Each feature adds its own to this interface. */
+export interface Tables {
+  clinics: Clinic & { demo: boolean; createdAt: Instant };
+  users: { [Key in keyof Preferences]: Generated<Preferences[Key]> } & {
+    id: string;
+    clinicId: string;
+    role: Role;
+    email: string;
+    displayName: string;
+    createdAt: Instant;
+  };
+  sessions: {
+    id: string;
+    userId: string;
+    generation: number;
+    /** The oldest generation that is still honoured just after a rotation. */
+    graceFrom: number;
+    rotatedAt: Instant;
+  };
+  patients: {
+    id: string;
+    clinicId: string;
+    displayName: string;
+    /** The clinic entered her name, so the one that she chooses does not replace it. */
+    namedByClinic: boolean;
+    email: string;
+    dateOfBirth: PlainDate | null;
+    recordNumber: string | null;
+    phone: string | null;
+    /** Name, email and record number with case and accents folded. */
+    searchText: string;
+    joinedAt: Instant | null;
+    lastActivityAt: Instant | null;
+    revision: Generated<number>;
+  };
+  auditEntries: {
+    id: Generated<number>;
+    clinicId: string;
+    actorId: string | null;
+    patientId: string | null;
+    /** The route, such as `POST /doses/:id/log`. */
+    action: string;
+    subjectId: string | null;
+    at: Instant;
+  };
+}

@@ -1,0 +1,72 @@
+import type { ParsedOf, ReplyOf, Route } from '@ivf/contract/route';
+import type { FastifyReply } from 'fastify';
+import type { Clock } from './clock';
+import type { Database } from './database/database';
+import type { MailRelay } from './mail';
+import { Refusal } from './refusal';
+import type { Settings } from './settings';
+import type { Caller, Tokens } from './tokens';
+import { asCaller, type CallerWork, type PatientRow, type Work } from './work';
+
+export interface Migration {
+  /** Migrations run in the order of their names. */
+  name: string;
+  sql: string;
+}
+
+export interface Services {
+  settings: Settings;
+  database: Database;
+  clock: Clock;
+  tokens: Tokens;
+  relay: MailRelay | null;
+  features: readonly Feature[];
+}
+
+/** One topic of the server. */
+export interface Feature {
+  migrations?: Migration[];
+  routes?: Handler[];
+  /** Each runs once a second on every node, and again at once if it returns true. */
+  sweeps?: ((services: Services) => Promise<boolean>)[];
+  /** Runs as the system before a transaction that changed the patient commits. */
+  onPatientChange?: (work: Work, patient: PatientRow) => Promise<void>;
+}
+
+export interface Exchange {
+  services: Services;
+  /** The caller whose token and role have been checked. Throws on a route open to anyone. */
+  caller: () => Caller;
+  reply: FastifyReply;
+}
+
+export interface Handler {
+  route: Route;
+  run: (exchange: Exchange, input: object) => Promise<unknown>;
+}
+
+/** For a route that opens its own transactions, as signing in does. */
+export function handleRaw<R extends Route>(
+  route: R,
+  run: (exchange: Exchange, input: ParsedOf<R>) => Promise<ReplyOf<R>>,
+): Handler {
+  return { route, run: (exchange, input) => run(exchange, input as ParsedOf<R>) };
+}
+
+export function actionOf(route: Route): string {
+  return `${route.method} ${route.path}`;
+}
+
+/** Runs the route in one transaction under the caller's row security. */
+export function handle<R extends Route>(
+  route: R,
+  run: (work: CallerWork, input: ParsedOf<R>) => Promise<ReplyOf<R> | Refusal>,
+): Handler {
+  return handleRaw(route, async ({ services, caller }, input) => {
+    const subjectId = (input as { params?: { id?: string } }).params?.id;
+    const deed = { action: actionOf(route), writes: route.method !== 'GET', subjectId };
+    const result = await asCaller(services, caller(), deed, (work) => run(work, input));
+    if (result instanceof Refusal) throw result;
+    return result;
+  });
+}

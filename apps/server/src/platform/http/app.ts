@@ -1,0 +1,70 @@
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import files from '@fastify/static';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { unavailable } from '@ivf/contract/problems';
+import Fastify, { type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { Services } from '../feature';
+import { openSockets } from '../realtime/socket';
+import { missing, Refusal } from '../refusal';
+import { sendProblem } from './errors';
+import { mount } from './mount';
+
+/** The API's routes, with no socket and no web app. */
+export async function createApi(services: Services): Promise<FastifyInstance> {
+  // Request logs are off: an address can hold a search for a patient's name.
+  const app = Fastify({
+    logger: { level: 'warn' },
+    frameworkErrors: sendProblem,
+    forceCloseConnections: true,
+  });
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendProblem);
+  await app.register(cookie);
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'IVF Companion', version: '0.1.0' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  for (const handler of services.features.flatMap((feature) => feature.routes ?? [])) {
+    mount(app, services, handler);
+  }
+  app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  app.get('/api/health', { schema: { summary: 'Whether the server is ready' } }, async () => {
+    await sql`select`.execute(services.database.root).catch(() => {
+      throw new Refusal(unavailable);
+    });
+    return { status: 'ok' };
+  });
+  return app;
+}
+
+export async function createApp(services: Services, webRoot?: string): Promise<FastifyInstance> {
+  const app = await createApi(services);
+  await app.register(websocket, { options: { maxPayload: 4096 } });
+  app.get('/api/ws', { websocket: true, schema: { hide: true } }, await openSockets(services));
+  if (webRoot) {
+    await app.register(compress, { encodings: ['gzip'] });
+    await app.register(files, { root: webRoot });
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const isPage = request.method === 'GET' && !/^\/(api|_expo|assets)(\/|$)/.test(request.url);
+    if (!webRoot || !isPage) throw missing();
+    return reply.sendFile('index.html');
+  });
+  return app;
+}

@@ -1,0 +1,54 @@
+import { forbidden, problemReply, unauthenticated } from '@ivf/contract/problems';
+import type { Route } from '@ivf/contract/route';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import { z } from 'zod';
+import type { Handler, Services } from '../feature';
+import { Refusal } from '../refusal';
+import type { Caller } from '../tokens';
+
+function statusOf(route: Route): number {
+  if (!route.reply) return 204;
+  return route.creates ? 201 : 200;
+}
+
+function schemaOf(route: Route): FastifySchema {
+  const { summary, who, params, query, body, reply = z.undefined(), problems = [] } = route;
+  const refusals = problems.map(({ status, code, detail }) => `- ${status} \`${code}\`: ${detail}`);
+  return {
+    summary,
+    description: [`For: ${[who].flat().join(', ')}.`, ...refusals].join('\n'),
+    security: who === 'anyone' ? [] : [{ bearer: [] }],
+    ...(params && { params }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    response: { [statusOf(route)]: reply, default: problemReply },
+  };
+}
+
+export function mount(app: FastifyInstance, services: Services, { route, run }: Handler): void {
+  const callers = new WeakMap<FastifyRequest, Caller>();
+  app.route({
+    method: route.method,
+    url: `/api${route.path}`,
+    schema: schemaOf(route),
+    // Before the body is read, so a stranger costs nothing and learns nothing.
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      if (route.who === 'anyone') return;
+      const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+      const caller = await services.tokens.verify(token, services.clock());
+      if (!route.who.includes(caller.role)) throw new Refusal(forbidden);
+      callers.set(request, caller);
+    },
+    async handler(request, reply) {
+      function caller(): Caller {
+        const known = callers.get(request);
+        if (!known) throw new Refusal(unauthenticated);
+        return known;
+      }
+      const { params, query, body } = request;
+      const result = await run({ services, caller, reply }, { params, query, body });
+      return reply.code(statusOf(route)).send(result);
+    },
+  });
+}

@@ -1,0 +1,18 @@
+import type { Frame } from '@ivf/contract/frames';
+import { sql } from 'kysely';
+import type { Db } from '../database/database';
+
+export const CHANNEL = 'ivf_signals';
+
+export interface Audience {
+  /** A clinic's id. */
+  staffOf?: string;
+  userId?: string;
+}
+
+/** What nodes tell each other. Any database user can read it, so it holds ids only. */
+export type Signal = { to: Audience; frame: Frame } | { endedSession: string };
+
+export async function publish(db: Db, signal: Signal): Promise<void> {
+  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(db);
+}

@@ -1,0 +1,66 @@
+import { EventEmitter } from 'node:events';
+import { clientFrame, type Frame, SOCKET_CLOSE } from '@ivf/contract/frames';
+import { isStaff } from '@ivf/domain/people';
+import type { WebSocket } from 'ws';
+import type { Services } from '../feature';
+import { asCaller } from '../work';
+import { CHANNEL, type Signal } from './signals';
+
+const AUTH_WAIT_MS = 10_000;
+const GAP = 'gap';
+
+/** Returns what to do with each new socket. */
+export async function openSockets(services: Services): Promise<(socket: WebSocket) => void> {
+  // Events are named by the id of a clinic, a user or a session.
+  const topics = new EventEmitter().setMaxListeners(0);
+  await services.database.listen(
+    CHANNEL,
+    (payload) => {
+      const signal = JSON.parse(payload) as Signal;
+      if ('endedSession' in signal) return void topics.emit(signal.endedSession);
+      for (const id of Object.values(signal.to) as string[]) topics.emit(id, signal.frame);
+    },
+    () => topics.emit(GAP),
+  );
+
+  return (socket) => {
+    const send = (frame: Frame): void => socket.send(JSON.stringify(frame));
+    const refuse = (): void => socket.close(SOCKET_CLOSE.unauthenticated);
+    const deadline = setTimeout(refuse, AUTH_WAIT_MS);
+    let greeted = false;
+
+    function follow(topic: string, listener: (frame: Frame) => void): void {
+      if (socket.readyState !== socket.OPEN) return;
+      topics.on(topic, listener);
+      socket.once('close', () => topics.off(topic, listener));
+    }
+
+    async function join(token: string): Promise<void> {
+      const caller = await services.tokens.verify(token, services.clock());
+      // Before the session is checked, so that a sign-out cannot slip in between.
+      follow(caller.sessionId, refuse);
+      await asCaller(services, caller, { action: 'socket', writes: false }, () =>
+        Promise.resolve(),
+      );
+      clearTimeout(deadline);
+      follow(caller.userId, send);
+      if (isStaff(caller.role)) follow(caller.clinicId, send);
+      follow(GAP, () => socket.close(SOCKET_CLOSE.resync));
+      send({ type: 'ready' });
+    }
+
+    socket.once('close', () => clearTimeout(deadline));
+    socket.on('message', (data: Buffer) => {
+      try {
+        const frame = clientFrame.parse(JSON.parse(data.toString()));
+        if (frame.type === 'ping') send({ type: 'pong' });
+        else if (!greeted) {
+          greeted = true;
+          join(frame.token).catch(refuse);
+        }
+      } catch {
+        socket.close(SOCKET_CLOSE.badFrame);
+      }
+    });
+  };
+}

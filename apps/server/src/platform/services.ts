@@ -1,0 +1,33 @@
+import { join } from 'node:path';
+import { type Clock, systemClock } from './clock';
+import { keptSecret, lockDataDir } from './data-dir';
+import type { Database } from './database/database';
+import { openEmbedded } from './database/embedded';
+import { migrate } from './database/migrate';
+import { openPostgres } from './database/postgres';
+import type { Feature, Services } from './feature';
+import { openRelay } from './mail';
+import type { Settings } from './settings';
+import { createTokens } from './tokens';
+
+export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
+  if (DATABASE_URL) return openPostgres(DATABASE_URL);
+  const unlock = await lockDataDir(DATA_DIR);
+  const database = await openEmbedded(join(DATA_DIR, 'database'));
+  return { ...database, close: () => database.close().then(unlock) };
+}
+
+/** Migrates the database and gathers what the features need. */
+export async function createServices(
+  settings: Settings,
+  database: Database,
+  features: readonly Feature[],
+  clock: Clock = systemClock,
+): Promise<Services> {
+  await migrate(
+    database.root,
+    features.flatMap((feature) => feature.migrations ?? []),
+  );
+  const tokens = createTokens(settings.JWT_SECRET ?? (await keptSecret(settings.DATA_DIR)));
+  return { settings, database, features, clock, tokens, relay: openRelay(settings) };
+}
