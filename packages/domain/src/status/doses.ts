@@ -1,5 +1,7 @@
-import { missedAt, stateAt } from '../doses/state';
 import type { Dose } from '../doses/records';
+import { reviewDueAt, wentWrongAt } from '../doses/review';
+import { isLogged } from '../doses/standing';
+import { missedAt, stateAt } from '../doses/state';
 import { addMinutes, DAY_MIN, earliest, type Instant } from '../time/instants';
 import { ADHERENCE_GOAL, adherenceOf, isBelowGoal, percentOf } from './adherence';
 import type { Concern } from './concern';
@@ -69,7 +71,7 @@ export function doseStanding(
       ...missed.map((dose) => missedConcern(dose, missed.length)),
       ...[...missed, ...skipped].flatMap(callTodayConcern),
       ...(isBelowGoal(adherence) ? [lowAdherence(now)] : []),
-      ...(joinedAt === null ? doses.filter(isUnlogged).map(notJoinedConcern) : []),
+      ...(joinedAt === null ? doses.filter((dose) => !isLogged(dose)).map(notJoinedConcern) : []),
     ],
     adherence: percentOf(adherence),
     skips: skipped.map(({ name, skipReason, scheduledAt }) => ({
@@ -81,29 +83,17 @@ export function doseStanding(
   };
 }
 
-function isUnlogged({ logState }: WatchedDose): boolean {
-  return logState !== 'taken' && logState !== 'skipped';
-}
-
 function turningPoints(dose: WatchedDose): Instant[] {
   return [
-    isUnlogged(dose) ? missedAt(dose) : dose.scheduledAt,
+    isLogged(dose) ? dose.scheduledAt : missedAt(dose),
     ...(dose.logState === 'taken' ? [] : [addMinutes(dose.scheduledAt, MISSED_SPAN_MIN)]),
     addMinutes(dose.scheduledAt, ADHERENCE_SPAN_MIN),
   ];
 }
 
-/** When a dose went wrong, or will: a late log does not put off the moment at which it was missed. */
-function wentWrongAt(dose: WatchedDose): Instant {
-  const missed = missedAt(dose);
-  return !isUnlogged(dose) && dose.loggedAt && dose.loggedAt < missed ? dose.loggedAt : missed;
-}
-
 function criticalConcern(dose: WatchedDose): Concern[] {
-  if (!dose.critical || (dose.logState === 'taken' && !dose.timingWarning)) return [];
-  const since = wentWrongAt(dose);
-  // Reviewing a mistaken tap in the afternoon must not excuse the real miss that night.
-  if (dose.reviewedAt !== null && dose.reviewedAt >= since) return [];
+  const since = reviewDueAt(dose);
+  if (since === null) return [];
   const reason = `Critical dose ${whatWentWrong(dose)}: ${dose.name}`;
   return [{ level: 'red', reason, since, until: null, alert: 'critical_dose', cause: dose.id }];
 }

@@ -17,8 +17,6 @@ const OFF_PLAN = [
   { flag: 'outdated', alert: 'taken_outdated', what: 'by an outdated order' },
 ] as const;
 
-export const OFF_PLAN_FLAGS: LogFlag[] = OFF_PLAN.map(({ flag }) => flag);
-
 /** She took something that her plan no longer held. Time does not cure that; a person must look. */
 export function offPlanConcerns(logs: readonly FlaggedLog[]): Concern[] {
   return logs.flatMap(({ clientId, name, receivedAt, flags }) => {

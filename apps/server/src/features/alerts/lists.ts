@@ -1,61 +1,50 @@
+import { listAlerts, listClosedAlerts } from '@ivf/contract/alerts';
+import { id, instant } from '@ivf/contract/values';
 import type { Alert } from '@ivf/domain/status/alerts';
-import type { Instant } from '@ivf/domain/time/instants';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import type { StatusDb } from '../status/database';
-import type { StatusTables } from '../status/tables';
-import type { AlertTables } from './tables';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../platform/database/pages';
+import type { Tables } from '../../platform/database/tables';
+import { handle } from '../../platform/feature';
+import type { CallerWork } from '../../platform/work';
 
-/** An alert's place in the list's order. */
-export type OpenKey = [rank: number, openedAt: Instant, id: string];
-export type ClosedKey = [closedAt: Instant, id: string];
+const openKey = z.tuple([z.int().min(0).max(2), instant, id]);
+const closedKey = z.tuple([instant, id]);
 
-interface Selection<Key> {
-  patientId?: string;
-  limit: number;
-  after?: Key;
-}
-
-type Listed = Alert & { rank: number };
-
-function alertsOf(
-  db: StatusDb,
-  clinicId: string,
+/** The alerts of the caller's clinic, or of one of its patients. */
+export function selectAlerts(
+  { db, caller }: CallerWork,
   patientId?: string,
-): SelectQueryBuilder<AlertTables & StatusTables, 'alerts' | 'statuses', Listed> {
+): SelectQueryBuilder<Tables, 'alerts' | 'patients', Alert & { rank: number }> {
   const query = db
     .selectFrom('alerts')
-    .innerJoin('statuses', 'statuses.patientId', 'alerts.patientId')
-    .select(['id', 'alerts.patientId', 'kind', 'level', 'reasons', 'alerts.rank', 'version'])
-    .select(['openedAt', 'closedAt', 'resolvedByName', 'note'])
-    .select([
-      sql<string>`status->>'displayName'`.as('displayName'),
-      sql<string | null>`status->>'phone'`.as('phone'),
-      sql<boolean>`causes = '{}'`.as('causeGone'),
-    ])
-    .where('alerts.clinicId', '=', clinicId);
-  return patientId ? query.where('alerts.patientId', '=', patientId) : query;
+    .innerJoin('patients', 'patients.id', 'alerts.patientId')
+    .select(['alerts.id', 'patientId', 'displayName', 'phone', 'kind', 'level', 'reasons', 'rank'])
+    .select(['version', 'openedAt', 'closedAt', 'resolvedByName', 'note'])
+    .select(sql<boolean>`causes = '{}'`.as('causeGone'))
+    .where('alerts.clinicId', '=', caller.clinicId);
+  return patientId ? query.where('patientId', '=', patientId) : query;
 }
 
-export function findAlert(db: StatusDb, clinicId: string, id: string): Promise<Alert | undefined> {
-  return alertsOf(db, clinicId).where('id', '=', id).executeTakeFirst();
-}
+export const openAlerts = handle(listAlerts, async (work, { query }) => {
+  const after = readCursor(query.cursor, openKey);
+  let rows = selectAlerts(work, query.patientId)
+    .where('closedAt', 'is', null)
+    .orderBy('rank')
+    .orderBy('openedAt')
+    .orderBy('alerts.id')
+    .limit(query.limit + 1);
+  if (after) rows = rows.where(sql`(rank, opened_at, alerts.id)`, '>', sql`(${sql.join(after)})`);
+  return toPage(await rows.execute(), query.limit, (row) => [row.rank, row.openedAt, row.id]);
+});
 
-export function openAlerts(
-  db: StatusDb,
-  clinicId: string,
-  { patientId, limit, after }: Selection<OpenKey>,
-): Promise<Listed[]> {
-  let query = alertsOf(db, clinicId, patientId).where('closedAt', 'is', null);
-  if (after) query = query.where(sql`(alerts.rank, opened_at, id)`, '>', sql`(${sql.join(after)})`);
-  return query.orderBy('alerts.rank').orderBy('openedAt').orderBy('id').limit(limit).execute();
-}
-
-export function closedAlerts(
-  db: StatusDb,
-  clinicId: string,
-  { patientId, limit, after }: Selection<ClosedKey>,
-): Promise<Alert[]> {
-  let query = alertsOf(db, clinicId, patientId).where('closedAt', 'is not', null);
-  if (after) query = query.where(sql`(closed_at, id)`, '<', sql`(${sql.join(after)})`);
-  return query.orderBy('closedAt', 'desc').orderBy('id', 'desc').limit(limit).execute();
-}
+export const closedAlerts = handle(listClosedAlerts, async (work, { query }) => {
+  const before = readCursor(query.cursor, closedKey);
+  let rows = selectAlerts(work, query.patientId)
+    .where('closedAt', 'is not', null)
+    .orderBy('closedAt', 'desc')
+    .orderBy('alerts.id', 'desc')
+    .limit(query.limit + 1);
+  if (before) rows = rows.where(sql`(closed_at, alerts.id)`, '<', sql`(${sql.join(before)})`);
+  return toPage(await rows.execute(), query.limit, (row) => [row.closedAt, row.id]);
+});

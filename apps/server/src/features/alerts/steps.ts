@@ -1,11 +1,12 @@
 import { ALERT_RULES, type AlertStep, type Grounds } from '@ivf/domain/status/alerts';
 import type { Instant } from '@ivf/domain/time/instants';
 import { sql } from 'kysely';
-import type { PatientRef, StatusDb } from '../status/database';
+import type { Db } from '../../platform/database/database';
+import type { OfPatient } from '../../platform/database/tables';
 
-export type OpenAlert = Grounds & { id: string };
+type OpenAlert = Grounds & { id: string };
 
-export function openAlertsOf(db: StatusDb, patientId: string): Promise<OpenAlert[]> {
+export function openAlertsOf(db: Db, patientId: string): Promise<OpenAlert[]> {
   return db
     .selectFrom('alerts')
     .select(['id', 'kind', 'level', 'reasons', 'causes'])
@@ -20,8 +21,8 @@ function rankOf({ kind, level }: Grounds): number {
 }
 
 export async function applyStep(
-  db: StatusDb,
-  { clinicId, patientId }: PatientRef,
+  db: Db,
+  { clinicId, patientId }: OfPatient,
   step: AlertStep<OpenAlert>,
   now: Instant,
 ): Promise<void> {

@@ -1,44 +1,49 @@
 import type { Grounds } from '@ivf/domain/status/alerts';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Generated } from 'kysely';
+import { IS_CLINICIAN, IS_STAFF, protect } from '../../platform/database/row-security';
+import type { Migration } from '../../platform/feature';
 
-export interface AlertTables {
-  alerts: Grounds & {
-    id: Generated<string>;
-    clinicId: string;
-    patientId: string;
-    /** Critical doses are 0, other reds 1 and ambers 2. */
-    rank: number;
-    version: Generated<number>;
-    openedAt: Instant;
-    closedAt: Instant | null;
-    resolvedBy: string | null;
-    resolvedByName: string | null;
-    note: string | null;
-  };
+declare module '../../platform/database/tables' {
+  interface Tables {
+    alerts: Grounds &
+      OfPatient & {
+        id: Generated<string>;
+        /** Critical doses are 0, other reds 1 and ambers 2. */
+        rank: number;
+        version: Generated<number>;
+        openedAt: Instant;
+        closedAt: Instant | null;
+        resolvedBy: string | null;
+        resolvedByName: string | null;
+        note: string | null;
+      };
+  }
 }
 
-export const alertTablesSql = `
-  CREATE TABLE alerts (
-    id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-    clinic_id uuid NOT NULL REFERENCES clinics,
-    patient_id uuid NOT NULL REFERENCES patients ON DELETE CASCADE,
-    kind text NOT NULL,
-    level text NOT NULL,
-    reasons text[] NOT NULL,
-    causes text[] NOT NULL,
-    rank smallint NOT NULL,
-    version integer NOT NULL DEFAULT 1,
-    opened_at timestamptz NOT NULL,
-    closed_at timestamptz,
-    resolved_by uuid REFERENCES users,
-    resolved_by_name text,
-    note text
-  );
-  CREATE UNIQUE INDEX alerts_one_open ON alerts (patient_id, kind) WHERE closed_at IS NULL;
-  CREATE INDEX alerts_in_order ON alerts (clinic_id, rank, opened_at, id) WHERE closed_at IS NULL;
-  CREATE INDEX alerts_closed ON alerts (clinic_id, closed_at, id) WHERE closed_at IS NOT NULL;
-  CREATE INDEX alerts_by_patient ON alerts (patient_id, closed_at, id);
-
-  ALTER TABLE alerts ENABLE ROW LEVEL SECURITY;
-`;
+export const alertSchema: Migration = {
+  name: '031-alerts',
+  sql: `
+    create table alerts (
+      id uuid primary key default gen_random_uuid(),
+      clinic_id uuid not null,
+      patient_id uuid not null references patients on delete cascade,
+      kind text not null,
+      level text not null,
+      reasons text[] not null,
+      causes text[] not null,
+      rank smallint not null,
+      version integer not null default 1,
+      opened_at timestamptz not null,
+      closed_at timestamptz,
+      resolved_by uuid references users,
+      resolved_by_name text,
+      note text
+    );
+    create unique index on alerts (patient_id, kind) where closed_at is null;
+    create index on alerts (clinic_id, rank, opened_at, id) where closed_at is null;
+    create index on alerts (clinic_id, closed_at, id) where closed_at is not null;
+    create index on alerts (patient_id, closed_at, id);
+    ${protect('alerts', { select: IS_STAFF, update: IS_CLINICIAN })}
+  `,
+};

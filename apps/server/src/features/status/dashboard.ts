@@ -1,35 +1,37 @@
-import type { LevelCounts } from '@ivf/contract/status';
+import { getDashboard, type LevelCounts } from '@ivf/contract/status';
+import { freeText, id } from '@ivf/contract/values';
 import { type Level, LEVELS } from '@ivf/domain/status/concern';
-import type { PatientStatus } from '@ivf/domain/status/status';
 import { sql } from 'kysely';
-import type { StatusDb } from './database';
+import { z } from 'zod';
+import type { Db } from '../../platform/database/database';
+import { readCursor, toPage } from '../../platform/database/pages';
+import { handle, type Services } from '../../platform/feature';
 
-/** A row's place in the dashboard's order. */
-export type RowKey = [rank: number, sortName: string, patientId: string];
+const rowKey = z.tuple([z.int().min(0).max(LEVELS.length), freeText(1000), id]);
 
-export async function dashboardRows(
-  db: StatusDb,
-  clinicId: string,
-  page: { level?: Level; limit: number; after?: RowKey },
-): Promise<{ item: PatientStatus; key: RowKey }[]> {
-  let query = db
+export const dashboard = handle(getDashboard, async ({ db, caller }, { query }) => {
+  const after = readCursor(query.cursor, rowKey);
+  let rows = db
     .selectFrom('statuses')
     .select(['status', 'rank', 'sortName', 'patientId'])
-    .where('clinicId', '=', clinicId);
-  if (page.level) query = query.where('rank', '=', LEVELS.indexOf(page.level));
-  if (page.after) {
-    query = query.where(sql`(rank, sort_name, patient_id)`, '>', sql`(${sql.join(page.after)})`);
-  }
-  const rows = await query
+    .where('clinicId', '=', caller.clinicId)
     .orderBy('rank')
     .orderBy('sortName')
     .orderBy('patientId')
-    .limit(page.limit)
-    .execute();
-  return rows.map((row) => ({ item: row.status, key: [row.rank, row.sortName, row.patientId] }));
-}
+    .limit(query.limit + 1);
+  if (query.level) rows = rows.where('rank', '=', LEVELS.indexOf(query.level));
+  if (after) rows = rows.where(sql`(rank, sort_name, patient_id)`, '>', sql`(${sql.join(after)})`);
 
-export async function levelCounts(db: StatusDb, clinicId: string): Promise<LevelCounts> {
+  const [found, counts] = await Promise.all([rows.execute(), levelCounts(db, caller.clinicId)]);
+  const { items, next } = toPage(found, query.limit, (row) => [
+    row.rank,
+    row.sortName,
+    row.patientId,
+  ]);
+  return { items: items.map(({ status }) => status), next, counts };
+});
+
+async function levelCounts(db: Db, clinicId: string): Promise<LevelCounts> {
   const [folded, recent] = [db.selectFrom('statusCounts'), db.selectFrom('statusCountChanges')];
   const tallies = await folded
     .select(['rank', 'patients'])
@@ -41,16 +43,17 @@ export async function levelCounts(db: StatusDb, clinicId: string): Promise<Level
   return { red: count('red'), amber: count('amber'), green: count('green') };
 }
 
-/** Keeps the changes that `levelCounts` has to add up to those since the last sweep. */
-export async function foldCounts(db: StatusDb): Promise<void> {
+/** Keeps the changes that a dashboard has to add up to those since the last sweep. */
+export async function foldCounts({ database }: Services): Promise<boolean> {
   await sql`
-    WITH changes AS (
-      DELETE FROM status_count_changes
-      WHERE ctid = ANY (ARRAY(SELECT ctid FROM status_count_changes FOR UPDATE SKIP LOCKED))
-      RETURNING *
+    with changes as (
+      delete from status_count_changes
+      where ctid = any (array(select ctid from status_count_changes for update skip locked))
+      returning *
     )
-    INSERT INTO status_counts
-    SELECT clinic_id, rank, sum(patients) FROM changes GROUP BY 1, 2 ORDER BY 1, 2
-    ON CONFLICT (clinic_id, rank) DO UPDATE SET patients = status_counts.patients + excluded.patients
-  `.execute(db);
+    insert into status_counts
+    select clinic_id, rank, sum(patients) from changes group by 1, 2 order by 1, 2
+    on conflict (clinic_id, rank) do update set patients = status_counts.patients + excluded.patients
+  `.execute(database.root);
+  return false;
 }

@@ -2,6 +2,8 @@ import type { Decisions } from '@ivf/domain/status/light';
 import type { PatientStatus } from '@ivf/domain/status/status';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Generated, JSONColumnType } from 'kysely';
+import { IS_STAFF, protect } from '../../platform/database/row-security';
+import type { Migration } from '../../platform/feature';
 
 interface Tally {
   clinicId: string;
@@ -9,56 +11,60 @@ interface Tally {
   patients: number;
 }
 
-export interface StatusTables {
-  statuses: {
-    patientId: string;
-    clinicId: string;
-    status: JSONColumnType<PatientStatus>;
-    decisions: JSONColumnType<Decisions>;
-    checkAt: Instant | null;
-    /** The place of her `sortLevel` in `LEVELS`. */
-    rank: number;
-    sortName: Generated<string>;
-  };
-  statusCounts: Tally;
-  statusCountChanges: Tally;
+declare module '../../platform/database/tables' {
+  interface Tables {
+    statuses: OfPatient & {
+      status: JSONColumnType<PatientStatus>;
+      decisions: JSONColumnType<Decisions>;
+      checkAt: Instant | null;
+      /** The place of her `sortLevel` in `LEVELS`. */
+      rank: number;
+      sortName: Generated<string>;
+    };
+    statusCounts: Tally;
+    statusCountChanges: Tally;
+  }
 }
 
-export const statusTablesSql = `
-  CREATE TABLE statuses (
-    patient_id uuid PRIMARY KEY REFERENCES patients ON DELETE CASCADE,
-    clinic_id uuid NOT NULL REFERENCES clinics,
-    status jsonb NOT NULL,
-    decisions jsonb NOT NULL,
-    check_at timestamptz,
-    rank smallint NOT NULL,
-    sort_name text NOT NULL GENERATED ALWAYS AS (lower(status->>'displayName')) STORED
-  );
-  CREATE INDEX statuses_due ON statuses (check_at) WHERE check_at IS NOT NULL;
-  CREATE INDEX statuses_in_order ON statuses (clinic_id, rank, sort_name, patient_id);
+export const statusSchema: Migration = {
+  name: '030-status',
+  sql: `
+    create table statuses (
+      patient_id uuid primary key references patients on delete cascade,
+      clinic_id uuid not null,
+      status jsonb not null,
+      decisions jsonb not null,
+      check_at timestamptz,
+      rank smallint not null,
+      sort_name text not null generated always as (lower(status->>'displayName')) stored
+    );
+    create index on statuses (check_at) where check_at is not null;
+    create index on statuses (clinic_id, rank, sort_name, patient_id);
+    ${protect('statuses', { select: IS_STAFF })}
 
-  CREATE TABLE status_counts (
-    clinic_id uuid NOT NULL REFERENCES clinics,
-    rank smallint NOT NULL,
-    patients integer NOT NULL,
-    PRIMARY KEY (clinic_id, rank)
-  );
-  -- Writers append here and a sweep folds it in, so that patients never queue for a shared counter.
-  CREATE TABLE status_count_changes (LIKE status_counts);
-  CREATE INDEX status_count_changes_by_clinic ON status_count_changes (clinic_id);
+    create table status_counts (
+      clinic_id uuid not null,
+      rank smallint not null,
+      patients integer not null,
+      primary key (clinic_id, rank)
+    );
+    ${protect('status_counts', { select: IS_STAFF })}
 
-  CREATE FUNCTION count_status() RETURNS trigger LANGUAGE plpgsql AS $$
-  BEGIN
-    IF TG_OP <> 'INSERT' THEN INSERT INTO status_count_changes VALUES (OLD.clinic_id, OLD.rank, -1); END IF;
-    IF TG_OP <> 'DELETE' THEN INSERT INTO status_count_changes VALUES (NEW.clinic_id, NEW.rank, 1); END IF;
-    RETURN NULL;
-  END $$;
-  CREATE TRIGGER count_status AFTER INSERT OR DELETE ON statuses
-    FOR EACH ROW EXECUTE FUNCTION count_status();
-  CREATE TRIGGER recount_status AFTER UPDATE ON statuses
-    FOR EACH ROW WHEN (OLD.rank <> NEW.rank) EXECUTE FUNCTION count_status();
+    -- Writers append here and a sweep folds it in, so that patients never queue for one counter.
+    create table status_count_changes (like status_counts);
+    create index on status_count_changes (clinic_id);
+    ${protect('status_count_changes', { select: IS_STAFF })}
 
-  ALTER TABLE statuses ENABLE ROW LEVEL SECURITY;
-  ALTER TABLE status_counts ENABLE ROW LEVEL SECURITY;
-  ALTER TABLE status_count_changes ENABLE ROW LEVEL SECURITY;
-`;
+    create function count_status() returns trigger language plpgsql as $$ begin
+      if tg_op <> 'INSERT' then insert into status_count_changes values (old.clinic_id, old.rank, -1); end if;
+      if tg_op <> 'DELETE' then insert into status_count_changes values (new.clinic_id, new.rank, 1); end if;
+      return null;
+    end $$;
+    create trigger count_status after insert or delete on statuses
+      for each row execute function count_status();
+    create trigger recount_status after update on statuses
+      for each row when (old.rank <> new.rank) execute function count_status();
+
+    create index on dose_logs (patient_id) where flags <> '{}';
+  `,
+};

@@ -1,0 +1,40 @@
+import { alertChanged, alertClosed, resolveAlert } from '@ivf/contract/alerts';
+import { ALERT_RULES } from '@ivf/domain/status/alerts';
+import { causeOf } from '@ivf/domain/status/concern';
+import { withResolved } from '@ivf/domain/status/light';
+import { handle } from '../../platform/feature';
+import { missing, Refusal } from '../../platform/refusal';
+import { callerName } from '../status/caller-name';
+import { refreshStatus } from '../status/refresh';
+import { selectAlerts } from './lists';
+
+export const resolve = handle(resolveAlert, async (work, { params, body }) => {
+  const { db, now, caller } = work;
+  const read = selectAlerts(work).select('causes').where('alerts.id', '=', params.id);
+  const { patientId, kind } = await read.executeTakeFirstOrThrow(missing);
+  // A dose that has been reviewed leaves her Today, so she has to hear of it.
+  const reviews = ALERT_RULES[kind].resolving === 'reviews';
+  const patient = await (reviews ? work.changePlan : work.changeRecord)(patientId);
+
+  // Until her row was locked, the alert could still change.
+  const [{ causes, ...alert }, resolvedByName] = await Promise.all([
+    read.executeTakeFirstOrThrow(missing),
+    callerName(work),
+  ]);
+  if (alert.closedAt) throw new Refusal(alertClosed);
+  if ((body.version ?? alert.version) !== alert.version) throw new Refusal(alertChanged);
+
+  const closing = { closedAt: now, resolvedBy: caller.userId, resolvedByName, note: body.note };
+  await db.updateTable('alerts').set(closing).where('id', '=', alert.id).execute();
+  if (reviews && causes.length > 0) {
+    await db
+      .updateTable('doses')
+      .set({ reviewedAt: now })
+      .where('id', 'in', causes.map(causeOf))
+      .execute();
+  }
+  await work.privileged(() =>
+    refreshStatus(work, patient, ({ decisions }) => withResolved(decisions, causes)),
+  );
+  return { ...alert, ...closing };
+});

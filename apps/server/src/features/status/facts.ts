@@ -1,0 +1,78 @@
+import { isOnPlan } from '@ivf/domain/doses/standing';
+import { currentCycle, cycleDay } from '@ivf/domain/plans/cycles';
+import { type WatchedDose, watchedSpan } from '@ivf/domain/status/doses';
+import { type FlaggedLog, offPlanConcerns } from '@ivf/domain/status/flags';
+import type { Facts } from '@ivf/domain/status/status';
+import type { Instant } from '@ivf/domain/time/instants';
+import { dateAt } from '@ivf/domain/time/zones';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import type { PatientRow, Work } from '../../platform/work';
+
+/** All that her status follows from, in one batch of reads. */
+export async function readFacts({ db, now }: Work, patient: PatientRow): Promise<Facts> {
+  const { id: patientId, displayName, phone, lastActivityAt, joinedAt, timezone } = patient;
+  const [doses, flagged, cycles] = await Promise.all([
+    watchedDoses(db, patientId, now),
+    flaggedLogs(db, patientId),
+    db
+      .selectFrom('cycles')
+      .select(['startDate', 'closedAs'])
+      .where('patientId', '=', patientId)
+      .execute(),
+  ]);
+  const today = dateAt(now, timezone);
+  const cycle = currentCycle(cycles, today);
+  return {
+    particulars: {
+      patientId,
+      displayName,
+      phone,
+      lastActivityAt,
+      cycleDay: cycle && cycleDay(cycle, today),
+    },
+    zone: timezone,
+    joinedAt,
+    hasOpenCycle: cycle !== null,
+    doses,
+    concerns: offPlanConcerns(flagged),
+  };
+}
+
+async function watchedDoses(db: Db, patientId: string, now: Instant): Promise<WatchedDose[]> {
+  const { after, until } = watchedSpan(now);
+  const doses = await db
+    .selectFrom('doses')
+    .select(['id', 'name', 'scheduledAt', 'dueUntil', 'critical', 'callToday', 'withdrawnAt'])
+    .select(['logState', 'loggedAt', 'skipReason', 'timingWarning', 'minutesOutside', 'reviewedAt'])
+    .where('patientId', '=', patientId)
+    .where(
+      sql<boolean>`(critical or (scheduled_at > ${after} and (scheduled_at <= ${until} or log_state = 'skipped')))`,
+    )
+    .orderBy('scheduledAt')
+    .orderBy('id')
+    .execute();
+  return doses.filter(isOnPlan);
+}
+
+function flaggedLogs(db: Db, patientId: string): Promise<FlaggedLog[]> {
+  return db
+    .selectFrom('doseLogs as log')
+    .innerJoin('doses', 'doses.id', 'log.doseId')
+    .select(['log.clientId', 'doses.name', 'log.receivedAt', 'log.flags'])
+    .where('log.patientId', '=', patientId)
+    .where('log.state', '=', 'taken')
+    .where(sql<boolean>`log.flags <> '{}'`)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('doseLogs as later')
+            .select('later.seq')
+            .whereRef('later.doseId', '=', 'log.doseId')
+            .whereRef('later.supersedes', '=', 'log.clientId'),
+        ),
+      ),
+    )
+    .orderBy('log.seq')
+    .execute();
+}

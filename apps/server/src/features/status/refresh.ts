@@ -1,0 +1,93 @@
+import { isDeepStrictEqual } from 'node:util';
+import { alertSteps } from '@ivf/domain/status/alerts';
+import { LEVELS } from '@ivf/domain/status/concern';
+import { type Decisions, NO_DECISIONS } from '@ivf/domain/status/light';
+import { type PatientStatus, statusOf, type Verdict } from '@ivf/domain/status/status';
+import type { Db } from '../../platform/database/database';
+import type { OfPatient } from '../../platform/database/tables';
+import type { Services } from '../../platform/feature';
+import { asSystem, type PatientRow, type Work } from '../../platform/work';
+import { applyStep, openAlertsOf } from '../alerts/steps';
+import { readFacts } from './facts';
+
+const SWEEP_BATCH = 50;
+
+/**
+ * Brings her stored status and alerts up to date, writing only what differs. It runs as the
+ * system, under the lock on her row. `decide` adds what staff have just decided about her.
+ */
+export async function refreshStatus(
+  work: Work,
+  patient: PatientRow,
+  decide?: (asItStands: Verdict) => Decisions,
+): Promise<PatientStatus> {
+  const { db, now } = work;
+  const whose = { clinicId: patient.clinicId, patientId: patient.id };
+  const [facts, alerts, before] = await Promise.all([
+    readFacts(work, patient),
+    openAlertsOf(db, patient.id),
+    db
+      .selectFrom('statuses')
+      .select(['status', 'decisions', 'checkAt'])
+      .where('patientId', '=', patient.id)
+      .executeTakeFirst(),
+  ]);
+
+  const asItStands = statusOf(facts, before?.decisions ?? NO_DECISIONS, now);
+  const { current, ...after } = decide ? statusOf(facts, decide(asItStands), now) : asItStands;
+  const steps = alertSteps(alerts, current, after.decisions.resolved);
+  const shows = steps.length > 0 || !isDeepStrictEqual(before?.status, after.status);
+
+  await Promise.all([
+    ...steps.map((step) => applyStep(db, whose, step, now)),
+    ...(isDeepStrictEqual(before, after) ? [] : [storeStatus(db, whose, after)]),
+    ...(shows || decide ? [announceStatus(work, whose)] : []),
+  ]);
+  return after.status;
+}
+
+function announceStatus(work: Work, { clinicId, patientId }: OfPatient): Promise<void> {
+  return work.announce({ staffOf: clinicId }, { type: 'status.changed', patientId });
+}
+
+async function storeStatus(
+  db: Db,
+  whose: OfPatient,
+  { status, decisions, checkAt }: Omit<Verdict, 'current'>,
+): Promise<void> {
+  const values = {
+    status: JSON.stringify(status),
+    decisions: JSON.stringify(decisions),
+    rank: LEVELS.indexOf(status.sortLevel),
+    checkAt,
+  };
+  await db
+    .insertInto('statuses')
+    .values({ ...whose, ...values })
+    .onConflict((conflict) => conflict.column('patientId').doUpdateSet(values))
+    .execute();
+}
+
+/**
+ * Refreshes those whose status may have changed with time. A patient who is being written to is
+ * passed over: that write refreshes her, or leaves her for the next sweep.
+ */
+export function sweepStatuses(services: Services): Promise<boolean> {
+  return asSystem(services, async (work) => {
+    const due = await work.db
+      .selectFrom('statuses')
+      .innerJoin('patients', 'patients.id', 'statuses.patientId')
+      .innerJoin('clinics', 'clinics.id', 'patients.clinicId')
+      .selectAll('patients')
+      .select('clinics.timezone')
+      .where('checkAt', '<=', work.now)
+      .orderBy('checkAt')
+      .limit(SWEEP_BATCH)
+      // Locking her status too makes a node that comes second see that she is no longer due.
+      .forNoKeyUpdate(['patients', 'statuses'])
+      .skipLocked()
+      .execute();
+    await Promise.all(due.map((patient) => refreshStatus(work, patient)));
+    return due.length === SWEEP_BATCH;
+  });
+}
