@@ -16,7 +16,6 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/{src,test}/**/*.test.ts'],
-          globalSetup: ['apps/server/test/template.ts'],
           setupFiles: ['packages/domain/test/seed.ts'],
           testTimeout: 120_000,
           hookTimeout: 120_000,

@@ -1,3 +1,4 @@
+import type { SignedIn } from '@ivf/contract/auth';
 import type { InputOf, ReplyOf, Route } from '@ivf/contract/route';
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 import { actionOf, type Services } from '../feature';
@@ -43,4 +44,8 @@ export function localClient(app: FastifyInstance, { tokens, clock }: Services): 
       return (route.reply ? reply.json() : undefined) as ReplyOf<typeof route>;
     },
   };
+}
+
+export function callerOf({ user, sessionId }: SignedIn): Caller {
+  return { userId: user.id, clinicId: user.clinicId, role: user.role, sessionId };
 }

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import type { Clinic } from '@ivf/domain/people';
+import type { Db } from '../../platform/database/database';
+import type { Tokens } from '../../platform/tokens';
+import { audit, type Work } from '../../platform/work';
+import { invite } from './invites';
+
+/** What the set-up link's token is the seal of. */
+export const SETUP = 'set-up';
+
+export async function createClinic(
+  work: Work,
+  tokens: Tokens,
+  { managerEmail: email, ...clinic }: Omit<Clinic, 'id'> & { managerEmail: string; demo: boolean },
+): Promise<{ clinicId: string; inviteCode: string }> {
+  const clinicId = randomUUID();
+  await work.db
+    .insertInto('clinics')
+    .values({ id: clinicId, ...clinic, createdAt: work.now })
+    .execute();
+  const { code } = await invite(work, tokens, {
+    clinicId,
+    email,
+    role: 'manager',
+    displayName: null,
+  });
+  await audit(work, { action: 'clinic created' }, { clinicId, userId: null });
+  return { clinicId, inviteCode: code };
+}
+
+/** The set-up link works until there is a real clinic. */
+export async function needsSetup(db: Db): Promise<boolean> {
+  return !(await db
+    .selectFrom('clinics')
+    .select('id')
+    .where('demo', '=', false)
+    .limit(1)
+    .executeTakeFirst());
+}

@@ -1,0 +1,82 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { emailTaken, inviteExpired, inviteUnknown } from '@ivf/contract/auth';
+import type { Role } from '@ivf/domain/people';
+import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
+import { Refusal } from '../../platform/refusal';
+import type { Tokens } from '../../platform/tokens';
+import { audit, type Work } from '../../platform/work';
+import { markJoined } from '../patients/identity';
+import { type Issued, openSession } from './sessions';
+
+const VALID_MIN = 7 * DAY_MIN;
+/** No 0, O, 1, I or L, which are read as each other. */
+const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+const sealOf = (tokens: Tokens, code: string): string =>
+  tokens.seal(`invite ${code.replace(/[\s\p{Pd}]/gu, '').toUpperCase()}`);
+
+interface Invitee {
+  clinicId: string;
+  email: string;
+  role: Role;
+  displayName: string | null;
+}
+
+/** The user exists from this moment. Inviting her again before she joins replaces the code. */
+export async function invite(
+  { db, now }: Work,
+  tokens: Tokens,
+  { clinicId, email, role, displayName }: Invitee,
+): Promise<{ userId: string; code: string; expiresAt: Instant }> {
+  await db
+    .insertInto('users')
+    .values({
+      id: randomUUID(),
+      clinicId,
+      email,
+      role,
+      displayName: displayName ?? email,
+      createdAt: now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { id: userId } = await db
+    .selectFrom('users')
+    .select('id')
+    .where((row) => row.and({ email, clinicId, role }))
+    .executeTakeFirstOrThrow(() => new Refusal(emailTaken));
+  const code = Array.from({ length: 8 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+  const fresh = { codeSeal: sealOf(tokens, code), expiresAt: addMinutes(now, VALID_MIN) };
+  await db
+    .insertInto('invites')
+    .values({ userId, clinicId, ...fresh })
+    .onConflict((conflict) =>
+      conflict.column('userId').doUpdateSet(fresh).where('invites.usedAt', 'is', null),
+    )
+    .returning('userId')
+    .executeTakeFirstOrThrow(() => new Refusal(emailTaken));
+  return { userId, code, expiresAt: fresh.expiresAt };
+}
+
+export async function acceptInvite(
+  work: Work,
+  tokens: Tokens,
+  { code, passwordHash, displayName }: { code: string; passwordHash: string; displayName: string },
+): Promise<Issued> {
+  const { db, now } = work;
+  const { userId, clinicId, expiresAt } = await db
+    .updateTable('invites')
+    .set({ usedAt: now })
+    .where('codeSeal', '=', sealOf(tokens, code))
+    .where('usedAt', 'is', null)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new Refusal(inviteUnknown));
+  if (now >= expiresAt) throw new Refusal(inviteExpired);
+  await db.insertInto('credentials').values({ userId, passwordHash, consentedAt: now }).execute();
+  await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
+  const issued = await openSession(work, tokens, userId);
+  const isPatient = issued.user.role === 'patient';
+  if (isPatient) await markJoined(work, userId, displayName);
+  await audit(work, { action: 'invite accepted' }, { clinicId, userId }, isPatient ? [userId] : []);
+  return issued;
+}

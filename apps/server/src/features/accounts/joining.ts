@@ -1,0 +1,68 @@
+import { register, setupClosed, setUpClinic } from '@ivf/contract/auth';
+import { createInvite } from '@ivf/contract/patients';
+import { hash } from '@node-rs/argon2';
+import { sql } from 'kysely';
+import { actionOf, handleRaw } from '../../platform/feature';
+import { Refusal } from '../../platform/refusal';
+import { asCaller, asSystem } from '../../platform/work';
+import { enrol } from '../patients/identity';
+import { limitFailures } from './attempts';
+import { createClinic, needsSetup, SETUP } from './clinics';
+import { handOver } from './cookie';
+import { acceptInvite, invite } from './invites';
+import { mailerOf, queueInviteMail } from './mailer';
+
+export const joiningRoutes = [
+  handleRaw(createInvite, async ({ services, caller }, { body }) => {
+    const { clinicId } = caller();
+    const deed = { action: actionOf(createInvite), writes: true };
+    // An email is unique across clinics, which row security would hide.
+    const { userId, code, expiresAt } = await asCaller(services, caller(), deed, (work) =>
+      work.privileged(async () => {
+        const made = await invite(work, services.tokens, { ...body, clinicId });
+        if (body.role === 'patient') await enrol(work, { ...body, id: made.userId, clinicId });
+        await queueInviteMail(work, made.userId, body.email, made.code);
+        return made;
+      }),
+    );
+    const sent = await mailerOf(services).sendInvite(body.email, code);
+    return {
+      id: userId,
+      code,
+      sent,
+      expiresAt,
+      patientId: body.role === 'patient' ? userId : undefined,
+    };
+  }),
+
+  handleRaw(register, (exchange, { body }) => {
+    const { services, reply } = exchange;
+    return limitFailures(services, { of: reply.request.ip, failures: 30 }, async () => {
+      const passwordHash = await hash(body.password);
+      const issued = await asSystem(services, (work) =>
+        acceptInvite(work, services.tokens, { ...body, passwordHash }),
+      );
+      return handOver(exchange, issued, body.cookie);
+    });
+  }),
+
+  handleRaw(setUpClinic, async (exchange, { body }) => {
+    const { tokens } = exchange.services;
+    if (!tokens.isSeal(body.token, SETUP)) throw new Refusal(setupClosed);
+    const { name, timezone, urgentPhone, email: managerEmail, displayName } = body;
+    const passwordHash = await hash(body.password);
+    const issued = await asSystem(exchange.services, async (work) => {
+      await sql`lock table clinics in share row exclusive mode`.execute(work.db);
+      if (!(await needsSetup(work.db))) throw new Refusal(setupClosed);
+      const made = await createClinic(work, tokens, {
+        name,
+        timezone,
+        urgentPhone,
+        managerEmail,
+        demo: false,
+      });
+      return acceptInvite(work, tokens, { code: made.inviteCode, passwordHash, displayName });
+    });
+    return handOver(exchange, issued, body.cookie);
+  }),
+];

@@ -1,0 +1,20 @@
+import type { Feature } from '../platform/feature';
+import { accounts } from './accounts';
+import { alerts } from './alerts';
+import { doses } from './doses';
+import { medications } from './medications';
+import { notifications } from './notifications';
+import { patients } from './patients';
+import { plans } from './plans';
+import { status } from './status';
+
+export const features: Feature[] = [
+  accounts,
+  patients,
+  plans,
+  medications,
+  doses,
+  notifications,
+  status,
+  alerts,
+];

@@ -1,0 +1,39 @@
+import type { Medication } from '@ivf/domain/orders/records';
+import { catalogue } from '@ivf/domain/wording';
+import type { PatientRow, Work } from '../../platform/work';
+import { outboxPush } from '../notifications/push';
+import { applyMedication } from './store';
+
+const stopNotice = catalogue({
+  en: (name: string) => `Your clinic stopped ${name}`,
+  es: (name) => `Tu clínica suspendió ${name}`,
+});
+
+export async function stop(
+  work: Work,
+  patient: PatientRow,
+  medication: Medication,
+  reason: string,
+): Promise<Medication> {
+  if (medication.status === 'stopped') return medication;
+  const stopped: Medication = {
+    ...medication,
+    status: 'stopped',
+    stoppedAt: work.now,
+    stopReason: reason,
+  };
+  await applyMedication(work, patient, stopped);
+  const { id: patientId, clinicId } = patient;
+  const { language } = await work.db
+    .selectFrom('users')
+    .select('language')
+    .where('id', '=', patientId)
+    .executeTakeFirstOrThrow();
+  const notice = stopNotice[language](medication.name);
+  await outboxPush(work, clinicId).send(patientId, notice, notice);
+  await work.announce(
+    { staffOf: clinicId, userId: patientId },
+    { type: 'medication.stopped', patientId, medicationId: medication.id },
+  );
+  return stopped;
+}

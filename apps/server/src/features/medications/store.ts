@@ -1,0 +1,82 @@
+import type { Medication, Order } from '@ivf/domain/orders/records';
+import { revisedDoses } from '@ivf/domain/orders/revise';
+import { regimenOf } from '@ivf/domain/orders/schedule';
+import { addDays, type PlainDate } from '@ivf/domain/time/dates';
+import { dateAt, startOfDay } from '@ivf/domain/time/zones';
+import type { CallerWork, PatientRow, Work } from '../../platform/work';
+import { readDoses, saveDoses } from '../doses/store';
+import { ofPatient, ownerOf } from '../plans/owner';
+
+export async function changeMedication(
+  work: Work,
+  id: string,
+): Promise<{ patient: PatientRow; medication: Medication }> {
+  const patient = await work.changePlan(await ownerOf(work, 'medications', id));
+  const medication = await work.db
+    .selectFrom('medications')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return { patient, medication };
+}
+
+export async function saveMedication(
+  { db, now }: Work,
+  patient: PatientRow,
+  medication: Medication,
+): Promise<void> {
+  const openEnded =
+    medication.status === 'active' && regimenOf(medication.schedule).endDate === null;
+  const tomorrow = startOfDay(addDays(dateAt(now, patient.timezone), 1), patient.timezone);
+  const row = {
+    ...medication,
+    schedule: JSON.stringify(medication.schedule),
+    topUpAt: openEnded ? tomorrow : null,
+  };
+  await db
+    .insertInto('medications')
+    .values({ ...row, ...ofPatient(patient) })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute();
+}
+
+/** Saves the medication and brings her doses in line with it. */
+export async function applyMedication(
+  work: Work,
+  patient: PatientRow,
+  medication: Medication,
+): Promise<void> {
+  await saveMedication(work, patient, medication);
+  const doses = await readDoses(work.db, patient.id, medication.id);
+  await saveDoses(
+    work.db,
+    patient,
+    revisedDoses(medication, doses, { now: work.now, zone: patient.timezone }),
+  );
+}
+
+export function orderOf(medication: Order): Order {
+  const { name, rxcui, unit, route, schedule, windowMin, critical, callToday, instructions } =
+    medication;
+  return { name, rxcui, unit, route, schedule, windowMin, critical, callToday, instructions };
+}
+
+export async function saveVersion(
+  { db, now, caller }: CallerWork,
+  patient: PatientRow,
+  medication: Medication,
+  effectiveFrom: PlainDate,
+): Promise<void> {
+  await db
+    .insertInto('medicationVersions')
+    .values({
+      ...ofPatient(patient),
+      medicationId: medication.id,
+      version: medication.version,
+      prescribed: JSON.stringify(orderOf(medication)),
+      effectiveFrom,
+      authorId: caller.userId,
+      createdAt: now,
+    })
+    .execute();
+}

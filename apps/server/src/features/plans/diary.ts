@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { createEvent, createNote, updateEvent } from '@ivf/contract/cycles';
+import { daysBetween, type PlainDate } from '@ivf/domain/time/dates';
+import { dateAt } from '@ivf/domain/time/zones';
+import { handle } from '../../platform/feature';
+import { invalidField } from '../../platform/refusal';
+import type { Work } from '../../platform/work';
+import { changeOpenCycle, ofPatient, ownerOf } from './owner';
+
+const FURTHEST_DAYS = 3 * 365;
+
+/** A mistyped year would stretch her timeline over decades. */
+export function checkNear({ now }: Work, field: string, date: PlainDate): void {
+  if (Math.abs(daysBetween(dateAt(now, 'UTC'), date)) > FURTHEST_DAYS) {
+    throw invalidField(field, 'Give a date within three years of today');
+  }
+}
+
+export const diaryRoutes = [
+  handle(createEvent, async (work, { params, body }) => {
+    const { patient, cycle } = await changeOpenCycle(work, params.id);
+    checkNear(work, 'at', dateAt(body.at, patient.timezone));
+    return work.db
+      .insertInto('events')
+      .values({
+        id: randomUUID(),
+        ...ofPatient(patient),
+        cycleId: cycle.id,
+        ...body,
+        status: 'scheduled',
+      })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  }),
+
+  handle(updateEvent, async (work, { params, body }) => {
+    const patient = await work.changePlan(await ownerOf(work, 'events', params.id));
+    if (body.at) checkNear(work, 'at', dateAt(body.at, patient.timezone));
+    return work.db
+      .updateTable('events')
+      .set({ ...body, patientId: patient.id })
+      .where('id', '=', params.id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  }),
+
+  handle(createNote, async (work, { params, body }) => {
+    const { db, caller, now } = work;
+    const patientId = await ownerOf(work, 'cycles', params.id);
+    checkNear(work, 'date', body.date);
+    // A hidden note must not even move her revision.
+    const patient = await (body.visibleToPatient ? work.changePlan : work.changeRecord)(patientId);
+    const authorName = db.selectFrom('users').select('displayName').where('id', '=', caller.userId);
+    const author = { authorId: caller.userId, authorName, createdAt: now };
+    return db
+      .insertInto('notes')
+      .values({ id: randomUUID(), ...ofPatient(patient), cycleId: params.id, ...body, ...author })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  }),
+];

@@ -1,0 +1,42 @@
+import { getPatientPlan, getPlan, getTimeline, getToday } from '@ivf/contract/plan';
+import type { Plan } from '@ivf/domain/plans/records';
+import { timelineOf } from '@ivf/domain/plans/timeline';
+import { todayOf } from '@ivf/domain/plans/today';
+import { handle } from '../../platform/feature';
+import type { Work } from '../../platform/work';
+import { readDoses, withState } from '../doses/store';
+import { ownerOf } from './owner';
+
+/** Row security leaves out the notes that the caller may not see. */
+async function readPlan(work: Work, id: string): Promise<Plan> {
+  const { db } = work;
+  const { id: patientId, revision, timezone } = await work.patient(id);
+  const [cycles, medications, doses, events, notes] = await Promise.all([
+    db.selectFrom('cycles').selectAll().where('patientId', '=', id).orderBy('startDate').execute(),
+    db.selectFrom('medications').selectAll().where('patientId', '=', id).orderBy('name').execute(),
+    readDoses(db, id),
+    db.selectFrom('events').selectAll().where('patientId', '=', id).orderBy('at').execute(),
+    db.selectFrom('notes').selectAll().where('patientId', '=', id).orderBy('createdAt').execute(),
+  ]);
+  return { patientId, revision, timezone, cycles, medications, doses, events, notes };
+}
+
+export const readingRoutes = [
+  handle(getPlan, (work) => readPlan(work, work.caller.userId)),
+
+  handle(getPatientPlan, (work, { params }) => readPlan(work, params.id)),
+
+  handle(getToday, async (work) => {
+    const { date, doses, tonight, events } = todayOf(
+      await readPlan(work, work.caller.userId),
+      work.now,
+    );
+    return { date, doses: [...doses, ...tonight].map(withState(work.now)), events, unreadCount: 0 };
+  }),
+
+  handle(getTimeline, async (work, { params }) => {
+    const plan = await readPlan(work, await ownerOf(work, 'cycles', params.id));
+    const days = timelineOf(plan, params.id.toLowerCase());
+    return { days: days.map((day) => ({ ...day, doses: day.doses.map(withState(work.now)) })) };
+  }),
+];
