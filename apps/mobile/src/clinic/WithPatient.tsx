@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from 'react';
+import { useGo } from '../navigation/routes';
+import { Row, Stack } from '../ui/layout';
+import { useColours, useWidth } from '../ui/theme';
+import { PatientDetail } from './patient-detail/PatientDetail';
+
+interface Props {
+  children: (open: (patientId: string) => void, openId: string | null) => ReactNode;
+}
+
+/** A list whose patients open beside it on a desktop, and over it on anything smaller. */
+export function WithPatient({ children }: Props): ReactNode {
+  const [go, colours, beside] = [useGo(), useColours(), useWidth() === 'desktop'];
+  const [chosen, choose] = useState<string | null>(null);
+  const openId = beside ? chosen : null;
+  return (
+    <Row grow gap="none" style={{ alignItems: 'stretch' }}>
+      <Stack grow>
+        {children(beside ? choose : (id) => go.navigate('Patient', { id }), openId)}
+      </Stack>
+      {openId !== null && (
+        <Stack style={{ flex: 1.6, borderLeftWidth: 1, borderColor: colours.hairline }}>
+          <PatientDetail key={openId} patientId={openId} onBack={() => choose(null)} />
+        </Stack>
+      )}
+    </Row>
+  );
+}

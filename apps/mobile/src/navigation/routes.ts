@@ -1,0 +1,30 @@
+import {
+  type NavigationProp,
+  type NavigatorScreenParams,
+  useNavigation,
+} from '@react-navigation/native';
+
+export type TabParams = Record<
+  'Today' | 'Timeline' | 'Dashboard' | 'Alerts' | 'Patients' | 'Invite' | 'Profile',
+  undefined
+>;
+
+export type RootParams = {
+  SignIn: undefined;
+  AcceptInvite: { code?: string } | undefined;
+  Setup: { token?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Dose: { id: string };
+  Event: { id: string };
+  Patient: { id: string };
+};
+
+export function useGo(): NavigationProp<RootParams> {
+  return useNavigation<NavigationProp<RootParams>>();
+}
+
+/** Back, or home when the screen was opened by its address. */
+export function useBack(): () => void {
+  const go = useGo();
+  return () => (go.canGoBack() ? go.goBack() : go.reset({ routes: [{ name: 'Tabs' }] }));
+}

@@ -1,0 +1,69 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import Plus from 'lucide-react-native/icons/plus';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Sun from 'lucide-react-native/icons/sun';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { type Colour, useColours } from './theme';
+
+// Imported one by one, so that the bundle holds only these.
+const ICONS = {
+  account: CircleUser,
+  add: Plus,
+  alerts: Bell,
+  back: ChevronLeft,
+  checked: SquareCheck,
+  close: X,
+  dashboard: LayoutDashboard,
+  done: Check,
+  forward: ChevronRight,
+  invite: UserPlus,
+  note: StickyNote,
+  patients: Users,
+  time: Clock,
+  timeline: CalendarDays,
+  today: Sun,
+  unchecked: Square,
+  accent: Info,
+  red: OctagonAlert,
+  amber: TriangleAlert,
+  green: CircleCheck,
+};
+
+export type IconName = keyof typeof ICONS;
+
+export function Icon({
+  name,
+  colour = 'ink',
+  size = 20,
+}: {
+  name: IconName;
+  colour?: Colour;
+  size?: number;
+}): ReactNode {
+  const Glyph = ICONS[name];
+  return (
+    <Glyph
+      aria-hidden
+      color={useColours()[colour]}
+      size={size}
+      strokeWidth={1.75}
+      style={{ flexShrink: 0 }}
+    />
+  );
+}

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { commonWording, useWording } from './language';
+import { Line, Row, Stack } from './layout';
+import { Banner } from './notices';
+import { Text } from './Text';
+import { COLUMN, space, TARGET, useColours } from './theme';
+
+interface Props {
+  title: string;
+  onBack?: () => void;
+  action?: ReactNode;
+  onRefresh?: () => unknown;
+  /** Uses the whole width, as the hub's tables do. */
+  wide?: boolean;
+  /** The children scroll by themselves. */
+  fixed?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  onBack,
+  action,
+  onRefresh,
+  wide,
+  fixed,
+  children,
+}: Props): ReactNode {
+  const [colours, insets, words] = [useColours(), useSafeAreaInsets(), useWording(commonWording)];
+  const paddingBottom = fixed ? 0 : space.xxl + insets.bottom;
+  const column = (
+    <Stack
+      gap="l"
+      grow={fixed}
+      style={{
+        width: '100%',
+        maxWidth: wide ? undefined : COLUMN,
+        alignSelf: 'center',
+        padding: space.l,
+        paddingBottom,
+      }}
+    >
+      <Row style={{ minHeight: TARGET }}>
+        {onBack && <Button kind="quiet" icon="back" iconOnly label={words.back} onPress={onBack} />}
+        <Text role="heading" size="title" style={{ flex: 1 }}>
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+  const refresh = onRefresh && (
+    <RefreshControl refreshing={false} onRefresh={() => void onRefresh()} />
+  );
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: colours.ground, paddingTop: insets.top }}
+    >
+      {fixed ? (
+        column
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refresh}>
+          {column}
+        </ScrollView>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A query's loading and error states. Whatever it already holds stays visible below. */
+export function LoadState({
+  query,
+}: {
+  query: { isPending: boolean; isError: boolean; refetch: () => unknown };
+}): ReactNode {
+  const [colours, words] = [useColours(), useWording(commonWording)];
+  if (query.isError) {
+    const retry = <Button kind="quiet" label={words.retry} onPress={() => query.refetch()} />;
+    return <Banner tone="amber" text={words.loadFailed} action={retry} />;
+  }
+  return query.isPending && <ActivityIndicator aria-label={words.loading} color={colours.accent} />;
+}
+
+export function Empty({ text }: { text: string }): ReactNode {
+  return (
+    <Line>
+      <Text colour="muted">{text}</Text>
+    </Line>
+  );
+}

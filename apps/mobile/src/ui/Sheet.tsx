@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { commonWording, useWording } from './language';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { COLUMN, radius, space, useColours, useWidth } from './theme';
+
+/** A bottom sheet on a phone, and a dialog on anything wider. Render it only while it is open. */
+export function Sheet({
+  title,
+  onClose,
+  children,
+}: {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}): ReactNode {
+  const [colours, insets, words] = [useColours(), useSafeAreaInsets(), useWording(commonWording)];
+  const phone = useWidth() === 'phone';
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          backgroundColor: colours.scrim,
+          alignItems: 'center',
+          justifyContent: phone ? 'flex-end' : 'center',
+        }}
+      >
+        <Stack
+          gap="none"
+          style={[
+            {
+              width: '100%',
+              maxWidth: COLUMN,
+              maxHeight: '92%',
+              backgroundColor: colours.ground,
+              borderRadius: radius.surface,
+            },
+            phone && {
+              borderBottomLeftRadius: 0,
+              borderBottomRightRadius: 0,
+              paddingBottom: insets.bottom,
+            },
+          ]}
+        >
+          <Row style={{ padding: space.s, paddingLeft: space.l }}>
+            <Text role="heading" aria-level={2} size="heading" style={{ flex: 1 }}>
+              {title}
+            </Text>
+            <Button kind="quiet" icon="close" iconOnly label={words.close} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ padding: space.l, paddingTop: 0, gap: space.l }}
+          >
+            {children}
+          </ScrollView>
+        </Stack>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

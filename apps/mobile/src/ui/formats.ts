@@ -1,0 +1,60 @@
+import type { PlainDate } from '@ivf/domain/time/dates';
+import type { Instant } from '@ivf/domain/time/instants';
+import { isZone, type WallTime, wallClock, type Zone } from '@ivf/domain/time/zones';
+import { formatAmount } from '@ivf/domain/typing/amounts';
+import { getCalendars, getLocales } from 'expo-localization';
+import { createContext, use, useMemo } from 'react';
+import { commonWording, LanguageContext } from './language';
+
+export const ClinicZoneContext = createContext<Zone>('UTC');
+
+export interface Formats {
+  /** The zone in which `time` and `moment` read. */
+  zone: Zone;
+  date: (date: PlainDate) => string;
+  wallTime: (time: WallTime) => string;
+  time: (at: Instant) => string;
+  /** Date and time. */
+  moment: (at: Instant) => string;
+  /** "20:00 at the clinic", or null where its clock reads the same. */
+  atClinic: (at: Instant) => string | null;
+  amount: (of: { dose: number; unit: string }) => string;
+}
+
+export function deviceZone(): Zone | null {
+  const zone = getCalendars()[0].timeZone;
+  return zone && isZone(zone) ? zone : null;
+}
+
+/** In the reader's locale. Staff read the clinic's clock, and a patient her own. */
+export function useFormats(clock: 'clinic' | 'own' = 'clinic'): Formats {
+  const [language, clinicZone] = [use(LanguageContext), use(ClinicZoneContext)];
+  const zone = (clock === 'own' && deviceZone()) || clinicZone;
+  return useMemo(() => {
+    const locale =
+      getLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
+    // Wall times are formatted as UTC, so that the device's zone data never matters.
+    const days = new Intl.DateTimeFormat(locale, {
+      weekday: 'short',
+      day: 'numeric',
+      month: 'short',
+      timeZone: 'UTC',
+    });
+    const times = new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: 'UTC' });
+    const date = (day: PlainDate): string => days.format(new Date(day));
+    const wallTime = (time: WallTime): string => times.format(new Date(`2000-01-01T${time}:00Z`));
+    const time = (at: Instant, where = zone): string => wallTime(wallClock(at, where).time);
+    return {
+      zone,
+      date,
+      wallTime,
+      time: (at) => time(at),
+      moment: (at) => `${date(wallClock(at, zone).date)}, ${time(at)}`,
+      atClinic: (at) =>
+        time(at) === time(at, clinicZone)
+          ? null
+          : commonWording[language].atClinic(time(at, clinicZone)),
+      amount: ({ dose, unit }) => formatAmount(dose, unit, locale),
+    };
+  }, [language, zone, clinicZone]);
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { Pressable, TextInput, type TextInputProps } from 'react-native';
+import { Chips } from '../Chips';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { space, TARGET } from '../theme';
+import { Field, type Labelled, useInputLook } from './Field';
+import type { Bound } from './useForm';
+
+type Typing = Pick<
+  TextInputProps,
+  'inputMode' | 'autoComplete' | 'autoCapitalize' | 'autoFocus' | 'secureTextEntry' | 'multiline'
+>;
+
+export function TextField({
+  label,
+  hint,
+  error,
+  grow,
+  value,
+  onChange,
+  onSubmit,
+  ...typing
+}: Labelled & Bound<string> & Typing): ReactNode {
+  return (
+    <Field {...{ label, hint, error, grow }}>
+      <TextInput
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        style={[
+          useInputLook(error),
+          typing.multiline && { minHeight: 2 * TARGET, textAlignVertical: 'top' },
+        ]}
+        {...typing}
+      />
+    </Field>
+  );
+}
+
+export function ChoiceField<Value extends string>(
+  props: Labelled &
+    Omit<Bound<string | null>, 'onChange'> & {
+      options: Record<Value, string>;
+      onChange: (value: NoInfer<Value>) => void;
+    },
+): ReactNode {
+  return (
+    <Field {...props}>
+      <Chips {...props} />
+    </Field>
+  );
+}
+
+export function CheckField({
+  label,
+  value,
+  onChange,
+  error,
+}: Labelled & Bound<boolean>): ReactNode {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => ({
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.m,
+        minHeight: TARGET,
+        opacity: pressed ? 0.6 : 1,
+      })}
+    >
+      <Icon name={value ? 'checked' : 'unchecked'} colour={error ? 'red' : 'accent'} size={24} />
+      <Text>
+        {label}
+        {!!error && <Text size="small" colour="red">{`\n${error}`}</Text>}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,107 @@
+import type { ProblemReply } from '@ivf/contract/problems';
+import { useFormik } from 'formik';
+import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
+import { Button } from '../Button';
+import { commonWording, useWording } from '../language';
+import { Banner } from '../notices';
+import { Sheet } from '../Sheet';
+import { type Confirm, useConfirm } from '../useConfirm';
+
+export interface Bound<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error?: string;
+  onSubmit?: () => void;
+}
+
+export interface Form<Values> {
+  values: Values;
+  /** The props that tie a control to one value. */
+  field: <Name extends keyof Values & string>(name: Name) => Bound<Values[Name]>;
+  reset: () => void;
+  /** The error that belongs to no field, and the button. */
+  footer: (label: string) => ReactNode;
+  /** Asks first if anything was typed. */
+  leave: (then: () => void) => void;
+}
+
+type FieldErrors = NonNullable<ProblemReply['errors']>;
+
+function fieldErrorsOf(error: unknown): FieldErrors {
+  if (error instanceof z.core.$ZodError)
+    return error.issues.map(({ path, message }) => ({ field: path.join('.'), message }));
+  return (error as { problem?: ProblemReply }).problem?.errors ?? [];
+}
+
+/** `save` parses with the route's own schema. Its errors and the server's both land at their fields. */
+export function useForm<Values extends object>(
+  initialValues: Values,
+  save: (values: Values, confirm: Confirm) => Promise<unknown>,
+): Form<Values> {
+  const words = useWording(commonWording);
+  const [confirm, dialog] = useConfirm();
+  const [errors, setErrors] = useState<FieldErrors>([]);
+  const formik = useFormik({
+    initialValues,
+    async onSubmit(values) {
+      setErrors([]);
+      try {
+        await save(values, confirm);
+      } catch (error) {
+        const named = fieldErrorsOf(error).map((one) => ({
+          ...one,
+          field: one.field.split('.')[0] ?? '',
+        }));
+        setErrors(named.length > 0 ? named : [{ field: '', message: (error as Error).message }]);
+      }
+    },
+  });
+  const submit = (): void => void (formik.isSubmitting || formik.submitForm());
+  // A field's message may have scrolled out of sight, so one is always said beside the button.
+  const stray = errors.find(({ field }) => !(field in initialValues));
+  return {
+    values: formik.values,
+    reset: () => formik.resetForm(),
+    field: (name) => ({
+      value: formik.values[name],
+      error: errors.find(({ field }) => field === name)?.message,
+      onSubmit: submit,
+      onChange(value) {
+        setErrors((all) => all.filter(({ field }) => field !== name));
+        void formik.setFieldValue(name, value);
+      },
+    }),
+    footer: (label) => (
+      <>
+        {errors.length > 0 && <Banner tone="red" text={stray?.message ?? words.checkFields} />}
+        <Button kind="main" label={label} busy={formik.isSubmitting} onPress={submit} />
+        {dialog}
+      </>
+    ),
+    leave(then) {
+      if (!formik.dirty) then();
+      else
+        void confirm({ title: words.discardTitle, yes: words.discard }).then(
+          (yes) => yes && then(),
+        );
+    },
+  };
+}
+
+interface SheetProps {
+  title: string;
+  form: Pick<Form<object>, 'footer' | 'leave'>;
+  submit: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormSheet({ title, form, submit, onClose, children }: SheetProps): ReactNode {
+  return (
+    <Sheet title={title} onClose={() => form.leave(onClose)}>
+      {children}
+      {form.footer(submit)}
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { type Catalogue, catalogue, type Language } from '@ivf/domain/wording';
+import { createContext, use } from 'react';
+
+export const LanguageContext = createContext<Language>('en');
+
+export function useWording<Messages>(wording: Catalogue<Messages>): Messages {
+  return wording[use(LanguageContext)];
+}
+
+export const commonWording = catalogue({
+  en: {
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    retry: 'Retry',
+    loading: 'Loading',
+    loadFailed: "Couldn't load, pull to retry",
+    discardTitle: 'Discard what you entered?',
+    discard: 'Discard',
+    checkFields: 'Check the marked fields above.',
+    atClinic: (time: string) => `${time} at the clinic`,
+  },
+  es: {
+    back: 'Atrás',
+    close: 'Cerrar',
+    cancel: 'Cancelar',
+    retry: 'Reintentar',
+    loading: 'Cargando',
+    loadFailed: 'No se pudo cargar; desliza para reintentar',
+    discardTitle: '¿Descartar lo que escribiste?',
+    discard: 'Descartar',
+    checkFields: 'Revisa los campos marcados arriba.',
+    atClinic: (time) => `${time} en la clínica`,
+  },
+});
