@@ -1,6 +1,6 @@
 import type { Instant } from '../time/instants';
 import type { Dose } from './records';
-import { missedAt, stateAt } from './state';
+import { missedAt } from './state';
 
 export function isLogged(dose: Pick<Dose, 'logState'>): boolean {
   return dose.logState === 'taken' || dose.logState === 'skipped';
@@ -13,10 +13,4 @@ export function isOnPlan(dose: Pick<Dose, 'logState' | 'withdrawnAt'>): boolean 
 
 export function isOver(dose: Pick<Dose, 'dueUntil'>, now: Instant): boolean {
   return now >= missedAt(dose);
-}
-
-/** A critical dose that was missed, skipped or mistimed, and that staff have not yet reviewed. */
-export function needsReview(dose: Dose, now: Instant): boolean {
-  const wrong = dose.timingWarning || ['missed', 'skipped'].includes(stateAt(dose, now));
-  return dose.critical && wrong && dose.reviewedAt === null && isOnPlan(dose);
 }

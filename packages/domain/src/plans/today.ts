@@ -1,5 +1,6 @@
 import type { PlanDose } from '../doses/records';
-import { isLogged, isOnPlan, isOver, needsReview } from '../doses/standing';
+import { needsReview } from '../doses/review';
+import { isLogged, isOnPlan, isOver } from '../doses/standing';
 import { addDays, type PlainDate } from '../time/dates';
 import { addMinutes, HOUR_MIN, type Instant } from '../time/instants';
 import { dateAt, instantAt, startOfDay } from '../time/zones';
