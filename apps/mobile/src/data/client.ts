@@ -1,4 +1,4 @@
-import { problemReply, unauthenticated } from '@ivf/contract/problems';
+import { forbidden, problemReply, unauthenticated } from '@ivf/contract/problems';
 import type { InputOf, ReplyOf, Route } from '@ivf/contract/route';
 import ky, { isHTTPError } from 'ky';
 import { isProblem, ProblemError, UnreachableError } from './errors';
@@ -11,6 +11,7 @@ export interface ClientParts {
   accessToken: () => string | null;
   /** Gets a new access token, or throws. */
   refresh: () => Promise<void>;
+  onForbidden?: () => void;
 }
 
 export type Api = <R extends Route>(route: R, input: InputOf<R>) => Promise<ReplyOf<R>>;
@@ -52,7 +53,9 @@ export function createApi(parts: ClientParts): Api {
       });
       return route.reply?.parse(await response.json());
     } catch (error) {
-      throw failureOf(error);
+      const failure = failureOf(error);
+      if (isProblem(failure, forbidden)) parts.onForbidden?.();
+      throw failure;
     }
   }
 
@@ -60,7 +63,7 @@ export function createApi(parts: ClientParts): Api {
     if (route.who === 'anyone') return send(route, input, null);
     const token = parts.accessToken();
     try {
-      return await send(route, input, token);
+      if (token !== null) return await send(route, input, token);
     } catch (error) {
       if (!isProblem(error, unauthenticated)) throw error;
     }

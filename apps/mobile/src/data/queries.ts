@@ -27,7 +27,12 @@ const MANNERS = { retry: false, networkMode: 'always' } as const;
 
 export function useRoute<R extends Route>(route: R, input: InputOf<R>): UseQueryResult<ReplyOf<R>> {
   const api = useApi();
-  return useQuery({ ...MANNERS, queryKey: [route.path, input], queryFn: () => api(route, input) });
+  return useQuery({
+    ...MANNERS,
+    queryKey: [route.path, input],
+    meta: { refreshOn: route.refreshOn },
+    queryFn: () => api(route, input),
+  });
 }
 
 export function useList<R extends Route, Item>(
@@ -38,6 +43,7 @@ export function useList<R extends Route, Item>(
   return useInfiniteQuery({
     ...MANNERS,
     queryKey: [route.path, input, 'pages'],
+    meta: { refreshOn: route.refreshOn },
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam: cursor }) =>
       api<R>(route, { ...input, query: { ...input.query, cursor } }) as Promise<Page<Item>>,

@@ -1,0 +1,66 @@
+import type { Frame } from '@ivf/contract/frames';
+import type { Route } from '@ivf/contract/route';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import type { Connection } from './connection';
+import { keepSocket } from './socket';
+
+const RESEND_MS = 15_000;
+/** Frames that come within this time cause one fetch. */
+const BURST_MS = 100;
+
+/** False while the socket is down. It starts true, so that no warning flashes at launch. */
+export const useLive = create<boolean>(() => true);
+
+/** Keeps what is on screen in step with the server, and the outbox moving. Returns the stop. */
+export function followServer({
+  serverUrl,
+  queries,
+  outbox,
+  accessToken,
+  renew,
+}: Connection): () => void {
+  const heard = new Set<Frame['type']>();
+
+  function refetch(): void {
+    const types = [...heard];
+    heard.clear();
+    const stale = {
+      predicate: ({ meta }: { meta?: object }) =>
+        types.some((type) =>
+          (meta as Pick<Route, 'refreshOn'> | undefined)?.refreshOn?.includes(type),
+        ),
+    };
+    // A first fetch that is still under way may have been answered before the change.
+    void queries.cancelQueries(stale).then(() => queries.invalidateQueries(stale));
+  }
+
+  function catchUp(): void {
+    void outbox.drain();
+    void queries.invalidateQueries();
+  }
+
+  void outbox.drain();
+  const resend = setInterval(() => void outbox.drain(), RESEND_MS);
+  const foreground = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && catchUp(),
+  );
+  const hangUp = keepSocket({
+    open: () => new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/ws`),
+    accessToken: () => accessToken() ?? '',
+    onRefused: () => void renew().catch(() => undefined),
+    onLive: (live) => useLive.setState(live, true),
+    catchUp,
+    onFrame({ type }) {
+      if (heard.size === 0) setTimeout(refetch, BURST_MS);
+      heard.add(type);
+    },
+  });
+  return () => {
+    hangUp();
+    clearInterval(resend);
+    foreground.remove();
+    useLive.setState(true, true);
+  };
+}

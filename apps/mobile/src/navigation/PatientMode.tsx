@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { ProfileScreen } from '../account/ProfileScreen';
+import { DoseScreen } from '../patient/DoseScreen';
+import { EventScreen } from '../patient/EventScreen';
+import { TimelineScreen } from '../patient/TimelineScreen';
+import { TodayScreen } from '../patient/TodayScreen';
+import { patientWording } from '../patient/wording';
+import { useWording } from '../ui/language';
+import type { RootParams } from './routes';
+import { Tabs } from './Tabs';
+
+function PatientTabs(): ReactNode {
+  const words = useWording(patientWording);
+  return (
+    <Tabs
+      tabs={[
+        { name: 'Today', title: words.today, icon: 'today', screen: TodayScreen },
+        { name: 'Timeline', title: words.timeline, icon: 'timeline', screen: TimelineScreen },
+        { name: 'Profile', title: words.profile, icon: 'account', screen: ProfileScreen },
+      ]}
+    />
+  );
+}
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+export function PatientMode(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={PatientTabs} />
+      <Stack.Screen name="Dose" component={DoseScreen} />
+      <Stack.Screen name="Event" component={EventScreen} />
+    </Stack.Navigator>
+  );
+}

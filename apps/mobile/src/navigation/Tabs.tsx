@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '../ui/Icon';
+import { FONT, space, TARGET, useColours, useWidth } from '../ui/theme';
+import type { TabParams } from './routes';
+
+export interface Tab {
+  name: keyof TabParams;
+  title?: string;
+  icon: IconName;
+  screen: ComponentType;
+}
+
+const Bar = createBottomTabNavigator<TabParams>();
+
+export function Tabs({ tabs }: { tabs: Tab[] }): ReactNode {
+  const [colours, insets, phone] = [useColours(), useSafeAreaInsets(), useWidth() === 'phone'];
+  return (
+    <Bar.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: phone ? 'bottom' : 'left',
+        tabBarVariant: phone ? 'uikit' : 'material',
+        tabBarLabelPosition: 'below-icon',
+        tabBarInactiveTintColor: colours.muted,
+        tabBarLabelStyle: { fontFamily: FONT.strong, fontSize: 12, lineHeight: 16 },
+        tabBarStyle: phone && { height: TARGET + space.m + insets.bottom },
+      }}
+    >
+      {tabs.map(({ name, title = name, icon, screen }) => (
+        <Bar.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{
+            title,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={24} colour={focused ? 'accent' : 'muted'} />
+            ),
+          }}
+        />
+      ))}
+    </Bar.Navigator>
+  );
+}

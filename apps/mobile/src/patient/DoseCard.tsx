@@ -1,0 +1,51 @@
+import type { Dose } from '@ivf/domain/doses/records';
+import type { ReactNode } from 'react';
+import { useFormats } from '../ui/formats';
+import { useWording } from '../ui/language';
+import { Stack } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { radius, space, useColours } from '../ui/theme';
+import { patientWording } from './wording';
+
+/** The one filled thing on the screen, with the amount in the largest type. */
+export function DoseCard({
+  dose,
+  lead,
+  children,
+}: {
+  dose: Dose;
+  lead: string;
+  children?: ReactNode;
+}): ReactNode {
+  const [words, formats, colours] = [useWording(patientWording), useFormats('own'), useColours()];
+  const details = [
+    words.routes[dose.route],
+    words.until(formats.time(dose.dueUntil)),
+    formats.atClinic(dose.scheduledAt),
+  ];
+  return (
+    <Stack
+      gap="l"
+      style={{ backgroundColor: colours.accent, borderRadius: radius.surface, padding: space.xl }}
+    >
+      <Stack gap="xs">
+        <Text strong colour="onAccent">
+          {lead}
+        </Text>
+        <Text size="amount" colour="onAccent">
+          {formats.amount(dose)}
+        </Text>
+        <Text size="title" colour="onAccent">
+          {dose.name}
+        </Text>
+        <Text colour="onAccent">{details.filter(Boolean).join(' · ')}</Text>
+        {dose.critical && (
+          <Text strong colour="onAccent">
+            {words.critical}
+          </Text>
+        )}
+      </Stack>
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,92 @@
+import { type TimelineDay, timelineOf } from '@ivf/domain/plans/timeline';
+import { dateAt } from '@ivf/domain/time/zones';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { usePlan } from '../data/plan';
+import { useNow } from '../data/useNow';
+import { Button } from '../ui/Button';
+import { Chips } from '../ui/Chips';
+import { Fact } from '../ui/Fact';
+import { useFormats } from '../ui/formats';
+import { useWording } from '../ui/language';
+import { Section, Stack } from '../ui/layout';
+import { LoadState, Screen } from '../ui/Screen';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { DayLines } from './lines';
+import { patientWording } from './wording';
+
+type Filter = keyof typeof patientWording.en.filters;
+
+function filtered(days: TimelineDay[], filter: Filter): TimelineDay[] {
+  return days
+    .map((day) => ({
+      ...day,
+      doses: filter === 'all' || filter === 'doses' ? day.doses : [],
+      events: day.events.filter(({ kind }) => filter === 'all' || kind === filter),
+    }))
+    .filter(({ doses, events, notes }) => doses.length + events.length + notes.length > 0);
+}
+
+export function TimelineScreen(): ReactNode {
+  const [words, formats, now, { plan, query }] = [
+    useWording(patientWording),
+    useFormats('own'),
+    useNow(),
+    usePlan(),
+  ];
+  const [filter, setFilter] = useState<Filter>('all');
+  const [noted, setNoted] = useState<TimelineDay | null>(null);
+  const today = dateAt(now, plan?.timezone ?? formats.zone);
+  const days = plan ? filtered(timelineOf(plan), filter) : [];
+  const past = days.filter(({ date }) => date < today).length;
+
+  function renderDay({ item: day }: { item: TimelineDay }): ReactNode {
+    const title = [
+      day.date === today ? words.today : formats.date(day.date),
+      day.cycleDay && words.cycleDay(day.cycleDay),
+    ];
+    const note = day.notes.length > 0 && (
+      <Button
+        icon="note"
+        iconOnly
+        label={words.notesOn(formats.date(day.date))}
+        onPress={() => setNoted(day)}
+      />
+    );
+    return (
+      <Section title={title.filter(Boolean).join(' · ')} action={note}>
+        <DayLines {...day} now={now} />
+      </Section>
+    );
+  }
+
+  return (
+    <Screen title={words.timeline} fixed>
+      <Chips label={words.show} options={words.filters} value={filter} onChange={setFilter} />
+      <LoadState query={query} />
+      {plan && days.length === 0 && <Text colour="muted">{words.nothingPlanned}</Text>}
+      {days.length > 0 && (
+        <FlashList
+          key={filter}
+          data={days}
+          keyExtractor={({ date }) => date}
+          initialScrollIndex={Math.min(past, days.length - 1)}
+          renderItem={(row) => <Stack style={{ paddingBottom: space.xl }}>{renderDay(row)}</Stack>}
+          refreshing={false}
+          onRefresh={() => void query.refetch()}
+        />
+      )}
+      {noted && (
+        <Sheet title={words.notes} onClose={() => setNoted(null)}>
+          <Section>
+            {noted.notes.map(({ id, authorName, text }) => (
+              <Fact key={id} label={authorName} value={text} />
+            ))}
+          </Section>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

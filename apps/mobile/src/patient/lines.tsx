@@ -1,0 +1,100 @@
+import type { Dose } from '@ivf/domain/doses/records';
+import { stateAt } from '@ivf/domain/doses/state';
+import type { ClinicEvent } from '@ivf/domain/plans/records';
+import type { PlainDate } from '@ivf/domain/time/dates';
+import type { Instant } from '@ivf/domain/time/instants';
+import { dateAt } from '@ivf/domain/time/zones';
+import type { ReactNode } from 'react';
+import { useGo } from '../navigation/routes';
+import { useFormats } from '../ui/formats';
+import { Icon } from '../ui/Icon';
+import { useWording } from '../ui/language';
+import { Line, Stack } from '../ui/layout';
+import { Badge } from '../ui/notices';
+import { Hint, Text } from '../ui/Text';
+import { patientWording } from './wording';
+
+interface Day {
+  /** The date that the row is listed under. One that falls on another says so. */
+  date: PlainDate;
+  now: Instant;
+}
+
+function Timed({
+  at,
+  date,
+  title,
+  detail,
+}: {
+  at: Instant;
+  date: PlainDate;
+  title: string;
+  detail: string;
+}): ReactNode {
+  const formats = useFormats('own');
+  const [own, atClinic] = [dateAt(at, formats.zone), formats.atClinic(at)];
+  return (
+    <>
+      <Stack gap="none" style={{ minWidth: 66 }}>
+        <Text size="small" strong>
+          {formats.time(at)}
+        </Text>
+        {own !== date && <Hint>{formats.date(own)}</Hint>}
+      </Stack>
+      <Stack gap="none" grow>
+        <Text strong>{title}</Text>
+        <Hint>{atClinic ? `${detail} · ${atClinic}` : detail}</Hint>
+      </Stack>
+    </>
+  );
+}
+
+function DoseLine({ dose, date, now }: Day & { dose: Dose }): ReactNode {
+  const [words, formats, go] = [useWording(patientWording), useFormats('own'), useGo()];
+  const state = stateAt(dose, now);
+  const word = words.states[state];
+  return (
+    <Line onPress={() => go.navigate('Dose', { id: dose.id })}>
+      <Timed at={dose.scheduledAt} date={date} title={dose.name} detail={formats.amount(dose)} />
+      {state === 'taken' || state === 'missed' ? (
+        <Badge tone={state === 'taken' ? 'green' : 'amber'} word={word} />
+      ) : (
+        <Hint>{word}</Hint>
+      )}
+    </Line>
+  );
+}
+
+function EventLine({ event, date }: Day & { event: ClinicEvent }): ReactNode {
+  const [words, go] = [useWording(patientWording), useGo()];
+  return (
+    <Line onPress={() => go.navigate('Event', { id: event.id })}>
+      <Timed
+        at={event.at}
+        date={date}
+        title={event.title}
+        detail={event.preparation ?? words.kinds[event.kind]}
+      />
+      <Icon name={event.status === 'done' ? 'done' : 'forward'} colour="muted" />
+    </Line>
+  );
+}
+
+/** Doses and events as rows, in order of time. */
+export function DayLines({
+  doses = [],
+  events = [],
+  ...day
+}: Day & { doses?: Dose[]; events?: ClinicEvent[] }): ReactNode {
+  const timeOf = (one: Dose | ClinicEvent): number =>
+    Date.parse('at' in one ? one.at : one.scheduledAt);
+  return [...doses, ...events]
+    .sort((one, other) => timeOf(one) - timeOf(other))
+    .map((one) =>
+      'at' in one ? (
+        <EventLine key={one.id} event={one} {...day} />
+      ) : (
+        <DoseLine key={one.id} dose={one} {...day} />
+      ),
+    );
+}

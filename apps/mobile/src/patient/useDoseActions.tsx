@@ -1,0 +1,68 @@
+import { isEarly, snoozeOutlastsWindow, takenTooClose } from '@ivf/domain/doses/questions';
+import type { Dose } from '@ivf/domain/doses/records';
+import { type Instant, toInstant } from '@ivf/domain/time/instants';
+import { type ReactNode, useState } from 'react';
+import { type Logging, useLogDose } from '../data/plan';
+import { useFormats } from '../ui/formats';
+import { useWording } from '../ui/language';
+import { Banner } from '../ui/notices';
+import { type Confirm, useConfirm } from '../ui/useConfirm';
+import { patientWording } from './wording';
+
+interface DoseActions {
+  /** Asks whatever must be asked first. False if she backed out, or it could not be stored. */
+  log: (dose: Dose, logging: Logging, ask?: Confirm) => Promise<boolean>;
+  /** The questions and any failure, for the screen to render. */
+  prompts: ReactNode;
+}
+
+export function useDoseActions(doses: readonly Dose[]): DoseActions {
+  const [words, formats, store] = [useWording(patientWording), useFormats('own'), useLogDose()];
+  const [confirm, dialog] = useConfirm();
+  const [failed, setFailed] = useState(false);
+
+  function questions(
+    dose: Dose,
+    { state, snoozeMin }: Logging,
+    at: Instant,
+  ): Parameters<Confirm>[0][] {
+    if (snoozeMin !== undefined && snoozeOutlastsWindow(dose, snoozeMin, at)) {
+      return [
+        {
+          title: words.snoozeTitle,
+          lines: [words.snoozePast(formats.time(dose.dueUntil))],
+          yes: words.snoozeAnyway,
+        },
+      ];
+    }
+    if (state !== 'taken') return [];
+    const otherAt = takenTooClose(dose, doses, at)?.loggedAt;
+    const lines = [
+      ...(otherAt ? [words.tooSoon(formats.moment(otherAt))] : []),
+      ...(isEarly(dose, at) ? [words.early(formats.moment(dose.scheduledAt))] : []),
+    ];
+    return lines.length > 0
+      ? [{ title: otherAt ? words.tooSoonTitle : words.earlyTitle, lines, yes: words.tookIt }]
+      : [];
+  }
+
+  return {
+    async log(dose, logging, ask = confirm) {
+      for (const question of questions(dose, logging, logging.loggedAt ?? toInstant(Date.now()))) {
+        if (!(await ask(question))) return false;
+      }
+      const stored = await store(dose, logging).then(
+        () => true,
+        () => false,
+      );
+      setFailed(!stored);
+      return stored;
+    },
+    prompts: (
+      <>
+        {failed && <Banner tone="red" text={words.notStored} />}
+        {dialog}
+      </>
+    ),
+  };
+}
