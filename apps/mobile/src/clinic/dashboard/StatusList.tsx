@@ -1,0 +1,61 @@
+import { getDashboard } from '@ivf/contract/status';
+import type { Level } from '@ivf/domain/status/concern';
+import type { ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { useList } from '../../data/queries';
+import { Stack } from '../../ui/layout';
+import { Empty, LoadState } from '../../ui/Screen';
+import { radius, space, useColours, useWidth } from '../../ui/theme';
+import { ColumnHeadings, StatusRow } from './StatusRow';
+import { useSteadyRows } from './useSteadyRows';
+
+interface Props {
+  level: Level | undefined;
+  openId: string | null;
+  onOpen: (patientId: string) => void;
+}
+
+export function StatusList({ level, openId, onOpen }: Props): ReactNode {
+  const query = useList(getDashboard, { query: { level } });
+  const [rows, pointing] = useSteadyRows(query.data);
+  const tabular = useWidth() !== 'phone' && openId === null;
+  const nobody = level
+    ? `Nobody is ${level}.`
+    : 'No patients yet. They appear here once the manager invites them.';
+
+  return (
+    <Stack grow {...pointing}>
+      <LoadState query={query} />
+      <FlatList
+        data={rows}
+        keyExtractor={({ patientId }) => patientId}
+        renderItem={({ item }) => (
+          <StatusRow {...{ tabular, onOpen }} status={item} selected={item.patientId === openId} />
+        )}
+        ItemSeparatorComponent={Hairline}
+        ListHeaderComponent={
+          tabular && rows.length > 0 ? (
+            <>
+              <ColumnHeadings />
+              <Hairline />
+            </>
+          ) : null
+        }
+        ListEmptyComponent={query.isSuccess ? <Empty text={nobody} /> : null}
+        initialNumToRender={20}
+        onEndReached={() => void (query.hasNextPage && query.fetchNextPage())}
+        refreshing={false}
+        onRefresh={() => void query.refetch()}
+        contentContainerStyle={{
+          borderRadius: radius.surface,
+          overflow: 'hidden',
+          marginBottom: space.l,
+        }}
+      />
+    </Stack>
+  );
+}
+
+function Hairline(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useColours().hairline }} />;
+}

@@ -1,0 +1,30 @@
+import type { PatientStatus } from '@ivf/domain/status/status';
+import type { ReactNode } from 'react';
+import { Hint, Text } from '../../ui/Text';
+
+/** Why she has her level: an override and what has arisen since, her own reasons, and her skips. */
+export function Reasons({ status }: { status: PatientStatus }): ReactNode {
+  const { override, reasons, newReasons, skips } = status;
+  return (
+    <>
+      {override && <Text size="small">{`Override by ${override.setBy}: ${override.reason}`}</Text>}
+      {newReasons.map((reason) => (
+        <Text key={reason} size="small" strong colour="red">{`Since the override: ${reason}`}</Text>
+      ))}
+      {reasons
+        .filter((reason) => !newReasons.includes(reason))
+        .map((reason) => (
+          <Text key={reason} size="small" colour={override ? 'muted' : 'ink'}>
+            {reason}
+          </Text>
+        ))}
+      {skips.map(({ name, reason }, index) => (
+        <Hint key={index}>{`Skipped ${name}: ${reason}`}</Hint>
+      ))}
+    </>
+  );
+}
+
+export function adherenceText({ adherence }: PatientStatus): string {
+  return adherence === null ? '—' : `${adherence}%`;
+}
