@@ -23,7 +23,12 @@ export function AlertsScreen(): ReactNode {
       {(open) => (
         <Screen wide title="Alerts" onRefresh={alerts.refetch}>
           <ConnectionWarning />
-          <Chips label="Alerts to show" options={LISTS} value={list} onChange={setList} />
+          <Chips<keyof typeof LISTS>
+            label="Alerts to show"
+            options={LISTS}
+            value={list}
+            onChange={setList}
+          />
           <LoadState query={alerts} />
           {alerts.data?.length === 0 && (
             <Section>

@@ -39,9 +39,9 @@ export function StatusList({ level, openId, onOpen }: Props): ReactNode {
               <ColumnHeadings />
               <Hairline />
             </>
-          ) : null
+          ) : undefined
         }
-        ListEmptyComponent={query.isSuccess ? <Empty text={nobody} /> : null}
+        ListEmptyComponent={query.isSuccess ? <Empty text={nobody} /> : undefined}
         initialNumToRender={20}
         onEndReached={() => void (query.hasNextPage && query.fetchNextPage())}
         refreshing={false}
