@@ -2,6 +2,7 @@ import { currentTerms, settled, termsOf } from '../doses/outcome';
 import type { PlanDose, Terms } from '../doses/records';
 import { isOver } from '../doses/standing';
 import { addMinutes, type Instant } from '../time/instants';
+import { dateAt } from '../time/zones';
 import { dosesOf, type Moment } from './generate';
 import type { Medication } from './records';
 
@@ -37,8 +38,11 @@ export function revisedDoses(
   const ordered = medication.status === 'active' ? dosesOf(medication, moment) : [];
   const wanted = new Map(ordered.map((dose) => [dose.id, dose]));
   const known = new Set(doses.map(({ id }) => id));
+  // A time added after midnight starts today, even if last night's would still be open.
+  const today = dateAt(moment.now, moment.zone);
+  const added = ordered.filter(({ id, date }) => !known.has(id) && date >= today);
   return [
     ...doses.flatMap((dose) => revised(dose, wanted.get(dose.id), moment.now) ?? []),
-    ...ordered.filter((dose) => !known.has(dose.id) && !isOver(dose, moment.now)),
+    ...added.filter((dose) => !isOver(dose, moment.now)),
   ];
 }

@@ -1,4 +1,7 @@
 import type { Medication } from '@ivf/domain/orders/records';
+import { regimenOf } from '@ivf/domain/orders/schedule';
+import { addDays } from '@ivf/domain/time/dates';
+import { dateAt } from '@ivf/domain/time/zones';
 import { catalogue } from '@ivf/domain/wording';
 import type { PatientRow, Work } from '../../platform/work';
 import { outboxPush } from '../notifications/push';
@@ -23,6 +26,11 @@ export async function stop(
     stopReason: reason,
   };
   await applyMedication(work, patient, stopped);
+  // Closing a cycle also stops courses that she finished long ago, which is no news to her.
+  const { endDate } = regimenOf(medication.schedule);
+  const yesterday = addDays(dateAt(work.now, patient.timezone), -1);
+  if (endDate !== null && endDate < yesterday) return stopped;
+
   const { id: patientId, clinicId } = patient;
   const { language } = await work.db
     .selectFrom('users')

@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import { at, course, ZONE } from '../../test/orders';
+import { cycleDay, cycleStatus } from './cycles';
+import { todayOf } from './today';
+
+const cycle = { id: 'cycle', startDate: '2027-05-10', closedAs: null };
+const times = (doses) => doses.map(({ scheduledAt }) => scheduledAt);
+const today = (doses, moment) =>
+  todayOf({ timezone: ZONE, cycles: [cycle], doses, events: [] }, at(moment));
+
+test("at 00:10 last night's 23:30 is offered and logs with no warning; tonight's stays due", () => {
+  const { doses, log } = course({ times: ['23:30'] });
+  expect(times(today(doses(), '05-11 00:10').doses)).toEqual([
+    at('05-10 23:30'),
+    at('05-11 23:30'),
+  ]);
+  log(doses()[0], at('05-11 00:10'));
+  expect(today(doses(), '05-11 00:11').doses).toMatchObject([
+    { logState: 'taken', timingWarning: false },
+    { logState: 'due' },
+  ]);
+});
+
+test('a dose missed yesterday stays for 12 hours', () => {
+  const { doses } = course({ times: ['20:00'] });
+  expect(today(doses(), '05-11 09:00').doses).toHaveLength(2);
+  expect(today(doses(), '05-11 09:01').doses).toHaveLength(1);
+});
+
+test('a missed critical dose stays until staff review the miss', () => {
+  const [dose] = course({ critical: true }).doses();
+  const listed = (reviewedAt) => today([{ ...dose, reviewedAt }], '05-14 12:00').doses.length;
+  expect([null, at('05-10 07:00'), at('05-10 09:01')].map(listed)).toEqual([1, 1, 0]);
+});
+
+test('"Tonight" holds the doses before 06:00 tomorrow', () => {
+  const { doses } = course({ times: ['05:59', '06:00'] });
+  expect(times(today(doses(), '05-10 22:00').tonight)).toEqual([at('05-11 05:59')]);
+});
+
+test('the start date is day 1, and before it the cycle is planned and has no day', () => {
+  const on = (date) => [cycleDay(cycle, date), cycleStatus(cycle, date)];
+  expect([on('2027-05-09'), on('2027-05-10')]).toEqual([
+    [null, 'planned'],
+    [1, 'active'],
+  ]);
+});
