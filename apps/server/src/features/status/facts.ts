@@ -63,10 +63,11 @@ function flaggedLogs(db: Db, patientId: string): Promise<FlaggedLog[]> {
     .where('log.patientId', '=', patientId)
     .where('log.state', '=', 'taken')
     .where(sql<boolean>`log.flags <> '{}'`)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('doseLogs as later')
+    .where((row) =>
+      row.not(
+        row.exists(
+          row
+            .selectFrom('doseLogs as later')
             .select('later.seq')
             .whereRef('later.doseId', '=', 'log.doseId')
             .whereRef('later.supersedes', '=', 'log.clientId'),
