@@ -9,7 +9,7 @@ interface Props<Value extends string> {
   /** Each value's label. */
   options: Record<Value, string>;
   value: string | null;
-  onChange: (value: Value) => void;
+  onChange: (value: NoInfer<Value>) => void;
 }
 
 export function Chips<Value extends string>({

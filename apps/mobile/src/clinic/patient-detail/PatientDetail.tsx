@@ -1,0 +1,103 @@
+import { getPatient, type Patient, updatePatient } from '@ivf/contract/patients';
+import { getPatientPlan } from '@ivf/contract/plan';
+import { isClinician } from '@ivf/domain/people';
+import { currentCycle } from '@ivf/domain/plans/cycles';
+import type { Plan } from '@ivf/domain/plans/records';
+import { dateAt } from '@ivf/domain/time/zones';
+import { type ReactNode, useState } from 'react';
+import { useAction, useRoute } from '../../data/queries';
+import { useUser } from '../../data/session';
+import { useNow } from '../../data/useNow';
+import { Button } from '../../ui/Button';
+import { Chips } from '../../ui/Chips';
+import { FormSheet, useForm } from '../../ui/forms/useForm';
+import { LoadState, Screen } from '../../ui/Screen';
+import { Hint } from '../../ui/Text';
+import { IdentityFields, identityOf } from '../patients/identity';
+import { PatientStatus } from '../status/PatientStatus';
+import { Cycles } from './Cycles';
+import { DoseLog } from './DoseLog';
+import { Events } from './Events';
+import { Medications } from './Medications';
+import { Notes } from './Notes';
+
+const PARTS = { plan: 'Plan', log: 'Dose log', notes: 'Notes', cycles: 'Cycles' };
+
+function Treatment({ plan }: { plan: Plan }): ReactNode {
+  const [{ role }, now] = [useUser(), useNow()];
+  const [part, setPart] = useState<keyof typeof PARTS>('plan');
+  const [cycleId, setCycleId] = useState<string | null>(null);
+  const today = dateAt(now, plan.timezone);
+  const cycle = plan.cycles.find(({ id }) => id === cycleId) ?? currentCycle(plan.cycles, today);
+  const chart = { plan, cycle, now, today, editable: isClinician(role) && !cycle?.closedAs };
+  const cycles = Object.fromEntries(plan.cycles.map(({ id, name }) => [id, name]));
+  return (
+    <>
+      <Chips label="Part of the record" options={PARTS} value={part} onChange={setPart} />
+      {part !== 'cycles' && plan.cycles.some((one) => one !== cycle) && (
+        <Chips label="Cycle" options={cycles} value={cycle?.id ?? null} onChange={setCycleId} />
+      )}
+      {part === 'plan' && (
+        <>
+          <Medications {...chart} />
+          <Events {...chart} />
+        </>
+      )}
+      {part === 'log' && <DoseLog {...chart} />}
+      {part === 'notes' && <Notes {...chart} />}
+      {part === 'cycles' && <Cycles {...chart} editable={isClinician(role)} />}
+    </>
+  );
+}
+
+function IdentitySheet({ patient, onClose }: { patient: Patient; onClose: () => void }): ReactNode {
+  const update = useAction(updatePatient);
+  const { id, displayName, dateOfBirth, recordNumber, phone } = patient;
+  const form = useForm(
+    {
+      displayName,
+      dateOfBirth: dateOfBirth ?? '',
+      recordNumber: recordNumber ?? '',
+      phone: phone ?? '',
+    },
+    (values) =>
+      update
+        .mutateAsync({
+          params: { id },
+          body: { ...values, dateOfBirth: values.dateOfBirth || null },
+        })
+        .then(onClose),
+  );
+  return (
+    <FormSheet title="Patient details" form={form} submit="Save" onClose={onClose}>
+      <IdentityFields field={form.field} />
+    </FormSheet>
+  );
+}
+
+export function PatientDetail({
+  patientId,
+  onBack,
+}: {
+  patientId: string;
+  onBack: () => void;
+}): ReactNode {
+  const patient = useRoute(getPatient, { params: { id: patientId } }).data;
+  const plan = useRoute(getPatientPlan, { params: { id: patientId } });
+  const [editing, setEditing] = useState(false);
+  return (
+    <Screen
+      wide
+      title={patient?.displayName ?? 'Patient'}
+      onBack={onBack}
+      onRefresh={plan.refetch}
+      action={patient && <Button kind="quiet" label="Details" onPress={() => setEditing(true)} />}
+    >
+      {patient && <Hint selectable>{identityOf(patient)}</Hint>}
+      <LoadState query={plan} />
+      {patient && <PatientStatus patientId={patientId} />}
+      {plan.data && <Treatment plan={plan.data} />}
+      {editing && patient && <IdentitySheet patient={patient} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}
