@@ -43,7 +43,12 @@ export function text(max: number): z.ZodString {
 }
 
 /** Left out, null and blank all mean that there is none. */
-export function optionalText(max: number): z.ZodType<string | null, string | null | undefined> {
+export function optionalText(
+  max: number,
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+> {
   return freeText(max)
     .nullish()
     .transform((value) => (value === '' ? null : (value ?? null)));

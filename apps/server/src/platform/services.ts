@@ -14,7 +14,7 @@ export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings): Promis
   if (DATABASE_URL) return openPostgres(DATABASE_URL);
   const unlock = await lockDataDir(DATA_DIR);
   const database = await openEmbedded(join(DATA_DIR, 'database'));
-  return { ...database, close: () => database.close().then(unlock) };
+  return { ...database, close: () => database.close().then(() => unlock()) };
 }
 
 /** Migrates the database and gathers what the features need. */

@@ -1,0 +1,68 @@
+import { resolve } from 'node:path';
+import { test as base, expect, type Page } from '@playwright/test';
+import { PASSWORD, startTestServer } from '../apps/server/test/harness';
+
+export { expect, PASSWORD };
+
+export const PHONE = { width: 360, height: 740 };
+export const DESKTOP = { width: 1440, height: 900 };
+
+/** What is on screen. Tabs and stacks keep their other screens mounted. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first();
+export const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).click();
+export const choose = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true }).click();
+export const openTab = (page: Page, name: string) => page.locator(`a[href$="/${name}"]`).click();
+
+export async function fill(page: Page, fields: Record<string, string>) {
+  for (const [label, value] of Object.entries(fields)) {
+    await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(value);
+  }
+}
+
+export const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies
+    async ({}, provide) => {
+      const server = await startTestServer({ webRoot: resolve('dist/web') });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** One browser whose tabs share the server's clock. An uncaught error in any tab fails the test. */
+  desk: async ({ server, context }, provide) => {
+    const errors = [];
+    context.on('weberror', (error) => errors.push(error.error()));
+
+    async function open(path: string, viewport = PHONE) {
+      await context.clock.setFixedTime(server.services.clock());
+      const page = await context.newPage();
+      await page.setViewportSize(viewport);
+      await page.goto(server.url + path);
+      return page;
+    }
+
+    async function signIn({ email, role }, viewport = role === 'patient' ? PHONE : DESKTOP) {
+      const page = await open('/sign-in', viewport);
+      await fill(page, { Email: email, Password: PASSWORD });
+      await press(page, 'Sign in');
+      await page.waitForURL(role === 'patient' ? /today/ : /dashboard/);
+      return page;
+    }
+
+    async function travel(moment: string) {
+      await server.travel(moment);
+      await context.clock.setFixedTime(server.services.clock());
+      // As when the app comes back to the foreground.
+      for (const page of context.pages())
+        await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    }
+
+    await provide({ open, signIn, travel });
+    expect(errors).toEqual([]);
+  },
+});
