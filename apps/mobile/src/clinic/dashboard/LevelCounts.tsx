@@ -6,7 +6,7 @@ import { useRoute } from '../../data/queries';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { COLUMN, radius, space, useColours } from '../../ui/theme';
+import { COLUMN, radius, space, TARGET, useColours } from '../../ui/theme';
 import { LEVEL_WORDS } from '../status/LevelBadge';
 
 interface Props {
@@ -23,12 +23,12 @@ export function LevelCounts({ only, onChange }: Props): ReactNode {
       {LEVELS.map((level) => (
         <Pressable
           key={level}
-          role="checkbox"
-          aria-checked={only === level}
-          aria-label={`${counts?.[level] ?? ''} ${LEVEL_WORDS[level]}, show only these`}
+          role="button"
+          aria-label={`${counts?.[level] ?? ''} ${LEVEL_WORDS[level]}, show ${only === level ? 'everyone' : 'only these'}`}
           onPress={() => onChange(only === level ? undefined : level)}
           style={({ pressed }) => ({
             flexGrow: 1,
+            flexBasis: 2 * TARGET,
             paddingHorizontal: space.m,
             paddingVertical: space.s,
             borderRadius: radius.surface,

@@ -5,19 +5,18 @@ import { Hint, Text } from '../../ui/Text';
 /** Why she has her level: an override and what has arisen since, her own reasons, and her skips. */
 export function Reasons({ status }: { status: PatientStatus }): ReactNode {
   const { override, reasons, newReasons, skips } = status;
+  const others = reasons.filter((reason) => !newReasons.includes(reason));
   return (
     <>
       {override && <Text size="small">{`Override by ${override.setBy}: ${override.reason}`}</Text>}
       {newReasons.map((reason) => (
         <Text key={reason} size="small" strong colour="red">{`Since the override: ${reason}`}</Text>
       ))}
-      {reasons
-        .filter((reason) => !newReasons.includes(reason))
-        .map((reason) => (
-          <Text key={reason} size="small" colour={override ? 'muted' : 'ink'}>
-            {reason}
-          </Text>
-        ))}
+      {others.length > 0 && (
+        <Text size="small" colour={override ? 'muted' : 'ink'}>
+          {others.join(' · ')}
+        </Text>
+      )}
       {skips.map(({ name, reason }, index) => (
         <Hint key={index}>{`Skipped ${name}: ${reason}`}</Hint>
       ))}
