@@ -87,3 +87,14 @@ test.describe('in Berlin', () => {
     await expect(shown(patient, 'Cerrar sesión')).toBeVisible();
   });
 });
+
+test('a double tap logs one of two drugs that are due together', async ({ server, desk }) => {
+  const clinic = await server.newClinic('2027-05-10 08:00');
+  await clinic.order();
+  await clinic.order({ name: 'Menopur' });
+  const patient = await desk.signIn(clinic.patient);
+  await patient.getByRole('button', { name: 'Mark as taken' }).dblclick();
+  await expect(shown(patient, /Gonal-f taken at/)).toBeVisible();
+  await expect(patient.getByRole('button', { name: 'Mark as taken' })).toBeEnabled();
+  await expect(patient.getByRole('button', { name: /Menopur.*Due/ })).toBeVisible();
+});

@@ -1,23 +1,17 @@
 import { z } from 'zod';
 
 const aboutPatient = { patientId: z.uuid() };
-const aboutThread = { ...aboutPatient, threadId: z.uuid(), seq: z.int() };
 
 /** What the server sends on the socket. A frame holds ids only: it says "fetch again". */
 export const frame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),
-  z.object({ type: z.literal('message.new'), ...aboutThread }),
-  z.object({ type: z.literal('message.delivered'), ...aboutThread }),
-  z.object({ type: z.literal('message.read'), ...aboutThread }),
   z.object({ type: z.literal('plan.changed'), ...aboutPatient }),
   z.object({ type: z.literal('medication.stopped'), ...aboutPatient, medicationId: z.uuid() }),
   z.object({ type: z.literal('notification'), notificationId: z.uuid() }),
   z.object({ type: z.literal('status.changed'), ...aboutPatient }),
   /** For staff: something about a patient that only they may see. */
   z.object({ type: z.literal('record.changed'), ...aboutPatient }),
-  z.object({ type: z.literal('library.changed') }),
-  z.object({ type: z.literal('clinic.changed') }),
 ]);
 export type Frame = z.infer<typeof frame>;
 

@@ -16,7 +16,6 @@ export const unauthenticated = problem('unauthenticated', 401, 'Sign in to conti
 export const forbidden = problem('forbidden', 403, 'Your role cannot do this.');
 export const notFound = problem('not_found', 404, 'There is no such record.');
 export const tooLarge = problem('too_large', 413, 'The request is too large.');
-export const fileTooLarge = problem('file_too_large', 413, 'File too large');
 export const unsupportedType = problem('unsupported_type', 415, 'Send JSON.');
 export const tooManyRequests = problem('too_many_requests', 429, 'Wait a moment and try again.');
 export const serverFault = problem('server_fault', 500, 'Something went wrong on the server.');

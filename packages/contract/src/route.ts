@@ -13,18 +13,10 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** Takes a multipart field `file` of at most this size, in place of a JSON body. */
-  uploadBytes?: number;
-  /** Left out when the route answers with nothing, or with a file. */
+  /** Left out when the route answers with nothing. */
   reply?: z.ZodType;
-  /** Answers with a file. */
-  download?: true;
-  /** Its reply carries an ETag, and it answers 304 to one that is current. */
-  conditional?: true;
   /** Answers 201. */
   creates?: true;
-  /** Writes nothing in spite of its method, as a preview does. */
-  readOnly?: true;
   /** The server drops a repeat of this POST or PATCH, so the app may send it again. */
   repeatable?: true;
   /** Its refusals, beyond those that any route can give. */

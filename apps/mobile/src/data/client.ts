@@ -35,7 +35,7 @@ export function createApi(parts: ClientParts): Api {
     const path = route.path.replace(/:(\w+)/g, (_, name: string) =>
       encodeURIComponent(input.params?.[name] ?? ''),
     );
-    const once = ['POST', 'PATCH'].includes(route.method) && !route.repeatable && !route.readOnly;
+    const once = ['POST', 'PATCH'].includes(route.method) && !route.repeatable;
     try {
       const response = await ky(`${parts.serverUrl()}/api${path}`, {
         fetch: parts.fetch,

@@ -62,7 +62,7 @@ export function useAction<R extends Route>(
     ...MANNERS,
     mutationFn: (input) => api(route, input),
     onSuccess: () => {
-      if (!route.readOnly) void queries.invalidateQueries();
+      void queries.invalidateQueries();
     },
   });
 }

@@ -1,11 +1,12 @@
 import { isEarly } from '@ivf/domain/doses/questions';
+import type { Dose } from '@ivf/domain/doses/records';
 import { needsReview } from '@ivf/domain/doses/review';
 import { isLogged, isOver } from '@ivf/domain/doses/standing';
 import type { Plan } from '@ivf/domain/plans/records';
 import { todayOf } from '@ivf/domain/plans/today';
 import { addDays } from '@ivf/domain/time/dates';
 import { latest, toInstant } from '@ivf/domain/time/instants';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { usePlan } from '../data/plan';
 import { useUser } from '../data/session';
 import { useNow } from '../data/useNow';
@@ -24,6 +25,9 @@ import { Notices } from './Notices';
 import { useDoseActions } from './useDoseActions';
 import { patientWording } from './wording';
 
+/** The next drug takes the card's place, where a double tap must not log it too. */
+const SETTLE_MS = 1000;
+
 function Day({ plan }: { plan: Plan }): ReactNode {
   const [words, formats, go, now] = [
     useWording(patientWording),
@@ -39,6 +43,14 @@ function Day({ plan }: { plan: Plan }): ReactNode {
   const taken = all.filter(({ logState }) => logState === 'taken');
   const lastAt = latest(taken.map(({ loggedAt }) => loggedAt));
   const last = taken.findLast(({ loggedAt }) => loggedAt === lastAt);
+
+  const [settling, setSettling] = useState(false);
+  async function take(dose: Dose): Promise<void> {
+    setSettling(true);
+    await log(dose, { state: 'taken' });
+    setTimeout(() => setSettling(false), SETTLE_MS);
+  }
+
   return (
     <>
       <CycleStrip plan={plan} date={date} />
@@ -68,7 +80,8 @@ function Day({ plan }: { plan: Plan }): ReactNode {
               kind="inverse"
               icon="done"
               label={words.markTaken}
-              onPress={() => log(next, { state: 'taken' })}
+              busy={settling}
+              onPress={() => take(next)}
             />
             <Button
               kind="inverseQuiet"
