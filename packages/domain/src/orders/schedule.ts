@@ -27,6 +27,12 @@ export function regimenOf({ segments }: Schedule): Regimen {
   };
 }
 
+/** Its last day was before yesterday, so no dose of it can still be open. */
+export function isFinished(schedule: Schedule, today: PlainDate): boolean {
+  const { endDate } = regimenOf(schedule);
+  return endDate !== null && endDate < addDays(today, -1);
+}
+
 /** Unchanged times keep their slots, the rest pair up in order, and extras get new ones. */
 function retimed(old: SlotAmount[], times: WallTime[], nextSlot: number): SlotAmount[] {
   const freed = old.filter(({ time }) => !times.includes(time));

@@ -88,7 +88,14 @@ export function EditOrder({
       from: values.from,
     });
     const title = `Change ${medication.name} from ${later ? formats.date(values.from) : 'now'}?`;
-    if (!(await confirm({ title, lines: changes.map(describe), yes: 'Confirm change' }))) return;
+    const planned = medication.schedule.segments
+      .slice(1)
+      .findLast(({ from }) => from > chart.today);
+    const lines = changes.map(describe);
+    if (planned && (body.dose !== undefined || body.times)) {
+      lines.push(`This overrides the change already planned from ${formats.date(planned.from)}.`);
+    }
+    if (!(await confirm({ title, lines, yes: 'Confirm change' }))) return;
     await update.mutateAsync({ params: { id: medication.id }, body }).catch((error: unknown) => {
       if (!isProblem(error, staleVersion)) throw error;
       const theirs = versionChanges.parse(error.problem.changes).map(describe);

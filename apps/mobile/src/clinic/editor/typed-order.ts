@@ -23,12 +23,12 @@ export type TypedOrder = Record<
 
 export type OrderBody = z.output<typeof createMedication.body>;
 
-function read<Value>(reader: (typed: string) => Reading<Value>): z.ZodType<Value, string> {
+function read<Value>(reader: (typed: string) => Reading<Value>): z.ZodType<Value | null, string> {
   return z.string().transform((typed, context) => {
     const reading = reader(typed);
     if ('value' in reading) return reading.value;
     context.addIssue(reading.problem);
-    return z.NEVER;
+    return null;
   });
 }
 

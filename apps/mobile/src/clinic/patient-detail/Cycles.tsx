@@ -1,4 +1,5 @@
 import { closeCycle, createCycle } from '@ivf/contract/cycles';
+import { isFinished } from '@ivf/domain/orders/schedule';
 import { cycleStatus } from '@ivf/domain/plans/cycles';
 import type { Cycle } from '@ivf/domain/plans/records';
 import { type ReactNode, useState } from 'react';
@@ -34,7 +35,7 @@ function NewCycle({ chart, onClose }: Props): ReactNode {
 function EndCycle({ chart, cycle, onClose }: Props & { cycle: Cycle }): ReactNode {
   const [close, formats, { plan }] = [useAction(closeCycle), useFormats(), chart];
   const medications = inCycle({ ...chart, cycle }, plan.medications).filter(
-    ({ stoppedAt }) => !stoppedAt,
+    ({ stoppedAt, schedule }) => !stoppedAt && !isFinished(schedule, chart.today),
   );
   const events = inCycle({ ...chart, cycle }, plan.events).filter(
     ({ status, at }) => status === 'scheduled' && at > chart.now,

@@ -1,6 +1,5 @@
 import type { Medication } from '@ivf/domain/orders/records';
-import { regimenOf } from '@ivf/domain/orders/schedule';
-import { addDays } from '@ivf/domain/time/dates';
+import { isFinished } from '@ivf/domain/orders/schedule';
 import { dateAt } from '@ivf/domain/time/zones';
 import { catalogue } from '@ivf/domain/wording';
 import type { PatientRow, Work } from '../../platform/work';
@@ -27,9 +26,7 @@ export async function stop(
   };
   await applyMedication(work, patient, stopped);
   // Closing a cycle also stops courses that she finished long ago, which is no news to her.
-  const { endDate } = regimenOf(medication.schedule);
-  const yesterday = addDays(dateAt(work.now, patient.timezone), -1);
-  if (endDate !== null && endDate < yesterday) return stopped;
+  if (isFinished(medication.schedule, dateAt(work.now, patient.timezone))) return stopped;
 
   const { id: patientId, clinicId } = patient;
   const { language } = await work.db

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createEvent, createNote, updateEvent } from '@ivf/contract/cycles';
-import { daysBetween, type PlainDate } from '@ivf/domain/time/dates';
+import { isNear } from '@ivf/domain/plans/span';
+import type { PlainDate } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import { handle } from '../../platform/feature';
 import { invalidField } from '../../platform/refusal';
 import type { Work } from '../../platform/work';
 import { changeOpenCycle, ofPatient, ownerOf } from './owner';
 
-const FURTHEST_DAYS = 3 * 365;
-
-/** A mistyped year would stretch her timeline over decades. */
 export function checkNear({ now }: Work, field: string, date: PlainDate): void {
-  if (Math.abs(daysBetween(dateAt(now, 'UTC'), date)) > FURTHEST_DAYS) {
+  if (!isNear(date, dateAt(now, 'UTC'))) {
     throw invalidField(field, 'Give a date within three years of today');
   }
 }
