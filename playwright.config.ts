@@ -12,7 +12,6 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'America/New_York',
     actionTimeout: 15_000,
-    screenshot: 'only-on-failure',
     launchOptions: { executablePath: await findBrowser() },
   },
 });

@@ -19,7 +19,7 @@ test('an invited patient joins and has nothing scheduled', async ({ server, desk
     'Your name': 'Nia',
     'New password': PASSWORD,
   });
-  await patient.getByRole('checkbox').click();
+  await patient.getByRole('checkbox').press('Space');
   await press(patient, 'Create account');
   await expect(shown(patient, 'Nothing scheduled today')).toBeVisible();
 

@@ -1,4 +1,3 @@
-import { isEarly } from '@ivf/domain/doses/questions';
 import type { Dose } from '@ivf/domain/doses/records';
 import { needsReview } from '@ivf/domain/doses/review';
 import { isLogged, isOver } from '@ivf/domain/doses/standing';
@@ -73,7 +72,7 @@ function Day({ plan }: { plan: Plan }): ReactNode {
       {next && (
         <DoseCard
           dose={next}
-          lead={`${isEarly(next, now) ? words.next : words.dueNow} · ${formats.time(next.scheduledAt)}`}
+          lead={`${now < next.scheduledAt ? words.next : words.dueNow} · ${formats.time(next.scheduledAt)}`}
         >
           <Stack gap="xs">
             <Button

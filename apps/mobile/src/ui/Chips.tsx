@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Row } from './layout';
 import { Text } from './Text';
+import { toggledBy } from './toggle';
 import { radius, space, TARGET, useColours } from './theme';
 
 interface Props<Value extends string> {
@@ -26,7 +27,7 @@ export function Chips<Value extends string>({
           key={option}
           role="radio"
           aria-checked={option === value}
-          onPress={() => onChange(option)}
+          {...toggledBy(() => onChange(option))}
           style={({ pressed }) => ({
             minHeight: TARGET,
             minWidth: TARGET,

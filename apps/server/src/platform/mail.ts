@@ -10,5 +10,7 @@ export function openRelay(settings: Settings): MailRelay | null {
   if (!settings.SMTP_URL) return null;
   const from = settings.MAIL_FROM ?? `no-reply@${new URL(publicUrl(settings)).hostname}`;
   const transport = createTransport({ url: settings.SMTP_URL, ...TIMEOUTS }, { from });
-  return async (mail) => void (await transport.sendMail(mail));
+  return async (mail) => {
+    await transport.sendMail(mail);
+  };
 }

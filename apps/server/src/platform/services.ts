@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { type Clock, systemClock } from './clock';
+import { systemClock } from './clock';
 import { keptSecret, lockDataDir } from './data-dir';
 import type { Database } from './database/database';
 import { openEmbedded } from './database/embedded';
@@ -22,7 +22,7 @@ export async function createServices(
   settings: Settings,
   database: Database,
   features: readonly Feature[],
-  clock: Clock = systemClock,
+  clock = systemClock,
 ): Promise<Services> {
   await migrate(
     database.root,

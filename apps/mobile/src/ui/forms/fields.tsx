@@ -4,6 +4,7 @@ import { Chips } from '../Chips';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { space, TARGET } from '../theme';
+import { toggledBy } from '../toggle';
 import { Field, type Labelled, useInputLook } from './Field';
 import type { Bound } from './useForm';
 
@@ -63,7 +64,7 @@ export function CheckField({
     <Pressable
       role="checkbox"
       aria-checked={value}
-      onPress={() => onChange(!value)}
+      {...toggledBy(() => onChange(!value))}
       style={({ pressed }) => ({
         flexDirection: 'row',
         alignItems: 'center',

@@ -29,7 +29,11 @@ export async function migrate(root: Db, migrations: readonly Migration[]): Promi
     });
   const steps = [coreSchema, ...migrations].map(({ name, sql: text }): [string, Step] => [
     name,
-    { up: async (db) => void (await sql.raw(text).execute(db)) },
+    {
+      up: async (db) => {
+        await sql.raw(text).execute(db);
+      },
+    },
   ]);
   const { error } = await new Migrator({
     db: root.withoutPlugins(),

@@ -41,7 +41,7 @@ export function localClient(app: FastifyInstance, { tokens, clock }: Services): 
     async call(caller, route, input) {
       const reply = await send(caller, route, input);
       if (reply.statusCode >= 400) throw new Error(`${actionOf(route)}: ${reply.body}`);
-      return (route.reply ? reply.json() : undefined) as ReplyOf<typeof route>;
+      return (route.reply ? reply.json<unknown>() : undefined) as ReplyOf<typeof route>;
     },
   };
 }
