@@ -10,7 +10,7 @@ import { useFormats } from '../../ui/formats';
 import { Icon } from '../../ui/Icon';
 import { Row, Section, Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
-import { space, useColours } from '../../ui/theme';
+import { space, useColours, useWidth } from '../../ui/theme';
 import { type Chart, inCycle } from './chart';
 
 const MARKS = { taken: 'green', skipped: 'amber', missed: 'red' } as const;
@@ -32,7 +32,9 @@ function Amount({ dose, now }: { dose: Dose; now: string }): ReactNode {
 /** A week of medications by day. */
 export function PlanGrid(chart: Chart): ReactNode {
   const [formats, colours] = [useFormats(), useColours()];
-  const [first, setFirst] = useState(addDays(chart.today, -2));
+  // A phone has room for two days, which should not both be past.
+  const daysBack = useWidth() === 'phone' ? 0 : 2;
+  const [first, setFirst] = useState(addDays(chart.today, -daysBack));
   const dates = eachDate(first, addDays(first, 6));
   const doses = chart.plan.doses.filter((dose) => isOnPlan(dose) && dates.includes(dose.date));
   const row = (key: string, head: ReactNode, cell: (date: string) => ReactNode): ReactNode => (
@@ -76,7 +78,7 @@ export function PlanGrid(chart: Chart): ReactNode {
       <ScrollView
         horizontal
         tabIndex={0}
-        contentContainerStyle={{ flex: 1, minWidth: 760, flexDirection: 'column', gap: 1 }}
+        contentContainerStyle={{ flex: 1, minWidth: 780, flexDirection: 'column', gap: 1 }}
       >
         {row('dates', null, (date) => (
           <Hint>{formats.date(date)}</Hint>

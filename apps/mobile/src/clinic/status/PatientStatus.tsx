@@ -31,13 +31,13 @@ export function PatientStatus({ patientId }: { patientId: string }): ReactNode {
         <Section>
           <Line>
             <Stack grow gap="xs">
-              <Row wrap style={{ justifyContent: 'space-between' }}>
-                <Row wrap gap="m">
+              <Row>
+                <Row grow wrap>
                   <LevelBadge level={status.level} />
                   <Hint>{`7-day adherence ${adherenceText(status)}`}</Hint>
                 </Row>
                 {mayChange && (
-                  <Row wrap>
+                  <Row wrap style={{ maxWidth: '50%', justifyContent: 'flex-end' }}>
                     <Button kind="quiet" label="Override" onPress={() => setOverriding(true)} />
                     {status.override && (
                       <Button
