@@ -117,3 +117,20 @@ test("a search lists no other clinic's patients", async ({ server, desk }) => {
   await expect(nurse.getByRole('button', { name: /Zoë Álvarez/ })).toBeVisible();
   await expect(nurse.getByText('Alvarado')).toHaveCount(0);
 });
+
+test('a critical order asks for its end, and never repeats daily by default', async ({
+  server,
+  desk,
+}) => {
+  const clinic = await server.newClinic();
+  const nurse = await desk.signIn(clinic.nurse);
+  await press(nurse, /Pat Doe/);
+  await press(nurse, 'Add medication');
+  await fill(nurse, { Drug: 'Ovidrel', Amount: '250', Unit: 'mcg', Times: '21:30' });
+  await nurse.getByRole('checkbox', { name: /Critical/ }).click();
+  await press(nurse, 'Save medication');
+  await expect(shown(nurse, 'Give a date such as')).toBeVisible();
+  await fill(nurse, { 'End date': '2027-05-10' });
+  await press(nurse, 'Save medication');
+  await expect.poll(clinic.doses).toMatchObject([{ critical: true }]);
+});

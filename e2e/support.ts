@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { PASSWORD, startTestServer } from '../apps/server/test/harness';
 
 export { expect, PASSWORD };
@@ -10,11 +10,18 @@ export const DESKTOP = { width: 1440, height: 900 };
 /** What is on screen. Tabs and stacks keep their other screens mounted. */
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
+
+/** A tab in the background draws one frame a second, which would slow every click. */
+const click = (target: Locator) =>
+  target
+    .page()
+    .bringToFront()
+    .then(() => target.click());
 export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+  click(page.getByRole('button', { name, exact: true }));
 export const choose = (page: Page, name: string | RegExp) =>
-  page.getByRole('radio', { name, exact: true }).click();
-export const openTab = (page: Page, name: string) => page.locator(`a[href$="/${name}"]`).click();
+  click(page.getByRole('radio', { name, exact: true }));
+export const openTab = (page: Page, name: string) => click(page.locator(`a[href$="/${name}"]`));
 
 export async function fill(page: Page, fields: Record<string, string>) {
   for (const [label, value] of Object.entries(fields)) {

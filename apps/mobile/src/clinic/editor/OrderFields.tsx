@@ -89,6 +89,11 @@ export function OrderFields({ field, values }: Props): ReactNode {
         <CheckField
           label="Critical: missed or mistimed turns her red at once"
           {...field('critical')}
+          onChange={(critical) => {
+            field('critical').onChange(critical);
+            // A trigger is given once, so it must never repeat daily by default.
+            if (critical) field('untilStopped').onChange(false);
+          }}
         />
         <CheckField label="Call today: one miss or skip raises an alert" {...field('callToday')} />
       </Stack>

@@ -17,7 +17,9 @@ export const doses: Feature = {
         .select(['doses.id', 'medicationId', 'stoppedAt'])
         .where('doses.id', '=', params.id)
         .executeTakeFirstOrThrow(missing);
-      const all = await readDoses(db, patient.id, medicationId);
+      const all = await readDoses(db, patient.id, (row) =>
+        row('id', '=', id).or(row.and({ medicationId, logState: 'taken' })),
+      );
       const before = all.find((dose) => dose.id === id);
       if (!before) throw missing();
 

@@ -2,24 +2,28 @@ import { termsOf, UNLOGGED } from '@ivf/domain/doses/outcome';
 import type { DoseLog, DoseState, PlanDose } from '@ivf/domain/doses/records';
 import { stateAt } from '@ivf/domain/doses/state';
 import type { Instant } from '@ivf/domain/time/instants';
-import { sql } from 'kysely';
+import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/database/database';
+import type { Tables } from '../../platform/database/tables';
 import type { PatientRow } from '../../platform/work';
 import { ofPatient } from '../plans/owner';
 
 /** Postgres takes a limited number of parameters in one statement. */
 const BATCH = 500;
 
+export type DoseFilter = (row: ExpressionBuilder<Tables, 'doses'>) => Expression<SqlBool>;
+
 export async function readDoses(
   db: Db,
   patientId: string,
-  medicationId?: string,
+  only: DoseFilter = (row) => row.lit(true),
 ): Promise<PlanDose[]> {
   const [doses, logs] = await Promise.all([
     db
       .selectFrom('doses')
       .selectAll()
-      .where((row) => row.and({ patientId, medicationId }))
+      .where('patientId', '=', patientId)
+      .where(only)
       .orderBy('scheduledAt')
       .orderBy('name')
       .execute(),
@@ -27,6 +31,11 @@ export async function readDoses(
       .selectFrom('doseLogs')
       .selectAll()
       .where('patientId', '=', patientId)
+      .where(
+        'doseId',
+        'in',
+        db.selectFrom('doses').select('id').where('patientId', '=', patientId).where(only),
+      )
       .orderBy('seq')
       .execute(),
   ]);

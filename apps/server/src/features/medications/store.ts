@@ -47,7 +47,9 @@ export async function applyMedication(
   medication: Medication,
 ): Promise<void> {
   await saveMedication(work, patient, medication);
-  const doses = await readDoses(work.db, patient.id, medication.id);
+  const doses = await readDoses(work.db, patient.id, (row) =>
+    row('medicationId', '=', medication.id),
+  );
   await saveDoses(
     work.db,
     patient,

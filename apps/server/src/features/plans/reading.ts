@@ -2,23 +2,30 @@ import { getPatientPlan, getPlan, getTimeline, getToday } from '@ivf/contract/pl
 import type { Plan } from '@ivf/domain/plans/records';
 import { timelineOf } from '@ivf/domain/plans/timeline';
 import { todayOf } from '@ivf/domain/plans/today';
+import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
 import { handle } from '../../platform/feature';
 import type { Work } from '../../platform/work';
-import { readDoses, withState } from '../doses/store';
+import { type DoseFilter, readDoses, withState } from '../doses/store';
 import { ownerOf } from './owner';
 
 /** Row security leaves out the notes that the caller may not see. */
-async function readPlan(work: Work, id: string): Promise<Plan> {
+async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan> {
   const { db } = work;
   const { id: patientId, revision, timezone } = await work.patient(id);
   const [cycles, medications, doses, events, notes] = await Promise.all([
     db.selectFrom('cycles').selectAll().where('patientId', '=', id).orderBy('startDate').execute(),
     db.selectFrom('medications').selectAll().where('patientId', '=', id).orderBy('name').execute(),
-    readDoses(db, id),
+    readDoses(db, id, only),
     db.selectFrom('events').selectAll().where('patientId', '=', id).orderBy('at').execute(),
     db.selectFrom('notes').selectAll().where('patientId', '=', id).orderBy('createdAt').execute(),
   ]);
   return { patientId, revision, timezone, cycles, medications, doses, events, notes };
+}
+
+/** More than Today can list in any zone; the domain picks from these. */
+function nearToday(now: Instant): DoseFilter {
+  const [from, to] = [addMinutes(now, -3 * DAY_MIN), addMinutes(now, 2 * DAY_MIN)];
+  return (row) => row.or([row.between('scheduledAt', from, to), row('critical', '=', true)]);
 }
 
 export const readingRoutes = [
@@ -28,7 +35,7 @@ export const readingRoutes = [
 
   handle(getToday, async (work) => {
     const { date, doses, tonight, events } = todayOf(
-      await readPlan(work, work.caller.userId),
+      await readPlan(work, work.caller.userId, nearToday(work.now)),
       work.now,
     );
     return { date, doses: [...doses, ...tonight].map(withState(work.now)), events, unreadCount: 0 };
