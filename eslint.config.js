@@ -10,7 +10,7 @@ function mayNotImport(files, ...group) {
   const patterns = [{ group, message: 'Imports point one way: see docs/architecture.md.' }];
   return { files, ignores: TESTS, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
-const SCREENS = ['**/patient/**', '**/clinic/**', '**/account/**', '**/shared/**'];
+const SCREENS = ['**/patient/**', '**/clinic/**', '**/account/**'];
 const PACKAGES = ['!@ivf/**'];
 
 export default defineConfig(
