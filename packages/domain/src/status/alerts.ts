@@ -12,6 +12,7 @@ interface AlertRule {
 
 export const ALERT_RULES: Record<AlertKind, AlertRule> = {
   critical_dose: { title: 'Critical dose', resolving: 'reviews' },
+  urgent_answer: { title: 'Urgent answer', resolving: 'reviews' },
   missed_dose: { title: 'Missed doses', resolving: 'leaves' },
   call_today: { title: 'Call today', resolving: 'leaves' },
   taken_after_stop: { title: 'Taken after a stop', resolving: 'ends' },

@@ -5,6 +5,7 @@ export type Level = (typeof LEVELS)[number];
 
 export const ALERT_KINDS = [
   'critical_dose',
+  'urgent_answer',
   'missed_dose',
   'call_today',
   'taken_after_stop',
