@@ -27,6 +27,8 @@ for (const colorScheme of ['light', 'dark']) {
     await server.travel('2027-05-10 19:30');
     const page = await desk.signIn(clinic.patient);
     await page.emulateMedia({ colorScheme });
+    const ink = colorScheme === 'dark' ? 'rgb(242, 238, 243)' : 'rgb(34, 30, 38)';
+    await expect(page.getByRole('heading', { name: 'Today' })).toHaveCSS('color', ink);
 
     async function check(landmark: string) {
       await expect(shown(page, landmark)).toBeInViewport();

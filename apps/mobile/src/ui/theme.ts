@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 const light = {
   ground: '#F6F3EF',
@@ -49,8 +50,20 @@ export const TARGET = 48;
 export const COLUMN = 640;
 export const FONT = { regular: 'Figtree', strong: 'Figtree-SemiBold' } as const;
 
+function watchScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+/** The web's own `useColorScheme` subscribes anew at each render, and can miss a switch. */
+export function useScheme(): 'light' | 'dark' {
+  return useSyncExternalStore(watchScheme, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+  );
+}
+
 export function useColours(): Record<Colour, string> {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useScheme() === 'dark' ? dark : light;
 }
 
 /** Bottom tabs on a phone, a side rail on a tablet, list beside detail on a desktop. */

@@ -1,11 +1,11 @@
 import type { CSSProperties, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useScheme } from '../theme';
 import { Field, useInputLook } from './Field';
 import type { PickerProps } from './PickerField';
 
 export function PickerField({ mode, value, onChange, ...field }: PickerProps): ReactNode {
   const look = useInputLook(field.error) as CSSProperties;
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useScheme();
   return (
     <Field {...field}>
       <input
