@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 
 const light = {
   ground: '#F6F3EF',
@@ -50,17 +50,12 @@ export const TARGET = 48;
 export const COLUMN = 640;
 export const FONT = { regular: 'Figtree', strong: 'Figtree-SemiBold' } as const;
 
-function watchScheme(onChange: () => void): () => void {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
+type Scheme = 'light' | 'dark';
+const schemeOf = (name: unknown): Scheme => (name === 'dark' ? 'dark' : 'light');
 
-/** The web's own `useColorScheme` subscribes anew at each render, and can miss a switch. */
-export function useScheme(): 'light' | 'dark' {
-  return useSyncExternalStore(watchScheme, () =>
-    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
-  );
-}
+/** One value for the whole app. When each part asks the system, a switch can reach only some. */
+export const useScheme = create<Scheme>(() => schemeOf(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState(schemeOf(colorScheme), true));
 
 export function useColours(): Record<Colour, string> {
   return useScheme() === 'dark' ? dark : light;
