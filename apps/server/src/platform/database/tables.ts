@@ -1,3 +1,4 @@
+import type { UnitSystem } from '@ivf/domain/monitoring/units';
 import type { Clinic, Preferences, Role } from '@ivf/domain/people';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
@@ -10,7 +11,7 @@ export interface OfPatient {
 
 /** The tables that every request touches. Each feature adds its own to this interface. */
 export interface Tables {
-  clinics: Clinic & { demo: boolean; createdAt: Instant };
+  clinics: Clinic & { labUnits: Generated<UnitSystem>; demo: boolean; createdAt: Instant };
   users: { [Key in keyof Preferences]: Generated<Preferences[Key]> } & {
     id: string;
     clinicId: string;
