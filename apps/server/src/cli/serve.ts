@@ -3,7 +3,6 @@ import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { features } from '../features';
 import { needsSetup, SETUP } from '../features/accounts/clinics';
-import { loggable } from '../platform/faults';
 import { createApp } from '../platform/http/app';
 import { createServices, openDatabase } from '../platform/services';
 import { isLoopback, publicUrl, readSettings } from '../platform/settings';
@@ -33,7 +32,6 @@ export async function serve(): Promise<void> {
     });
     settings.PORT = (app.server.address() as AddressInfo).port;
     const url = publicUrl(settings);
-    const onFault = (error: unknown): void => app.log.error({ fault: loggable(error) });
 
     if (await needsSetup(database.root)) {
       console.log(
@@ -47,7 +45,7 @@ export async function serve(): Promise<void> {
       for (const [role, email] of Object.entries(emails))
         console.log(`  ${role.padEnd(8)} ${email.padEnd(22)} ${password}`);
     }
-    const stopSweeps = startSweeps(services, onFault);
+    const stopSweeps = startSweeps(services);
     console.log(`\nReady at ${url}`);
     await stopped;
     await Promise.all([stopSweeps(), app.close()]);

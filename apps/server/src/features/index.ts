@@ -2,6 +2,7 @@ import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { alerts } from './alerts';
 import { doses } from './doses';
+import { mail } from './mail';
 import { medications } from './medications';
 import { notifications } from './notifications';
 import { patients } from './patients';
@@ -10,6 +11,7 @@ import { status } from './status';
 
 export const features: Feature[] = [
   accounts,
+  mail,
   patients,
   plans,
   medications,

@@ -1,10 +1,12 @@
 import type { ParsedOf, ReplyOf, Route } from '@ivf/contract/route';
 import type { FastifyReply } from 'fastify';
+import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { MailRelay } from './mail';
 import { Refusal } from './refusal';
 import type { Settings } from './settings';
+import type { SweepRecord } from './sweeps';
 import type { Caller, Tokens } from './tokens';
 import { asCaller, type CallerWork, type PatientRow, type Work } from './work';
 
@@ -20,6 +22,9 @@ export interface Services {
   clock: Clock;
   tokens: Tokens;
   relay: MailRelay | null;
+  /** For ids and codes only: never a name, an address, a drug or an error's message. */
+  log: Logger;
+  sweepRecords: SweepRecord[];
   features: readonly Feature[];
 }
 
@@ -27,7 +32,7 @@ export interface Services {
 export interface Feature {
   migrations?: Migration[];
   routes?: Handler[];
-  /** Each runs once a second on every node, and again at once if it returns true. */
+  /** Each runs once a second on every node, and again at once if it returns true. Health and metrics call it by the function's name. */
   sweeps?: ((services: Services) => Promise<boolean>)[];
   /** Runs as the system before a transaction that changed the patient commits. */
   onPatientChange?: (work: Work, patient: PatientRow) => Promise<void>;

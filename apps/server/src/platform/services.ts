@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { pino } from 'pino';
 import { systemClock } from './clock';
 import { keptSecret, lockDataDir } from './data-dir';
 import type { Database } from './database/database';
@@ -29,5 +30,7 @@ export async function createServices(
     features.flatMap((feature) => feature.migrations ?? []),
   );
   const tokens = createTokens(settings.JWT_SECRET ?? (await keptSecret(settings.DATA_DIR)));
-  return { settings, database, features, clock, tokens, relay: openRelay(settings) };
+  const log = pino({ timestamp: pino.stdTimeFunctions.isoTime });
+  const relay = openRelay(settings);
+  return { settings, database, features, clock, tokens, relay, log, sweepRecords: [] };
 }

@@ -1,13 +1,11 @@
 import { getMe, updateMe } from '@ivf/contract/auth';
 import { type Feature, handle } from '../../platform/feature';
 import { joiningRoutes } from './joining';
-import { retryInviteMail } from './mailer';
 import { signInRoutes } from './sign-in';
 import { accountSchema } from './tables';
 
 export const accounts: Feature = {
   migrations: [accountSchema],
-  sweeps: [retryInviteMail],
   routes: [
     ...signInRoutes,
     ...joiningRoutes,

@@ -5,7 +5,9 @@ import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
 import { Refusal } from '../../platform/refusal';
 import type { Tokens } from '../../platform/tokens';
 import { audit, type Work } from '../../platform/work';
+import { cancelMail } from '../mail/queue';
 import { markJoined } from '../patients/identity';
+import { INVITE_MAIL } from './mailer';
 import { type Issued, openSession } from './sessions';
 
 const VALID_MIN = 7 * DAY_MIN;
@@ -72,6 +74,7 @@ export async function acceptInvite(
     .returningAll()
     .executeTakeFirstOrThrow(() => new Refusal(inviteUnknown));
   if (now >= expiresAt) throw new Refusal(inviteExpired);
+  await cancelMail(work, userId, INVITE_MAIL);
   await db.insertInto('credentials').values({ userId, passwordHash, consentedAt: now }).execute();
   await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
   const issued = await openSession(work, tokens, userId);

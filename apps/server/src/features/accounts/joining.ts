@@ -5,27 +5,29 @@ import { sql } from 'kysely';
 import { actionOf, handleRaw } from '../../platform/feature';
 import { Refusal } from '../../platform/refusal';
 import { asCaller, asSystem } from '../../platform/work';
+import { deliver } from '../mail/delivery';
 import { enrol } from '../patients/identity';
 import { limitFailures } from './attempts';
 import { createClinic, needsSetup, SETUP } from './clinics';
 import { handOver } from './cookie';
 import { acceptInvite, invite } from './invites';
-import { mailerOf, queueInviteMail } from './mailer';
+import { outboxMailer } from './mailer';
 
 export const joiningRoutes = [
   handleRaw(createInvite, async ({ services, caller }, { body }) => {
     const { clinicId } = caller();
     const deed = { action: actionOf(createInvite), writes: true };
     // An email is unique across clinics, which row security would hide.
-    const { userId, code, expiresAt } = await asCaller(services, caller(), deed, (work) =>
+    const { userId, code, expiresAt, mailId } = await asCaller(services, caller(), deed, (work) =>
       work.privileged(async () => {
         const made = await invite(work, services.tokens, { ...body, clinicId });
         if (body.role === 'patient') await enrol(work, { ...body, id: made.userId, clinicId });
-        await queueInviteMail(work, made.userId, body.email, made.code);
-        return made;
+        const terms = { expiresAt: made.expiresAt, attended: true };
+        const mailer = outboxMailer(work, services.settings, terms);
+        return { ...made, mailId: await mailer.sendInvite(body.email, made.code) };
       }),
     );
-    const sent = await mailerOf(services).sendInvite(body.email, code);
+    const sent = await deliver(services, mailId);
     return {
       id: userId,
       code,

@@ -1,71 +1,55 @@
-import { addMinutes } from '@ivf/domain/time/instants';
-import type { Services } from '../../platform/feature';
-import { publicUrl } from '../../platform/settings';
+import type { Instant } from '@ivf/domain/time/instants';
+import { catalogue, LANGUAGES } from '@ivf/domain/wording';
+import { publicUrl, type Settings } from '../../platform/settings';
 import type { Work } from '../../platform/work';
+import { queueMail } from '../mail/queue';
 
-const RETRY_MIN = 5;
+export const INVITE_MAIL = 'invite';
+
+const wording = catalogue({
+  en: {
+    subject: 'Your invite code',
+    text: (link: string, code: string) =>
+      `Your clinic has invited you to its app.\n\nOpen ${link}\nor enter this code: ${code}\n\nIt works once, within 7 days of the invite.\n`,
+  },
+  es: {
+    subject: 'Tu código de invitación',
+    text: (link, code) =>
+      `Tu clínica te ha invitado a su aplicación.\n\nAbre ${link}\no escribe este código: ${code}\n\nSirve una sola vez, en los 7 días siguientes a la invitación.\n`,
+  },
+});
 
 export interface Mailer {
-  /** Whether the relay took it. If not, it stays in the outbox and is tried again. */
-  sendInvite: (email: string, code: string) => Promise<boolean>;
+  /** Writes the invite to the outbox, and returns the id to `deliver`. */
+  sendInvite: (email: string, code: string) => Promise<string>;
 }
 
-/** In the invite's own transaction, so that no invite is left without its mail. */
-export async function queueInviteMail(
-  { db, now }: Work,
-  userId: string,
-  email: string,
-  code: string,
-): Promise<void> {
-  const mail = { email, code, dueAt: addMinutes(now, RETRY_MIN), sentAt: null };
-  await db
-    .insertInto('mailOutbox')
-    .values({ userId, ...mail })
-    .onConflict((conflict) => conflict.column('userId').doUpdateSet(mail))
-    .execute();
-}
-
-export function mailerOf({ relay, settings, database, clock }: Services): Mailer {
+/**
+ * Works in the invite's own transaction, so that no invite is left without its mail. Leave
+ * `attended` out when inviting many: the sweep then sends them.
+ */
+export function outboxMailer(
+  work: Work,
+  settings: Settings,
+  terms: { expiresAt: Instant; attended?: boolean },
+): Mailer {
   return {
     async sendInvite(email, code) {
-      if (!relay) return false;
+      const { id: userId, role } = await work.db
+        .selectFrom('users')
+        .select(['id', 'role'])
+        .where('email', '=', email)
+        .executeTakeFirstOrThrow();
       const link = `${publicUrl(settings)}/invite?code=${code}`;
-      const text = `Your clinic has invited you to its app.\n\nOpen ${link}\nor enter this code: ${code}\n\nIt works once, within 7 days of the invite.\n`;
-      try {
-        await relay({ to: email, subject: 'Your invite code', text });
-      } catch {
-        return false;
-      }
-      await database.root
-        .updateTable('mailOutbox')
-        .set({ code: null, dueAt: null, sentAt: clock() })
-        .where((row) => row.and({ email, code }))
-        .where('dueAt', 'is not', null)
-        .execute();
-      return true;
+      // A patient has not chosen her language yet.
+      const versions = role === 'patient' ? LANGUAGES.map((one) => wording[one]) : [wording.en];
+      return queueMail(work, {
+        ...terms,
+        userId,
+        topic: INVITE_MAIL,
+        subject: versions.map(({ subject }) => subject).join(' / '),
+        text: versions.map(({ text }) => text(link, code)).join('\n\n'),
+      });
     },
   };
-}
-
-/** Moving `dueAt` claims a mail for this node, with no transaction held while the relay answers. */
-export async function retryInviteMail(services: Services): Promise<boolean> {
-  const [{ root }, now] = [services.database, services.clock()];
-  if (!services.relay) return false;
-  const due = root
-    .selectFrom('mailOutbox')
-    .innerJoin('invites', 'invites.userId', 'mailOutbox.userId')
-    .select('mailOutbox.userId')
-    .where('dueAt', '<=', now)
-    .where('usedAt', 'is', null)
-    .where('expiresAt', '>', now)
-    .limit(1)
-    .forUpdate('mailOutbox')
-    .skipLocked();
-  const mail = await root
-    .updateTable('mailOutbox')
-    .set({ dueAt: addMinutes(now, RETRY_MIN) })
-    .where('userId', '=', due)
-    .returningAll()
-    .executeTakeFirst();
-  return mail?.code ? mailerOf(services).sendInvite(mail.email, mail.code) : false;
 }

@@ -14,14 +14,6 @@ declare module '../../platform/database/tables' {
       usedAt: Instant | null;
     };
     failedAttempts: { key: string; failures: number; forgetAt: Instant };
-    mailOutbox: {
-      userId: string;
-      email: string;
-      /** Erased once sent. */
-      code: string | null;
-      dueAt: Instant | null;
-      sentAt: Instant | null;
-    };
   }
 }
 
@@ -51,15 +43,5 @@ export const accountSchema: Migration = {
     );
     create index on failed_attempts (forget_at);
     ${protect('failed_attempts', {})}
-
-    create table mail_outbox (
-      user_id uuid primary key references invites on delete cascade,
-      email text not null,
-      code text,
-      due_at timestamptz,
-      sent_at timestamptz
-    );
-    create index on mail_outbox (due_at) where due_at is not null;
-    ${protect('mail_outbox', {})}
   `,
 };
