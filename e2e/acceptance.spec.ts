@@ -3,7 +3,8 @@ import { choose, expect, fill, openTab, PASSWORD, press, shown, test } from './s
 test('an invited patient joins and has nothing scheduled', async ({ server, desk }) => {
   const clinic = await server.newClinic();
   const manager = await desk.signIn(clinic.manager);
-  await openTab(manager, 'invites');
+  await openTab(manager, 'clinic');
+  await press(manager, /^Invite/);
   await fill(manager, { Email: 'New.Patient@Example.org' });
   await press(manager, 'Send invite');
   await expect(shown(manager, 'Invite not sent, copy code instead')).toBeVisible();

@@ -106,7 +106,7 @@ test('a first start, its set-up link and demo, and a start after a crash', async
     'New password': PASSWORD,
   });
   await press(page, 'Create clinic');
-  await expect(shown(page, 'Invite')).toBeVisible();
+  await expect(shown(page, 'Dashboard')).toBeVisible();
 
   first.child.kill('SIGKILL');
   const second = await serve();

@@ -1,26 +1,28 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { ProfileScreen } from '../account/ProfileScreen';
 import { AlertsScreen } from '../clinic/alerts/AlertsScreen';
 import { DashboardScreen } from '../clinic/dashboard/DashboardScreen';
 import { PatientDetail } from '../clinic/patient-detail/PatientDetail';
-import { InviteScreen } from '../clinic/patients/InviteScreen';
 import { PatientsScreen } from '../clinic/patients/PatientsScreen';
 import { useUser } from '../data/session';
+import { Addressed } from './Addressed';
+import { pagesFor } from './clinic-pages';
+import { ClinicMenu } from './ClinicMenu';
 import { type RootParams, useBack } from './routes';
 import { type Tab, Tabs } from './Tabs';
 
+/** A tab's address is its name in lower case. */
 const TABS: Tab[] = [
   { name: 'Dashboard', icon: 'dashboard', screen: DashboardScreen },
   { name: 'Alerts', icon: 'alerts', screen: AlertsScreen },
   { name: 'Patients', icon: 'patients', screen: PatientsScreen },
-  { name: 'Invite', icon: 'invite', screen: InviteScreen },
+  { name: 'Clinic', icon: 'clinic', screen: ClinicMenu },
   { name: 'Profile', icon: 'account', screen: ProfileScreen },
 ];
 
 function ClinicTabs(): ReactNode {
-  const { role } = useUser();
-  return <Tabs tabs={TABS.filter(({ name }) => name !== 'Invite' || role === 'manager')} />;
+  return <Tabs tabs={TABS} />;
 }
 
 function PatientScreen({ route }: { route: { params: RootParams['Patient'] } }): ReactNode {
@@ -30,10 +32,21 @@ function PatientScreen({ route }: { route: { params: RootParams['Patient'] } }):
 const Stack = createNativeStackNavigator<RootParams>();
 
 export function ClinicMode(): ReactNode {
+  const pages = pagesFor(useUser().role);
+  const paths = {
+    Tabs: { screens: Object.fromEntries(TABS.map(({ name }) => [name, name.toLowerCase()])) },
+    Patient: 'patients/:id',
+    ...Object.fromEntries(pages.map(({ name, path }) => [name, path])),
+  };
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={ClinicTabs} />
-      <Stack.Screen name="Patient" component={PatientScreen} />
-    </Stack.Navigator>
+    <Addressed paths={paths}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={ClinicTabs} />
+        <Stack.Screen name="Patient" component={PatientScreen} />
+        {pages.map(({ name, screen }) => (
+          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </Addressed>
   );
 }

@@ -1,5 +1,4 @@
 import { LANGUAGES } from '@ivf/domain/wording';
-import { DefaultTheme, type LinkingOptions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { getLocales } from 'expo-localization';
 import { lazy, type ReactNode, Suspense } from 'react';
@@ -9,14 +8,12 @@ import { SignInScreen } from '../account/SignInScreen';
 import { useUser } from '../data/session';
 import { ClinicZoneContext } from '../ui/formats';
 import { LanguageContext } from '../ui/language';
-import { useColours } from '../ui/theme';
+import { Addressed, type Paths } from './Addressed';
 import { PatientMode } from './PatientMode';
 import type { RootParams } from './routes';
 
 // A patient's browser never loads the hub's screens.
 const ClinicMode = lazy(async () => ({ default: (await import('./ClinicMode')).ClinicMode }));
-
-type Paths = NonNullable<LinkingOptions<RootParams>['config']>['screens'];
 
 const ENTRANCE_PATHS: Paths = { SignIn: 'sign-in', AcceptInvite: 'invite', Setup: 'setup' };
 const PATIENT_PATHS: Paths = {
@@ -24,39 +21,6 @@ const PATIENT_PATHS: Paths = {
   Dose: 'doses/:id',
   Event: 'events/:id',
 };
-const CLINIC_PATHS: Paths = {
-  Tabs: {
-    screens: {
-      Dashboard: 'dashboard',
-      Alerts: 'alerts',
-      Patients: 'patients',
-      Invite: 'invites',
-      Profile: 'profile',
-    },
-  },
-  Patient: 'patients/:id',
-};
-
-function Addressed({ paths, children }: { paths: Paths; children: ReactNode }): ReactNode {
-  const { accent, ground, surface, ink, hairline, red } = useColours();
-  const colors = {
-    primary: accent,
-    background: ground,
-    card: surface,
-    text: ink,
-    border: hairline,
-    notification: red,
-  };
-  return (
-    <NavigationContainer
-      theme={{ ...DefaultTheme, colors }}
-      linking={{ prefixes: ['ivfcompanion://'], config: { screens: paths } }}
-      documentTitle={{ formatter: () => 'IVF Companion' }}
-    >
-      {children}
-    </NavigationContainer>
-  );
-}
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -85,9 +49,7 @@ export function SignedIn(): ReactNode {
               <PatientMode />
             </Addressed>
           ) : (
-            <Addressed paths={CLINIC_PATHS}>
-              <ClinicMode />
-            </Addressed>
+            <ClinicMode />
           )}
         </Suspense>
       </ClinicZoneContext>

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 
 export type TabParams = Record<
-  'Today' | 'Timeline' | 'Dashboard' | 'Alerts' | 'Patients' | 'Invite' | 'Profile',
+  'Today' | 'Timeline' | 'Dashboard' | 'Alerts' | 'Patients' | 'Clinic' | 'Profile',
   undefined
 >;
 
@@ -17,6 +17,7 @@ export type RootParams = {
   Dose: { id: string };
   Event: { id: string };
   Patient: { id: string };
+  Invite: undefined;
 };
 
 export function useGo(): NavigationProp<RootParams> {

@@ -1,4 +1,6 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -6,6 +8,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Clock from 'lucide-react-native/icons/clock';
+import Hospital from 'lucide-react-native/icons/hospital';
 import Info from 'lucide-react-native/icons/info';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
@@ -28,6 +31,7 @@ const ICONS = {
   alerts: Bell,
   back: ChevronLeft,
   checked: SquareCheck,
+  clinic: Hospital,
   close: X,
   dashboard: LayoutDashboard,
   done: Check,
@@ -35,10 +39,12 @@ const ICONS = {
   invite: UserPlus,
   note: StickyNote,
   patients: Users,
+  resources: BookOpen,
   time: Clock,
   timeline: CalendarDays,
   today: Sun,
   unchecked: Square,
+  up: ArrowUp,
   accent: Info,
   red: OctagonAlert,
   amber: TriangleAlert,

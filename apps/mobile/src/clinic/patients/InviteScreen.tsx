@@ -2,6 +2,7 @@ import { createInvite } from '@ivf/contract/patients';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/queries';
+import { useBack } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Fact } from '../../ui/Fact';
 import { useFormats } from '../../ui/formats';
@@ -24,7 +25,7 @@ const BLANK = {
 };
 
 export function InviteScreen(): ReactNode {
-  const [invite, formats] = [useAction(createInvite), useFormats()];
+  const [invite, formats, back] = [useAction(createInvite), useFormats(), useBack()];
   const form = useForm(BLANK, (values) =>
     invite.mutateAsync({
       body: createInvite.body.parse({ ...values, dateOfBirth: values.dateOfBirth || null }),
@@ -33,7 +34,7 @@ export function InviteScreen(): ReactNode {
   const made = invite.data;
   if (made) {
     return (
-      <Screen title="Invite">
+      <Screen title="Invite" onBack={back}>
         <Banner
           tone={made.sent ? 'green' : 'amber'}
           text={made.sent ? 'Invite sent' : 'Invite not sent, copy code instead'}
@@ -55,7 +56,7 @@ export function InviteScreen(): ReactNode {
     );
   }
   return (
-    <Screen title="Invite">
+    <Screen title="Invite" onBack={back}>
       <TextField label="Email" inputMode="email" autoCapitalize="none" {...form.field('email')} />
       <ChoiceField label="Role" options={ROLE_NAMES} {...form.field('role')} />
       {form.values.role === 'patient' && (

@@ -1,0 +1,31 @@
+import type { Role } from '@ivf/domain/people';
+import type { ComponentType } from 'react';
+import { InviteScreen } from '../clinic/patients/InviteScreen';
+import type { RootParams } from './routes';
+
+interface Page {
+  name: keyof RootParams;
+  path: string;
+  screen: ComponentType<never>;
+  /** For any other role the page does not exist. */
+  who: readonly Role[];
+  /** Its row on the Clinic tab. A page that is reached from another has none. */
+  link?: { group: (typeof GROUPS)[number]; title: string; about: string };
+}
+
+export const GROUPS = ['Care', 'People', 'Records', 'Settings'] as const;
+
+/** The hub's pages beyond its tabs. */
+const PAGES: Page[] = [
+  {
+    name: 'Invite',
+    path: 'invites',
+    screen: InviteScreen,
+    who: ['manager'],
+    link: { group: 'People', title: 'Invite', about: 'Bring in a patient or a colleague' },
+  },
+];
+
+export function pagesFor(role: Role): Page[] {
+  return PAGES.filter(({ who }) => who.includes(role));
+}
