@@ -1,6 +1,6 @@
 import { SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
 import { DOSE_STATES, LOG_FLAGS, LOG_STATES } from '@ivf/domain/doses/records';
-import { ROUTES } from '@ivf/domain/orders/records';
+import { DRAW_UNITS, METHODS, ROUTES } from '@ivf/domain/orders/records';
 import { z } from 'zod';
 import { medicationStopped } from './medications';
 import { problem } from './problems';
@@ -14,7 +14,10 @@ const terms = z.object({
   name: z.string(),
   dose: z.number(),
   unit: z.string(),
+  draw: z.number().nullable(),
+  drawUnit: z.enum(DRAW_UNITS).nullable(),
   route: z.enum(ROUTES),
+  method: z.enum(METHODS).nullable(),
   scheduledAt: instant,
   windowMin: z.int(),
   dueUntil: instant,

@@ -1,5 +1,5 @@
 import { PAST_DOSE_CHOICES } from '@ivf/domain/orders/past-doses';
-import { ROUTES } from '@ivf/domain/orders/records';
+import { DRAW_UNITS, METHODS, ROUTES } from '@ivf/domain/orders/records';
 import { CLINICIANS } from '@ivf/domain/people';
 import { z } from 'zod';
 import { cycleClosed } from './cycles';
@@ -27,10 +27,21 @@ export const versionChanges = z.array(
   z.object({ field: z.string(), from: z.unknown(), to: z.unknown() }),
 );
 
+export const amount = z
+  .number('Give an amount')
+  .positive('Give an amount above zero')
+  .max(1_000_000, 'Give at most 1,000,000')
+  .refine((dose) => Number(dose.toFixed(4)) === dose, 'Use at most four decimal places');
+
+const concentration = z.object({ dose: amount, draw: amount, drawUnit: z.enum(DRAW_UNITS) });
+
+const hold = z.object({ from: plainDate, to: plainDate });
+
 const segment = z.object({
   from: plainDate,
   to: plainDate.nullable(),
   amounts: z.array(z.object({ slot: z.int(), time: wallTime, dose: z.number() })),
+  every: z.object({ days: z.int(), countedFrom: plainDate }).optional(),
 });
 
 export const medication = z.object({
@@ -41,11 +52,19 @@ export const medication = z.object({
   rxcui: z.string().nullable(),
   unit: z.string(),
   route: z.enum(ROUTES),
-  schedule: z.object({ segments: z.array(segment) }),
+  method: z.enum(METHODS).nullable(),
+  concentration: concentration.nullable(),
+  schedule: z.object({
+    segments: z.array(segment),
+    holds: z.array(hold).optional(),
+    at: instant.optional(),
+    expectedEnd: plainDate.optional(),
+  }),
   windowMin: z.int(),
   critical: z.boolean(),
   callToday: z.boolean(),
   instructions: z.string().nullable(),
+  ifMissed: z.string().nullable(),
   status: z.enum(['active', 'stopped']),
   stoppedAt: instant.nullable(),
   stopReason: z.string().nullable(),
@@ -60,27 +79,43 @@ const medicationReply = medication.extend({
 
 const WINDOW = 'Give 0 to 240 minutes';
 
-const orderFields = z.object({
-  name: text(200),
-  rxcui: optionalText(12),
-  dose: z
-    .number('Give an amount')
-    .positive('Give an amount above zero')
-    .max(1_000_000, 'Give at most 1,000,000')
-    .refine((dose) => Number(dose.toFixed(4)) === dose, 'Use at most four decimal places'),
-  unit: text(30).overwrite((unit) => unit.replace(/^[µμu]g$/i, 'mcg')),
-  route: z.enum(ROUTES),
+const INTERVAL = 'Give 1 to 90 days';
+
+export const dosing = z.object({
+  dose: amount,
   times: z
     .array(wallTime)
     .min(1, 'Give at least one time')
     .max(12, 'Give at most 12 times')
     .refine((times) => new Set(times).size === times.length, 'A time is listed twice'),
+  doseAt: z.record(wallTime, amount).optional().describe('The times whose amount is not `dose`'),
+});
+
+/** What an order says apart from its dates. */
+export const drugFields = dosing.extend({
+  name: text(200),
+  rxcui: optionalText(12),
+  unit: text(30).overwrite((unit) => unit.replace(/^[µμu]g$/i, 'mcg')),
+  route: z.enum(ROUTES),
+  method: z.enum(METHODS).nullish(),
+  concentration: concentration.nullish().describe('`dose` of the drug is `draw` to draw or dial'),
   windowMin: z.int(WINDOW).min(0, WINDOW).max(240, WINDOW),
-  startDate: plainDate,
-  endDate: plainDate.nullable(),
+  everyDays: z.int(INTERVAL).min(1, INTERVAL).max(90, INTERVAL).optional(),
   critical: z.boolean().optional(),
   callToday: z.boolean().optional(),
   instructions: optionalText(2000),
+  ifMissed: optionalText(2000),
+});
+
+const orderFields = drugFields.extend({
+  startDate: plainDate,
+  endDate: plainDate.nullable(),
+  steps: z
+    .array(dosing.extend({ from: plainDate }))
+    .max(30)
+    .optional()
+    .describe('Other amounts and times from later dates on'),
+  holds: z.array(hold).max(30).optional().describe('Days with no doses; replaces the earlier list'),
 });
 
 export const createMedication = route({

@@ -14,16 +14,17 @@ export function at(moment: string) {
 }
 
 export function medicationOf(changes = {}) {
-  const { dose, times, startDate, endDate, ...fields } = {
+  const { dose, times, startDate, endDate, doseAt, everyDays, steps, ...fields } = {
     ...{ dose: 150, times: ['08:00'], startDate: '2027-05-10', endDate: '2027-05-15' },
     ...changes,
   };
   return {
     ...{ id: '00000000-0000-4000-8000-000000000001', cycleId: 'cycle', version: 1 },
     ...{ name: 'Gonal-f', rxcui: null, unit: 'IU', route: 'injection', instructions: null },
+    ...{ method: null, concentration: null, ifMissed: null },
     ...{ windowMin: 60, critical: false, callToday: false },
     ...{ status: 'active', stoppedAt: null, stopReason: null },
-    schedule: scheduleOf({ dose, times, startDate, endDate }),
+    schedule: scheduleOf({ dose, times, startDate, endDate, doseAt, everyDays, steps }),
     ...fields,
   };
 }

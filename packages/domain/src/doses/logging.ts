@@ -1,5 +1,5 @@
 import type { Instant } from '../time/instants';
-import { currentTerms, settled, termsShown } from './outcome';
+import { currentTerms, minutesOutside, settled, termsShown } from './outcome';
 import { isEarly, takenTooClose } from './questions';
 import type { Dose, DoseLog, LogFlag, LogState, PlanDose } from './records';
 
@@ -27,10 +27,17 @@ function flagsOf(dose: PlanDose, log: DoseLog, { stoppedAt, doses }: LogContext)
   if (stoppedAt !== null && log.loggedAt >= stoppedAt) return ['after_stop'];
   if (log.state !== 'taken') return [];
   const [shown, current] = [termsShown(dose, log.shownVersion), currentTerms(dose)];
+  const changed = (['name', 'dose', 'unit', 'draw'] as const).some(
+    (key) => shown[key] !== current[key],
+  );
+  const moved =
+    current.critical &&
+    shown.scheduledAt !== current.scheduledAt &&
+    minutesOutside(current, log.loggedAt) > 0;
   const raised: [LogFlag, boolean][] = [
     ['early', isEarly({ ...dose, ...shown }, log.loggedAt)],
     ['too_soon', takenTooClose(dose, doses, log.loggedAt) !== undefined],
-    ['outdated', (['name', 'dose', 'unit'] as const).some((key) => shown[key] !== current[key])],
+    ['outdated', changed || moved],
     ['withdrawn', dose.withdrawnAt !== null && dose.withdrawnAt !== stoppedAt],
   ];
   return raised.filter(([, applies]) => applies).map(([flag]) => flag);

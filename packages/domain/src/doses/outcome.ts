@@ -13,13 +13,16 @@ export const UNLOGGED: Outcome = {
 
 export function termsOf(terms: Terms): Terms {
   const { version, name, dose, unit, route, scheduledAt, windowMin, dueUntil } = terms;
-  const { critical, callToday } = terms;
+  const { method, draw, drawUnit, critical, callToday } = terms;
   return {
     version,
     name,
     dose,
     unit,
+    draw,
+    drawUnit,
     route,
+    method,
     scheduledAt,
     windowMin,
     dueUntil,
@@ -47,8 +50,12 @@ export function minutesOutside(terms: Terms, at: Instant): number {
 }
 
 function outcomeOf(dose: PlanDose, log: DoseLog): Outcome {
-  const outside =
-    log.state === 'taken' ? minutesOutside(termsShown(dose, log.shownVersion), log.loggedAt) : 0;
+  // A trigger taken by a time that had since been moved is mistimed, whatever her screen showed.
+  const judgedBy =
+    dose.critical && log.flags.includes('outdated')
+      ? currentTerms(dose)
+      : termsShown(dose, log.shownVersion);
+  const outside = log.state === 'taken' ? minutesOutside(judgedBy, log.loggedAt) : 0;
   return {
     logState: log.state,
     logClientId: log.clientId,

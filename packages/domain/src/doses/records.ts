@@ -1,4 +1,5 @@
-import type { Amount, Route } from '../orders/records';
+import type { Draw } from '../orders/draw';
+import type { Amount, Method, Route } from '../orders/records';
 import type { PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 
@@ -23,11 +24,12 @@ export interface Outcome {
 }
 
 /** What one version of an order asks of one dose. */
-export interface Terms extends Amount {
+export interface Terms extends Amount, Draw {
   version: number;
   name: string;
   unit: string;
   route: Route;
+  method: Method | null;
   scheduledAt: Instant;
   windowMin: number;
   /** The window's last minute: `scheduledAt` plus `windowMin`, or later for a dose ordered late. */

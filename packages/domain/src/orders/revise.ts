@@ -23,7 +23,7 @@ function revised(dose: PlanDose, wanted: PlanDose | undefined, now: Instant): Pl
   const same = JSON.stringify({ ...terms, version: old.version }) === JSON.stringify(termsOf(old));
   if (same) return dose.withdrawnAt === null ? null : { ...dose, withdrawnAt: null };
   const history = [...(dose.history.length > 0 ? dose.history : [old]), terms];
-  return settled({ ...dose, history, withdrawnAt: null });
+  return settled({ ...dose, date: wanted.date, history, withdrawnAt: null });
 }
 
 /**

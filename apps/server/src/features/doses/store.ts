@@ -56,6 +56,7 @@ export async function saveDoses(db: Db, patient: PatientRow, doses: PlanDose[]):
   if (!doses[0]) return;
   const changing = [
     ...Object.keys({ ...termsOf(doses[0]), ...UNLOGGED }),
+    'date',
     'history',
     'withdrawnAt',
   ];

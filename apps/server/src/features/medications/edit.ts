@@ -1,20 +1,30 @@
 import { isDeepStrictEqual } from 'node:util';
 import { medicationStopped, staleVersion, type updateMedication } from '@ivf/contract/medications';
 import type { ParsedOf } from '@ivf/contract/route';
-import type { Medication, Order } from '@ivf/domain/orders/records';
-import { editedSchedule, regimenOf } from '@ivf/domain/orders/schedule';
-import { addDays } from '@ivf/domain/time/dates';
+import { type Medication, type Order, ROUTE_OF } from '@ivf/domain/orders/records';
+import {
+  dosingOf,
+  editedSchedule,
+  nextSlotAfter,
+  regimenOf,
+  segmentsFrom,
+} from '@ivf/domain/orders/schedule';
+import { addDays, type PlainDate } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
-import { checkDates } from './order';
-import { applyMedication, changeMedication, orderOf, saveVersion } from './store';
+import { checkOrder } from './order';
+import { changeMedication, orderOf, saveEdit } from './store';
 
-const MAY_START_LATER = ['dose', 'times', 'endDate'];
+type Input = ParsedOf<typeof updateMedication>;
+type Changes = Omit<Input['body'], 'baseVersion' | 'from'>;
+
+const MAY_START_LATER = ['dose', 'doseAt', 'times', 'everyDays', 'steps', 'holds', 'endDate'];
+const SET_BY_TRIGGER = ['times', 'everyDays', 'steps', 'holds', 'startDate', 'endDate', 'critical'];
 
 function fieldsOf(order: Order): Record<string, unknown> {
   const { schedule, ...fields } = orderOf(order);
-  return { ...fields, ...regimenOf(schedule) };
+  return { ...fields, everyDays: 1, holds: [], doseAt: {}, ...regimenOf(schedule) };
 }
 
 function differences(
@@ -26,10 +36,33 @@ function differences(
     .filter(({ from, to }) => !isDeepStrictEqual(from, to));
 }
 
-export async function edit(
-  work: CallerWork,
-  { params, body }: ParsedOf<typeof updateMedication>,
-): Promise<Medication> {
+/** Refuses a change that would leave part of the order saying something that nobody chose. */
+function checkChanges(
+  medication: Medication,
+  changes: Changes,
+  from: PlainDate,
+  later: boolean,
+): void {
+  const changed = differences(fieldsOf(medication), changes).map(({ field }) => field);
+  const timing = medication.schedule.at && changed.find((field) => SET_BY_TRIGGER.includes(field));
+  if (timing) throw invalidField(timing, 'The time of a trigger follows from its retrieval');
+  if (later && changed.some((field) => !MAY_START_LATER.includes(field))) {
+    throw invalidField('from', 'Only the amounts, times and end can change from a later date');
+  }
+  if (changed.includes('unit') && changes.dose === undefined) {
+    throw invalidField('dose', 'Give the amount in the new unit');
+  }
+  const otherProduct = ['unit', 'name', 'rxcui'].some((field) => changed.includes(field));
+  if (otherProduct && medication.concentration && changes.concentration === undefined) {
+    throw invalidField('concentration', 'Say again what to draw or dial');
+  }
+  const uneven = segmentsFrom(medication.schedule, from).some((one) => dosingOf(one).doseAt);
+  if (uneven && changes.dose !== undefined && !changes.doseAt) {
+    throw invalidField('doseAt', 'Its amounts differ by time of day: give each of them');
+  }
+}
+
+export async function edit(work: CallerWork, { params, body }: Input): Promise<Medication> {
   const { patient, medication } = await changeMedication(work, params.id);
   const { baseVersion, from: chosen, ...changes } = body;
   if (medication.status === 'stopped') throw new Refusal(medicationStopped);
@@ -44,37 +77,22 @@ export async function edit(
   }
 
   const today = dateAt(work.now, patient.timezone);
-  const regimen = { ...regimenOf(medication.schedule), ...changes };
-  checkDates(work, regimen);
   const later = chosen !== undefined && chosen > today ? chosen : null;
-  if (
-    later &&
-    differences(fieldsOf(medication), changes).some(({ field }) => !MAY_START_LATER.includes(field))
-  ) {
-    throw invalidField('from', 'Only the amount, times and end can change from a later date');
-  }
-  if (later && regimen.endDate !== null && later > regimen.endDate) {
+  // A method goes with its route.
+  const kept =
+    medication.method && ROUTE_OF[medication.method] === (changes.route ?? medication.route);
+  const fields = { method: kept ? medication.method : null, ...changes };
+  const { doseAt, ...regimen } = regimenOf(medication.schedule);
+  const proposed = { ...medication, ...regimen, ...fields };
+  checkOrder(work, proposed);
+  checkChanges(medication, changes, later ?? today, later !== null);
+  if (later && proposed.endDate !== null && later > proposed.endDate) {
     throw invalidField('from', 'The order ends before this date');
   }
-  if (
-    differences(fieldsOf(medication), changes).some(({ field }) => field === 'unit') &&
-    changes.dose === undefined
-  ) {
-    throw invalidField('dose', 'Give the amount in the new unit');
-  }
 
-  const slots = versions.flatMap(({ prescribed }) =>
-    prescribed.schedule.segments.flatMap(({ amounts }) => amounts.map(({ slot }) => slot)),
-  );
   // From yesterday, so that a new amount also reaches last night's dose while it is open.
   const from = later ?? addDays(today, -1);
-  const schedule = editedSchedule(medication.schedule, changes, from, Math.max(...slots) + 1);
-  const edited = {
-    ...medication,
-    ...orderOf({ ...medication, ...changes, schedule }),
-    version: baseVersion + 1,
-  };
-  await applyMedication(work, patient, edited);
-  await saveVersion(work, patient, edited, later ?? today);
-  return edited;
+  const nextSlot = nextSlotAfter(versions.map(({ prescribed }) => prescribed.schedule));
+  const schedule = editedSchedule(medication.schedule, changes, from, nextSlot);
+  return saveEdit(work, patient, medication, { ...fields, schedule }, later ?? today);
 }

@@ -1,34 +1,37 @@
 import { randomUUID } from 'node:crypto';
 import { type createMedication, pastDosesNeeded } from '@ivf/contract/medications';
 import type { ParsedOf } from '@ivf/contract/route';
-import { firstDoses, pastDosesOf } from '@ivf/domain/orders/past-doses';
+import { faultsOf } from '@ivf/domain/orders/faults';
+import { firstDoses, type PastDoseChoice, pastDosesOf } from '@ivf/domain/orders/past-doses';
 import type { Medication } from '@ivf/domain/orders/records';
-import { type Regimen, scheduleOf } from '@ivf/domain/orders/schedule';
-import { invalidField, Refusal } from '../../platform/refusal';
-import type { CallerWork, Work } from '../../platform/work';
+import { regimenOf, scheduleOf } from '@ivf/domain/orders/schedule';
+import { invalidFields, Refusal } from '../../platform/refusal';
+import type { CallerWork, PatientRow, Work } from '../../platform/work';
 import { saveDoses } from '../doses/store';
 import { checkNear } from '../plans/diary';
 import { changeOpenCycle } from '../plans/owner';
-import { orderOf, saveMedication, saveVersion } from './store';
+import { type Drafted, orderOf, saveMedication, saveVersion } from './store';
 
-export function checkDates(work: Work, { startDate, endDate }: Regimen): void {
-  checkNear(work, 'startDate', startDate);
-  if (endDate === null) return;
-  checkNear(work, 'endDate', endDate);
-  if (endDate < startDate) throw invalidField('endDate', 'The end is before the start');
+export function checkOrder(work: Work, order: Parameters<typeof faultsOf>[0]): void {
+  checkNear(work, 'startDate', order.startDate);
+  if (order.endDate !== null) checkNear(work, 'endDate', order.endDate);
+  for (const { from } of order.steps ?? []) checkNear(work, 'steps', from);
+  const faults = faultsOf(order);
+  if (faults.length > 0) throw invalidFields(faults);
 }
 
-export async function order(
+/** Saves the first version of a medication, with its doses. */
+export async function prescribe(
   work: CallerWork,
-  { params, body }: ParsedOf<typeof createMedication>,
+  patient: PatientRow,
+  cycleId: string,
+  draft: Drafted,
+  pastDoses?: PastDoseChoice,
 ): Promise<Medication> {
-  const { patient, cycle } = await changeOpenCycle(work, params.id);
-  checkDates(work, body);
-  const { critical = false, callToday = false, pastDoses } = body;
   const medication: Medication = {
-    ...orderOf({ ...body, critical, callToday, schedule: scheduleOf(body) }),
+    ...orderOf(draft),
     id: randomUUID(),
-    cycleId: cycle.id,
+    cycleId,
     version: 1,
     status: 'active',
     stoppedAt: null,
@@ -37,7 +40,22 @@ export async function order(
   const moment = { now: work.now, zone: patient.timezone };
   if (!pastDoses && pastDosesOf(medication, moment)?.mustAsk) throw new Refusal(pastDosesNeeded);
   await saveMedication(work, patient, medication);
-  await saveVersion(work, patient, medication, body.startDate);
+  await saveVersion(work, patient, medication, regimenOf(draft.schedule).startDate);
   await saveDoses(work.db, patient, firstDoses(medication, pastDoses ?? 'now', moment));
   return medication;
+}
+
+export async function order(
+  work: CallerWork,
+  { params, body }: ParsedOf<typeof createMedication>,
+): Promise<Medication> {
+  const { patient, cycle } = await changeOpenCycle(work, params.id);
+  checkOrder(work, body);
+  return prescribe(
+    work,
+    patient,
+    cycle.id,
+    { ...body, schedule: scheduleOf(body) },
+    body.pastDoses,
+  );
 }

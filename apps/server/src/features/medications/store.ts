@@ -31,6 +31,7 @@ export async function saveMedication(
   const row = {
     ...medication,
     schedule: JSON.stringify(medication.schedule),
+    concentration: medication.concentration && JSON.stringify(medication.concentration),
     topUpAt: openEnded ? tomorrow : null,
   };
   await db
@@ -57,10 +58,33 @@ export async function applyMedication(
   );
 }
 
-export function orderOf(medication: Order): Order {
-  const { name, rxcui, unit, route, schedule, windowMin, critical, callToday, instructions } =
-    medication;
-  return { name, rxcui, unit, route, schedule, windowMin, critical, callToday, instructions };
+export type Drafted = Pick<Order, 'name' | 'unit' | 'route' | 'schedule' | 'windowMin'> &
+  Partial<Order>;
+
+/** The fields of an order alone, with those that were left out at their defaults. */
+export function orderOf(draft: Drafted): Order {
+  const { name, unit, route, schedule, windowMin, critical = false, callToday = false } = draft;
+  const { rxcui = null, method = null, concentration = null } = draft;
+  const { instructions = null, ifMissed = null } = draft;
+  return {
+    ...{ name, rxcui, unit, route, method, concentration, schedule, windowMin },
+    ...{ critical, callToday, instructions, ifMissed },
+  };
+}
+
+/** Makes these changes the medication's next version. */
+export async function saveEdit(
+  work: CallerWork,
+  patient: PatientRow,
+  medication: Medication,
+  changes: Partial<Order>,
+  effectiveFrom = dateAt(work.now, patient.timezone),
+): Promise<Medication> {
+  const version = medication.version + 1;
+  const edited = { ...medication, ...orderOf({ ...medication, ...changes }), version };
+  await applyMedication(work, patient, edited);
+  await saveVersion(work, patient, edited, effectiveFrom);
+  return edited;
 }
 
 export async function saveVersion(

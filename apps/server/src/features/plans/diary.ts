@@ -4,7 +4,7 @@ import { isNear } from '@ivf/domain/plans/span';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import { handle } from '../../platform/feature';
-import { invalidField } from '../../platform/refusal';
+import { invalidField, missing } from '../../platform/refusal';
 import type { Work } from '../../platform/work';
 import { changeOpenCycle, ofPatient, ownerOf } from './owner';
 
@@ -32,7 +32,12 @@ export const diaryRoutes = [
   }),
 
   handle(updateEvent, async (work, { params, body }) => {
-    const patient = await work.changePlan(await ownerOf(work, 'events', params.id));
+    const { cycleId } = await work.db
+      .selectFrom('events')
+      .select('cycleId')
+      .where('id', '=', params.id)
+      .executeTakeFirstOrThrow(missing);
+    const { patient } = await changeOpenCycle(work, cycleId);
     if (body.at) checkNear(work, 'at', dateAt(body.at, patient.timezone));
     return work.db
       .updateTable('events')

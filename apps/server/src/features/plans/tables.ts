@@ -18,9 +18,10 @@ declare module '../../platform/database/tables' {
     cycles: Cycle & { clinicId: string };
     events: ClinicEvent & OfPatient;
     notes: NurseNote & OfPatient;
-    medications: Omit<Medication, 'schedule'> &
+    medications: Omit<Medication, 'schedule' | 'concentration'> &
       OfPatient & {
         schedule: JSONColumnType<Schedule>;
+        concentration: JSONColumnType<Order['concentration'], string | null, string | null>;
         /** When an order with no end next needs more doses. */
         topUpAt: Instant | null;
       };
@@ -88,11 +89,14 @@ export const planSchema: Migration = {
       rxcui text,
       unit text not null,
       route text not null,
+      method text,
+      concentration jsonb,
       schedule jsonb not null,
       window_min integer not null,
       critical boolean not null,
       call_today boolean not null,
       instructions text,
+      if_missed text,
       status text not null,
       stopped_at timestamptz,
       stop_reason text,
@@ -121,7 +125,10 @@ export const planSchema: Migration = {
       name text not null,
       dose numeric not null,
       unit text not null,
+      draw numeric,
+      draw_unit text,
       route text not null,
+      method text,
       scheduled_at timestamptz not null,
       window_min integer not null,
       due_until timestamptz not null,
