@@ -4,6 +4,7 @@ import { alerts } from './alerts';
 import { doses } from './doses';
 import { mail } from './mail';
 import { medications } from './medications';
+import { monitoring } from './monitoring';
 import { notifications } from './notifications';
 import { patients } from './patients';
 import { plans } from './plans';
@@ -16,6 +17,7 @@ export const features: Feature[] = [
   plans,
   medications,
   doses,
+  monitoring,
   notifications,
   status,
   alerts,
