@@ -150,7 +150,7 @@ test('a missed trigger turns her red in place, and a nurse deals with it', async
   await press(page, 'Clear override');
   await expect(hers).toContainText('Red');
 
-  await openTab(page, 'alerts');
+  await openTab(page, 'worklist');
   await press(page, 'Resolve: Critical dose, Pat Doe');
   await fill(page, { 'What was done': 'Injected at 08:30' });
   await press(page, 'Resolve alert');

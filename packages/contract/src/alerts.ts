@@ -14,6 +14,8 @@ export const alertChanged = problem(
   'This alert has a new cause. Read it again before you resolve it.',
 );
 
+export const alertClaimed = problem('alert_claimed', 409, 'Somebody else has claimed this alert.');
+
 export const alert = z.object({
   id,
   patientId: id,
@@ -25,6 +27,9 @@ export const alert = z.object({
   version: z.int(),
   causeGone: z.boolean(),
   openedAt: instant,
+  claimedBy: id.nullable(),
+  claimedByName: z.string().nullable(),
+  pagedNames: z.array(z.string()),
   closedAt: instant.nullable(),
   resolvedByName: z.string().nullable(),
   note: z.string().nullable(),
@@ -33,7 +38,7 @@ export const alert = z.object({
 export const listAlerts = route({
   method: 'GET',
   path: '/alerts',
-  summary: 'List open alerts: critical doses, then red, then amber, the oldest first',
+  summary: 'List open alerts: those that page, then red, then amber, the oldest first',
   who: STAFF,
   query: pageQuery.extend({ patientId: id.optional() }),
   reply: pageOf(alert),
@@ -48,6 +53,27 @@ export const listClosedAlerts = route({
   query: pageQuery.extend({ patientId: id.optional() }),
   reply: pageOf(alert),
   refreshOn: ['status.changed'],
+});
+
+export const claimAlert = route({
+  method: 'PUT',
+  path: '/alerts/:id/claim',
+  summary: 'Say that you are dealing with an alert, which stops its paging',
+  who: CLINICIANS,
+  params: idParams,
+  body: z.object({ takeOver: z.boolean().optional() }),
+  reply: alert,
+  problems: [alertClosed, alertClaimed],
+});
+
+export const releaseAlert = route({
+  method: 'DELETE',
+  path: '/alerts/:id/claim',
+  summary: 'Give up your claim; an alert that pages goes on to the next person',
+  who: CLINICIANS,
+  params: idParams,
+  reply: alert,
+  problems: [alertClosed, alertClaimed],
 });
 
 export const resolution = z.object({ note: text(2000), version: z.int32().optional() });

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { ProfileScreen } from '../account/ProfileScreen';
-import { AlertsScreen } from '../clinic/alerts/AlertsScreen';
+import { WorklistScreen } from '../clinic/alerts/WorklistScreen';
 import { DashboardScreen } from '../clinic/dashboard/DashboardScreen';
 import { PatientDetail } from '../clinic/patient-detail/PatientDetail';
 import { PatientsScreen } from '../clinic/patients/PatientsScreen';
@@ -15,7 +15,7 @@ import { type Tab, Tabs } from './Tabs';
 /** A tab's address is its name in lower case. */
 const TABS: Tab[] = [
   { name: 'Dashboard', icon: 'dashboard', screen: DashboardScreen },
-  { name: 'Alerts', icon: 'alerts', screen: AlertsScreen },
+  { name: 'Worklist', icon: 'alerts', screen: WorklistScreen },
   { name: 'Patients', icon: 'patients', screen: PatientsScreen },
   { name: 'Clinic', icon: 'clinic', screen: ClinicMenu },
   { name: 'Profile', icon: 'account', screen: ProfileScreen },

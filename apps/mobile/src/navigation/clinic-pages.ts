@@ -1,5 +1,6 @@
-import type { Role } from '@ivf/domain/people';
+import { type Role, STAFF } from '@ivf/domain/people';
 import type { ComponentType } from 'react';
+import { OnCallScreen } from '../clinic/alerts/OnCallScreen';
 import { InviteScreen } from '../clinic/patients/InviteScreen';
 import type { RootParams } from './routes';
 
@@ -17,6 +18,13 @@ export const GROUPS = ['Care', 'People', 'Records', 'Settings'] as const;
 
 /** The hub's pages beyond its tabs. */
 const PAGES: Page[] = [
+  {
+    name: 'OnCall',
+    path: 'on-call',
+    screen: OnCallScreen,
+    who: STAFF,
+    link: { group: 'People', title: 'On call', about: 'Who is paged, and in what order' },
+  },
   {
     name: 'Invite',
     path: 'invites',

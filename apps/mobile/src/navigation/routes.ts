@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 
 export type TabParams = Record<
-  'Today' | 'Timeline' | 'Dashboard' | 'Alerts' | 'Patients' | 'Clinic' | 'Profile',
+  'Today' | 'Timeline' | 'Dashboard' | 'Worklist' | 'Patients' | 'Clinic' | 'Profile',
   undefined
 >;
 
@@ -18,6 +18,7 @@ export type RootParams = {
   Event: { id: string };
   Patient: { id: string };
   Invite: undefined;
+  OnCall: undefined;
 };
 
 export function useGo(): NavigationProp<RootParams> {

@@ -17,8 +17,15 @@ export const ALERT_RULES: Record<AlertKind, AlertRule> = {
   call_today: { title: 'Call today', resolving: 'leaves' },
   taken_after_stop: { title: 'Taken after a stop', resolving: 'ends' },
   taken_outdated: { title: 'Taken by an old order', resolving: 'ends' },
+  unconfirmed_change: { title: 'Phone her', resolving: 'leaves' },
+  support_lapsing: { title: 'Support ending', resolving: 'ends' },
   red_under_override: { title: 'Red under an override', resolving: 'leaves' },
 };
+
+/** An alert that only a person can close is also the only kind worth waking one for. */
+export function isPaged(kind: AlertKind): boolean {
+  return ALERT_RULES[kind].resolving === 'reviews';
+}
 
 /** What an open alert says. */
 export interface Grounds {
@@ -39,6 +46,11 @@ export interface Alert extends Omit<Grounds, 'causes'> {
   /** It waits for a person although its cause has gone. */
   causeGone: boolean;
   openedAt: Instant;
+  /** Who has said that she is dealing with it. */
+  claimedBy: string | null;
+  claimedByName: string | null;
+  /** Who has been paged about it so far. */
+  pagedNames: string[];
   closedAt: Instant | null;
   /** Null on a closed alert that closed by itself. */
   resolvedByName: string | null;

@@ -10,6 +10,8 @@ export const ALERT_KINDS = [
   'call_today',
   'taken_after_stop',
   'taken_outdated',
+  'unconfirmed_change',
+  'support_lapsing',
   'red_under_override',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];

@@ -7,6 +7,7 @@ import { useFormats } from '../../ui/formats';
 import { Line, Row, Section, Stack } from '../../ui/layout';
 import { Badge } from '../../ui/notices';
 import { Hint, Text } from '../../ui/Text';
+import { ClaimButton } from './ClaimButton';
 import { ResolveSheet } from './ResolveSheet';
 
 interface Props {
@@ -28,7 +29,7 @@ export function AlertList({ alerts, onOpenPatient }: Props): ReactNode {
             <Line key={alert.id}>
               <Row grow wrap>
                 <Account alert={alert} named={onOpenPatient !== undefined} />
-                <Row>
+                <Row wrap style={{ flexShrink: 1 }}>
                   {onOpenPatient && (
                     <Button
                       kind="quiet"
@@ -37,6 +38,7 @@ export function AlertList({ alerts, onOpenPatient }: Props): ReactNode {
                       onPress={() => onOpenPatient(alert.patientId)}
                     />
                   )}
+                  {mayResolve && alert.closedAt === null && <ClaimButton alert={alert} />}
                   {mayResolve && alert.closedAt === null && (
                     <Button
                       label="Resolve"
@@ -59,7 +61,8 @@ const LEAST_TEXT_WIDTH = 240;
 
 function Account({ alert, named }: { alert: Alert; named: boolean }): ReactNode {
   const { moment } = useFormats();
-  const { closedAt, resolvedByName, note } = alert;
+  const { closedAt, resolvedByName, note, claimedByName, pagedNames } = alert;
+  const paged = pagedNames.length > 0 ? ` · Paged ${pagedNames.join(', ')}` : '';
   return (
     <Stack gap="xs" style={{ flexGrow: 1, flexBasis: LEAST_TEXT_WIDTH }}>
       <Row wrap>
@@ -69,7 +72,10 @@ function Account({ alert, named }: { alert: Alert; named: boolean }): ReactNode 
       </Row>
       <Text size="small">{alert.reasons.join('\n')}</Text>
       {alert.causeGone && <Text size="small">Her log has changed since. Check her dose log.</Text>}
-      <Hint>{`Raised ${moment(alert.openedAt)}`}</Hint>
+      <Hint>{`Raised ${moment(alert.openedAt)}${paged}`}</Hint>
+      {closedAt === null && claimedByName !== null && (
+        <Hint strong colour="accent">{`Claimed by ${claimedByName}`}</Hint>
+      )}
       {closedAt !== null && (
         <Hint>
           {resolvedByName === null

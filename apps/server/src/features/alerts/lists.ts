@@ -21,6 +21,7 @@ export function selectAlerts(
     .innerJoin('patients', 'patients.id', 'alerts.patientId')
     .select(['alerts.id', 'patientId', 'displayName', 'phone', 'kind', 'level', 'reasons', 'rank'])
     .select(['version', 'openedAt', 'closedAt', 'resolvedByName', 'note'])
+    .select(['claimedBy', 'claimedByName', 'pagedNames'])
     .select(sql<boolean>`causes = '{}'`.as('causeGone'))
     .where('alerts.clinicId', '=', caller.clinicId);
   return patientId ? query.where('patientId', '=', patientId) : query;

@@ -1,11 +1,10 @@
 import { alertChanged, alertClosed, resolveAlert } from '@ivf/contract/alerts';
 import { ALERT_RULES } from '@ivf/domain/status/alerts';
 import { causeOf } from '@ivf/domain/status/concern';
-import { withResolved } from '@ivf/domain/status/light';
 import { handle } from '../../platform/feature';
 import { missing, Refusal } from '../../platform/refusal';
 import { callerName } from '../status/caller-name';
-import { refreshStatus } from '../status/refresh';
+import { announceStatus, markResolved } from '../status/refresh';
 import { selectAlerts } from './lists';
 
 export const resolve = handle(resolveAlert, async (work, { params, body }) => {
@@ -25,7 +24,11 @@ export const resolve = handle(resolveAlert, async (work, { params, body }) => {
   if ((body.version ?? alert.version) !== alert.version) throw new Refusal(alertChanged);
 
   const closing = { closedAt: now, resolvedBy: caller.userId, resolvedByName, note: body.note };
-  await db.updateTable('alerts').set(closing).where('id', '=', alert.id).execute();
+  await db
+    .updateTable('alerts')
+    .set({ ...closing, pageDueAt: null })
+    .where('id', '=', alert.id)
+    .execute();
   if (reviews && causes.length > 0) {
     await db
       .updateTable('doses')
@@ -33,8 +36,7 @@ export const resolve = handle(resolveAlert, async (work, { params, body }) => {
       .where('id', 'in', causes.map(causeOf))
       .execute();
   }
-  await work.privileged(() =>
-    refreshStatus(work, patient, ({ decisions }) => withResolved(decisions, causes)),
-  );
+  await work.privileged(() => markResolved(db, patientId, causes));
+  await announceStatus(work, { clinicId: patient.clinicId, patientId });
   return { ...alert, ...closing };
 });

@@ -1,4 +1,4 @@
-import { ALERT_RULES, type AlertStep, type Grounds } from '@ivf/domain/status/alerts';
+import { type AlertStep, type Grounds, isPaged } from '@ivf/domain/status/alerts';
 import type { Instant } from '@ivf/domain/time/instants';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
@@ -16,7 +16,7 @@ export function openAlertsOf(db: Db, patientId: string): Promise<OpenAlert[]> {
 }
 
 function rankOf({ kind, level }: Grounds): number {
-  if (ALERT_RULES[kind].resolving === 'reviews') return 0;
+  if (isPaged(kind)) return 0;
   return level === 'red' ? 1 : 2;
 }
 
@@ -32,10 +32,18 @@ export async function applyStep(
   }
 
   const grounds = { ...step.grounds, rank: rankOf(step.grounds) };
+  // A new cause pages from the start: whoever claimed the alert did so before it arose.
+  const paging = isPaged(grounds.kind) && {
+    pageDueAt: now,
+    paged: [],
+    pagedNames: [],
+    claimedBy: null,
+    claimedByName: null,
+  };
   if (step.step === 'open') {
     await db
       .insertInto('alerts')
-      .values({ clinicId, patientId, ...grounds, openedAt: now })
+      .values({ clinicId, patientId, ...grounds, ...paging, openedAt: now })
       .execute();
     return;
   }
@@ -44,7 +52,7 @@ export async function applyStep(
     .updateTable('alerts')
     .set({
       ...grounds,
-      ...(step.hasNewCause && { version: sql`version + 1` }),
+      ...(step.hasNewCause && { ...paging, version: sql`version + 1` }),
     })
     .where('id', '=', step.alert.id)
     .execute();

@@ -14,7 +14,14 @@ async function override(
   patientId: string,
   chosen: Override | null,
 ): Promise<PatientStatus> {
-  const patient = await work.changeRecord(patientId);
+  // The reply is her new status, so it is refreshed here; `changeRecord` would do so once more.
+  await work.db
+    .selectFrom('patients')
+    .select('id')
+    .where('id', '=', patientId)
+    .forNoKeyUpdate()
+    .execute();
+  const patient = await work.patient(patientId);
   return work.privileged(() =>
     refreshStatus(work, patient, ({ decisions, current }) =>
       withOverride(decisions, chosen, current),

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { alertSteps } from '@ivf/domain/status/alerts';
 import { LEVELS } from '@ivf/domain/status/concern';
-import { type Decisions, NO_DECISIONS } from '@ivf/domain/status/light';
+import { type Decisions, NO_DECISIONS, withResolved } from '@ivf/domain/status/light';
 import { type PatientStatus, statusOf, type Verdict } from '@ivf/domain/status/status';
 import type { Db } from '../../platform/database/database';
 import type { OfPatient } from '../../platform/database/tables';
@@ -41,12 +41,26 @@ export async function refreshStatus(
   await Promise.all([
     ...steps.map((step) => applyStep(db, whose, step, now)),
     ...(isDeepStrictEqual(before, after) ? [] : [storeStatus(db, whose, after)]),
-    ...(shows || decide ? [announceStatus(work, whose)] : []),
+    ...(shows ? [announceStatus(work, whose)] : []),
   ]);
   return after.status;
 }
 
-function announceStatus(work: Work, { clinicId, patientId }: OfPatient): Promise<void> {
+/** Her status takes this in when it is refreshed, before the same transaction commits. */
+export async function markResolved(db: Db, patientId: string, causes: string[]): Promise<void> {
+  const { decisions } = await db
+    .selectFrom('statuses')
+    .select('decisions')
+    .where('patientId', '=', patientId)
+    .executeTakeFirstOrThrow();
+  await db
+    .updateTable('statuses')
+    .set({ decisions: JSON.stringify(withResolved(decisions, causes)) })
+    .where('patientId', '=', patientId)
+    .execute();
+}
+
+export function announceStatus(work: Work, { clinicId, patientId }: OfPatient): Promise<void> {
   return work.announce({ staffOf: clinicId }, { type: 'status.changed', patientId });
 }
 

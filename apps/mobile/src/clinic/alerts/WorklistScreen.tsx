@@ -8,6 +8,7 @@ import { Empty, LoadState, Screen } from '../../ui/Screen';
 import { ConnectionWarning } from '../status/ConnectionWarning';
 import { WithPatient } from '../WithPatient';
 import { AlertList } from './AlertList';
+import { Cover } from './Cover';
 
 const LISTS = { open: 'Open', closed: 'Closed' };
 const EMPTY = {
@@ -15,14 +16,15 @@ const EMPTY = {
   closed: 'No alert has been closed yet.',
 };
 
-export function AlertsScreen(): ReactNode {
+export function WorklistScreen(): ReactNode {
   const [list, setList] = useState<keyof typeof LISTS>('open');
   const alerts = useList(list === 'open' ? listAlerts : listClosedAlerts, { query: {} });
   return (
     <WithPatient>
       {(open) => (
-        <Screen wide title="Alerts" onRefresh={alerts.refetch}>
+        <Screen wide title="Worklist" onRefresh={alerts.refetch}>
           <ConnectionWarning />
+          <Cover />
           <Chips<keyof typeof LISTS>
             label="Alerts to show"
             options={LISTS}

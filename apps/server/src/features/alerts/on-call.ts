@@ -1,0 +1,61 @@
+import { getOnCall, type Rota, setOnCall } from '@ivf/contract/on-call';
+import { coverOf, onCall, type Responder } from '@ivf/domain/status/paging';
+import { sql } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import { actionOf, handleRaw, type Services } from '../../platform/feature';
+import { invalidField } from '../../platform/refusal';
+import { asCaller, type CallerWork } from '../../platform/work';
+
+/** A clinic's nurses and doctors who can sign in. As the system. */
+export function cliniciansOf(
+  db: Db,
+  clinicId: string,
+): Promise<(Responder & { displayName: string; byPush: boolean })[]> {
+  return db
+    .selectFrom('users')
+    .innerJoin('credentials', 'credentials.userId', 'users.id')
+    .leftJoin('onCall', 'onCall.userId', 'users.id')
+    .select(['users.id', 'displayName', 'position'])
+    .select(sql<boolean>`false`.as('byPush'))
+    .where('users.clinicId', '=', clinicId)
+    .where(sql<boolean>`role in ('nurse', 'doctor')`)
+    .orderBy('displayName')
+    .execute();
+}
+
+async function rotaOf({ relay }: Services, { db, caller }: CallerWork): Promise<Rota> {
+  const people = await cliniciansOf(db, caller.clinicId);
+  const clinicians = people.map((person) => ({ ...person, byEmail: relay !== null }));
+  return { clinicians, cover: coverOf(onCall(clinicians)) };
+}
+
+async function storeOnCall(work: CallerWork, userIds: string[]): Promise<void> {
+  const [{ db }, { clinicId }] = [work, work.caller];
+  // Two people saving at once would otherwise each keep a part of the other's list.
+  await db.selectFrom('clinics').select('id').where('id', '=', clinicId).forNoKeyUpdate().execute();
+  const known = (await cliniciansOf(db, clinicId)).map(({ id }) => id);
+  if (!userIds.every((id) => known.includes(id))) {
+    throw invalidField('userIds', 'Choose nurses and doctors of this clinic');
+  }
+  await db.deleteFrom('onCall').where('clinicId', '=', clinicId).execute();
+  const list = userIds.map((userId, position) => ({ clinicId, userId, position }));
+  if (list.length > 0) await db.insertInto('onCall').values(list).execute();
+}
+
+// Whether a colleague can sign in and has a device is hidden by row security.
+export const onCallRoutes = [
+  handleRaw(getOnCall, ({ services, caller }) =>
+    asCaller(services, caller(), { action: actionOf(getOnCall), writes: false }, (work) =>
+      work.privileged(() => rotaOf(services, work)),
+    ),
+  ),
+
+  handleRaw(setOnCall, ({ services, caller }, { body }) =>
+    asCaller(services, caller(), { action: actionOf(setOnCall), writes: true }, (work) =>
+      work.privileged(async () => {
+        await storeOnCall(work, body.userIds);
+        return rotaOf(services, work);
+      }),
+    ),
+  ),
+];

@@ -1,0 +1,55 @@
+import { nextRound } from '@ivf/domain/status/paging';
+import { addMinutes, DAY_MIN } from '@ivf/domain/time/instants';
+import type { Services } from '../../platform/feature';
+import { publicUrl } from '../../platform/settings';
+import { asSystem } from '../../platform/work';
+import { queueMail } from '../mail/queue';
+import { outboxPush } from '../notifications/push';
+import { announceStatus } from '../status/refresh';
+import { cliniciansOf } from './on-call';
+
+// A page crosses other companies' servers, so it names neither the patient nor the cause.
+const TITLE = 'Urgent: a patient needs you';
+const BODY = 'Open the worklist and claim the alert, or it goes to the next person.';
+
+/** Sends one due page on to the next person. */
+export function sendPages(services: Services): Promise<boolean> {
+  return asSystem(services, async (work) => {
+    const { db, now } = work;
+    const alert = await db
+      .selectFrom('alerts')
+      .select(['id', 'clinicId', 'patientId', 'paged', 'pagedNames'])
+      .where('pageDueAt', '<=', now)
+      .orderBy('pageDueAt')
+      .limit(1)
+      .forNoKeyUpdate()
+      .skipLocked()
+      .executeTakeFirst();
+    if (!alert) return false;
+
+    const { to, nextAt } = nextRound(await cliniciansOf(db, alert.clinicId), alert.paged, now);
+    const fresh = to.filter(({ id }) => !alert.paged.includes(id));
+    await db
+      .updateTable('alerts')
+      .set({
+        pageDueAt: nextAt,
+        paged: [...alert.paged, ...fresh.map(({ id }) => id)],
+        pagedNames: [...alert.pagedNames, ...fresh.map(({ displayName }) => displayName)],
+      })
+      .where('id', '=', alert.id)
+      .execute();
+
+    const mail = {
+      topic: `page ${alert.id}`,
+      subject: TITLE,
+      text: `${BODY}\n\n${publicUrl(services.settings)}/worklist\n`,
+      expiresAt: addMinutes(now, DAY_MIN),
+    };
+    for (const { id: userId } of to) {
+      await outboxPush(work, alert.clinicId).send(userId, TITLE, BODY);
+      await queueMail(work, { ...mail, userId });
+    }
+    await announceStatus(work, alert);
+    return true;
+  });
+}
