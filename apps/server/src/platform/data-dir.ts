@@ -23,11 +23,16 @@ export async function lockDataDir(directory: string): Promise<() => Promise<void
     });
 }
 
+const secretFile = (directory: string): string => join(directory, 'jwt-secret');
+
+export async function keepSecret(directory: string, secret: string): Promise<void> {
+  const file = secretFile(directory);
+  await writeFile(`${file}.new`, secret, { mode: 0o600, flush: true });
+  await rename(`${file}.new`, file);
+}
+
 export async function keptSecret(directory: string): Promise<string> {
-  const file = join(directory, 'jwt-secret');
-  if (!existsSync(file)) {
-    await writeFile(`${file}.new`, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
-    await rename(`${file}.new`, file);
-  }
+  const file = secretFile(directory);
+  if (!existsSync(file)) await keepSecret(directory, randomBytes(32).toString('hex'));
   return readFile(file, 'utf8');
 }

@@ -1,12 +1,12 @@
 import { join } from 'node:path';
-import { pino } from 'pino';
 import { systemClock } from './clock';
 import { keptSecret, lockDataDir } from './data-dir';
 import type { Database } from './database/database';
 import { openEmbedded } from './database/embedded';
-import { migrate } from './database/migrate';
+import { migrate, migrationsOf } from './database/migrate';
 import { openPostgres } from './database/postgres';
 import type { Feature, Services } from './feature';
+import { openLog } from './log';
 import { openRelay } from './mail';
 import type { Settings } from './settings';
 import { createTokens } from './tokens';
@@ -24,13 +24,10 @@ export async function createServices(
   database: Database,
   features: readonly Feature[],
   clock = systemClock,
+  log = openLog(settings),
 ): Promise<Services> {
-  await migrate(
-    database.root,
-    features.flatMap((feature) => feature.migrations ?? []),
-  );
+  await migrate(database.root, migrationsOf(features));
   const tokens = createTokens(settings.JWT_SECRET ?? (await keptSecret(settings.DATA_DIR)));
-  const log = pino({ timestamp: pino.stdTimeFunctions.isoTime });
   const relay = openRelay(settings);
   return { settings, database, features, clock, tokens, relay, log, sweepRecords: [] };
 }

@@ -16,6 +16,15 @@ export interface Database {
   close: () => Promise<void>;
 }
 
+/** The database cannot be reached, as against a query that is at fault. */
+export class DatabaseLost extends Error {
+  override name = 'DatabaseLost';
+
+  constructor(options: ErrorOptions) {
+    super('The connection to the database was lost.', options);
+  }
+}
+
 /** By type id. Both databases then give dates as text, instants in UTC, and plain numbers. */
 export const PARSERS: Record<number, (text: string) => unknown> = {
   20: Number,

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { type Migration as Step, Migrator } from 'kysely/migration';
-import type { Migration } from '../feature';
+import type { Feature, Migration } from '../feature';
 import { StartError } from '../start-error';
+import { appliedMigrations } from './catalog';
 import { coreSchema } from './core-schema';
 import type { Db } from './database';
 import { REQUEST_ROLE } from './row-security';
@@ -16,7 +17,21 @@ const ENSURE_ROLE = `do $$ begin
 exception when duplicate_object or unique_violation then null;
 end $$`;
 
+export function migrationsOf(features: readonly Feature[]): Migration[] {
+  return [coreSchema, ...features.flatMap((feature) => feature.migrations ?? [])];
+}
+
+/** An older server would misread what a newer one stored. `holder` is what holds `applied`. */
+export function refuseNewer(holder: string, applied: string[], known: readonly Migration[]): void {
+  const unknown = applied.filter((one) => !known.some(({ name }) => name === one));
+  if (unknown.length === 0) return;
+  throw new StartError(
+    `${holder} is from a newer release (it has ${unknown.join(', ')}). Install that release or a later one.`,
+  );
+}
+
 export async function migrate(root: Db, migrations: readonly Migration[]): Promise<void> {
+  refuseNewer('The database', await appliedMigrations(root), migrations);
   await sql
     .raw(ENSURE_ROLE)
     .execute(root)
@@ -27,7 +42,7 @@ export async function migrate(root: Db, migrations: readonly Migration[]): Promi
         { cause },
       );
     });
-  const steps = [coreSchema, ...migrations].map(({ name, sql: text }): [string, Step] => [
+  const steps = migrations.map(({ name, sql: text }): [string, Step] => [
     name,
     {
       up: async (db) => {

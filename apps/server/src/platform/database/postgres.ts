@@ -1,44 +1,102 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { StartError } from '../start-error';
-import { type Database, PARSERS, queryBuilder } from './database';
+import { type Database, DatabaseLost, PARSERS, queryBuilder } from './database';
 
-const RELISTEN_MS = 1000;
+const HEARTBEAT_MS = 1000;
+const PATIENCE_MS = 5000;
+
+// A lost connection fails the query that uses it; unheard, the event would end the process.
+const ignore = (): undefined => undefined;
+
+/** The server says so with these codes; the driver and the socket throw a plain Error. */
+function isLoss(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return /^(08|57P|25P03)/.test(error.code ?? '');
+  return error instanceof Error && error.name === 'Error';
+}
+
+/** Tells a lost database from a faulty query. `lent` holds the connections that are in use. */
+function reportingLoss(pool: pg.Pool, lent: Set<pg.PoolClient>): PostgresPool {
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect().catch((cause: unknown) => {
+      throw new DatabaseLost({ cause });
+    });
+    lent.add(client);
+    const query = (text: string, values: unknown[]): Promise<object> =>
+      client.query(text, values).catch((cause: unknown) => {
+        throw isLoss(cause) ? new DatabaseLost({ cause }) : cause;
+      });
+    function release(): void {
+      lent.delete(client);
+      client.release();
+    }
+    return { query, release } as PostgresPoolClient;
+  }
+  return { options: {}, connect, end: () => pool.end() };
+}
 
 export async function openPostgres(connectionString: string): Promise<Database> {
   const types = new pg.TypeOverrides();
   for (const [id, parse] of Object.entries(PARSERS)) types.setTypeParser(Number(id), parse);
-  const options = { connectionString, types, connectionTimeoutMillis: 5000 };
+  const options = {
+    connectionString,
+    types,
+    connectionTimeoutMillis: PATIENCE_MS,
+    keepAlive: true,
+    // A node that loses power must not keep a patient's row locked.
+    idle_in_transaction_session_timeout: 60_000,
+  };
   const pool = new pg.Pool(options);
-  // A lost connection fails the query that uses it; unheard, the event would end the process.
-  const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   await pool.query('select').catch((cause: unknown) => {
     const why = cause instanceof Error ? cause.message : '';
     throw new StartError(`The database at DATABASE_URL cannot be reached: ${why}`, { cause });
   });
 
-  const root = queryBuilder(pool);
-  let listener: pg.Client | undefined;
-  let retry: NodeJS.Timeout | undefined;
+  const lent = new Set<pg.PoolClient>();
+  const closing = new AbortController();
+  const beat = (): Promise<boolean> =>
+    pause(HEARTBEAT_MS, true, { signal: closing.signal }).catch(() => false);
+  let watching = Promise.resolve();
 
   const listen: Database['listen'] = async (channel, onPayload, onGap) => {
-    const client = (listener = new pg.Client(options));
-    client.on('error', ignore).on('notification', ({ payload = '' }) => onPayload(payload));
-    client.once('end', () => {
-      retry = setTimeout(
-        () => void listen(channel, onPayload, onGap).then(onGap, ignore),
-        RELISTEN_MS,
-      );
-    });
-    await client.connect();
-    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    async function subscribe(): Promise<pg.Client> {
+      const client = new pg.Client({ ...options, query_timeout: PATIENCE_MS });
+      client.on('error', ignore).on('notification', ({ payload = '' }) => onPayload(payload));
+      try {
+        await client.connect();
+        await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+        return client;
+      } catch (error) {
+        client.connection.stream.destroy();
+        throw error;
+      }
+    }
+
+    /** A host that vanishes closes no socket, so only an unanswered heartbeat shows it. */
+    async function watch(listener: pg.Client | undefined): Promise<void> {
+      while (await beat()) {
+        if (!listener) {
+          listener = await subscribe().catch(ignore);
+          if (listener) onGap();
+        } else if (!(await listener.query('select').catch(ignore))) {
+          listener.connection.stream.destroy();
+          listener = undefined;
+          onGap();
+        }
+        if (!listener) for (const client of lent) client.connection.stream.destroy();
+      }
+      await listener?.end();
+    }
+
+    watching = watch(await subscribe());
   };
 
   async function close(): Promise<void> {
-    await listener?.end();
-    clearTimeout(retry);
-    await pool.end();
+    closing.abort();
+    await Promise.all([watching, pool.end()]);
   }
 
-  return { root, listen, close };
+  return { root: queryBuilder(reportingLoss(pool, lent)), listen, close };
 }

@@ -3,14 +3,17 @@ import {
   notFound,
   serverFault,
   tooLarge,
+  unavailable,
   unsupportedType,
 } from '@ivf/contract/problems';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseLost } from '../database/database';
 import { loggable } from '../faults';
 import { invalidFields, Refusal } from '../refusal';
 
 function refusalFor(error: FastifyError): Refusal | undefined {
   if (error instanceof Refusal) return error;
+  if (error instanceof DatabaseLost) return new Refusal(unavailable);
   if (error.validation) {
     return invalidFields(
       error.validation.map(({ instancePath, message = '' }) => ({
@@ -32,7 +35,11 @@ export function sendProblem(
   reply: FastifyReply,
 ): void {
   const refusal = refusalFor(error);
-  if (!refusal) request.log.error({ route: request.routeOptions.url, fault: loggable(error) });
+  if (!refusal)
+    request.log.error(
+      { route: request.routeOptions.url, fault: loggable(error) },
+      'request failed',
+    );
   const problem = (refusal ?? new Refusal(serverFault)).reply;
   void reply.code(problem.status).type('application/problem+json').send(problem);
 }

@@ -3,6 +3,7 @@ import { clientFrame, type Frame, SOCKET_CLOSE } from '@ivf/contract/frames';
 import { isStaff } from '@ivf/domain/people';
 import type { WebSocket } from 'ws';
 import type { Services } from '../feature';
+import { Refusal } from '../refusal';
 import { asCaller } from '../work';
 import { CHANNEL, type Signal } from './signals';
 
@@ -26,6 +27,7 @@ export async function openSockets(services: Services): Promise<(socket: WebSocke
   return (socket) => {
     const send = (frame: Frame): void => socket.send(JSON.stringify(frame));
     const refuse = (): void => socket.close(SOCKET_CLOSE.unauthenticated);
+    const resync = (): void => socket.close(SOCKET_CLOSE.resync);
     const deadline = setTimeout(refuse, AUTH_WAIT_MS);
     let greeted = false;
 
@@ -45,7 +47,7 @@ export async function openSockets(services: Services): Promise<(socket: WebSocke
       clearTimeout(deadline);
       follow(caller.userId, send);
       if (isStaff(caller.role)) follow(caller.clinicId, send);
-      follow(GAP, () => socket.close(SOCKET_CLOSE.resync));
+      follow(GAP, resync);
       send({ type: 'ready' });
     }
 
@@ -56,7 +58,9 @@ export async function openSockets(services: Services): Promise<(socket: WebSocke
         if (frame.type === 'ping') send({ type: 'pong' });
         else if (!greeted) {
           greeted = true;
-          join(frame.token).catch(refuse);
+          join(frame.token).catch((error: unknown) =>
+            error instanceof Refusal ? refuse() : resync(),
+          );
         }
       } catch {
         socket.close(SOCKET_CLOSE.badFrame);
