@@ -2,12 +2,14 @@ import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { alerts } from './alerts';
 import { doses } from './doses';
+import { library } from './library';
 import { mail } from './mail';
 import { medications } from './medications';
 import { monitoring } from './monitoring';
 import { notifications } from './notifications';
 import { patients } from './patients';
 import { plans } from './plans';
+import { questionnaires } from './questionnaires';
 import { status } from './status';
 
 export const features: Feature[] = [
@@ -18,6 +20,8 @@ export const features: Feature[] = [
   medications,
   doses,
   monitoring,
+  questionnaires,
+  library,
   notifications,
   status,
   alerts,

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { at, DAY, factsOf, goodWeek, justBefore } from '../../test/status';
-import { isUrgent, urgentConcerns } from './answers';
+import { isUrgent } from '../questionnaires/answers';
+import { urgentConcerns } from './answers';
 import { NO_DECISIONS } from './light';
 import { statusOf } from './status';
 
@@ -18,8 +19,20 @@ test('a scale is urgent from its threshold up, and no answer is not urgent', () 
 
 test('an urgent answer keeps her red after she edits it, until it is reviewed', () => {
   const concerns = urgentConcerns([
-    { id: 'a', questions: [pain], answers: { pain: true }, receivedAt: at(0), reviewedAt: at(DAY) },
-    { id: 'b', questions: [pain], answers: { pain: false }, receivedAt: at(5), reviewedAt: null },
+    {
+      clientId: 'a',
+      questions: [pain],
+      answers: { pain: true },
+      receivedAt: at(0),
+      reviewedAt: at(DAY),
+    },
+    {
+      clientId: 'b',
+      questions: [pain],
+      answers: { pain: false },
+      receivedAt: at(5),
+      reviewedAt: null,
+    },
   ]);
   const status = (now) => statusOf(factsOf(goodWeek, { concerns }), NO_DECISIONS, now).status;
   expect(status(justBefore(at(DAY)))).toMatchObject({

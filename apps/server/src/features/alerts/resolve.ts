@@ -1,11 +1,22 @@
 import { alertChanged, alertClosed, resolveAlert } from '@ivf/contract/alerts';
 import { ALERT_RULES } from '@ivf/domain/status/alerts';
-import { causeOf } from '@ivf/domain/status/concern';
+import { type AlertKind, causeOf } from '@ivf/domain/status/concern';
 import { handle } from '../../platform/feature';
 import { missing, Refusal } from '../../platform/refusal';
+import type { Work } from '../../platform/work';
+import { reviewAnswers } from '../questionnaires/concerns';
 import { callerName } from '../status/caller-name';
 import { announceStatus, markResolved } from '../status/refresh';
 import { selectAlerts } from './lists';
+
+type Review = (work: Work, patientId: string, causes: string[]) => Promise<unknown>;
+
+/** What marks the records behind an alert as reviewed. */
+const REVIEWS: Partial<Record<AlertKind, Review>> = {
+  critical_dose: ({ db, now }, _, doseIds) =>
+    db.updateTable('doses').set({ reviewedAt: now }).where('id', 'in', doseIds).execute(),
+  urgent_answer: reviewAnswers,
+};
 
 export const resolve = handle(resolveAlert, async (work, { params, body }) => {
   const { db, now, caller } = work;
@@ -29,13 +40,7 @@ export const resolve = handle(resolveAlert, async (work, { params, body }) => {
     .set({ ...closing, pageDueAt: null })
     .where('id', '=', alert.id)
     .execute();
-  if (reviews && causes.length > 0) {
-    await db
-      .updateTable('doses')
-      .set({ reviewedAt: now })
-      .where('id', 'in', causes.map(causeOf))
-      .execute();
-  }
+  if (causes.length > 0) await REVIEWS[kind]?.(work, patientId, causes.map(causeOf));
   await work.privileged(() => markResolved(db, patientId, causes));
   await announceStatus(work, { clinicId: patient.clinicId, patientId });
   return { ...alert, ...closing };

@@ -10,7 +10,7 @@ export const IS_CLINICIAN = `${setting('role')} in ('nurse', 'doctor')`;
 export const IS_MANAGER = `${setting('role')} = 'manager'`;
 export const IS_HERS = `patient_id = ${CALLER_ID}`;
 
-type Access = Partial<Record<'select' | 'insert' | 'update', string>>;
+type Access = Partial<Record<'select' | 'insert' | 'update' | 'delete', string>>;
 
 /** SQL that lets requests do only what is listed, to rows of their own clinic that meet its condition. */
 export function protect(table: string, access: Access, clinicColumn = 'clinic_id'): string {

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import {
+  approveArticle,
+  createArticle,
+  deleteArticle,
+  libraryFull,
+  listArticles,
+  MAX_ARTICLES,
+  staleArticle,
+  updateArticle,
+} from '@ivf/contract/articles';
+import { id } from '@ivf/contract/values';
+import type { Article } from '@ivf/domain/library/records';
+import { readCursor, toPage } from '../../platform/database/pages';
+import { handle } from '../../platform/feature';
+import { missing, Refusal } from '../../platform/refusal';
+import type { CallerWork } from '../../platform/work';
+
+async function change(
+  { db }: CallerWork,
+  id: string,
+  baseVersion: number,
+  changes: Partial<Article>,
+): Promise<Article> {
+  const before = await db
+    .selectFrom('articles')
+    .selectAll()
+    .where('id', '=', id)
+    .forUpdate()
+    .executeTakeFirstOrThrow(missing);
+  if (before.version !== baseVersion) throw new Refusal(staleArticle);
+  await db.updateTable('articles').set(changes).where('id', '=', id).execute();
+  return { ...before, ...changes };
+}
+
+export const articleRoutes = [
+  // Row security keeps drafts from a patient.
+  handle(listArticles, async ({ db, caller }, { query: { limit, cursor } }) => {
+    const after = readCursor(cursor, id);
+    let rows = db
+      .selectFrom('articles')
+      .selectAll()
+      .where('clinicId', '=', caller.clinicId)
+      .orderBy('id')
+      .limit(limit + 1);
+    if (after) rows = rows.where('id', '>', after);
+    return toPage(await rows.execute(), limit, (row) => row.id);
+  }),
+
+  handle(createArticle, async ({ db, now, caller: { clinicId } }, { body }) => {
+    const held = await db
+      .selectFrom('articles')
+      .select('id')
+      .where('clinicId', '=', clinicId)
+      .execute();
+    if (held.length >= MAX_ARTICLES) throw new Refusal(libraryFull);
+    const article = { ...body, id: randomUUID(), sample: false, version: 1, updatedAt: now };
+    await db
+      .insertInto('articles')
+      .values({ ...article, clinicId })
+      .execute();
+    return article;
+  }),
+
+  handle(updateArticle, (work, { params, body: { baseVersion, ...changes } }) =>
+    change(work, params.id, baseVersion, {
+      ...changes,
+      version: baseVersion + 1,
+      updatedAt: work.now,
+    }),
+  ),
+
+  handle(approveArticle, (work, { params, body }) =>
+    change(work, params.id, body.baseVersion, { sample: false }),
+  ),
+
+  handle(deleteArticle, async ({ db }, { params }) => {
+    await db
+      .deleteFrom('articles')
+      .where('id', '=', params.id)
+      .returning('id')
+      .executeTakeFirstOrThrow(missing);
+    return undefined;
+  }),
+];
