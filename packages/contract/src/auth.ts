@@ -36,6 +36,7 @@ const preferences = z.object({
   quietStart: wallTime.nullable(),
   quietEnd: wallTime.nullable(),
   reminderLeadMin: z.int().min(0).max(120),
+  hideNames: z.boolean(),
   language: z.enum(LANGUAGES),
 });
 
@@ -48,11 +49,14 @@ export const user = preferences.extend({
 });
 export type User = z.infer<typeof user>;
 
+export const openingHours = z.array(z.object({ opens: wallTime, closes: wallTime }).nullable()).length(7);
+
 export const clinic = z.object({
   id,
   name: z.string(),
   timezone: z.string(),
   urgentPhone: z.string().nullable(),
+  hours: openingHours.nullable(),
 });
 
 export const signedIn = z.object({
@@ -143,6 +147,7 @@ export const getMe = route({
   summary: 'Who is signed in, and at which clinic',
   who: ROLES,
   reply: user.extend({ clinic }),
+  offline: true,
 });
 
 export const updateMe = route({

@@ -9,6 +9,7 @@ import { id, idParams, plainDate } from './values';
 
 const plan = z.object({
   patientId: id,
+  epoch: id,
   revision: z.int(),
   timezone: z.string(),
   cycles: z.array(cycle),
@@ -24,6 +25,9 @@ export const getPlan = route({
   summary: "The caller's whole plan, from which the app derives Today and the Timeline",
   who: ['patient'],
   reply: plan,
+  tagOf: ({ patientId, epoch, revision }: Pick<Plan, 'patientId' | 'epoch' | 'revision'>) =>
+    `"${patientId}.${epoch}.${revision}"`,
+  offline: true,
   refreshOn: ['plan.changed'],
 });
 

@@ -1,5 +1,6 @@
 import type { Role } from '@ivf/domain/people';
 import type { z } from 'zod';
+import type { FileData } from './files';
 import type { Frame } from './frames';
 import type { ProblemKind } from './problems';
 
@@ -13,8 +14,16 @@ export interface Route {
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
-  /** Left out when the route answers with nothing. */
+  /** Takes one file, in the multipart field `file`. */
+  upload?: true;
+  /** Left out when the route answers with nothing, or with a file. */
   reply?: z.ZodType;
+  /** Answers with a file of one of these media types. */
+  download?: readonly string[];
+  /** The ETag of a reply. A caller who sends it in `If-None-Match` gets 304 while it holds. */
+  tagOf?: (reply: never) => string;
+  /** A patient's device keeps the last reply, to show when there is no network. */
+  offline?: true;
   /** Answers 201. */
   creates?: true;
   /** The server drops a repeat of this POST or PATCH, so the app may send it again. */
@@ -31,12 +40,14 @@ export function route<const R extends Route>(definition: R): R {
 
 type Part = 'params' | 'query' | 'body';
 
+type Upload<R> = R extends { upload: true } ? { file: FileData } : unknown;
+
 /** What a caller sends. */
-export type InputOf<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> };
+export type InputOf<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> } & Upload<R>;
 
 /** What the server has once the input is checked. */
-export type ParsedOf<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
+export type ParsedOf<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> } & Upload<R>;
 
 export type ReplyOf<R extends Route> = R extends { reply: z.ZodType }
   ? z.output<R['reply']>
-  : undefined;
+  : R extends { download: readonly string[] } ? FileData : undefined;

@@ -19,8 +19,13 @@ export interface Preferences {
   quietStart: WallTime | null;
   quietEnd: WallTime | null;
   reminderLeadMin: number;
+  /** No notification names a drug or a visit. */
+  hideNames: boolean;
   language: Language;
 }
+
+/** One for each weekday, from Sunday; null on a day when the clinic is closed. */
+export type OpeningHours = ({ opens: WallTime; closes: WallTime } | null)[];
 
 /** What every patient of a clinic may know about it. */
 export interface Clinic {
@@ -28,4 +33,6 @@ export interface Clinic {
   name: string;
   timezone: Zone;
   urgentPhone: string | null;
+  /** Null until the manager gives them. */
+  hours: OpeningHours | null;
 }

@@ -1,51 +1,52 @@
-import { logout, refresh } from '@ivf/contract/auth';
-import { logDose } from '@ivf/contract/doses';
+import { refresh } from '@ivf/contract/auth';
 import { getPlan } from '@ivf/contract/plan';
 import { unauthenticated } from '@ivf/contract/problems';
-import type { InputOf } from '@ivf/contract/route';
-import { toInstant } from '@ivf/domain/time/instants';
-import { QueryClient } from '@tanstack/react-query';
-import { keeper } from '../device/held-session';
-import { storage } from '../device/storage';
-import { type Api, type ClientParts, createApi } from './client';
+import { isStaff } from '@ivf/domain/people';
+import type { Plan } from '@ivf/domain/plans/records';
+import type { QueryClient } from '@tanstack/react-query';
+import { createCache, keepOnDevice } from './cache';
+import { type Api, apiAt } from './client';
+import type { Device } from './device';
 import { isProblem } from './errors';
+import { sayFarewell } from './farewells';
 import type { HeldSession, Me } from './held-session';
 import { createOutbox, type Outbox } from './outbox';
+import { keyOf, memoryStorage, removeAll } from './storage';
+import { kindOf, type WriteInput, type WriteKind, WRITES } from './writes';
 
 /** All that belongs to one signed-in user, so that nothing of hers reaches the next. */
 export interface Connection {
   serverUrl: string;
   me: Me;
+  /** For staff its storage is memory: no patient's data is left on their devices. */
+  device: Device;
   api: Api;
   queries: QueryClient;
   outbox: Outbox;
+  /** Resolves once the write is stored on the device. It is sent when it can be. */
+  write: <Name extends WriteKind>(name: Name, input: WriteInput<Name>) => Promise<void>;
   accessToken: () => string | null;
   renew: () => Promise<void>;
   signOut: () => Promise<void>;
 }
 
-export function apiAt(serverUrl: string, parts: Partial<ClientParts> = {}): Api {
-  return createApi({
-    fetch: (...request) => fetch(...request),
-    serverUrl: () => serverUrl,
-    accessToken: () => null,
-    refresh: () => Promise.resolve(),
-    ...parts,
-  });
-}
-
-export function connect(
+/** Resolves once what the device has stored for her is loaded, with no wait on the network. */
+export async function connect(
+  real: Device,
   session: HeldSession,
   firstToken: string | null,
   onEnd: () => void,
-): Connection {
+): Promise<Connection> {
   const { serverUrl, sessionId, me } = session;
+  const device = isStaff(me.role) ? { ...real, storage: memoryStorage() } : real;
+  const { storage, keeper } = device;
   let [accessToken, refreshToken, ended] = [firstToken, session.refreshToken, false];
 
-  /** Her queued logs stay, and are sent when she is back. */
+  /** Her queued writes and her reminders stay, and the writes are sent when she is back. */
   async function end(): Promise<void> {
     if (ended) return;
     ended = true;
+    stopKeeping();
     await keeper.forget(sessionId);
     onEnd();
   }
@@ -61,28 +62,52 @@ export function connect(
     }
   }
 
-  const api = apiAt(serverUrl, {
+  const api = apiAt(device, serverUrl, {
     accessToken: () => accessToken,
     refresh: renew,
     onForbidden: () => void end(),
   });
-  const queries = new QueryClient();
+  const queries = createCache(!isStaff(me.role));
+  const stopKeeping = await keepOnDevice(queries, storage, me.id);
   const outbox = createOutbox({
+    ...device,
     userId: me.id,
-    storage,
-    now: () => toInstant(Date.now()),
-    send: ({ input }) =>
-      api(logDose, input as InputOf<typeof logDose>).then(
-        () => void queries.invalidateQueries({ queryKey: [getPlan.path] }),
-      ),
+    async send(write) {
+      if (ended) throw new Error('Her session has ended.');
+      await api(kindOf(write).route, write.input as object);
+      void queries.invalidateQueries({ queryKey: [getPlan.path] });
+    },
+  });
+  await outbox.load();
+
+  /** A server that was restored from a backup may have lost what this device sent it. */
+  async function noteEpoch(epoch: string): Promise<void> {
+    const key = keyOf(me.id, 'epoch');
+    const known = await storage.get(key);
+    if (ended || known === epoch) return;
+    if (known) await outbox.requeueSent();
+    await storage.set(key, epoch);
+    await outbox.drain();
+  }
+  queries.getQueryCache().subscribe(({ type, query }) => {
+    const plan = query.state.data as Plan | undefined;
+    const isPlan = (query.queryKey as unknown[])[0] === getPlan.path;
+    if (type === 'updated' && isPlan && plan) void noteEpoch(plan.epoch);
   });
 
+  const write: Connection['write'] = async (kind, input) => {
+    const clientId = (input as { body?: { clientId?: string } }).body?.clientId;
+    await outbox.add({ clientId: clientId ?? device.randomId(), lane: WRITES[kind].lane, kind, input });
+    void outbox.drain();
+  };
+
   async function signOut(): Promise<void> {
-    for (const { clientId } of outbox.items.getState()) await outbox.discard(clientId);
-    // Offline, the device still forgets the session.
-    await api(logout, { body: { sessionId, refreshToken } }).catch(() => undefined);
+    stopKeeping();
+    for (const { clientId } of await outbox.load()) await outbox.discard(clientId);
+    await sayFarewell(real, { serverUrl, sessionId, refreshToken });
     await end();
+    await removeAll(storage, keyOf(me.id));
   }
 
-  return { serverUrl, me, api, queries, outbox, renew, signOut, accessToken: () => accessToken };
+  return { serverUrl, me, device, api, queries, outbox, write, renew, signOut, accessToken: () => accessToken };
 }

@@ -1,7 +1,7 @@
 import type { Frame } from '@ivf/contract/frames';
-import type { Route } from '@ivf/contract/route';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import type { Freshness } from './cache';
 import type { Connection } from './connection';
 import { keepSocket } from './socket';
 
@@ -28,7 +28,7 @@ export function followServer({
     const stale = {
       predicate: ({ meta }: { meta?: object }) =>
         types.some((type) =>
-          (meta as Pick<Route, 'refreshOn'> | undefined)?.refreshOn?.includes(type),
+          (meta as Freshness | undefined)?.refreshOn?.includes(type),
         ),
     };
     // A first fetch that is still under way may have been answered before the change.

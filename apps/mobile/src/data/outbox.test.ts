@@ -1,18 +1,13 @@
 import { expect, test } from 'vitest';
 import { ProblemError, UnreachableError } from './errors';
 import { createOutbox } from './outbox';
-import { createLocks } from './storage';
+import { memoryStorage } from './storage';
 
 const refusal = (status) => new ProblemError({ status, title: '', code: 'no', detail: '' });
 const states = (outbox) => outbox.items.getState().map((one) => one.outcome.state);
 
 async function phone(...lanes) {
-  const disk = new Map();
-  const storage = {
-    get: async (key) => structuredClone(disk.get(key)),
-    set: async (key, value) => void disk.set(key, value),
-    exclusive: createLocks(),
-  };
+  const storage = memoryStorage();
   const world = { sent: [], now: '2027-03-01T08:00:00.000Z', before: () => {} };
   const send = async ({ clientId }) => {
     await world.before(clientId);

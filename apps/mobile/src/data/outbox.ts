@@ -2,7 +2,7 @@ import type { ProblemReply } from '@ivf/contract/problems';
 import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isProblem } from './errors';
-import type { DeviceStorage } from './storage';
+import { type DeviceStorage, keyOf } from './storage';
 
 const FORMAT = 1;
 const KEPT_MIN = 7 * DAY_MIN;
@@ -35,6 +35,8 @@ export interface Outbox {
   items: StoreApi<OutboxItem[]>;
   /** Resolves once the write is stored. */
   add: (write: Write) => Promise<void>;
+  /** Reads what this or another tab has stored. */
+  load: () => Promise<OutboxItem[]>;
   drain: () => Promise<void>;
   discard: (clientId: string) => Promise<void>;
   /** Queues the last week's writes again, for a server that was restored from a backup. */
@@ -42,7 +44,7 @@ export interface Outbox {
 }
 
 export function createOutbox({ userId, storage, now, send }: OutboxParts): Outbox {
-  const key = `user/${userId}/outbox/v${String(FORMAT)}`;
+  const key = keyOf(userId, `outbox/v${FORMAT}`);
   const items = createStore<OutboxItem[]>(() => []);
 
   async function read(): Promise<OutboxItem[]> {
@@ -60,7 +62,8 @@ export function createOutbox({ userId, storage, now, send }: OutboxParts): Outbo
           ({ outcome }) => outcome.state !== 'sent' || outcome.sentAt >= oldest,
         ),
       );
-      await storage.set(key, edited);
+      // Nothing is stored for an empty outbox, so a reply that comes after she signs out leaves no trace.
+      await (edited.length > 0 ? storage.set(key, edited) : storage.remove(key));
       items.setState(edited, true);
     });
   }
@@ -94,6 +97,7 @@ export function createOutbox({ userId, storage, now, send }: OutboxParts): Outbo
 
   return {
     items,
+    load,
     add: (write) => change((all) => [...all, { ...write, outcome: { state: 'pending' } }]),
     discard: (clientId) => change((all) => all.filter((one) => one.clientId !== clientId)),
     requeueSent: () =>

@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { z } from 'zod';
+import { freshnessOf, routeQuery } from './cache';
 import type { Api } from './client';
 
 /** The signed-in user's client. */
@@ -22,17 +23,8 @@ export function useApi(): Api {
   return api;
 }
 
-// The client retries by itself, and a request made offline should fail rather than wait.
-const MANNERS = { retry: false, networkMode: 'always' } as const;
-
 export function useRoute<R extends Route>(route: R, input: InputOf<R>): UseQueryResult<ReplyOf<R>> {
-  const api = useApi();
-  return useQuery({
-    ...MANNERS,
-    queryKey: [route.path, input],
-    meta: { refreshOn: route.refreshOn },
-    queryFn: () => api(route, input),
-  });
+  return useQuery(routeQuery(useApi(), route, input));
 }
 
 export function useList<R extends Route, Item>(
@@ -41,9 +33,8 @@ export function useList<R extends Route, Item>(
 ): UseInfiniteQueryResult<Item[]> {
   const api = useApi();
   return useInfiniteQuery({
-    ...MANNERS,
     queryKey: [route.path, input, 'pages'],
-    meta: { refreshOn: route.refreshOn },
+    meta: freshnessOf(route),
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam: cursor }) =>
       api<R>(route, { ...input, query: { ...input.query, cursor } }) as Promise<Page<Item>>,
@@ -59,7 +50,6 @@ export function useAction<R extends Route>(
   const api = useApi();
   const queries = useQueryClient();
   return useMutation({
-    ...MANNERS,
     mutationFn: (input) => api(route, input),
     onSuccess: () => {
       void queries.invalidateQueries();

@@ -3,8 +3,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { create } from 'zustand';
 import { keeper } from '../device/held-session';
-import type { Api } from './client';
-import { apiAt, connect, type Connection } from './connection';
+import { thisDevice } from '../device/this-device';
+import { type Api, apiAt } from './client';
+import { connect, type Connection } from './connection';
+import { sendFarewells } from './farewells';
 import type { HeldSession, Me } from './held-session';
 import { followServer } from './live';
 import { ApiContext, useRoute } from './queries';
@@ -12,13 +14,14 @@ import { ApiContext, useRoute } from './queries';
 /** `connection` is undefined until the device has been asked, and null while signed out. */
 export const useSession = create<{ connection?: Connection | null }>(() => ({}));
 
-function begin(held: HeldSession | null, accessToken: string | null): void {
+async function begin(held: HeldSession | null, accessToken: string | null): Promise<void> {
   const onEnd = (): void => useSession.setState({ connection: null });
-  useSession.setState({ connection: held && connect(held, accessToken, onEnd) });
+  useSession.setState({ connection: held && (await connect(thisDevice, held, accessToken, onEnd)) });
+  void sendFarewells(thisDevice);
 }
 
 export async function resumeSession(): Promise<void> {
-  begin(await keeper.load().catch(() => null), null);
+  await begin(await keeper.load().catch(() => null), null);
 }
 
 /** `enter` calls one of the routes that start a session. */
@@ -29,13 +32,13 @@ export async function startSession(
   const address = typedAddress.trim().replace(/\/+$/, '');
   const serverUrl = keeper.pageOrigin ?? (address.includes('://') ? address : `https://${address}`);
   const { accessToken, refreshToken, sessionId } = await enter(
-    apiAt(serverUrl),
+    apiAt(thisDevice, serverUrl),
     keeper.pageOrigin !== null,
   );
-  const me = await apiAt(serverUrl, { accessToken: () => accessToken })(getMe, {});
+  const me = await apiAt(thisDevice, serverUrl, { accessToken: () => accessToken })(getMe, {});
   const held = { serverUrl, sessionId, refreshToken, me };
   await keeper.save(held);
-  begin(held, accessToken);
+  await begin(held, accessToken);
 }
 
 const ConnectionContext = createContext<Connection | null>(null);

@@ -41,6 +41,7 @@ export const storage: DeviceStorage = {
   async set(key, value) {
     (await open()).set(key, JSON.stringify(value));
   },
+  keys: async (prefix) => (await open()).getAllKeys().filter((key) => key.startsWith(prefix)),
   async remove(key) {
     (await open()).remove(key);
   },

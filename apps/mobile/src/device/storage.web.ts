@@ -41,6 +41,8 @@ export const storage: DeviceStorage = {
   async set(key, value) {
     await run('readwrite', (store) => store.put(value, key));
   },
+  keys: (prefix) =>
+    run('readonly', (store) => store.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`))) as Promise<string[]>,
   async remove(key) {
     await run('readwrite', (store) => store.delete(key));
   },

@@ -62,6 +62,28 @@ export function actionOf(route: Route): string {
   return `${route.method} ${route.path}`;
 }
 
+/** What a handler gives when the caller already holds the reply. */
+export const NOT_MODIFIED = Symbol('not modified');
+
+/** Like `handle`, but `run` is skipped when the caller holds the reply whose ETag `tag` gives. */
+export function handleTagged<R extends Route>(
+  route: R,
+  tag: (work: CallerWork) => Promise<string>,
+  run: (work: CallerWork) => Promise<ReplyOf<R>>,
+): Handler {
+  const deed = { action: actionOf(route), writes: false };
+  return {
+    route,
+    run: ({ services, caller, reply }) =>
+      asCaller(services, caller(), deed, async (work) => {
+        const current = await tag(work);
+        void reply.header('etag', current);
+        // A proxy that compresses the reply makes its tag a weak one.
+        return reply.request.headers['if-none-match']?.includes(current) ? NOT_MODIFIED : run(work);
+      }),
+  };
+}
+
 /** Runs the route in one transaction under the caller's row security. */
 export function handle<R extends Route>(
   route: R,

@@ -26,6 +26,8 @@ export interface Work {
   changePlan: (id: string) => Promise<PatientRow>;
   /** Goes out only if the transaction commits. */
   announce: (to: Audience, frame: Frame) => Promise<void>;
+  /** Runs `task` as the system before the commit, once her revision and status are up to date. */
+  beforeCommit: (task: () => Promise<void>) => void;
 }
 
 export interface CallerWork extends Work {
@@ -42,6 +44,7 @@ export interface Deed {
 
 type Touch = 'read' | 'record' | 'plan';
 type Touched = Map<string, Touch>;
+type LastTasks = (() => Promise<void>)[];
 
 function readPatient(db: Db, id: string, lock: boolean): Promise<PatientRow> {
   return db
@@ -54,7 +57,7 @@ function readPatient(db: Db, id: string, lock: boolean): Promise<PatientRow> {
     .executeTakeFirstOrThrow(missing);
 }
 
-function begin(db: Db, now: Instant, touched: Touched): Work {
+function begin(db: Db, now: Instant, touched: Touched, last: LastTasks): Work {
   const touch = (how: Touch) => async (id: string) => {
     const patient = await readPatient(db, id, how !== 'read');
     const before = touched.get(patient.id) ?? 'read';
@@ -68,21 +71,24 @@ function begin(db: Db, now: Instant, touched: Touched): Work {
     changeRecord: touch('record'),
     changePlan: touch('plan'),
     announce: (to, frame) => publish(db, { to, frame }),
+    beforeCommit: (task) => void last.push(task),
   };
 }
 
-async function settle({ features }: Services, work: Work, touched: Touched): Promise<void> {
+async function settle({ features }: Services, work: Work, touched: Touched, last: LastTasks, byStaff = false): Promise<void> {
   for (const [patientId, how] of [...touched]) {
     if (how === 'read') continue;
     const patient = await readPatient(work.db, patientId, false);
     const staffOf = patient.clinicId;
     if (how === 'plan') {
       const revision = ++patient.revision;
-      await work.db.updateTable('patients').set({ revision }).where('id', '=', patientId).execute();
+      if (byStaff) patient.clinicRevision = revision;
+      await work.db.updateTable('patients').set({ revision, clinicRevision: patient.clinicRevision }).where('id', '=', patientId).execute();
       await work.announce({ staffOf, userId: patientId }, { type: 'plan.changed', patientId });
     } else await work.announce({ staffOf }, { type: 'record.changed', patientId });
     for (const feature of features) await feature.onPatientChange?.(work, patient);
   }
+  for (const task of last) await task();
 }
 
 export async function audit(
@@ -103,9 +109,10 @@ export async function audit(
 export function asSystem<T>(services: Services, task: (work: Work) => Promise<T>): Promise<T> {
   return services.database.root.transaction().execute(async (db) => {
     const touched: Touched = new Map();
-    const work = begin(db, services.clock(), touched);
+    const last: LastTasks = [];
+    const work = begin(db, services.clock(), touched, last);
     const result = await task(work);
-    await settle(services, work, touched);
+    await settle(services, work, touched, last);
     return result;
   });
 }
@@ -133,7 +140,8 @@ export function asCaller<T>(
   return transaction.execute(async (db) => {
     await becomeCaller(db, caller);
     const touched: Touched = new Map();
-    const work = begin(db, services.clock(), touched);
+    const last: LastTasks = [];
+    const work = begin(db, services.clock(), touched, last);
     async function privileged<Result>(step: () => Promise<Result>): Promise<Result> {
       await sql`set local role none`.execute(db);
       const done = await step();
@@ -144,7 +152,7 @@ export function asCaller<T>(
     if (deed.writes || (isStaff(caller.role) && touched.size > 0)) {
       await privileged(async () => {
         await audit(work, deed, caller, [...touched.keys()]);
-        await settle(services, work, touched);
+        await settle(services, work, touched, last, isStaff(caller.role));
       });
     }
     return result;

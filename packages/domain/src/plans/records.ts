@@ -47,6 +47,8 @@ export interface NurseNote {
 /** All of a patient's treatment that its reader may see. Today and the Timeline follow from it. */
 export interface Plan {
   patientId: string;
+  /** A restore from a backup renews it, since revisions then start again from an earlier one. */
+  epoch: string;
   revision: number;
   /** The clinic's. */
   timezone: Zone;

@@ -3,7 +3,7 @@ import { isFinished } from '@ivf/domain/orders/schedule';
 import { dateAt } from '@ivf/domain/time/zones';
 import { catalogue } from '@ivf/domain/wording';
 import type { PatientRow, Work } from '../../platform/work';
-import { outboxPush } from '../notifications/push';
+import { notify } from '../notifications/notify';
 import { applyMedication } from './store';
 
 const stopNotice = catalogue({
@@ -29,13 +29,9 @@ export async function stop(
   if (isFinished(medication.schedule, dateAt(work.now, patient.timezone))) return stopped;
 
   const { id: patientId, clinicId } = patient;
-  const { language } = await work.db
-    .selectFrom('users')
-    .select('language')
-    .where('id', '=', patientId)
-    .executeTakeFirstOrThrow();
-  const notice = stopNotice[language](medication.name);
-  await outboxPush(work, clinicId).send(patientId, notice, notice);
+  const [en, es] = [stopNotice.en(medication.name), stopNotice.es(medication.name)];
+  const text = { en: { title: en, body: en }, es: { title: es, body: es } };
+  notify(work, [patientId], { kind: 'plan', text, link: '/today', pinned: true });
   await work.announce(
     { staffOf: clinicId, userId: patientId },
     { type: 'medication.stopped', patientId, medicationId: medication.id },

@@ -1,55 +1,21 @@
 import { dismissNotification, listNotifications } from '@ivf/contract/notifications';
-import type { Instant } from '@ivf/domain/time/instants';
-import type { Generated } from 'kysely';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/pages';
-import { CALLER_ID, IS_STAFF, protect } from '../../platform/database/row-security';
 import { type Feature, handle } from '../../platform/feature';
 import { missing } from '../../platform/refusal';
-
-declare module '../../platform/database/tables' {
-  interface Tables {
-    notifications: {
-      id: string;
-      seq: Generated<number>;
-      clinicId: string;
-      userId: string;
-      title: string;
-      body: string;
-      createdAt: Instant;
-      dismissedAt: Instant | null;
-    };
-  }
-}
-
-const OWN = `user_id = ${CALLER_ID}`;
+import { notificationSchema } from './tables';
 
 export const notifications: Feature = {
-  migrations: [
-    {
-      name: '040-notifications',
-      sql: `
-        create table notifications (
-          id uuid primary key,
-          seq bigint generated always as identity,
-          clinic_id uuid not null,
-          user_id uuid not null references users on delete cascade,
-          title text not null,
-          body text not null,
-          created_at timestamptz not null,
-          dismissed_at timestamptz
-        );
-        create index on notifications (user_id, seq);
-        ${protect('notifications', { select: OWN, update: OWN, insert: IS_STAFF })}`,
-    },
-  ],
+  migrations: [notificationSchema],
   routes: [
-    handle(listNotifications, async ({ db, caller }, { query: { limit, cursor } }) => {
+    handle(listNotifications, async ({ db, caller }, { query: { limit, cursor, pinned } }) => {
       const rows = await db
         .selectFrom('notifications')
         .selectAll()
         .where('userId', '=', caller.userId)
         .where('seq', '<', readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER)
+        .$if(!!pinned, (all) => all.where(sql<boolean>`pinned and dismissed_at is null`))
         .orderBy('seq', 'desc')
         .limit(limit + 1)
         .execute();

@@ -3,7 +3,8 @@ import type { Plan } from '@ivf/domain/plans/records';
 import { timelineOf } from '@ivf/domain/plans/timeline';
 import { todayOf } from '@ivf/domain/plans/today';
 import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
-import { handle } from '../../platform/feature';
+import { readEpoch } from '../../platform/database/epoch';
+import { handle, handleTagged } from '../../platform/feature';
 import type { Work } from '../../platform/work';
 import { type DoseFilter, readDoses, withState } from '../doses/store';
 import { ownerOf } from './owner';
@@ -12,6 +13,7 @@ import { ownerOf } from './owner';
 async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan> {
   const { db } = work;
   const { id: patientId, revision, timezone } = await work.patient(id);
+  const epoch = await readEpoch(db);
   const [cycles, medications, doses, events, notes] = await Promise.all([
     db.selectFrom('cycles').selectAll().where('patientId', '=', id).orderBy('startDate').execute(),
     db.selectFrom('medications').selectAll().where('patientId', '=', id).orderBy('name').execute(),
@@ -19,7 +21,7 @@ async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan
     db.selectFrom('events').selectAll().where('patientId', '=', id).orderBy('at').execute(),
     db.selectFrom('notes').selectAll().where('patientId', '=', id).orderBy('createdAt').execute(),
   ]);
-  return { patientId, revision, timezone, cycles, medications, doses, events, notes };
+  return { patientId, epoch, revision, timezone, cycles, medications, doses, events, notes };
 }
 
 /** More than Today can list in any zone; the domain picks from these. */
@@ -29,7 +31,14 @@ function nearToday(now: Instant): DoseFilter {
 }
 
 export const readingRoutes = [
-  handle(getPlan, (work) => readPlan(work, work.caller.userId)),
+  handleTagged(
+    getPlan,
+    async ({ db, caller: { userId: patientId }, patient }) => {
+      const [{ revision }, epoch] = await Promise.all([patient(patientId), readEpoch(db)]);
+      return getPlan.tagOf({ patientId, epoch, revision });
+    },
+    (work) => readPlan(work, work.caller.userId),
+  ),
 
   handle(getPatientPlan, (work, { params }) => readPlan(work, params.id)),
 

@@ -1,16 +1,26 @@
 import type { Migration } from '../feature';
-import { CALLER_ID, IS_MANAGER, IS_STAFF, protect } from './row-security';
+import { CALLER_ID, IS_MANAGER, IS_STAFF, protect, REQUEST_ROLE } from './row-security';
 
 const STAFF_OR_SELF = `${IS_STAFF} or id = ${CALLER_ID}`;
 
 export const coreSchema: Migration = {
   name: '001-core',
   sql: `
+    create table epoch (id uuid primary key);
+    insert into epoch values (gen_random_uuid());
+    alter table epoch enable row level security;
+    grant select on epoch to ${REQUEST_ROLE};
+    create policy may_select on epoch for select using (true);
+
     create table clinics (
       id uuid primary key,
       name text not null,
       timezone text not null,
       urgent_phone text,
+      hours jsonb,
+      default_lead_min integer not null default 0,
+      default_quiet_start text,
+      default_quiet_end text,
       demo boolean not null,
       created_at timestamptz not null
     );
@@ -26,6 +36,7 @@ export const coreSchema: Migration = {
       quiet_start text,
       quiet_end text,
       reminder_lead_min integer not null default 0,
+      hide_names boolean not null default false,
       language text not null default 'en',
       created_at timestamptz not null
     );
@@ -53,7 +64,8 @@ export const coreSchema: Migration = {
       search_text text not null,
       joined_at timestamptz,
       last_activity_at timestamptz,
-      revision integer not null default 0
+      revision integer not null default 0,
+      clinic_revision integer not null default 0
     );
     create index on patients (clinic_id, search_text, id);
     ${protect('patients', { select: STAFF_OR_SELF, update: STAFF_OR_SELF })}

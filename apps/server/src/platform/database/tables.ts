@@ -1,8 +1,9 @@
 import type { UnitSystem } from '@ivf/domain/monitoring/units';
-import type { Clinic, Preferences, Role } from '@ivf/domain/people';
+import type { Clinic, OpeningHours, Preferences, Role } from '@ivf/domain/people';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
-import type { Generated } from 'kysely';
+import type { WallTime } from '@ivf/domain/time/zones';
+import type { Generated, JSONColumnType } from 'kysely';
 
 export interface OfPatient {
   clinicId: string;
@@ -11,7 +12,15 @@ export interface OfPatient {
 
 /** The tables that every request touches. Each feature adds its own to this interface. */
 export interface Tables {
-  clinics: Clinic & { labUnits: Generated<UnitSystem>; demo: boolean; createdAt: Instant };
+  /** One row. */
+  epoch: { id: string };
+  clinics: Omit<Clinic, 'hours'> & {
+    hours: JSONColumnType<OpeningHours | null, string | undefined, string | null>;
+    /** What a newly invited patient's reminder settings start as. */
+    defaultLeadMin: Generated<number>;
+    defaultQuietStart: WallTime | null;
+    defaultQuietEnd: WallTime | null;
+    labUnits: Generated<UnitSystem>; demo: boolean; createdAt: Instant };
   users: { [Key in keyof Preferences]: Generated<Preferences[Key]> } & {
     id: string;
     clinicId: string;
@@ -43,6 +52,8 @@ export interface Tables {
     joinedAt: Instant | null;
     lastActivityAt: Instant | null;
     revision: Generated<number>;
+    /** The last revision that staff caused. A phone that holds it has their latest orders. */
+    clinicRevision: Generated<number>;
   };
   auditEntries: {
     id: Generated<number>;

@@ -1,5 +1,7 @@
 import type { SignedIn } from '@ivf/contract/auth';
+import type { FileData } from '@ivf/contract/files';
 import type { InputOf, ReplyOf, Route } from '@ivf/contract/route';
+import { parse as parseDisposition } from 'content-disposition';
 import type { FastifyInstance, LightMyRequestResponse } from 'fastify';
 import { actionOf, type Services } from '../feature';
 import type { Caller } from '../tokens';
@@ -8,6 +10,19 @@ interface Input {
   params?: Record<string, string>;
   query?: Record<string, string>;
   body?: object;
+  file?: FileData;
+}
+
+function formOf({ name, type, bytes }: FileData): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([bytes], { type }), name);
+  return form;
+}
+
+function replyOf(route: Route, reply: LightMyRequestResponse): unknown {
+  if (!route.download) return route.reply && reply.json();
+  const { parameters } = parseDisposition(String(reply.headers['content-disposition']));
+  return { name: parameters.filename, type: reply.headers['content-type'], bytes: reply.rawPayload };
 }
 
 export interface LocalClient {
@@ -27,13 +42,13 @@ export interface LocalClient {
 /** Calls the real routes from inside the process, as the demo clinic and the tests do. */
 export function localClient(app: FastifyInstance, { tokens, clock }: Services): LocalClient {
   const send: LocalClient['send'] = async (caller, route, input) => {
-    const { params = {}, query, body } = input as Input;
+    const { params = {}, query, body, file } = input as Input;
     return app.inject({
       method: route.method,
       url: `/api${route.path.replace(/:(\w+)/g, (_, name: string) => params[name] ?? '')}`,
       headers: caller ? { authorization: `Bearer ${await tokens.sign(caller, clock())}` } : {},
       query,
-      body,
+      body: file ? formOf(file) : body,
     });
   };
   return {
@@ -41,7 +56,7 @@ export function localClient(app: FastifyInstance, { tokens, clock }: Services): 
     async call(caller, route, input) {
       const reply = await send(caller, route, input);
       if (reply.statusCode >= 400) throw new Error(`${actionOf(route)}: ${reply.body}`);
-      return (route.reply ? reply.json<unknown>() : undefined) as ReplyOf<typeof route>;
+      return replyOf(route, reply) as ReplyOf<typeof route>;
     },
   };
 }

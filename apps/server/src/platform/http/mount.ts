@@ -1,27 +1,35 @@
+import type { FileData } from '@ivf/contract/files';
 import { forbidden, problemReply, unauthenticated } from '@ivf/contract/problems';
 import type { Route } from '@ivf/contract/route';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
-import type { Handler, Services } from '../feature';
+import { type Handler, NOT_MODIFIED, type Services } from '../feature';
 import { Refusal } from '../refusal';
 import type { Caller } from '../tokens';
+import { receiveFile, sendFile } from './files';
 
 function statusOf(route: Route): number {
-  if (!route.reply) return 204;
+  if (!route.reply && !route.download) return 204;
   return route.creates ? 201 : 200;
 }
 
 function schemaOf(route: Route): FastifySchema {
   const { summary, who, params, query, body, reply = z.undefined(), problems = [] } = route;
+  const { upload, download } = route;
   const refusals = problems.map(({ status, code, detail }) => `- ${status} \`${code}\`: ${detail}`);
   return {
     summary,
-    description: [`For: ${[who].flat().join(', ')}.`, ...refusals].join('\n'),
+    description: [
+      `For: ${[who].flat().join(', ')}.`,
+      ...(upload ? ['Send the file in the multipart field `file`.'] : []),
+      ...(download ? [`Answers with a file: ${download.join(', ')}.`] : []),
+      ...refusals,
+    ].join('\n'),
     security: who === 'anyone' ? [] : [{ bearer: [] }],
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
-    response: { [statusOf(route)]: reply, default: problemReply },
+    response: { [statusOf(route)]: download ? z.file() : reply, default: problemReply },
   };
 }
 
@@ -47,7 +55,10 @@ export function mount(app: FastifyInstance, services: Services, { route, run }: 
         return known;
       }
       const { params, query, body } = request;
-      const result = await run({ services, caller, reply }, { params, query, body });
+      const file = route.upload && (await receiveFile(request));
+      const result = await run({ services, caller, reply }, { params, query, body, file });
+      if (result === NOT_MODIFIED) return reply.code(304).send();
+      if (route.download) return sendFile(reply, result as FileData);
       return reply.code(statusOf(route)).send(result);
     },
   });

@@ -1,0 +1,54 @@
+import { logDose } from '@ivf/contract/doses';
+import { dismissNotification } from '@ivf/contract/notifications';
+import type { ParsedOf, Route } from '@ivf/contract/route';
+import { withLog } from '@ivf/domain/doses/logging';
+import type { Plan } from '@ivf/domain/plans/records';
+import type { Instant } from '@ivf/domain/time/instants';
+import type { OutboxItem, Write } from './outbox';
+
+interface Kind<R extends Route> {
+  route: R;
+  lane: Write['lane'];
+  /**
+   * Her plan as it will be once the server has the write. It must change nothing in a plan that
+   * already holds it, so that a refresh never undoes or doubles what she did.
+   */
+  over?: (plan: Plan, input: ParsedOf<R>, now: Instant) => Plan;
+}
+
+const kind = <R extends Route>(definition: Kind<R>): Kind<R> => definition;
+
+/** What she can do offline. The names are stored on her device, so they never change. */
+export const WRITES = {
+  log: kind({
+    route: logDose,
+    lane: 'doses',
+    over(plan, { params, body }, now) {
+      const doses = plan.doses.map((dose) => {
+        if (dose.id !== params.id) return dose;
+        const stoppedAt = plan.medications.find(({ id }) => id === dose.medicationId)?.stoppedAt ?? null;
+        return withLog(dose, body, { authorId: plan.patientId, now, stoppedAt, doses: plan.doses });
+      });
+      return { ...plan, doses };
+    },
+  }),
+  dismiss: kind({ route: dismissNotification, lane: 'answers' }),
+};
+
+export type WriteKind = keyof typeof WRITES;
+export type WriteInput<Name extends WriteKind> = ParsedOf<(typeof WRITES)[Name]['route']>;
+export type Queued<Name extends WriteKind> = OutboxItem & { input: WriteInput<Name> };
+
+export function kindOf({ kind: name }: Write): Kind<Route> {
+  return WRITES[name as WriteKind] as Kind<Route>;
+}
+
+export function ofKind<Name extends WriteKind>(items: readonly OutboxItem[], name: Name): Queued<Name>[] {
+  return items.filter((item): item is Queued<Name> => item.kind === name);
+}
+
+export function withQueued(plan: Plan, items: readonly OutboxItem[], now: Instant): Plan {
+  return items
+    .filter(({ outcome }) => outcome.state !== 'failed')
+    .reduce((sofar, item) => kindOf(item).over?.(sofar, item.input as object, now) ?? sofar, plan);
+}

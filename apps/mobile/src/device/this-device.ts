@@ -1,0 +1,15 @@
+import { toInstant } from '@ivf/domain/time/instants';
+import { randomUUID } from 'expo-crypto';
+import type { Device } from '../data/device';
+import { formPart } from './files';
+import { keeper } from './held-session';
+import { storage } from './storage';
+
+export const thisDevice: Device = {
+  fetch: (...request) => fetch(...request),
+  formPart,
+  storage,
+  keeper,
+  now: () => toInstant(Date.now()),
+  randomId: randomUUID,
+};
