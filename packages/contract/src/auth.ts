@@ -49,7 +49,9 @@ export const user = preferences.extend({
 });
 export type User = z.infer<typeof user>;
 
-export const openingHours = z.array(z.object({ opens: wallTime, closes: wallTime }).nullable()).length(7);
+export const openingHours = z
+  .array(z.object({ opens: wallTime, closes: wallTime }).nullable())
+  .length(7);
 
 export const clinic = z.object({
   id,

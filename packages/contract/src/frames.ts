@@ -9,7 +9,11 @@ export const frame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('plan.changed'), ...aboutPatient }),
   z.object({ type: z.literal('medication.stopped'), ...aboutPatient, medicationId: z.uuid() }),
   z.object({ type: z.literal('notification'), notificationId: z.uuid() }),
+  z.object({ type: z.literal('message.new'), threadId: z.uuid(), seq: z.int() }),
+  z.object({ type: z.literal('message.delivered'), threadId: z.uuid() }),
+  z.object({ type: z.literal('message.read'), threadId: z.uuid() }),
   z.object({ type: z.literal('status.changed'), ...aboutPatient }),
+  z.object({ type: z.literal('on-call.changed') }),
   /** For staff: something about a patient that only they may see. */
   z.object({ type: z.literal('record.changed'), ...aboutPatient }),
 ]);

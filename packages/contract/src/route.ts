@@ -50,4 +50,6 @@ export type ParsedOf<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> 
 
 export type ReplyOf<R extends Route> = R extends { reply: z.ZodType }
   ? z.output<R['reply']>
-  : R extends { download: readonly string[] } ? FileData : undefined;
+  : R extends { download: readonly string[] }
+    ? FileData
+    : undefined;

@@ -1,5 +1,10 @@
 import type { InputOf, ReplyOf, Route } from '@ivf/contract/route';
-import { QueryClient, type QueryKey, queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  QueryClient,
+  type QueryKey,
+  queryOptions,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import type { Api } from './client';
 import { type DeviceStorage, keyOf } from './storage';
 
@@ -25,7 +30,11 @@ export function freshnessOf({ refreshOn, offline }: Route): Freshness {
   return { refreshOn, offline };
 }
 
-export function routeQuery<R extends Route>(api: Api, route: R, input: InputOf<R>): UseQueryOptions<ReplyOf<R>> {
+export function routeQuery<R extends Route>(
+  api: Api,
+  route: R,
+  input: InputOf<R>,
+): UseQueryOptions<ReplyOf<R>> {
   return queryOptions<ReplyOf<R>>({
     queryKey: [route.path, input],
     meta: freshnessOf(route),
@@ -34,16 +43,25 @@ export function routeQuery<R extends Route>(api: Api, route: R, input: InputOf<R
 }
 
 /** Fills the cache from the device, then stores each reply that is marked `offline`. Returns the stop. */
-export async function keepOnDevice(queries: QueryClient, storage: DeviceStorage, userId: string): Promise<() => void> {
+export async function keepOnDevice(
+  queries: QueryClient,
+  storage: DeviceStorage,
+  userId: string,
+): Promise<() => void> {
   const prefix = keyOf(userId, `cache/v${FORMAT}/`);
   const kept = (await Promise.all((await storage.keys(prefix)).map(storage.get))) as Kept[];
-  for (const { queryKey, data, updatedAt } of kept) queries.setQueryData(queryKey, data, { updatedAt });
+  for (const { queryKey, data, updatedAt } of kept)
+    queries.setQueryData(queryKey, data, { updatedAt });
 
   return queries.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     const { queryKey, queryHash, meta, state } = event.query;
     if (!(meta as Freshness | undefined)?.offline) return;
-    const value = { queryKey: queryKey as QueryKey, data: state.data as unknown, updatedAt: state.dataUpdatedAt };
+    const value = {
+      queryKey: queryKey as QueryKey,
+      data: state.data as unknown,
+      updatedAt: state.dataUpdatedAt,
+    };
     // A full disk costs her the offline copy, not the screen.
     storage.set(prefix + queryHash, value satisfies Kept).catch(() => undefined);
   });

@@ -21,7 +21,11 @@ export interface ClientParts {
 }
 
 /** `held` is the last reply, which is given back if the server says that it still holds. */
-export type Api = <R extends Route>(route: R, input: InputOf<R>, held?: ReplyOf<R>) => Promise<ReplyOf<R>>;
+export type Api = <R extends Route>(
+  route: R,
+  input: InputOf<R>,
+  held?: ReplyOf<R>,
+) => Promise<ReplyOf<R>>;
 
 interface Input {
   params?: Record<string, string>;
@@ -54,7 +58,12 @@ export function createApi(parts: ClientParts): Api {
     return form;
   }
 
-  async function send(route: Route, input: Input, token: string | null, held?: unknown): Promise<unknown> {
+  async function send(
+    route: Route,
+    input: Input,
+    token: string | null,
+    held?: unknown,
+  ): Promise<unknown> {
     const path = route.path.replace(/:(\w+)/g, (_, name: string) =>
       encodeURIComponent(input.params?.[name] ?? ''),
     );
@@ -112,5 +121,12 @@ export function apiAt(
   serverUrl: string,
   parts: Partial<ClientParts> = {},
 ): Api {
-  return createApi({ fetch, formPart, serverUrl: () => serverUrl, accessToken: () => null, refresh: () => Promise.resolve(), ...parts });
+  return createApi({
+    fetch,
+    formPart,
+    serverUrl: () => serverUrl,
+    accessToken: () => null,
+    refresh: () => Promise.resolve(),
+    ...parts,
+  });
 }

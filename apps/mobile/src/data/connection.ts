@@ -1,6 +1,7 @@
 import { refresh } from '@ivf/contract/auth';
 import { getPlan } from '@ivf/contract/plan';
 import { unauthenticated } from '@ivf/contract/problems';
+import type { ParsedOf, Route } from '@ivf/contract/route';
 import { isStaff } from '@ivf/domain/people';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { QueryClient } from '@tanstack/react-query';
@@ -74,7 +75,7 @@ export async function connect(
     userId: me.id,
     async send(write) {
       if (ended) throw new Error('Her session has ended.');
-      await api(kindOf(write).route, write.input as object);
+      await api(kindOf(write).route, write.input as ParsedOf<Route>);
       void queries.invalidateQueries({ queryKey: [getPlan.path] });
     },
   });
@@ -97,7 +98,12 @@ export async function connect(
 
   const write: Connection['write'] = async (kind, input) => {
     const clientId = (input as { body?: { clientId?: string } }).body?.clientId;
-    await outbox.add({ clientId: clientId ?? device.randomId(), lane: WRITES[kind].lane, kind, input });
+    await outbox.add({
+      clientId: clientId ?? device.randomId(),
+      lane: WRITES[kind].lane,
+      kind,
+      input,
+    });
     void outbox.drain();
   };
 
@@ -109,5 +115,16 @@ export async function connect(
     await removeAll(storage, keyOf(me.id));
   }
 
-  return { serverUrl, me, device, api, queries, outbox, write, renew, signOut, accessToken: () => accessToken };
+  return {
+    serverUrl,
+    me,
+    device,
+    api,
+    queries,
+    outbox,
+    write,
+    renew,
+    signOut,
+    accessToken: () => accessToken,
+  };
 }

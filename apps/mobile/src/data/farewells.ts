@@ -11,7 +11,10 @@ type Farewell = Omit<HeldSession, 'me'>;
 export async function sendFarewells(device: Device): Promise<void> {
   for (const key of await device.storage.keys(PREFIX)) {
     const { serverUrl, ...body } = (await device.storage.get(key)) as Farewell;
-    await apiAt(device, serverUrl)(logout, { body }).then(() => device.storage.remove(key), () => undefined);
+    await apiAt(device, serverUrl)(logout, { body }).then(
+      () => device.storage.remove(key),
+      () => undefined,
+    );
   }
 }
 

@@ -27,9 +27,7 @@ export function followServer({
     heard.clear();
     const stale = {
       predicate: ({ meta }: { meta?: object }) =>
-        types.some((type) =>
-          (meta as Freshness | undefined)?.refreshOn?.includes(type),
-        ),
+        types.some((type) => (meta as Freshness | undefined)?.refreshOn?.includes(type)),
     };
     // A first fetch that is still under way may have been answered before the change.
     void queries.cancelQueries(stale).then(() => queries.invalidateQueries(stale));

@@ -19,7 +19,10 @@ export function useQueued(): OutboxItem[] {
 export function usePlan(): { plan: Plan | undefined; query: UseQueryResult<Plan> } {
   const [query, queued, { device }] = [useRoute(getPlan, {}), useQueued(), useConnection()];
   const { data } = query;
-  const plan = useMemo(() => data && withQueued(data, queued, device.now()), [data, queued, device]);
+  const plan = useMemo(
+    () => data && withQueued(data, queued, device.now()),
+    [data, queued, device],
+  );
   return { plan, query };
 }
 

@@ -16,7 +16,9 @@ export const useSession = create<{ connection?: Connection | null }>(() => ({}))
 
 async function begin(held: HeldSession | null, accessToken: string | null): Promise<void> {
   const onEnd = (): void => useSession.setState({ connection: null });
-  useSession.setState({ connection: held && (await connect(thisDevice, held, accessToken, onEnd)) });
+  useSession.setState({
+    connection: held && (await connect(thisDevice, held, accessToken, onEnd)),
+  });
   void sendFarewells(thisDevice);
 }
 

@@ -26,7 +26,8 @@ export const WRITES = {
     over(plan, { params, body }, now) {
       const doses = plan.doses.map((dose) => {
         if (dose.id !== params.id) return dose;
-        const stoppedAt = plan.medications.find(({ id }) => id === dose.medicationId)?.stoppedAt ?? null;
+        const stoppedAt =
+          plan.medications.find(({ id }) => id === dose.medicationId)?.stoppedAt ?? null;
         return withLog(dose, body, { authorId: plan.patientId, now, stoppedAt, doses: plan.doses });
       });
       return { ...plan, doses };
@@ -43,12 +44,18 @@ export function kindOf({ kind: name }: Write): Kind<Route> {
   return WRITES[name as WriteKind] as Kind<Route>;
 }
 
-export function ofKind<Name extends WriteKind>(items: readonly OutboxItem[], name: Name): Queued<Name>[] {
+export function ofKind<Name extends WriteKind>(
+  items: readonly OutboxItem[],
+  name: Name,
+): Queued<Name>[] {
   return items.filter((item): item is Queued<Name> => item.kind === name);
 }
 
 export function withQueued(plan: Plan, items: readonly OutboxItem[], now: Instant): Plan {
   return items
     .filter(({ outcome }) => outcome.state !== 'failed')
-    .reduce((sofar, item) => kindOf(item).over?.(sofar, item.input as object, now) ?? sofar, plan);
+    .reduce(
+      (sofar, item) => kindOf(item).over?.(sofar, item.input as ParsedOf<Route>, now) ?? sofar,
+      plan,
+    );
 }

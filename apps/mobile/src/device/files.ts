@@ -1,7 +1,11 @@
 import type { FileData } from '@ivf/contract/files';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 
 /** A file that the user has chosen. Its size is known before it is read. */
@@ -33,7 +37,9 @@ export async function pickPhoto(from: 'camera' | 'library'): Promise<Picked | nu
   if (from === 'camera') await requestCameraPermissionsAsync();
   const launch = from === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const asset = (await launch({ mediaTypes: 'images', quality: 0.8 })).assets?.[0];
-  return asset ? pickedAt(asset.uri, asset.fileName ?? 'photo.jpg', asset.mimeType ?? 'image/jpeg') : null;
+  return asset
+    ? pickedAt(asset.uri, asset.fileName ?? 'photo.jpg', asset.mimeType ?? 'image/jpeg')
+    : null;
 }
 
 /** React Native's Blob cannot be made from bytes, and Expo's fetch takes anything that gives them. */

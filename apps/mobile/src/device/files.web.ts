@@ -3,13 +3,19 @@ import type { Picked } from './files';
 
 function pickedOf(file: File): Picked {
   const { name, type, size } = file;
-  return { size, read: async () => ({ name, type, bytes: new Uint8Array(await file.arrayBuffer()) }) };
+  return {
+    size,
+    read: async () => ({ name, type, bytes: new Uint8Array(await file.arrayBuffer()) }),
+  };
 }
 
-function choose(options: Pick<Partial<HTMLInputElement>, 'accept' | 'capture'>): Promise<Picked | null> {
+function choose(
+  options: Pick<Partial<HTMLInputElement>, 'accept' | 'capture'>,
+): Promise<Picked | null> {
   const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
   return new Promise((resolve) => {
-    input.onchange = input.oncancel = () => resolve(input.files?.[0] ? pickedOf(input.files[0]) : null);
+    input.onchange = input.oncancel = () =>
+      resolve(input.files?.[0] ? pickedOf(input.files[0]) : null);
     input.click();
   });
 }

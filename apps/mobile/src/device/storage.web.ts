@@ -42,7 +42,9 @@ export const storage: DeviceStorage = {
     await run('readwrite', (store) => store.put(value, key));
   },
   keys: (prefix) =>
-    run('readonly', (store) => store.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`))) as Promise<string[]>,
+    run('readonly', (store) =>
+      store.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)),
+    ) as Promise<string[]>,
   async remove(key) {
     await run('readwrite', (store) => store.delete(key));
   },

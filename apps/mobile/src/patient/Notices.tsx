@@ -29,7 +29,11 @@ export function Notices({ offline }: { offline: boolean }): ReactNode {
       {notices
         .filter(({ id }) => !dismissed.includes(id))
         .map(({ id, body }) => (
-          <Banner key={id} text={body} action={closer(() => write('dismiss', { params: { id } }))} />
+          <Banner
+            key={id}
+            text={body}
+            action={closer(() => write('dismiss', { params: { id } }))}
+          />
         ))}
       {ofKind(queued, 'log').map(
         ({ clientId, outcome }) =>

@@ -75,7 +75,13 @@ function begin(db: Db, now: Instant, touched: Touched, last: LastTasks): Work {
   };
 }
 
-async function settle({ features }: Services, work: Work, touched: Touched, last: LastTasks, byStaff = false): Promise<void> {
+async function settle(
+  { features }: Services,
+  work: Work,
+  touched: Touched,
+  last: LastTasks,
+  byStaff = false,
+): Promise<void> {
   for (const [patientId, how] of [...touched]) {
     if (how === 'read') continue;
     const patient = await readPatient(work.db, patientId, false);
@@ -83,7 +89,11 @@ async function settle({ features }: Services, work: Work, touched: Touched, last
     if (how === 'plan') {
       const revision = ++patient.revision;
       if (byStaff) patient.clinicRevision = revision;
-      await work.db.updateTable('patients').set({ revision, clinicRevision: patient.clinicRevision }).where('id', '=', patientId).execute();
+      await work.db
+        .updateTable('patients')
+        .set({ revision, clinicRevision: patient.clinicRevision })
+        .where('id', '=', patientId)
+        .execute();
       await work.announce({ staffOf, userId: patientId }, { type: 'plan.changed', patientId });
     } else await work.announce({ staffOf }, { type: 'record.changed', patientId });
     for (const feature of features) await feature.onPatientChange?.(work, patient);

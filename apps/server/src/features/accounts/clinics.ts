@@ -11,7 +11,10 @@ export const SETUP = 'set-up';
 export async function createClinic(
   work: Work,
   tokens: Tokens,
-  { managerEmail: email, ...clinic }: Omit<Clinic, 'id' | 'hours'> & { managerEmail: string; demo: boolean },
+  {
+    managerEmail: email,
+    ...clinic
+  }: Omit<Clinic, 'id' | 'hours'> & { managerEmail: string; demo: boolean },
 ): Promise<{ clinicId: string; inviteCode: string }> {
   const clinicId = randomUUID();
   await work.db

@@ -4,7 +4,7 @@ import type { Services } from '../../platform/feature';
 import { publicUrl } from '../../platform/settings';
 import { asSystem } from '../../platform/work';
 import { queueMail } from '../mail/queue';
-import { outboxPush } from '../notifications/push';
+import { notify } from '../notifications/notify';
 import { announceStatus } from '../status/refresh';
 import { cliniciansOf } from './on-call';
 
@@ -46,7 +46,11 @@ export function sendPages(services: Services): Promise<boolean> {
       expiresAt: addMinutes(now, DAY_MIN),
     };
     for (const { id: userId } of to) {
-      await outboxPush(work, alert.clinicId).send(userId, TITLE, BODY);
+      notify(work, [userId], {
+        kind: 'page',
+        text: { title: TITLE, body: BODY },
+        link: '/worklist',
+      });
       await queueMail(work, { ...mail, userId });
     }
     await announceStatus(work, alert);

@@ -20,7 +20,10 @@ export interface Tables {
     defaultLeadMin: Generated<number>;
     defaultQuietStart: WallTime | null;
     defaultQuietEnd: WallTime | null;
-    labUnits: Generated<UnitSystem>; demo: boolean; createdAt: Instant };
+    labUnits: Generated<UnitSystem>;
+    demo: boolean;
+    createdAt: Instant;
+  };
   users: { [Key in keyof Preferences]: Generated<Preferences[Key]> } & {
     id: string;
     clinicId: string;

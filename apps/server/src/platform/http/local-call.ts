@@ -22,7 +22,11 @@ function formOf({ name, type, bytes }: FileData): FormData {
 function replyOf(route: Route, reply: LightMyRequestResponse): unknown {
   if (!route.download) return route.reply && reply.json();
   const { parameters } = parseDisposition(String(reply.headers['content-disposition']));
-  return { name: parameters.filename, type: reply.headers['content-type'], bytes: reply.rawPayload };
+  return {
+    name: parameters.filename,
+    type: reply.headers['content-type'],
+    bytes: reply.rawPayload,
+  };
 }
 
 export interface LocalClient {
