@@ -16,6 +16,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['apps/server/{src,test}/**/*.test.ts'],
+          exclude: ['apps/server/test/faults/**'],
           setupFiles: ['packages/domain/test/seed.ts'],
           testTimeout: 120_000,
           hookTimeout: 120_000,

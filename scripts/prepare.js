@@ -62,12 +62,10 @@ export function buildServer() {
   return unlessFresh(
     'Building the server',
     'dist/.server',
-    [...SHARED, 'apps/server/src'],
+    [...SHARED, 'package.json', 'apps/server/src'],
     async () => {
       const { build } = await import('esbuild');
-      const { dependencies } = JSON.parse(
-        readFileSync(join(ROOT, 'apps/server/package.json'), 'utf8'),
-      );
+      const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
       await build({
         absWorkingDir: ROOT,
         entryPoints: ['apps/server/src/cli/main.ts'],
@@ -75,7 +73,8 @@ export function buildServer() {
         bundle: true,
         platform: 'node',
         format: 'esm',
-        external: Object.keys(dependencies).filter((name) => !name.startsWith('@ivf/')),
+        banner: { js: '#!/usr/bin/env node' },
+        external: Object.keys(dependencies),
       });
     },
   );

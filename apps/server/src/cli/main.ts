@@ -1,9 +1,20 @@
 import { Command } from 'commander';
+import { version } from '../../../../package.json';
 import { StartError } from '../platform/start-error';
 import { createClinicCommand } from './clinic';
 import { serve } from './serve';
 
-const program = new Command('ivf-companion').description('The IVF Companion server');
+const MORE_HELP = `
+Settings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL, JWT_SECRET, PUBLIC_URL,
+SMTP_URL and others, described in docs/running.md.
+
+Exit codes: 0 done, 1 failed, 2 not understood.`;
+
+const program = new Command('ivf-companion')
+  .description('The IVF Companion server')
+  .version(version)
+  .addHelpText('after', MORE_HELP)
+  .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : 2));
 
 program.command('serve').description('serve the app and its API').action(serve);
 
@@ -23,5 +34,6 @@ try {
   await program.parseAsync();
 } catch (error) {
   if (!(error instanceof StartError)) throw error;
-  program.error(error.message);
+  console.error(error.message);
+  process.exit(1);
 }

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import envPaths from 'env-paths';
 import { z } from 'zod';
 import { StartError } from './start-error';
 
@@ -9,7 +10,7 @@ const variables = z
   .object({
     PORT: port.default(3000),
     HOST: z.string().default('127.0.0.1'),
-    DATA_DIR: z.string().default('.data'),
+    DATA_DIR: z.string().default(envPaths('ivf-companion', { suffix: '' }).data),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address')
