@@ -13,6 +13,7 @@ import { openEmbedded } from '../src/platform/database/embedded';
 import { openPostgres } from '../src/platform/database/postgres';
 import { createApp } from '../src/platform/http/app';
 import { callerOf, localClient } from '../src/platform/http/local-call';
+import { openLog } from '../src/platform/log';
 import { createServices } from '../src/platform/services';
 import { readSettings } from '../src/platform/settings';
 import { asSystem } from '../src/platform/work';
@@ -24,8 +25,7 @@ export const PASSWORD = 'correct horse battery';
 export const at = (moment: string) => instantAt(moment.slice(0, 10), moment.slice(11), ZONE);
 
 /** A new database: on the PostgreSQL at TEST_DATABASE_URL if that is set, else embedded. */
-async function freshDatabase() {
-  const url = process.env.TEST_DATABASE_URL;
+export async function freshDatabase(url = process.env.TEST_DATABASE_URL) {
   if (!url) return openEmbedded();
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const admin = new pg.Pool({ connectionString: url, max: 1 });
@@ -40,13 +40,25 @@ async function freshDatabase() {
 }
 
 /** The real server on a loopback port, with a clock that moves only when told to. */
-export async function startTestServer({ env = {}, webRoot = undefined } = {}) {
+export async function startTestServer({
+  env = {},
+  webRoot = undefined,
+  open = freshDatabase,
+  logTo = undefined,
+  port = 0,
+} = {}) {
   let now = at('2027-05-10 07:00');
-  const database = await freshDatabase();
-  const settings = readSettings({ JWT_SECRET: randomUUID(), ...env });
-  const services = await createServices(settings, database, features, () => now);
+  const database = await open();
+  const settings = readSettings({ JWT_SECRET: randomUUID(), LOG_LEVEL: 'error', ...env });
+  const services = await createServices(
+    settings,
+    database,
+    features,
+    () => now,
+    openLog(settings, logTo),
+  );
   const app = await createApp(services, webRoot);
-  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const url = await app.listen({ host: '127.0.0.1', port });
   const { call, send } = localClient(app, services);
 
   /** Moves the clock, to a clinic time or an instant, and runs every sweep dry. */

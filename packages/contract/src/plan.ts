@@ -11,6 +11,7 @@ const plan = z.object({
   patientId: id,
   epoch: id,
   revision: z.int(),
+  clinicRevision: z.int(),
   timezone: z.string(),
   cycles: z.array(cycle),
   medications: z.array(medication),

@@ -8,6 +8,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createCache, keepOnDevice } from './cache';
 import { type Api, apiAt } from './client';
 import type { Device } from './device';
+import { noteEpoch } from './epoch';
 import { isProblem } from './errors';
 import { sayFarewell } from './farewells';
 import type { HeldSession, Me } from './held-session';
@@ -81,21 +82,6 @@ export async function connect(
   });
   await outbox.load();
 
-  /** A server that was restored from a backup may have lost what this device sent it. */
-  async function noteEpoch(epoch: string): Promise<void> {
-    const key = keyOf(me.id, 'epoch');
-    const known = await storage.get(key);
-    if (ended || known === epoch) return;
-    if (known) await outbox.requeueSent();
-    await storage.set(key, epoch);
-    await outbox.drain();
-  }
-  queries.getQueryCache().subscribe(({ type, query }) => {
-    const plan = query.state.data as Plan | undefined;
-    const isPlan = (query.queryKey as unknown[])[0] === getPlan.path;
-    if (type === 'updated' && isPlan && plan) void noteEpoch(plan.epoch);
-  });
-
   const write: Connection['write'] = async (kind, input) => {
     const clientId = (input as { body?: { clientId?: string } }).body?.clientId;
     await outbox.add({
@@ -106,6 +92,13 @@ export async function connect(
     });
     void outbox.drain();
   };
+
+  queries.getQueryCache().subscribe(({ type, query }) => {
+    const plan = query.state.data as Plan | undefined;
+    const isPlan = (query.queryKey as unknown[])[0] === getPlan.path;
+    if (type === 'updated' && isPlan && plan && !ended)
+      void noteEpoch({ me, device, outbox, write }, plan);
+  });
 
   async function signOut(): Promise<void> {
     stopKeeping();

@@ -1,3 +1,4 @@
+import { reportHeldPlan } from '@ivf/contract/backups';
 import { logDose } from '@ivf/contract/doses';
 import { dismissNotification } from '@ivf/contract/notifications';
 import type { ParsedOf, Route } from '@ivf/contract/route';
@@ -33,6 +34,7 @@ export const WRITES = {
       return { ...plan, doses };
     },
   }),
+  heldPlan: kind({ route: reportHeldPlan, lane: 'doses' }),
   dismiss: kind({ route: dismissNotification, lane: 'answers' }),
 };
 

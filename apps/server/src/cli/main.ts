@@ -1,6 +1,7 @@
 import { Command } from 'commander';
-import { version } from '../../../../package.json';
+import manifest from '../../../../package.json' with { type: 'json' };
 import { StartError } from '../platform/start-error';
+import { backupCommand, restoreCommand } from './backup';
 import { createClinicCommand } from './clinic';
 import { serve } from './serve';
 
@@ -12,7 +13,7 @@ Exit codes: 0 done, 1 failed, 2 not understood.`;
 
 const program = new Command('ivf-companion')
   .description('The IVF Companion server')
-  .version(version)
+  .version(manifest.version)
   .addHelpText('after', MORE_HELP)
   .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : 2));
 
@@ -29,6 +30,18 @@ program
   .option('--staff-mfa <off>', 'only "off": staff sign in with a password')
   .option('--json', 'print JSON')
   .action(createClinicCommand);
+
+program
+  .command('backup')
+  .description('write every record and attachment to a file')
+  .argument('<file>')
+  .action(backupCommand);
+
+program
+  .command('restore')
+  .description('fill an empty database from a backup')
+  .argument('<file>')
+  .action(restoreCommand);
 
 try {
   await program.parseAsync();

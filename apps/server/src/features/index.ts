@@ -1,8 +1,10 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { alerts } from './alerts';
+import { backups } from './backups';
 import { doses } from './doses';
 import { library } from './library';
+import { health } from './health';
 import { mail } from './mail';
 import { medications } from './medications';
 import { monitoring } from './monitoring';
@@ -13,6 +15,7 @@ import { questionnaires } from './questionnaires';
 import { status } from './status';
 
 export const features: Feature[] = [
+  health,
   accounts,
   mail,
   patients,
@@ -25,4 +28,5 @@ export const features: Feature[] = [
   notifications,
   status,
   alerts,
+  backups,
 ];

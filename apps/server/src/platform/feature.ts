@@ -32,7 +32,10 @@ export interface Services {
 export interface Feature {
   migrations?: Migration[];
   routes?: Handler[];
-  /** Each runs once a second on every node, and again at once if it returns true. Health and metrics call it by the function's name. */
+  /**
+   * Each runs once a second on every node, and again at once if it returns true.
+   * Health and metrics call it by the function's name.
+   */
   sweeps?: ((services: Services) => Promise<boolean>)[];
   /** Runs as the system before a transaction that changed the patient commits. */
   onPatientChange?: (work: Work, patient: PatientRow) => Promise<void>;

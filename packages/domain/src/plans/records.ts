@@ -50,6 +50,8 @@ export interface Plan {
   /** A restore from a backup renews it, since revisions then start again from an earlier one. */
   epoch: string;
   revision: number;
+  /** The last revision that staff caused. */
+  clinicRevision: number;
   /** The clinic's. */
   timezone: Zone;
   cycles: Cycle[];

@@ -19,6 +19,7 @@ export const ALERT_RULES: Record<AlertKind, AlertRule> = {
   taken_outdated: { title: 'Taken by an old order', resolving: 'ends' },
   unconfirmed_change: { title: 'Phone her', resolving: 'leaves' },
   support_lapsing: { title: 'Support ending', resolving: 'ends' },
+  lost_change: { title: 'Change lost in a restore', resolving: 'ends' },
   red_under_override: { title: 'Red under an override', resolving: 'leaves' },
 };
 

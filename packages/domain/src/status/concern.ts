@@ -12,6 +12,7 @@ export const ALERT_KINDS = [
   'taken_outdated',
   'unconfirmed_change',
   'support_lapsing',
+  'lost_change',
   'red_under_override',
 ] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];

@@ -12,7 +12,7 @@ import { ownerOf } from './owner';
 /** Row security leaves out the notes that the caller may not see. */
 async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan> {
   const { db } = work;
-  const { id: patientId, revision, timezone } = await work.patient(id);
+  const { id: patientId, revision, clinicRevision, timezone } = await work.patient(id);
   const epoch = await readEpoch(db);
   const [cycles, medications, doses, events, notes] = await Promise.all([
     db.selectFrom('cycles').selectAll().where('patientId', '=', id).orderBy('startDate').execute(),
@@ -21,7 +21,18 @@ async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan
     db.selectFrom('events').selectAll().where('patientId', '=', id).orderBy('at').execute(),
     db.selectFrom('notes').selectAll().where('patientId', '=', id).orderBy('createdAt').execute(),
   ]);
-  return { patientId, epoch, revision, timezone, cycles, medications, doses, events, notes };
+  return {
+    patientId,
+    epoch,
+    revision,
+    clinicRevision,
+    timezone,
+    cycles,
+    medications,
+    doses,
+    events,
+    notes,
+  };
 }
 
 /** More than Today can list in any zone; the domain picks from these. */

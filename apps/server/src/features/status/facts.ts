@@ -8,15 +8,17 @@ import { dateAt } from '@ivf/domain/time/zones';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { PatientRow, Work } from '../../platform/work';
+import { lostChangeConcerns } from '../backups/restored';
 import { answerConcerns } from '../questionnaires/concerns';
 
 /** All that her status follows from, in one batch of reads. */
 export async function readFacts({ db, now }: Work, patient: PatientRow): Promise<Facts> {
   const { id: patientId, displayName, phone, lastActivityAt, joinedAt, timezone } = patient;
-  const [doses, flagged, answers, cycles] = await Promise.all([
+  const [doses, flagged, answers, lost, cycles] = await Promise.all([
     watchedDoses(db, patientId, now),
     flaggedLogs(db, patientId),
     answerConcerns(db, patient),
+    lostChangeConcerns(db, patientId),
     db
       .selectFrom('cycles')
       .select(['startDate', 'closedAs'])
@@ -37,7 +39,7 @@ export async function readFacts({ db, now }: Work, patient: PatientRow): Promise
     joinedAt,
     hasOpenCycle: cycle !== null,
     doses,
-    concerns: [...offPlanConcerns(flagged), ...answers],
+    concerns: [...offPlanConcerns(flagged), ...answers, ...lost],
   };
 }
 

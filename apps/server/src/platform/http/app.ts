@@ -6,30 +6,33 @@ import files from '@fastify/static';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { MAX_FILE_BYTES } from '@ivf/contract/files';
-import { unavailable } from '@ivf/contract/problems';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
+import manifest from '../../../../../package.json' with { type: 'json' };
 import type { Services } from '../feature';
 import { openSockets } from '../realtime/socket';
-import { missing, Refusal } from '../refusal';
+import { missing } from '../refusal';
 import { sendProblem } from './errors';
 import { mount } from './mount';
+import { drainOnClose, logRequests } from './requests';
 
 /** The API's routes, with no socket and no web app. */
 export async function createApi(services: Services): Promise<FastifyInstance> {
-  // Request logs are off: an address can hold a search for a patient's name.
+  const loggerInstance: FastifyBaseLogger = services.log;
   const app = Fastify({
-    logger: { level: 'warn' },
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendProblem,
     forceCloseConnections: true,
   });
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);
+  logRequests(app);
+  drainOnClose(app);
   await app.register(cookie);
   await app.register(multipart, {
     limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1000 },
@@ -41,7 +44,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     transform: jsonSchemaTransform,
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'IVF Companion', version: '0.1.0' },
+      info: { title: 'IVF Companion', version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });
@@ -49,12 +52,6 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     mount(app, services, handler);
   }
   app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
-  app.get('/api/health', { schema: { summary: 'Whether the server is ready' } }, async () => {
-    await sql`select`.execute(services.database.root).catch(() => {
-      throw new Refusal(unavailable);
-    });
-    return { status: 'ok' };
-  });
   return app;
 }
 

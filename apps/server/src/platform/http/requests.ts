@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import type { ServerResponse } from 'node:http';
 import type { FastifyInstance } from 'fastify';
 
-export const DRAIN_MS = 8000;
+const DRAIN_MS = 8000;
 
 /** By its route, never its address, which can hold a search for a patient's name. */
 export function logRequests(app: FastifyInstance): void {

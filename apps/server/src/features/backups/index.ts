@@ -1,0 +1,39 @@
+import type { Instant } from '@ivf/domain/time/instants';
+import { IS_HERS, protect } from '../../platform/database/row-security';
+import type { Feature } from '../../platform/feature';
+import { heldPlan } from './restored';
+
+declare module '../../platform/database/tables' {
+  interface Tables {
+    /** Her plan's revision in a backup that was restored, and the epoch that the restore ended. */
+    restoredPlans: OfPatient & {
+      epoch: string;
+      revision: number;
+      restoredAt: Instant;
+      /** A later one that her phone has said it held. */
+      heldRevision: number | null;
+      reportedAt: Instant | null;
+    };
+  }
+}
+
+export const backups: Feature = {
+  migrations: [
+    {
+      name: '100-restores',
+      sql: `
+        create table restored_plans (
+          clinic_id uuid not null,
+          patient_id uuid not null references patients on delete cascade,
+          epoch uuid not null,
+          revision integer not null,
+          restored_at timestamptz not null,
+          held_revision integer,
+          reported_at timestamptz,
+          primary key (patient_id, epoch)
+        );
+        ${protect('restored_plans', { select: IS_HERS, update: IS_HERS })}`,
+    },
+  ],
+  routes: [heldPlan],
+};

@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { route } from './route';
+import { id } from './values';
+
+export const reportHeldPlan = route({
+  method: 'POST',
+  path: '/plan/held',
+  summary: 'Say which plan this phone held before the server was restored from a backup',
+  who: ['patient'],
+  body: z.object({ epoch: id, clinicRevision: z.int32().min(0) }),
+  repeatable: true,
+});
