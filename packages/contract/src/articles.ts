@@ -48,6 +48,8 @@ export const listArticles = route({
   who: ROLES,
   query: pageQuery,
   reply: pageOf(article),
+  offline: true,
+  refreshOn: ['library.changed'],
 });
 
 export const createArticle = route({

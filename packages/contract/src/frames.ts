@@ -14,6 +14,8 @@ export const frame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('message.read'), threadId: z.uuid() }),
   z.object({ type: z.literal('status.changed'), ...aboutPatient }),
   z.object({ type: z.literal('on-call.changed') }),
+  z.object({ type: z.literal('clinic.changed') }),
+  z.object({ type: z.literal('library.changed') }),
   /** For staff: something about a patient that only they may see. */
   z.object({ type: z.literal('record.changed'), ...aboutPatient }),
 ]);

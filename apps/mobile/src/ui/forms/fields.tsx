@@ -21,8 +21,9 @@ export function TextField({
   value,
   onChange,
   onSubmit,
+  lines = 3,
   ...typing
-}: Labelled & Bound<string> & Typing): ReactNode {
+}: Labelled & Bound<string> & Typing & { lines?: number }): ReactNode {
   return (
     <Field {...{ label, hint, error, grow }}>
       <TextInput
@@ -32,7 +33,7 @@ export function TextField({
         onSubmitEditing={onSubmit}
         style={[
           useInputLook(error),
-          typing.multiline && { minHeight: 2 * TARGET, textAlignVertical: 'top' },
+          typing.multiline && { minHeight: ((lines + 1) * TARGET) / 2, textAlignVertical: 'top' },
         ]}
         {...typing}
       />

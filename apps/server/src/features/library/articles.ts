@@ -13,15 +13,21 @@ import { id } from '@ivf/contract/values';
 import type { Article } from '@ivf/domain/library/records';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { handle } from '../../platform/feature';
+import { everyoneAt } from '../../platform/realtime/signals';
 import { missing, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 
+function announceChange({ announce, caller }: CallerWork): Promise<void> {
+  return announce(everyoneAt(caller.clinicId), { type: 'library.changed' });
+}
+
 async function change(
-  { db }: CallerWork,
+  work: CallerWork,
   id: string,
   baseVersion: number,
   changes: Partial<Article>,
 ): Promise<Article> {
+  const { db } = work;
   const before = await db
     .selectFrom('articles')
     .selectAll()
@@ -30,6 +36,7 @@ async function change(
     .executeTakeFirstOrThrow(missing);
   if (before.version !== baseVersion) throw new Refusal(staleArticle);
   await db.updateTable('articles').set(changes).where('id', '=', id).execute();
+  await announceChange(work);
   return { ...before, ...changes };
 }
 
@@ -47,7 +54,8 @@ export const articleRoutes = [
     return toPage(await rows.execute(), limit, (row) => row.id);
   }),
 
-  handle(createArticle, async ({ db, now, caller: { clinicId } }, { body }) => {
+  handle(createArticle, async (work, { body }) => {
+    const [{ db, now }, { clinicId }] = [work, work.caller];
     const held = await db
       .selectFrom('articles')
       .select('id')
@@ -59,6 +67,7 @@ export const articleRoutes = [
       .insertInto('articles')
       .values({ ...article, clinicId })
       .execute();
+    await announceChange(work);
     return article;
   }),
 
@@ -74,12 +83,13 @@ export const articleRoutes = [
     change(work, params.id, body.baseVersion, { sample: false }),
   ),
 
-  handle(deleteArticle, async ({ db }, { params }) => {
-    await db
+  handle(deleteArticle, async (work, { params }) => {
+    await work.db
       .deleteFrom('articles')
       .where('id', '=', params.id)
       .returning('id')
       .executeTakeFirstOrThrow(missing);
+    await announceChange(work);
     return undefined;
   }),
 ];

@@ -8,6 +8,13 @@ export interface Audience {
   /** A clinic's id. */
   staffOf?: string;
   userId?: string;
+  /** From `everyoneAt`. */
+  topic?: string;
+}
+
+/** A clinic's staff and patients alike, for what concerns no patient in particular. */
+export function everyoneAt(clinicId: string): { topic: string } {
+  return { topic: `everyone at ${clinicId}` };
 }
 
 /** What nodes tell each other. Any database user can read it, so it holds ids only. */
