@@ -51,7 +51,7 @@ export const getToday = route({
     date: plainDate,
     doses: z.array(dose),
     events: z.array(clinicEvent),
-    /** Unread chat messages. There is no chat yet, so there are none. */
+    /** Unread chat messages. */
     unreadCount: z.int(),
   }),
 });

@@ -1,4 +1,6 @@
 import { refresh } from '@ivf/contract/auth';
+import type { FileData } from '@ivf/contract/files';
+import { getThread } from '@ivf/contract/chat';
 import { getPlan } from '@ivf/contract/plan';
 import { unauthenticated } from '@ivf/contract/problems';
 import type { ParsedOf, Route } from '@ivf/contract/route';
@@ -13,8 +15,9 @@ import { isProblem } from './errors';
 import { sayFarewell } from './farewells';
 import type { HeldSession, Me } from './held-session';
 import { createOutbox, type Outbox } from './outbox';
+import { queuedFiles } from './queued-files';
 import { keyOf, memoryStorage, removeAll } from './storage';
-import { kindOf, type WriteInput, type WriteKind, WRITES } from './writes';
+import { kindOf, ofKind, type WriteInput, type WriteKind, WRITES } from './writes';
 
 /** All that belongs to one signed-in user, so that nothing of hers reaches the next. */
 export interface Connection {
@@ -26,7 +29,11 @@ export interface Connection {
   queries: QueryClient;
   outbox: Outbox;
   /** Resolves once the write is stored on the device. It is sent when it can be. */
-  write: <Name extends WriteKind>(name: Name, input: WriteInput<Name>) => Promise<void>;
+  write: <Name extends WriteKind>(
+    name: Name,
+    input: WriteInput<Name>,
+    file?: FileData,
+  ) => Promise<void>;
   accessToken: () => string | null;
   renew: () => Promise<void>;
   signOut: () => Promise<void>;
@@ -71,25 +78,26 @@ export async function connect(
   });
   const queries = createCache(!isStaff(me.role));
   const stopKeeping = await keepOnDevice(queries, storage, me.id);
+  const files = queuedFiles(storage, me.id);
   const outbox = createOutbox({
     ...device,
     userId: me.id,
     async send(write) {
       if (ended) throw new Error('Her session has ended.');
-      await api(kindOf(write).route, write.input as ParsedOf<Route>);
-      void queries.invalidateQueries({ queryKey: [getPlan.path] });
+      const [{ route, attach }, input] = [kindOf(write), write.input as ParsedOf<Route>];
+      const file = attach && (await files.read(write.clientId));
+      await api(route, file ? await attach(api, input, file) : input);
+      void queries.invalidateQueries({ queryKey: [attach ? getThread.path : getPlan.path] });
     },
   });
-  await outbox.load();
+  await files.tidy(outbox);
 
-  const write: Connection['write'] = async (kind, input) => {
-    const clientId = (input as { body?: { clientId?: string } }).body?.clientId;
-    await outbox.add({
-      clientId: clientId ?? device.randomId(),
-      lane: WRITES[kind].lane,
-      kind,
-      input,
-    });
+  const write: Connection['write'] = async (kind, input, file) => {
+    const clientId =
+      (input as { body?: { clientId?: string } }).body?.clientId ?? device.randomId();
+    const queue = (): Promise<void> =>
+      outbox.add({ clientId, lane: WRITES[kind].lane, kind, input, fileName: file?.name });
+    await (file ? files.keep(clientId, file, queue) : queue());
     void outbox.drain();
   };
 

@@ -1,4 +1,5 @@
 import type { Frame } from '@ivf/contract/frames';
+import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import type { Freshness } from './cache';
@@ -11,6 +12,10 @@ const BURST_MS = 100;
 
 /** False while the socket is down. It starts true, so that no warning flashes at launch. */
 export const useLive = create<boolean>(() => true);
+
+/** False while the app is in the background, or its browser tab is hidden. */
+export const useForeground = create<boolean>(() => AppState.currentState !== 'background');
+AppState.addEventListener('change', (state) => useForeground.setState(state === 'active', true));
 
 /** Keeps what is on screen in step with the server, and the outbox moving. Returns the stop. */
 export function followServer({
@@ -44,6 +49,7 @@ export function followServer({
     'change',
     (state) => state === 'active' && catchUp(),
   );
+  const network = addNetworkStateListener(({ isConnected }) => isConnected && catchUp());
   const hangUp = keepSocket({
     open: () => new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/api/ws`),
     accessToken: () => accessToken() ?? '',
@@ -59,6 +65,7 @@ export function followServer({
     hangUp();
     clearInterval(resend);
     foreground.remove();
+    network.remove();
     useLive.setState(true, true);
   };
 }

@@ -15,6 +15,8 @@ export interface Write {
   lane: 'doses' | 'answers' | 'messages';
   kind: string;
   input: unknown;
+  /** Of the file that goes with it, which is stored apart. */
+  fileName?: string;
 }
 
 type Outcome =

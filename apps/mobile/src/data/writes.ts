@@ -1,10 +1,13 @@
 import { reportHeldPlan } from '@ivf/contract/backups';
+import { sendMessage, sendReceipts, uploadAttachment } from '@ivf/contract/chat';
+import type { FileData } from '@ivf/contract/files';
 import { logDose } from '@ivf/contract/doses';
 import { dismissNotification } from '@ivf/contract/notifications';
 import type { ParsedOf, Route } from '@ivf/contract/route';
 import { withLog } from '@ivf/domain/doses/logging';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { Instant } from '@ivf/domain/time/instants';
+import type { Api } from './client';
 import type { OutboxItem, Write } from './outbox';
 
 interface Kind<R extends Route> {
@@ -15,6 +18,8 @@ interface Kind<R extends Route> {
    * already holds it, so that a refresh never undoes or doubles what she did.
    */
   over?: (plan: Plan, input: ParsedOf<R>, now: Instant) => Plan;
+  /** Uploads the write's file, and gives the input that names it. */
+  attach?: (api: Api, input: ParsedOf<R>, file: FileData) => Promise<ParsedOf<R>>;
 }
 
 const kind = <R extends Route>(definition: Kind<R>): Kind<R> => definition;
@@ -35,6 +40,15 @@ export const WRITES = {
     },
   }),
   heldPlan: kind({ route: reportHeldPlan, lane: 'doses' }),
+  message: kind({
+    route: sendMessage,
+    lane: 'messages',
+    async attach(api, { params, body }, file) {
+      const { id: attachmentId } = await api(uploadAttachment, { params, file });
+      return { params, body: { ...body, attachmentId } };
+    },
+  }),
+  read: kind({ route: sendReceipts, lane: 'answers' }),
   dismiss: kind({ route: dismissNotification, lane: 'answers' }),
 };
 
@@ -60,4 +74,9 @@ export function withQueued(plan: Plan, items: readonly OutboxItem[], now: Instan
       (sofar, item) => kindOf(item).over?.(sofar, item.input as ParsedOf<Route>, now) ?? sofar,
       plan,
     );
+}
+
+/** Something that she did and her clinic has not heard of. Reading and dismissing do not count. */
+export function isUnsent({ kind: name, outcome }: OutboxItem): boolean {
+  return outcome.state === 'pending' && name !== 'read' && name !== 'dismiss';
 }

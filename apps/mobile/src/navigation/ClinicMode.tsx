@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { ProfileScreen } from '../account/ProfileScreen';
 import { WorklistScreen } from '../clinic/alerts/WorklistScreen';
 import { DashboardScreen } from '../clinic/dashboard/DashboardScreen';
+import { InboxScreen, useWaitingThreads } from '../clinic/inbox/InboxScreen';
 import { PatientDetail } from '../clinic/patient-detail/PatientDetail';
 import { PatientsScreen } from '../clinic/patients/PatientsScreen';
 import { useUser } from '../data/session';
@@ -17,12 +18,13 @@ const TABS: Tab[] = [
   { name: 'Dashboard', icon: 'dashboard', screen: DashboardScreen },
   { name: 'Worklist', icon: 'alerts', screen: WorklistScreen },
   { name: 'Patients', icon: 'patients', screen: PatientsScreen },
+  { name: 'Inbox', icon: 'chat', screen: InboxScreen },
   { name: 'Clinic', icon: 'clinic', screen: ClinicMenu },
   { name: 'Profile', icon: 'account', screen: ProfileScreen },
 ];
 
 function ClinicTabs(): ReactNode {
-  return <Tabs tabs={TABS} />;
+  return <Tabs tabs={TABS} badges={{ Inbox: useWaitingThreads() }} />;
 }
 
 function PatientScreen({ route }: { route: { params: RootParams['Patient'] } }): ReactNode {

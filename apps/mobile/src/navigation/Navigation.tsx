@@ -17,7 +17,7 @@ const ClinicMode = lazy(async () => ({ default: (await import('./ClinicMode')).C
 
 const ENTRANCE_PATHS: Paths = { SignIn: 'sign-in', AcceptInvite: 'invite', Setup: 'setup' };
 const PATIENT_PATHS: Paths = {
-  Tabs: { screens: { Today: 'today', Timeline: 'timeline', Profile: 'profile' } },
+  Tabs: { screens: { Today: 'today', Timeline: 'timeline', Chat: 'chat', Profile: 'profile' } },
   Dose: 'doses/:id',
   Event: 'events/:id',
 };

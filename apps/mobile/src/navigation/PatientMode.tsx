@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ProfileScreen } from '../account/ProfileScreen';
+import { useThread } from '../chat/useThread';
+import { chatWording } from '../chat/wording';
+import { useUser } from '../data/session';
+import { ChatScreen } from '../patient/ChatScreen';
 import { DoseScreen } from '../patient/DoseScreen';
 import { EventScreen } from '../patient/EventScreen';
 import { TimelineScreen } from '../patient/TimelineScreen';
@@ -11,12 +15,15 @@ import type { RootParams } from './routes';
 import { Tabs } from './Tabs';
 
 function PatientTabs(): ReactNode {
-  const words = useWording(patientWording);
+  const [words, { chat }] = [useWording(patientWording), useWording(chatWording)];
+  const { unread } = useThread(useUser().id);
   return (
     <Tabs
+      badges={{ Chat: unread }}
       tabs={[
         { name: 'Today', title: words.today, icon: 'today', screen: TodayScreen },
         { name: 'Timeline', title: words.timeline, icon: 'timeline', screen: TimelineScreen },
+        { name: 'Chat', title: chat, icon: 'chat', screen: ChatScreen },
         { name: 'Profile', title: words.profile, icon: 'account', screen: ProfileScreen },
       ]}
     />

@@ -14,7 +14,13 @@ export interface Tab {
 
 const Bar = createBottomTabNavigator<TabParams>();
 
-export function Tabs({ tabs }: { tabs: Tab[] }): ReactNode {
+export function Tabs({
+  tabs,
+  badges,
+}: {
+  tabs: Tab[];
+  badges: Partial<Record<Tab['name'], number>>;
+}): ReactNode {
   const [colours, insets, phone] = [useColours(), useSafeAreaInsets(), useWidth() === 'phone'];
   return (
     <Bar.Navigator
@@ -24,7 +30,12 @@ export function Tabs({ tabs }: { tabs: Tab[] }): ReactNode {
         tabBarVariant: phone ? 'uikit' : 'material',
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colours.muted,
-        tabBarLabelStyle: { fontFamily: FONT.strong, fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: { fontFamily: FONT.strong, fontSize: 11, lineHeight: 16 },
+        tabBarBadgeStyle: {
+          fontFamily: FONT.strong,
+          backgroundColor: colours.accent,
+          color: colours.onAccent,
+        },
         tabBarStyle: phone && { height: TARGET + space.m + insets.bottom },
       }}
     >
@@ -35,6 +46,7 @@ export function Tabs({ tabs }: { tabs: Tab[] }): ReactNode {
           component={screen}
           options={{
             title,
+            tabBarBadge: badges[name] || undefined,
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={24} colour={focused ? 'accent' : 'muted'} />
             ),

@@ -1,6 +1,7 @@
 import { type Role, STAFF } from '@ivf/domain/people';
 import type { ComponentType } from 'react';
 import { OnCallScreen } from '../clinic/alerts/OnCallScreen';
+import { ThreadScreen } from '../clinic/inbox/PatientThread';
 import { InviteScreen } from '../clinic/patients/InviteScreen';
 import type { RootParams } from './routes';
 
@@ -18,6 +19,7 @@ export const GROUPS = ['Care', 'People', 'Records', 'Settings'] as const;
 
 /** The hub's pages beyond its tabs. */
 const PAGES: Page[] = [
+  { name: 'Thread', path: 'threads/:id', screen: ThreadScreen, who: STAFF },
   {
     name: 'OnCall',
     path: 'on-call',

@@ -5,7 +5,15 @@ import {
 } from '@react-navigation/native';
 
 export type TabParams = Record<
-  'Today' | 'Timeline' | 'Dashboard' | 'Worklist' | 'Patients' | 'Clinic' | 'Profile',
+  | 'Today'
+  | 'Timeline'
+  | 'Chat'
+  | 'Inbox'
+  | 'Dashboard'
+  | 'Worklist'
+  | 'Patients'
+  | 'Clinic'
+  | 'Profile',
   undefined
 >;
 
@@ -17,6 +25,7 @@ export type RootParams = {
   Dose: { id: string };
   Event: { id: string };
   Patient: { id: string };
+  Thread: { id: string };
   Invite: undefined;
   OnCall: undefined;
 };

@@ -1,11 +1,14 @@
 import { medicationStopped } from '@ivf/contract/medications';
 import { listNotifications } from '@ivf/contract/notifications';
 import type { ReactNode } from 'react';
+import { useThread } from '../chat/useThread';
+import { chatWording } from '../chat/wording';
 import { useLive } from '../data/live';
 import { useQueued } from '../data/plan';
 import { useList } from '../data/queries';
 import { useConnection } from '../data/session';
-import { ofKind } from '../data/writes';
+import { isUnsent, ofKind } from '../data/writes';
+import { useGo } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { useWording } from '../ui/language';
 import { Banner } from '../ui/notices';
@@ -13,7 +16,7 @@ import { patientWording } from './wording';
 
 /** What her clinic has told her, and logs that have not arrived. Each stays until it is dealt with. */
 export function Notices({ offline }: { offline: boolean }): ReactNode {
-  const [words, queued, live, { outbox, write }] = [
+  const [words, queued, live, { outbox, write, me }] = [
     useWording(patientWording),
     useQueued(),
     useLive(),
@@ -21,6 +24,7 @@ export function Notices({ offline }: { offline: boolean }): ReactNode {
   ];
   const notices = useList(listNotifications, { query: { pinned: 'true' } }).data ?? [];
   const dismissed = ofKind(queued, 'dismiss').map(({ input }) => input.params.id);
+  const [chat, go, { unread }] = [useWording(chatWording), useGo(), useThread(me.id)];
   const closer = (onPress: () => unknown): ReactNode => (
     <Button kind="quiet" icon="close" iconOnly label={words.dismiss} onPress={onPress} />
   );
@@ -50,9 +54,20 @@ export function Notices({ offline }: { offline: boolean }): ReactNode {
             />
           ),
       )}
-      {(offline || !live) && queued.some(({ outcome }) => outcome.state === 'pending') && (
-        <Banner tone="amber" text={words.unsent} />
+      {unread > 0 && (
+        <Banner
+          text={chat.unread(unread)}
+          action={
+            <Button
+              kind="quiet"
+              label={chat.chat}
+              spoken={chat.unread(unread)}
+              onPress={() => go.navigate('Tabs', { screen: 'Chat' })}
+            />
+          }
+        />
       )}
+      {(offline || !live) && queued.some(isUnsent) && <Banner tone="amber" text={words.unsent} />}
     </>
   );
 }

@@ -11,6 +11,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Info from 'lucide-react-native/icons/info';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import FileText from 'lucide-react-native/icons/file-text';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Phone from 'lucide-react-native/icons/phone';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
@@ -29,17 +34,22 @@ const ICONS = {
   account: CircleUser,
   add: Plus,
   alerts: Bell,
+  attach: Paperclip,
   back: ChevronLeft,
+  chat: MessageCircle,
   checked: SquareCheck,
   clinic: Hospital,
   close: X,
   dashboard: LayoutDashboard,
+  document: FileText,
   done: Check,
   forward: ChevronRight,
   invite: UserPlus,
   note: StickyNote,
   patients: Users,
+  phone: Phone,
   resources: BookOpen,
+  send: SendHorizontal,
   time: Clock,
   timeline: CalendarDays,
   today: Sun,

@@ -2,6 +2,7 @@ import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { alerts } from './alerts';
 import { backups } from './backups';
+import { chat } from './chat';
 import { doses } from './doses';
 import { library } from './library';
 import { health } from './health';
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   questionnaires,
   library,
   notifications,
+  chat,
   status,
   alerts,
   backups,

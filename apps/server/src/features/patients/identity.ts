@@ -1,5 +1,6 @@
 import { fold } from '@ivf/domain/fold';
 import type { PatientRow, Work } from '../../platform/work';
+import { openThread } from '../chat/threads';
 
 type Identity = Pick<
   PatientRow,
@@ -34,6 +35,7 @@ export async function enrol(work: Work, enrolment: Enrolment): Promise<void> {
     .values({ id, clinicId, email, displayName: email, namedByClinic: false, searchText: '' })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await openThread(work, { patientId: id, clinicId });
   await changeIdentity(work, id, {
     ...(displayName && { displayName, namedByClinic: true }),
     ...(dateOfBirth && { dateOfBirth }),

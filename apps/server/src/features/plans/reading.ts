@@ -6,6 +6,7 @@ import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
 import { readEpoch } from '../../platform/database/epoch';
 import { handle, handleTagged } from '../../platform/feature';
 import type { Work } from '../../platform/work';
+import { unreadByPatient } from '../chat/threads';
 import { type DoseFilter, readDoses, withState } from '../doses/store';
 import { ownerOf } from './owner';
 
@@ -58,7 +59,12 @@ export const readingRoutes = [
       await readPlan(work, work.caller.userId, nearToday(work.now)),
       work.now,
     );
-    return { date, doses: [...doses, ...tonight].map(withState(work.now)), events, unreadCount: 0 };
+    return {
+      date,
+      doses: [...doses, ...tonight].map(withState(work.now)),
+      events,
+      unreadCount: await unreadByPatient(work.db, work.caller.userId),
+    };
   }),
 
   handle(getTimeline, async (work, { params }) => {
