@@ -83,6 +83,8 @@ export async function startTestServer({
       name: 'Harbour Fertility',
       timezone: ZONE,
       urgentPhone: '555 0100',
+      staffMfa: false,
+      idleLockMin: null,
       demo: false,
     };
     const { inviteCode } = await asSystem(services, (work) =>

@@ -6,6 +6,12 @@ import { route } from './route';
 import { freeText, id, optionalText, text, wallTime, zone } from './values';
 
 export const wrongCredentials = problem('wrong_credentials', 401, 'Email or password incorrect');
+export const codeNeeded = problem(
+  'code_needed',
+  401,
+  'Enter the code from your authenticator app.',
+);
+export const wrongCode = problem('wrong_code', 401, 'That code is not right, or has been used.');
 export const inviteUnknown = problem(
   'invite_unknown',
   400,
@@ -30,6 +36,8 @@ export const newPassword = z
   .string()
   .min(MIN_PASSWORD_LENGTH, 'Use at least 15 characters; a few words will do')
   .max(256, 'Use at most 256 characters');
+
+export const givenPassword = z.string().min(1, 'This is required').max(256);
 
 const preferences = z.object({
   pushEnabled: z.boolean(),
@@ -80,9 +88,15 @@ export const login = route({
   path: '/auth/login',
   summary: 'Sign in',
   who: 'anyone',
-  body: z.object({ email, password: z.string().min(1, 'This is required').max(256), cookie }),
+  body: z.object({
+    email,
+    password: givenPassword,
+    /** From an authenticator app, or a recovery code. */
+    code: freeText(40).optional(),
+    cookie,
+  }),
   reply: signedIn,
-  problems: [wrongCredentials, tooManyRequests],
+  problems: [wrongCredentials, codeNeeded, wrongCode],
 });
 
 export const register = route({
@@ -148,6 +162,7 @@ export const getMe = route({
   path: '/me',
   summary: 'Who is signed in, and at which clinic',
   who: ROLES,
+  evenIfLocked: true,
   reply: user.extend({ clinic }),
   offline: true,
 });

@@ -14,6 +14,12 @@ export function problem(code: string, status: number, detail: string): ProblemKi
 export const invalidInput = problem('invalid_input', 400, 'The request is not valid.');
 export const unauthenticated = problem('unauthenticated', 401, 'Sign in to continue.');
 export const forbidden = problem('forbidden', 403, 'Your role cannot do this.');
+export const sessionLocked = problem('session_locked', 423, 'Unlock the screen to continue.');
+export const authenticatorNeeded = problem(
+  'authenticator_needed',
+  403,
+  'Set up an authenticator app to continue.',
+);
 export const notFound = problem('not_found', 404, 'There is no such record.');
 export const tooLarge = problem('too_large', 413, 'The request is too large.');
 export const unsupportedType = problem('unsupported_type', 415, 'Send JSON.');

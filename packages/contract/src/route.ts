@@ -11,6 +11,8 @@ export interface Route {
   path: string;
   summary: string;
   who: 'anyone' | readonly Role[];
+  /** Also open to a session that is locked, or that has yet to set up its authenticator. */
+  evenIfLocked?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -10,6 +10,7 @@ import { useWording } from '../ui/language';
 import { Section } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { useConfirm } from '../ui/useConfirm';
+import { AccountLinks } from './security/AccountLinks';
 import { accountWording } from './wording';
 
 export function ProfileScreen(): ReactNode {
@@ -44,6 +45,7 @@ export function ProfileScreen(): ReactNode {
           onChange={(language) => update.mutate({ body: { language } })}
         />
       )}
+      <AccountLinks />
       <Button label={words.signOut} onPress={signOut} />
       {dialog}
     </Screen>

@@ -26,13 +26,22 @@ export async function resumeSession(): Promise<void> {
   await begin(await keeper.load().catch(() => null), null);
 }
 
+function serverAt(typedAddress: string): string {
+  const address = typedAddress.trim().replace(/\/+$/, '');
+  return keeper.pageOrigin ?? (address.includes('://') ? address : `https://${address}`);
+}
+
+/** For the routes that need no session. */
+export function openApi(typedAddress: string): Api {
+  return apiAt(thisDevice, serverAt(typedAddress));
+}
+
 /** `enter` calls one of the routes that start a session. */
 export async function startSession(
   typedAddress: string,
   enter: (api: Api, cookie: boolean) => Promise<SignedIn>,
 ): Promise<void> {
-  const address = typedAddress.trim().replace(/\/+$/, '');
-  const serverUrl = keeper.pageOrigin ?? (address.includes('://') ? address : `https://${address}`);
+  const serverUrl = serverAt(typedAddress);
   const { accessToken, refreshToken, sessionId } = await enter(
     apiAt(thisDevice, serverUrl),
     keeper.pageOrigin !== null,

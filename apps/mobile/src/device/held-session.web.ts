@@ -2,7 +2,7 @@ import type { HeldSession, SessionKeeper } from '../data/held-session';
 
 const KEY = 'session';
 /** A new tab resumes the last session, unless it was opened to let someone else in. */
-const ENTRANCES = ['/sign-in', '/invite', '/setup'];
+const ENTRANCES = ['/sign-in', '/invite', '/setup', '/reset'];
 
 const read = (store: Storage): HeldSession | null =>
   JSON.parse(store.getItem(KEY) ?? 'null') as HeldSession | null;

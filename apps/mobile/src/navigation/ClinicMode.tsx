@@ -6,6 +6,7 @@ import { DashboardScreen } from '../clinic/dashboard/DashboardScreen';
 import { InboxScreen, useWaitingThreads } from '../clinic/inbox/InboxScreen';
 import { PatientDetail } from '../clinic/patient-detail/PatientDetail';
 import { PatientsScreen } from '../clinic/patients/PatientsScreen';
+import { Guarded } from '../clinic/security/Guarded';
 import { useUser } from '../data/session';
 import { Addressed } from './Addressed';
 import { pagesFor } from './clinic-pages';
@@ -41,14 +42,16 @@ export function ClinicMode(): ReactNode {
     ...Object.fromEntries(pages.map(({ name, path }) => [name, path])),
   };
   return (
-    <Addressed paths={paths}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={ClinicTabs} />
-        <Stack.Screen name="Patient" component={PatientScreen} />
-        {pages.map(({ name, screen }) => (
-          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
-        ))}
-      </Stack.Navigator>
-    </Addressed>
+    <Guarded>
+      <Addressed paths={paths}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={ClinicTabs} />
+          <Stack.Screen name="Patient" component={PatientScreen} />
+          {pages.map(({ name, screen }) => (
+            <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </Addressed>
+    </Guarded>
   );
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { getLocales } from 'expo-localization';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { AcceptInviteScreen } from '../account/AcceptInviteScreen';
+import { ResetPasswordScreen } from '../account/security/ResetPasswordScreen';
 import { SetupScreen } from '../account/SetupScreen';
 import { SignInScreen } from '../account/SignInScreen';
 import { useUser } from '../data/session';
@@ -15,9 +16,16 @@ import type { RootParams } from './routes';
 // A patient's browser never loads the hub's screens.
 const ClinicMode = lazy(async () => ({ default: (await import('./ClinicMode')).ClinicMode }));
 
-const ENTRANCE_PATHS: Paths = { SignIn: 'sign-in', AcceptInvite: 'invite', Setup: 'setup' };
+const ENTRANCE_PATHS: Paths = {
+  SignIn: 'sign-in',
+  AcceptInvite: 'invite',
+  Setup: 'setup',
+  ResetPassword: 'reset',
+};
 const PATIENT_PATHS: Paths = {
   Tabs: { screens: { Today: 'today', Timeline: 'timeline', Chat: 'chat', Profile: 'profile' } },
+  Security: 'security',
+  YourData: 'your-data',
   Dose: 'doses/:id',
   Event: 'events/:id',
 };
@@ -27,11 +35,12 @@ const Stack = createNativeStackNavigator<RootParams>();
 export function SignedOut(): ReactNode {
   return (
     <LanguageContext value={LANGUAGES.find((one) => one === getLocales()[0].languageCode) ?? 'en'}>
-      <Addressed paths={ENTRANCE_PATHS}>
+      <Addressed entrance paths={ENTRANCE_PATHS}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
           <Stack.Screen name="Setup" component={SetupScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </Stack.Navigator>
       </Addressed>
     </LanguageContext>

@@ -1,12 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ProfileScreen } from '../account/ProfileScreen';
+import { SecurityScreen } from '../account/security/SecurityScreen';
 import { useThread } from '../chat/useThread';
 import { chatWording } from '../chat/wording';
 import { useUser } from '../data/session';
 import { ChatScreen } from '../patient/ChatScreen';
 import { DoseScreen } from '../patient/DoseScreen';
 import { EventScreen } from '../patient/EventScreen';
+import { YourDataScreen } from '../patient/privacy/YourDataScreen';
 import { TimelineScreen } from '../patient/TimelineScreen';
 import { TodayScreen } from '../patient/TodayScreen';
 import { patientWording } from '../patient/wording';
@@ -38,6 +40,8 @@ export function PatientMode(): ReactNode {
       <Stack.Screen name="Tabs" component={PatientTabs} />
       <Stack.Screen name="Dose" component={DoseScreen} />
       <Stack.Screen name="Event" component={EventScreen} />
+      <Stack.Screen name="Security" component={SecurityScreen} />
+      <Stack.Screen name="YourData" component={YourDataScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,8 +1,13 @@
 import { type Role, STAFF } from '@ivf/domain/people';
 import type { ComponentType } from 'react';
 import { OnCallScreen } from '../clinic/alerts/OnCallScreen';
+import { AuditScreen } from '../clinic/audit/AuditScreen';
 import { ThreadScreen } from '../clinic/inbox/PatientThread';
 import { InviteScreen } from '../clinic/patients/InviteScreen';
+import { DataRequestsScreen } from '../clinic/privacy/DataRequestsScreen';
+import { SignInPolicyScreen } from '../clinic/security/SignInPolicyScreen';
+import { StaffSecurityScreen } from '../clinic/security/StaffSecurityScreen';
+import { StaffScreen } from '../clinic/staff/StaffScreen';
 import type { RootParams } from './routes';
 
 interface Page {
@@ -33,6 +38,39 @@ const PAGES: Page[] = [
     screen: InviteScreen,
     who: ['manager'],
     link: { group: 'People', title: 'Invite', about: 'Bring in a patient or a colleague' },
+  },
+  { name: 'Security', path: 'security', screen: StaffSecurityScreen, who: STAFF },
+  {
+    name: 'Staff',
+    path: 'staff',
+    screen: StaffScreen,
+    who: ['manager'],
+    link: { group: 'People', title: 'Staff', about: 'Roles, reset codes and leavers' },
+  },
+  {
+    name: 'Audit',
+    path: 'audit',
+    screen: AuditScreen,
+    who: ['manager'],
+    link: { group: 'Records', title: 'Audit trail', about: 'Who viewed or changed what' },
+  },
+  {
+    name: 'DataRequests',
+    path: 'data-requests',
+    screen: DataRequestsScreen,
+    who: ['manager'],
+    link: { group: 'Records', title: 'Data requests', about: 'Withdrawn consent and deletion' },
+  },
+  {
+    name: 'SignInPolicy',
+    path: 'sign-in-rules',
+    screen: SignInPolicyScreen,
+    who: ['manager'],
+    link: {
+      group: 'Settings',
+      title: 'Sign-in rules',
+      about: 'Authenticator apps and the idle lock',
+    },
   },
 ];
 

@@ -27,6 +27,13 @@ export type RootParams = {
   Patient: { id: string };
   Thread: { id: string };
   Invite: undefined;
+  ResetPassword: { code?: string } | undefined;
+  Security: undefined;
+  YourData: undefined;
+  Staff: undefined;
+  SignInPolicy: undefined;
+  DataRequests: undefined;
+  Audit: { patientId?: string; actorId?: string } | undefined;
   OnCall: undefined;
 };
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
@@ -6,6 +6,9 @@ import { commonWording, useWording } from './language';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { COLUMN, radius, space, useColours, useWidth } from './theme';
+
+/** True under a lock screen, above which an open sheet would otherwise float. */
+export const CoveredContext = createContext(false);
 
 /** A bottom sheet on a phone, and a dialog on anything wider. Render it only while it is open. */
 export function Sheet({
@@ -19,6 +22,7 @@ export function Sheet({
 }): ReactNode {
   const [colours, insets, words] = [useColours(), useSafeAreaInsets(), useWording(commonWording)];
   const phone = useWidth() === 'phone';
+  if (use(CoveredContext)) return null;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView

@@ -13,7 +13,7 @@ const options = z.object({
   name: text(100),
   timezone: zone,
   managerEmail: email,
-  staffMfa: z.literal('off', 'Only "off" is available').optional(),
+  staffMfa: z.enum(['on', 'off'], 'Give on or off').default('on'),
   json: z.boolean().optional(),
 });
 
@@ -34,6 +34,7 @@ export async function createClinicCommand(given: unknown): Promise<void> {
         timezone,
         managerEmail,
         urgentPhone: null,
+        staffMfa: data.staffMfa === 'on',
         demo: false,
       }),
     );

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import manifest from '../../../../package.json' with { type: 'json' };
 import { StartError } from '../platform/start-error';
+import { resetAccountCommand } from './account';
 import { backupCommand, restoreCommand } from './backup';
 import { createClinicCommand } from './clinic';
 import { serve } from './serve';
@@ -27,9 +28,18 @@ program
   .requiredOption('--name <name>')
   .requiredOption('--timezone <zone>', 'such as America/New_York')
   .requiredOption('--manager-email <email>')
-  .option('--staff-mfa <off>', 'only "off": staff sign in with a password')
+  .option('--staff-mfa <on|off>', 'whether staff need an authenticator app', 'on')
   .option('--json', 'print JSON')
   .action(createClinicCommand);
+
+program
+  .command('account')
+  .description('manage accounts')
+  .command('reset')
+  .description('print a link that resets a password')
+  .argument('<email>')
+  .option('--lost-authenticator', 'also remove the authenticator app')
+  .action(resetAccountCommand);
 
 program
   .command('backup')

@@ -8,7 +8,7 @@ import { loggable } from '../platform/faults';
 import type { Services } from '../platform/feature';
 import { createApp } from '../platform/http/app';
 import { createServices, openDatabase } from '../platform/services';
-import { isLoopback, publicUrl, readSettings } from '../platform/settings';
+import { isLoopback, publicUrl, readSettings, refusePlainHttp } from '../platform/settings';
 import { startSweeps } from '../platform/sweeps';
 import { renewDemo } from './demo/clinic';
 import { listen } from './listen';
@@ -58,6 +58,7 @@ async function start(services: Services, stops: Stop[]): Promise<void> {
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
+  refusePlainHttp(settings);
   // Heard for good: npm passes on the Ctrl-C that the terminal has already sent.
   const stopping = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopping.abort());

@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { alerts } from './alerts';
+import { auditTrail } from './audit';
 import { backups } from './backups';
 import { chat } from './chat';
 import { doses } from './doses';
@@ -12,12 +13,19 @@ import { monitoring } from './monitoring';
 import { notifications } from './notifications';
 import { patients } from './patients';
 import { plans } from './plans';
+import { privacy } from './privacy';
 import { questionnaires } from './questionnaires';
+import { security } from './security';
+import { staff } from './staff';
 import { status } from './status';
 
 export const features: Feature[] = [
   health,
   accounts,
+  security,
+  staff,
+  auditTrail,
+  privacy,
   mail,
   patients,
   plans,

@@ -90,12 +90,13 @@ export function handleTagged<R extends Route>(
 /** Runs the route in one transaction under the caller's row security. */
 export function handle<R extends Route>(
   route: R,
-  run: (work: CallerWork, input: ParsedOf<R>) => Promise<ReplyOf<R> | Refusal>,
+  run: (work: CallerWork, input: ParsedOf<R>, services: Services) => Promise<ReplyOf<R> | Refusal>,
 ): Handler {
   return handleRaw(route, async ({ services, caller }, input) => {
+    const { method, evenIfLocked } = route;
     const subjectId = (input as { params?: { id?: string } }).params?.id;
-    const deed = { action: actionOf(route), writes: route.method !== 'GET', subjectId };
-    const result = await asCaller(services, caller(), deed, (work) => run(work, input));
+    const deed = { action: actionOf(route), writes: method !== 'GET', subjectId, evenIfLocked };
+    const result = await asCaller(services, caller(), deed, (work) => run(work, input, services));
     if (result instanceof Refusal) throw result;
     return result;
   });

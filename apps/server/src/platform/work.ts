@@ -1,5 +1,5 @@
 import type { Frame } from '@ivf/contract/frames';
-import { unauthenticated } from '@ivf/contract/problems';
+import { authenticatorNeeded, sessionLocked, unauthenticated } from '@ivf/contract/problems';
 import { isStaff } from '@ivf/domain/people';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Zone } from '@ivf/domain/time/zones';
@@ -40,6 +40,7 @@ export interface Deed {
   action: string;
   writes: boolean;
   subjectId?: string;
+  evenIfLocked?: boolean;
 }
 
 type Touch = 'read' | 'record' | 'plan';
@@ -128,14 +129,20 @@ export function asSystem<T>(services: Services, task: (work: Work) => Promise<T>
 }
 
 /** One statement checks that the session lives and puts the transaction under row security. */
-async function becomeCaller(db: Db, caller: Caller): Promise<void> {
-  const { rows } = await sql`
-    select set_config('app.user_id', ${caller.userId}, true),
+async function becomeCaller({ db, now }: Work, caller: Caller, deed: Deed): Promise<void> {
+  const {
+    rows: [session],
+  } = await sql<{ locksAt: Instant | null; mustEnrol: boolean }>`
+    select locks_at, must_enrol,
+           set_config('app.user_id', ${caller.userId}, true),
            set_config('app.clinic_id', ${caller.clinicId}, true),
            set_config('app.role', ${caller.role}, true),
            set_config('role', ${REQUEST_ROLE}, true)
-    where (select true from sessions where id = ${caller.sessionId})`.execute(db);
-  if (rows.length === 0) throw new Refusal(unauthenticated);
+    from sessions where id = ${caller.sessionId}`.execute(db);
+  if (!session) throw new Refusal(unauthenticated);
+  if (deed.evenIfLocked) return;
+  if (session.locksAt !== null && session.locksAt <= now) throw new Refusal(sessionLocked);
+  if (session.mustEnrol) throw new Refusal(authenticatorNeeded);
 }
 
 export function asCaller<T>(
@@ -148,10 +155,10 @@ export function asCaller<T>(
   const isolation = deed.writes ? 'read committed' : 'repeatable read';
   const transaction = services.database.root.transaction().setIsolationLevel(isolation);
   return transaction.execute(async (db) => {
-    await becomeCaller(db, caller);
     const touched: Touched = new Map();
     const last: LastTasks = [];
     const work = begin(db, services.clock(), touched, last);
+    await becomeCaller(work, caller, deed);
     async function privileged<Result>(step: () => Promise<Result>): Promise<Result> {
       await sql`set local role none`.execute(db);
       const done = await step();

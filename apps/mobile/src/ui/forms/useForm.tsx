@@ -26,6 +26,9 @@ export interface Form<Values> {
   leave: (then: () => void) => void;
 }
 
+/** Thrown by `save` when nothing is wrong, but the form has more to ask. */
+export class Interruption extends Error {}
+
 type FieldErrors = NonNullable<ProblemReply['errors']>;
 
 function fieldErrorsOf(error: unknown): FieldErrors {
@@ -49,6 +52,7 @@ export function useForm<Values extends object>(
       try {
         await save(values, confirm);
       } catch (error) {
+        if (error instanceof Interruption) return;
         const named = fieldErrorsOf(error).map((one) => ({
           ...one,
           field: one.field.split('.')[0] ?? '',

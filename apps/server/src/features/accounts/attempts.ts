@@ -4,21 +4,26 @@ import type { Services } from '../../platform/feature';
 import { Refusal } from '../../platform/refusal';
 
 const FORGET_MIN = 15;
+const WRONG_CODES = 30;
 
-/** Only failures count toward the limit, since a whole clinic shares one address. */
+export async function forgetOldAttempts({ database, clock }: Services): Promise<void> {
+  await database.root.deleteFrom('failedAttempts').where('forgetAt', '<=', clock()).execute();
+}
+
+/** Limits guesses at codes that name no account. Only failures count, since a clinic shares one address. */
 export async function limitFailures<T>(
-  { database: { root }, clock, tokens }: Services,
-  limit: { of: string; failures: number },
+  services: Services,
+  address: string,
   attempt: () => Promise<T>,
 ): Promise<T> {
-  const [key, now] = [tokens.seal(limit.of), clock()];
-  await root.deleteFrom('failedAttempts').where('forgetAt', '<=', now).execute();
+  const [{ root }, key, now] = [services.database, services.tokens.seal(address), services.clock()];
+  await forgetOldAttempts(services);
   const past = await root
     .selectFrom('failedAttempts')
     .select('failures')
     .where('key', '=', key)
     .executeTakeFirst();
-  if (past && past.failures >= limit.failures) {
+  if (past && past.failures >= WRONG_CODES) {
     throw new Refusal(tooManyRequests, {
       detail: `Too many failed attempts. Try again in ${FORGET_MIN} minutes.`,
     });

@@ -14,7 +14,12 @@ export async function createClinic(
   {
     managerEmail: email,
     ...clinic
-  }: Omit<Clinic, 'id' | 'hours'> & { managerEmail: string; demo: boolean },
+  }: Omit<Clinic, 'id' | 'hours'> & {
+    managerEmail: string;
+    demo: boolean;
+    staffMfa?: boolean;
+    idleLockMin?: number | null;
+  },
 ): Promise<{ clinicId: string; inviteCode: string }> {
   const clinicId = randomUUID();
   await work.db

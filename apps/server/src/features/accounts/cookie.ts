@@ -1,14 +1,14 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { SignedIn } from '@ivf/contract/auth';
 import type { Exchange } from '../../platform/feature';
-import { publicUrl } from '../../platform/settings';
+import { isBehindHttps } from '../../platform/settings';
 import { type Issued, SESSION_IDLE_MIN } from './sessions';
 
 // A cookie for each session lets two tabs of one browser hold two users.
 const nameOf = (sessionId: string): string => `ivf_${sessionId}`;
 
 function optionsOf({ services }: Exchange): CookieSerializeOptions {
-  const secure = publicUrl(services.settings).startsWith('https:');
+  const secure = isBehindHttps(services.settings);
   return { path: '/api/auth', httpOnly: true, sameSite: 'strict', secure };
 }
 

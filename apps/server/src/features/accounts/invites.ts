@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { emailTaken, inviteExpired, inviteUnknown } from '@ivf/contract/auth';
 import type { Role } from '@ivf/domain/people';
 import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
@@ -7,15 +7,14 @@ import type { Tokens } from '../../platform/tokens';
 import { audit, type Work } from '../../platform/work';
 import { cancelMail } from '../mail/queue';
 import { markJoined } from '../patients/identity';
+import { newCode, plainCode } from './codes';
 import { INVITE_MAIL } from './mailer';
 import { type Issued, openSession } from './sessions';
+import type { Visitor } from './visitors';
 
 const VALID_MIN = 7 * DAY_MIN;
-/** No 0, O, 1, I or L, which are read as each other. */
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
-const sealOf = (tokens: Tokens, code: string): string =>
-  tokens.seal(`invite ${code.replace(/[\s\p{Pd}]/gu, '').toUpperCase()}`);
+const sealOf = (tokens: Tokens, code: string): string => tokens.seal(`invite ${plainCode(code)}`);
 
 interface Invitee {
   clinicId: string;
@@ -47,7 +46,7 @@ export async function invite(
     .select('id')
     .where((row) => row.and({ email, clinicId, role }))
     .executeTakeFirstOrThrow(() => new Refusal(emailTaken));
-  const code = Array.from({ length: 8 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+  const code = newCode(8);
   const fresh = { codeSeal: sealOf(tokens, code), expiresAt: addMinutes(now, VALID_MIN) };
   await db
     .insertInto('invites')
@@ -64,6 +63,7 @@ export async function acceptInvite(
   work: Work,
   tokens: Tokens,
   { code, passwordHash, displayName }: { code: string; passwordHash: string; displayName: string },
+  visitor: Visitor,
 ): Promise<Issued> {
   const { db, now } = work;
   const { userId, clinicId, expiresAt } = await db
@@ -77,7 +77,7 @@ export async function acceptInvite(
   await cancelMail(work, userId, INVITE_MAIL);
   await db.insertInto('credentials').values({ userId, passwordHash, consentedAt: now }).execute();
   await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
-  const issued = await openSession(work, tokens, userId);
+  const issued = await openSession(work, tokens, userId, visitor);
   const isPatient = issued.user.role === 'patient';
   if (isPatient) await markJoined(work, userId, displayName);
   await audit(work, { action: 'invite accepted' }, { clinicId, userId }, isPatient ? [userId] : []);

@@ -1,6 +1,5 @@
 import { register, setupClosed, setUpClinic } from '@ivf/contract/auth';
 import { createInvite } from '@ivf/contract/patients';
-import { hash } from '@node-rs/argon2';
 import { sql } from 'kysely';
 import { actionOf, handleRaw } from '../../platform/feature';
 import { Refusal } from '../../platform/refusal';
@@ -12,6 +11,8 @@ import { createClinic, needsSetup, SETUP } from './clinics';
 import { handOver } from './cookie';
 import { acceptInvite, invite } from './invites';
 import { outboxMailer } from './mailer';
+import { hashNewPassword } from './passwords';
+import { visitorOf } from './visitors';
 
 export const joiningRoutes = [
   handleRaw(createInvite, async ({ services, caller }, { body }) => {
@@ -37,22 +38,22 @@ export const joiningRoutes = [
     };
   }),
 
-  handleRaw(register, (exchange, { body }) => {
-    const { services, reply } = exchange;
-    return limitFailures(services, { of: reply.request.ip, failures: 30 }, async () => {
-      const passwordHash = await hash(body.password);
-      const issued = await asSystem(services, (work) =>
-        acceptInvite(work, services.tokens, { ...body, passwordHash }),
-      );
-      return handOver(exchange, issued, body.cookie);
-    });
+  handleRaw(register, async (exchange, { body }) => {
+    const [{ services }, visitor] = [exchange, visitorOf(exchange)];
+    const passwordHash = await hashNewPassword(body.password);
+    const issued = await limitFailures(services, visitor.address, () =>
+      asSystem(services, (work) =>
+        acceptInvite(work, services.tokens, { ...body, passwordHash }, visitor),
+      ),
+    );
+    return handOver(exchange, issued, body.cookie);
   }),
 
   handleRaw(setUpClinic, async (exchange, { body }) => {
     const { tokens } = exchange.services;
     if (!tokens.isSeal(body.token, SETUP)) throw new Refusal(setupClosed);
     const { name, timezone, urgentPhone, email: managerEmail, displayName } = body;
-    const passwordHash = await hash(body.password);
+    const passwordHash = await hashNewPassword(body.password);
     const issued = await asSystem(exchange.services, async (work) => {
       await sql`lock table clinics in share row exclusive mode`.execute(work.db);
       if (!(await needsSetup(work.db))) throw new Refusal(setupClosed);
@@ -63,7 +64,8 @@ export const joiningRoutes = [
         managerEmail,
         demo: false,
       });
-      return acceptInvite(work, tokens, { code: made.inviteCode, passwordHash, displayName });
+      const acceptance = { code: made.inviteCode, passwordHash, displayName };
+      return acceptInvite(work, tokens, acceptance, visitorOf(exchange));
     });
     return handOver(exchange, issued, body.cookie);
   }),

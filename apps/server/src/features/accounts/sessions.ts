@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { SignedIn } from '@ivf/contract/auth';
+import { isStaff } from '@ivf/domain/people';
 import { addMinutes, DAY_MIN } from '@ivf/domain/time/instants';
-import type { Selectable } from 'kysely';
 import type { Tables } from '../../platform/database/tables';
 import { publish } from '../../platform/realtime/signals';
 import type { Tokens } from '../../platform/tokens';
 import type { Work } from '../../platform/work';
+import { rememberAddress, type Visitor } from './visitors';
 
 export const SESSION_IDLE_MIN = 60 * DAY_MIN;
 /** Long enough for a second tab, or for the retry of a refresh whose reply was lost. */
 const GRACE_MIN = 2;
 
-type Session = Selectable<Tables['sessions']>;
+type Session = Pick<Tables['sessions'], 'id' | 'userId' | 'generation'>;
 export type Issued = Required<SignedIn>;
 
 async function issue({ db, now }: Work, tokens: Tokens, session: Session): Promise<Issued> {
@@ -33,9 +34,27 @@ async function issue({ db, now }: Work, tokens: Tokens, session: Session): Promi
   };
 }
 
-export async function openSession(work: Work, tokens: Tokens, userId: string): Promise<Issued> {
-  const session = { id: randomUUID(), userId, generation: 0, graceFrom: 0, rotatedAt: work.now };
-  await work.db.insertInto('sessions').values(session).execute();
+export async function openSession(
+  work: Work,
+  tokens: Tokens,
+  userId: string,
+  visitor: Visitor,
+): Promise<Issued> {
+  const { db, now } = work;
+  const { role, email, staffMfa, enrolled } = await db
+    .selectFrom('users')
+    .innerJoin('clinics', 'clinics.id', 'users.clinicId')
+    .leftJoin('authenticators', 'authenticators.userId', 'users.id')
+    .select(['role', 'email', 'staffMfa', 'authenticators.userId as enrolled'])
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const session = { id: randomUUID(), userId, generation: 0, graceFrom: 0, rotatedAt: now };
+  const mustEnrol = isStaff(role) && staffMfa && !enrolled;
+  await db
+    .insertInto('sessions')
+    .values({ ...session, device: visitor.device, createdAt: now, mustEnrol })
+    .execute();
+  await rememberAddress(work, tokens, { id: userId, email }, visitor);
   return issue(work, tokens, session);
 }
 
@@ -51,6 +70,12 @@ export function readRefreshToken(
 export async function endSession({ db }: Work, id: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', id).execute();
   await publish(db, { endedSession: id });
+}
+
+export async function endSessionsOf({ db }: Work, userId: string, keptId?: string): Promise<void> {
+  let ending = db.deleteFrom('sessions').where('userId', '=', userId).returning('id');
+  if (keptId) ending = ending.where('id', '<>', keptId);
+  for (const { id } of await ending.execute()) await publish(db, { endedSession: id });
 }
 
 /** Null when refused. A spent token used after the grace may be stolen, so it ends the session. */

@@ -13,7 +13,21 @@ declare module '../../platform/database/tables' {
       expiresAt: Instant;
       usedAt: Instant | null;
     };
-    failedAttempts: { key: string; failures: number; forgetAt: Instant };
+    failedAttempts: {
+      key: string;
+      failures: number;
+      pausedUntil: Instant | null;
+      forgetAt: Instant;
+    };
+    /** Where she has signed in from. The seal hides the address. */
+    knownAddresses: { seal: string; userId: string; seenAt: Instant };
+    authenticators: {
+      userId: string;
+      secret: string;
+      /** The step of the last code that was accepted. */
+      lastStep: number;
+      recoveryDigests: string[];
+    };
   }
 }
 
@@ -39,9 +53,26 @@ export const accountSchema: Migration = {
     create table failed_attempts (
       key text primary key,
       failures integer not null,
+      paused_until timestamptz,
       forget_at timestamptz not null
     );
     create index on failed_attempts (forget_at);
     ${protect('failed_attempts', {})}
+
+    create table known_addresses (
+      seal text primary key,
+      user_id uuid not null references users on delete cascade,
+      seen_at timestamptz not null
+    );
+    create index on known_addresses (user_id);
+    ${protect('known_addresses', {})}
+
+    create table authenticators (
+      user_id uuid primary key references users on delete cascade,
+      secret text not null,
+      last_step integer not null,
+      recovery_digests text[] not null
+    );
+    ${protect('authenticators', {})}
   `,
 };

@@ -21,6 +21,8 @@ export const coreSchema: Migration = {
       default_lead_min integer not null default 0,
       default_quiet_start text,
       default_quiet_end text,
+      staff_mfa boolean not null default true,
+      idle_lock_min integer default 15,
       demo boolean not null,
       created_at timestamptz not null
     );
@@ -38,6 +40,7 @@ export const coreSchema: Migration = {
       reminder_lead_min integer not null default 0,
       hide_names boolean not null default false,
       language text not null default 'en',
+      deactivated_at timestamptz,
       created_at timestamptz not null
     );
     ${protect('users', { select: STAFF_OR_SELF, update: `id = ${CALLER_ID}` })}
@@ -45,6 +48,10 @@ export const coreSchema: Migration = {
     create table sessions (
       id uuid primary key,
       user_id uuid not null references users on delete cascade,
+      device text not null,
+      created_at timestamptz not null,
+      locks_at timestamptz,
+      must_enrol boolean not null,
       generation integer not null,
       grace_from integer not null,
       rotated_at timestamptz not null
@@ -79,7 +86,7 @@ export const coreSchema: Migration = {
       subject_id uuid,
       at timestamptz not null
     );
-    create index on audit_entries (patient_id, id);
+    create index on audit_entries (patient_id, at, id);
     ${protect('audit_entries', { select: IS_MANAGER })}
   `,
 };

@@ -21,6 +21,9 @@ export interface Tables {
     defaultQuietStart: WallTime | null;
     defaultQuietEnd: WallTime | null;
     labUnits: Generated<UnitSystem>;
+    staffMfa: Generated<boolean>;
+    /** Null: an idle staff screen never locks. */
+    idleLockMin: Generated<number | null>;
     demo: boolean;
     createdAt: Instant;
   };
@@ -30,11 +33,19 @@ export interface Tables {
     role: Role;
     email: string;
     displayName: string;
+    deactivatedAt: Instant | null;
     createdAt: Instant;
   };
   sessions: {
     id: string;
     userId: string;
+    /** Such as `Chrome on Windows`. */
+    device: string;
+    createdAt: Instant;
+    /** Null for a patient, and for a script, which reports no activity. */
+    locksAt: Instant | null;
+    /** It can do nothing until an authenticator is set up. */
+    mustEnrol: boolean;
     generation: number;
     /** The oldest generation that is still honoured just after a rotation. */
     graceFrom: number;

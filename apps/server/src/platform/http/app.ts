@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import files from '@fastify/static';
 import swagger from '@fastify/swagger';
@@ -18,6 +17,7 @@ import { openSockets } from '../realtime/socket';
 import { missing } from '../refusal';
 import { sendProblem } from './errors';
 import { mount } from './mount';
+import { addProtections, trustedHops } from './protections';
 import { drainOnClose, logRequests } from './requests';
 
 /** The API's routes, with no socket and no web app. */
@@ -28,6 +28,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendProblem,
     forceCloseConnections: true,
+    trustProxy: trustedHops(services.settings),
   });
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);
@@ -37,9 +38,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
   await app.register(multipart, {
     limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1000 },
   });
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
+  await addProtections(app, services.settings);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

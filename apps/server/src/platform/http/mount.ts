@@ -33,8 +33,10 @@ function schemaOf(route: Route): FastifySchema {
   };
 }
 
+/** Who sent each request, once its token has been checked. */
+export const callers = new WeakMap<FastifyRequest, Caller>();
+
 export function mount(app: FastifyInstance, services: Services, { route, run }: Handler): void {
-  const callers = new WeakMap<FastifyRequest, Caller>();
   app.route({
     method: route.method,
     url: `/api${route.path}`,

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { clientFrame, type Frame, SOCKET_CLOSE } from '@ivf/contract/frames';
 import { isStaff } from '@ivf/domain/people';
+import { MINUTE_MS } from '@ivf/domain/time/instants';
 import type { WebSocket } from 'ws';
 import type { Services } from '../feature';
 import { Refusal } from '../refusal';
@@ -8,6 +9,8 @@ import { asCaller } from '../work';
 import { CHANNEL, type Signal } from './signals';
 
 const AUTH_WAIT_MS = 10_000;
+/** The app sends four. */
+const FRAMES_A_MINUTE = 120;
 const GAP = 'gap';
 
 /** Returns what to do with each new socket. */
@@ -30,6 +33,7 @@ export async function openSockets(services: Services): Promise<(socket: WebSocke
     const resync = (): void => socket.close(SOCKET_CLOSE.resync);
     const deadline = setTimeout(refuse, AUTH_WAIT_MS);
     let greeted = false;
+    let minute = { from: performance.now(), frames: 0 };
 
     function follow(topic: string, listener: (frame: Frame) => void): void {
       if (socket.readyState !== socket.OPEN) return;
@@ -41,8 +45,11 @@ export async function openSockets(services: Services): Promise<(socket: WebSocke
       const caller = await services.tokens.verify(token, services.clock());
       // Before the session is checked, so that a sign-out cannot slip in between.
       follow(caller.sessionId, refuse);
-      await asCaller(services, caller, { action: 'socket', writes: false }, () =>
-        Promise.resolve(),
+      await asCaller(
+        services,
+        caller,
+        { action: 'socket', writes: false, evenIfLocked: true },
+        () => Promise.resolve(),
       );
       clearTimeout(deadline);
       follow(caller.userId, send);
@@ -53,6 +60,9 @@ export async function openSockets(services: Services): Promise<(socket: WebSocke
 
     socket.once('close', () => clearTimeout(deadline));
     socket.on('message', (data: Buffer) => {
+      if (performance.now() - minute.from > MINUTE_MS)
+        minute = { from: performance.now(), frames: 0 };
+      if (++minute.frames > FRAMES_A_MINUTE) return socket.close(SOCKET_CLOSE.badFrame);
       try {
         const frame = clientFrame.parse(JSON.parse(data.toString()));
         if (frame.type === 'ping') send({ type: 'pong' });
