@@ -70,7 +70,7 @@ test('a nurse orders, the patient logs on time and then late, and the nurse stop
   await expect(patient.getByRole('button', { name: /Gonal-f.*Taken/ })).toHaveCount(2);
   await openTab(patient, 'today');
   await expect(shown(patient, 'Your clinic stopped Gonal-f')).toBeVisible();
-  await press(patient, 'Dismiss');
+  await press(patient, 'I have read this');
   await expect(patient.getByText('Your clinic stopped')).toHaveCount(0);
 });
 

@@ -5,6 +5,7 @@ import { logDose } from '@ivf/contract/doses';
 import { createMedication } from '@ivf/contract/medications';
 import { createInvite } from '@ivf/contract/patients';
 import { getPlan } from '@ivf/contract/plan';
+import { confirmUpdate } from '@ivf/contract/updates';
 import { dateAt, instantAt } from '@ivf/domain/time/zones';
 import pg from 'pg';
 import { features } from '../src/features';
@@ -100,6 +101,10 @@ export async function startTestServer({
       params: { id: patient.userId },
       body: { name: 'IVF 1', startDate },
     });
+    async function confirm(her = patient) {
+      for (const { id } of (await call(her, getPlan, {})).updates)
+        await call(her, confirmUpdate, { params: { id } });
+    }
     const usual = {
       name: 'Gonal-f',
       dose: 150,
@@ -117,8 +122,16 @@ export async function startTestServer({
       cycle,
       join,
       usual,
-      order: (fields = {}) =>
-        call(nurse, createMedication, { params: { id: cycle.id }, body: { ...usual, ...fields } }),
+      confirm,
+      /** Orders a medication, which she confirms. */
+      async order(fields = {}) {
+        const medication = await call(nurse, createMedication, {
+          params: { id: cycle.id },
+          body: { ...usual, ...fields },
+        });
+        await confirm();
+        return medication;
+      },
       doses: async () => (await call(patient, getPlan, {})).doses,
       log: (dose, fields = {}) =>
         send(patient, logDose, {

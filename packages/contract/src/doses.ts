@@ -1,6 +1,7 @@
 import { SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
 import { DOSE_STATES, LOG_FLAGS, LOG_STATES } from '@ivf/domain/doses/records';
 import { DRAW_UNITS, METHODS, ROUTES } from '@ivf/domain/orders/records';
+import { CLINICIANS } from '@ivf/domain/people';
 import { z } from 'zod';
 import { medicationStopped } from './medications';
 import { problem } from './problems';
@@ -61,26 +62,27 @@ export const planDose = terms.extend({
 /** A dose with its state at the moment of the reply. */
 export const dose = planDose.extend({ state: z.enum(DOSE_STATES) });
 
+const entry = z.object({
+  clientId,
+  loggedAt: instant.optional(),
+  skipReason: optionalText(500),
+  shownVersion: z.int32().min(1).optional(),
+  supersedes: clientId.optional(),
+});
+
+const hasReason = (log: { state: string; skipReason: string | null }): boolean =>
+  log.state !== 'skipped' || log.skipReason !== null;
+const NEEDS_REASON = { path: ['skipReason'], error: 'Give a reason for skipping' };
+
 export const logDose = route({
   method: 'POST',
   path: '/doses/:id/log',
   summary: 'Log a dose as taken, skipped or snoozed; `due` undoes a log',
   who: ['patient'],
   params: idParams,
-  body: z
-    .object({
-      clientId,
-      state: z.enum(LOG_STATES),
-      loggedAt: instant.optional(),
-      skipReason: optionalText(500),
-      snoozeMin: z.literal(SNOOZE_MINUTES).optional(),
-      shownVersion: z.int32().min(1).optional(),
-      supersedes: clientId.optional(),
-    })
-    .refine((log) => log.state !== 'skipped' || log.skipReason !== null, {
-      path: ['skipReason'],
-      error: 'Give a reason for skipping',
-    })
+  body: entry
+    .extend({ state: z.enum(LOG_STATES), snoozeMin: z.literal(SNOOZE_MINUTES).optional() })
+    .refine(hasReason, NEEDS_REASON)
     .refine((log) => log.state !== 'snoozed' || log.snoozeMin !== undefined, {
       path: ['snoozeMin'],
       error: 'Snooze for 15, 30 or 60 minutes',
@@ -88,4 +90,17 @@ export const logDose = route({
   reply: dose,
   repeatable: true,
   problems: [medicationStopped, cannotSnooze],
+});
+
+export const reportDose = route({
+  method: 'POST',
+  path: '/doses/:id/log-by-phone',
+  summary: 'Record what she said by phone about a dose. The log is marked as such',
+  who: CLINICIANS,
+  params: idParams,
+  body: entry
+    .extend({ state: z.enum(['taken', 'skipped', 'due']) })
+    .refine(hasReason, NEEDS_REASON),
+  reply: dose,
+  repeatable: true,
 });

@@ -1,6 +1,7 @@
 import {
   COMPARATORS,
   type Finding,
+  FINDING_KINDS,
   FOLLICLE_KINDS,
   type Measurement,
   QUANTITY_KINDS,
@@ -35,20 +36,18 @@ export const finding = z.discriminatedUnion('kind', [
   follicles,
 ]) satisfies z.ZodType<Finding>;
 
-const KINDS = [...QUANTITY_KINDS, ...FOLLICLE_KINDS] as const;
-
 /** One day's values. Each replaces any of its kind on that date. */
 export const dayValues = z.object({
   date: plainDate,
   findings: z
     .array(finding)
-    .max(KINDS.length)
+    .max(FINDING_KINDS.length)
     .refine(
       (all) => new Set(all.map(({ kind }) => kind)).size === all.length,
       'A value is listed twice',
     ),
   /** Kinds whose value on that date was entered by mistake. */
-  withdrawn: z.array(z.enum(KINDS)).max(KINDS.length).default([]),
+  withdrawn: z.array(z.enum(FINDING_KINDS)).max(FINDING_KINDS.length).default([]),
 });
 export type DayValues = z.output<typeof dayValues>;
 

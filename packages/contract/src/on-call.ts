@@ -23,7 +23,7 @@ export const getOnCall = route({
   summary: 'The nurses and doctors, who of them is on call, and whether a page would reach anyone',
   who: STAFF,
   reply: rota,
-  refreshOn: ['status.changed'],
+  refreshOn: ['on-call.changed'],
 });
 
 export const setOnCall = route({

@@ -5,6 +5,7 @@ import { clinicEvent, cycle, nurseNote } from './cycles';
 import { dose, planDose } from './doses';
 import { medication } from './medications';
 import { route } from './route';
+import { update } from './updates';
 import { id, idParams, plainDate } from './values';
 
 const plan = z.object({
@@ -18,6 +19,7 @@ const plan = z.object({
   doses: z.array(planDose),
   events: z.array(clinicEvent),
   notes: z.array(nurseNote),
+  updates: z.array(update),
 }) satisfies z.ZodType<Plan>;
 
 export const getPlan = route({

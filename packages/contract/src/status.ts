@@ -4,7 +4,7 @@ import type { PatientStatus } from '@ivf/domain/status/status';
 import { z } from 'zod';
 import { pageOf, pageQuery } from './lists';
 import { route } from './route';
-import { id, idParams, instant, text } from './values';
+import { freeText, id, idParams, instant, text } from './values';
 
 const level = z.enum(LEVELS, 'Choose red, amber or green');
 
@@ -22,6 +22,8 @@ export const patientStatus = z.object({
   adherence: z.int().min(0).max(100).nullable(),
   skips: z.array(z.object({ name: z.string(), reason: z.string(), scheduledAt: instant })),
   lastActivityAt: instant.nullable(),
+  nurseId: id.nullable(),
+  awaitsUpdate: z.boolean(),
 }) satisfies z.ZodType<PatientStatus>;
 
 /** Over the whole clinic, whatever the filter. */
@@ -33,7 +35,12 @@ export const getDashboard = route({
   path: '/dashboard',
   summary: 'List patients by status: red, then amber, then green',
   who: STAFF,
-  query: pageQuery.extend({ level: level.optional() }),
+  query: pageQuery.extend({
+    level: level.optional(),
+    q: freeText(100).optional().describe('Name, email or record number'),
+    nurseId: id.optional(),
+    awaitsUpdate: z.literal('true').optional().describe('Only those seen today with no update yet'),
+  }),
   reply: pageOf(patientStatus).extend({ counts: levelCounts }),
   refreshOn: ['status.changed'],
 });
@@ -46,6 +53,15 @@ export const getStatus = route({
   params: idParams,
   reply: patientStatus,
   refreshOn: ['status.changed'],
+});
+
+export const assignNurse = route({
+  method: 'PUT',
+  path: '/patients/:id/nurse',
+  summary: 'Say which nurse or doctor looks after a patient',
+  who: STAFF,
+  params: idParams,
+  body: z.object({ nurseId: id.toLowerCase().nullable() }),
 });
 
 export const overrideInput = z.object({ level, reason: text(500) });

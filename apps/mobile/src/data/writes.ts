@@ -4,10 +4,12 @@ import type { FileData } from '@ivf/contract/files';
 import { logDose } from '@ivf/contract/doses';
 import { dismissNotification } from '@ivf/contract/notifications';
 import type { ParsedOf, Route } from '@ivf/contract/route';
+import { confirmUpdate } from '@ivf/contract/updates';
 import { withLog } from '@ivf/domain/doses/logging';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Api } from './client';
+import { afterLog } from '@ivf/domain/updates/confirming';
 import type { OutboxItem, Write } from './outbox';
 
 interface Kind<R extends Route> {
@@ -36,7 +38,11 @@ export const WRITES = {
           plan.medications.find(({ id }) => id === dose.medicationId)?.stoppedAt ?? null;
         return withLog(dose, body, { authorId: plan.patientId, now, stoppedAt, doses: plan.doses });
       });
-      return { ...plan, doses };
+      const logged = doses.find(({ id }) => id === params.id);
+      const updates = plan.updates.map((update) =>
+        logged ? afterLog(update, logged, now) : update,
+      );
+      return { ...plan, doses, updates };
     },
   }),
   heldPlan: kind({ route: reportHeldPlan, lane: 'doses' }),
@@ -49,6 +55,14 @@ export const WRITES = {
     },
   }),
   read: kind({ route: sendReceipts, lane: 'answers' }),
+  confirm: kind({
+    route: confirmUpdate,
+    lane: 'doses',
+    over: (plan, { params }) => ({
+      ...plan,
+      updates: plan.updates.filter(({ id }) => id !== params.id),
+    }),
+  }),
   dismiss: kind({ route: dismissNotification, lane: 'answers' }),
 };
 

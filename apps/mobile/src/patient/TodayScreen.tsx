@@ -21,6 +21,7 @@ import { CycleStrip } from './CycleStrip';
 import { DoseCard } from './DoseCard';
 import { DayLines } from './lines';
 import { Notices } from './Notices';
+import { UpdateCard } from './UpdateCard';
 import { useDoseActions } from './useDoseActions';
 import { patientWording } from './wording';
 
@@ -118,6 +119,7 @@ export function TodayScreen(): ReactNode {
   ];
   return (
     <Screen title={words.today} onRefresh={query.refetch}>
+      {plan && <UpdateCard plan={plan} />}
       <LoadState query={query} />
       <Notices offline={query.isError} />
       {plan && <Day plan={plan} />}

@@ -18,6 +18,7 @@ import { questionnaires } from './questionnaires';
 import { security } from './security';
 import { staff } from './staff';
 import { status } from './status';
+import { updates } from './updates';
 
 export const features: Feature[] = [
   health,
@@ -36,6 +37,8 @@ export const features: Feature[] = [
   library,
   notifications,
   chat,
+  // Before the status, which watches what she has not confirmed.
+  updates,
   status,
   alerts,
   backups,

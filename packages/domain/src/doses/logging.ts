@@ -21,6 +21,8 @@ export interface LogContext {
   stoppedAt: Instant | null;
   /** Her other doses, to tell a second one that comes too soon. */
   doses: readonly Dose[];
+  /** She told it to the clinic, and `authorId` took the call. */
+  byPhone?: boolean;
 }
 
 function flagsOf(dose: PlanDose, log: DoseLog, { stoppedAt, doses }: LogContext): LogFlag[] {
@@ -60,5 +62,6 @@ export function withLog(dose: PlanDose, entry: LogEntry, context: LogContext): P
     snoozeMin: entry.state === 'snoozed' ? (entry.snoozeMin ?? null) : null,
     flags: [],
   };
-  return settled({ ...dose, logs: [...dose.logs, { ...log, flags: flagsOf(dose, log, context) }] });
+  const flags = flagsOf(dose, log, context).concat(context.byPhone ? 'by_phone' : []);
+  return settled({ ...dose, logs: [...dose.logs, { ...log, flags }] });
 }

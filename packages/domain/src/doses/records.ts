@@ -58,7 +58,14 @@ export interface PlanDose extends Dose {
   logs: DoseLog[];
 }
 
-export const LOG_FLAGS = ['early', 'too_soon', 'outdated', 'withdrawn', 'after_stop'] as const;
+export const LOG_FLAGS = [
+  'early',
+  'too_soon',
+  'outdated',
+  'withdrawn',
+  'after_stop',
+  'by_phone',
+] as const;
 export type LogFlag = (typeof LOG_FLAGS)[number];
 
 /** A fact, only ever appended. */

@@ -8,7 +8,8 @@ export type QuantityKind = (typeof QUANTITY_KINDS)[number];
 export const FOLLICLE_KINDS = ['follicles_right', 'follicles_left'] as const;
 export type FollicleKind = (typeof FOLLICLE_KINDS)[number];
 
-export type FindingKind = QuantityKind | FollicleKind;
+export const FINDING_KINDS = [...QUANTITY_KINDS, ...FOLLICLE_KINDS] as const;
+export type FindingKind = (typeof FINDING_KINDS)[number];
 
 export const FINDING_NAMES: Record<FindingKind, string> = {
   estradiol: 'Estradiol',

@@ -3,6 +3,7 @@ import type { Medication } from '../orders/records';
 import type { PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import type { Zone } from '../time/zones';
+import type { Update } from '../updates/records';
 
 export const CYCLE_STATUSES = ['planned', 'active', 'completed', 'cancelled'] as const;
 export type CycleStatus = (typeof CYCLE_STATUSES)[number];
@@ -60,4 +61,6 @@ export interface Plan {
   doses: PlanDose[];
   events: ClinicEvent[];
   notes: NurseNote[];
+  /** Those that she has not confirmed, oldest first. */
+  updates: Update[];
 }

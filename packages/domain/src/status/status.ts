@@ -12,6 +12,7 @@ export interface Particulars {
   phone: string | null;
   cycleDay: number | null;
   lastActivityAt: Instant | null;
+  nurseId: string | null;
 }
 
 /** Her row on the dashboard. */
@@ -19,6 +20,8 @@ export interface PatientStatus extends Particulars, Light {
   adherence: number | null;
   skips: Skip[];
   override: Override | null;
+  /** She was seen today and has had no update yet. */
+  awaitsUpdate: boolean;
 }
 
 export interface Facts {
@@ -26,6 +29,8 @@ export interface Facts {
   zone: Zone;
   joinedAt: Instant | null;
   hasOpenCycle: boolean;
+  /** When she was or will be seen today, unless she has had today's update. */
+  updateDueFrom: Instant | null;
   /** Those that have not been withdrawn; `watchedSpan` says which are needed. */
   doses: readonly WatchedDose[];
   /** Every concern but those that follow from `doses`. */
@@ -49,10 +54,24 @@ export function statusOf(facts: Facts, before: Decisions, now: Instant): Verdict
   );
   // Her cycle day turns with the clinic's date.
   const midnight = startOfDay(addDays(dateAt(now, facts.zone), 1), facts.zone);
+  const { particulars, updateDueFrom } = facts;
+  const awaitsUpdate = updateDueFrom !== null && updateDueFrom <= now;
   return {
-    status: { ...facts.particulars, ...light, adherence, skips, override: decisions.override },
+    status: {
+      ...particulars,
+      ...light,
+      adherence,
+      skips,
+      override: decisions.override,
+      awaitsUpdate,
+    },
     current,
     decisions,
-    checkAt: earliest([changesAt, doses.changesAt, facts.hasOpenCycle ? midnight : null]),
+    checkAt: earliest([
+      changesAt,
+      doses.changesAt,
+      awaitsUpdate ? null : updateDueFrom,
+      facts.hasOpenCycle ? midnight : null,
+    ]),
   };
 }

@@ -1,30 +1,32 @@
-import { getDashboard } from '@ivf/contract/status';
-import type { Level } from '@ivf/domain/status/concern';
+import type { PatientStatus } from '@ivf/domain/status/status';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
-import { useList } from '../../data/queries';
 import { Stack } from '../../ui/layout';
 import { Empty, LoadState } from '../../ui/Screen';
 import { radius, space, useColours, useWidth } from '../../ui/theme';
+import type { Filters } from './filters';
 import { ColumnHeadings, StatusRow } from './StatusRow';
 import { useSteadyRows } from './useSteadyRows';
 
 interface Props {
-  level: Level | undefined;
+  query: UseInfiniteQueryResult<PatientStatus[]>;
+  filters: Filters;
   openId: string | null;
   onOpen: (patientId: string) => void;
 }
 
-export function StatusList({ level, openId, onOpen }: Props): ReactNode {
-  const query = useList(getDashboard, { query: { level } });
+export function StatusList({ query, filters, openId, onOpen }: Props): ReactNode {
   const [rows, pointing] = useSteadyRows(query.data);
   const tabular = useWidth() !== 'phone' && openId === null;
-  const nobody = level
+  const { level, ...others } = filters;
+  const unfiltered = level
     ? `Nobody is ${level}.`
     : 'No patients yet. They appear here once the manager invites them.';
+  const nobody = Object.values(others).some(Boolean) ? 'No patient matches.' : unfiltered;
 
   return (
-    <Stack grow {...pointing}>
+    <Stack grow id="patient-rows" {...pointing}>
       <LoadState query={query} />
       <FlatList
         data={rows}

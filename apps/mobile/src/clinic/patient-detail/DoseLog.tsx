@@ -1,13 +1,15 @@
-import type { DoseLog as Log, LogFlag } from '@ivf/domain/doses/records';
+import type { Dose, DoseLog as Log, LogFlag } from '@ivf/domain/doses/records';
 import { isOnPlan } from '@ivf/domain/doses/standing';
 import { stateAt } from '@ivf/domain/doses/state';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../ui/Button';
 import { type Formats, useFormats } from '../../ui/formats';
 import { Line, Section, Stack } from '../../ui/layout';
 import { Badge } from '../../ui/notices';
 import { Empty } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { type Chart, inCycle } from './chart';
+import { PhonedDoseSheet } from './PhonedDoseSheet';
 
 const STATES = {
   due: { word: 'Due', tone: 'accent' },
@@ -23,6 +25,7 @@ const FLAGS: Record<LogFlag, string> = {
   outdated: 'her screen showed an outdated amount',
   withdrawn: 'the dose had been withdrawn',
   after_stop: 'after the stop',
+  by_phone: 'reported by phone',
 };
 
 function told({ state, loggedAt, receivedAt, skipReason, flags }: Log, formats: Formats): string {
@@ -40,33 +43,48 @@ function told({ state, loggedAt, receivedAt, skipReason, flags }: Log, formats: 
 
 export function DoseLog(chart: Chart): ReactNode {
   const formats = useFormats();
+  const [phoned, setPhoned] = useState<Dose | null>(null);
   const doses = inCycle(chart, chart.plan.doses)
     .filter((dose) => dose.logs.length > 0 || (isOnPlan(dose) && dose.date <= chart.today))
     .reverse();
   return (
-    <Section title="Dose log">
-      {doses.length === 0 && <Empty text="No doses have been due yet." />}
-      {doses.map((dose) => (
-        <Line key={dose.id}>
-          <Stack gap="none" grow>
-            <Text
-              size="small"
-              strong
-            >{`${formats.moment(dose.scheduledAt)} · ${dose.name} ${formats.amount(dose)}`}</Text>
-            {dose.timingWarning && (
-              <Hint strong colour="amber">{`${dose.minutesOutside} min outside the window`}</Hint>
+    <>
+      <Section title="Dose log">
+        {doses.length === 0 && <Empty text="No doses have been due yet." />}
+        {doses.map((dose) => (
+          <Line key={dose.id}>
+            <Stack gap="none" grow>
+              <Text
+                size="small"
+                strong
+              >{`${formats.moment(dose.scheduledAt)} · ${dose.name} ${formats.amount(dose)}`}</Text>
+              {dose.timingWarning && (
+                <Hint strong colour="amber">{`${dose.minutesOutside} min outside the window`}</Hint>
+              )}
+              {dose.logs.map((log) => (
+                <Hint key={log.clientId}>{told(log, formats)}</Hint>
+              ))}
+            </Stack>
+            {chart.editable &&
+              (dose.logState !== 'taken' ||
+                dose.timingWarning ||
+                dose.logs.at(-1)?.flags.includes('by_phone')) && (
+                <Button
+                  kind="quiet"
+                  label="By phone"
+                  spoken={`By phone: ${dose.name}, ${formats.moment(dose.scheduledAt)}`}
+                  onPress={() => setPhoned(dose)}
+                />
+              )}
+            {isOnPlan(dose) ? (
+              <Badge {...STATES[stateAt(dose, chart.now)]} />
+            ) : (
+              <Hint>Withdrawn</Hint>
             )}
-            {dose.logs.map((log) => (
-              <Hint key={log.clientId}>{told(log, formats)}</Hint>
-            ))}
-          </Stack>
-          {isOnPlan(dose) ? (
-            <Badge {...STATES[stateAt(dose, chart.now)]} />
-          ) : (
-            <Hint>Withdrawn</Hint>
-          )}
-        </Line>
-      ))}
-    </Section>
+          </Line>
+        ))}
+      </Section>
+      {phoned && <PhonedDoseSheet dose={phoned} onClose={() => setPhoned(null)} />}
+    </>
   );
 }

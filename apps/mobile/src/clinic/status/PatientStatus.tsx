@@ -10,6 +10,8 @@ import { Banner } from '../../ui/notices';
 import { LoadState } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { AlertList } from '../alerts/AlertList';
+import { WaitingUpdates } from '../updates/SentUpdates';
+import { AssignedNurse } from './AssignedNurse';
 import { LevelBadge } from './LevelBadge';
 import { OverrideSheet } from './OverrideSheet';
 import { adherenceText, Reasons } from './Reasons';
@@ -35,6 +37,7 @@ export function PatientStatus({ patientId }: { patientId: string }): ReactNode {
                 <Row grow wrap>
                   <LevelBadge level={status.level} />
                   <Hint>{`7-day adherence ${adherenceText(status)}`}</Hint>
+                  <AssignedNurse status={status} />
                 </Row>
                 {mayChange && (
                   <Row wrap style={{ maxWidth: '50%', justifyContent: 'flex-end' }}>
@@ -57,6 +60,7 @@ export function PatientStatus({ patientId }: { patientId: string }): ReactNode {
       )}
       {clear.error && <Banner tone="red" text={`Override not cleared. ${clear.error.message}`} />}
       <AlertList alerts={alerts.data ?? []} />
+      <WaitingUpdates patientId={patientId} />
       {status && overriding && (
         <OverrideSheet status={status} onClose={() => setOverriding(false)} />
       )}

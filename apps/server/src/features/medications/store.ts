@@ -6,6 +6,7 @@ import { dateAt, startOfDay } from '@ivf/domain/time/zones';
 import type { CallerWork, PatientRow, Work } from '../../platform/work';
 import { readDoses, saveDoses } from '../doses/store';
 import { ofPatient, ownerOf } from '../plans/owner';
+import { openDraft } from '../updates/draft';
 
 export async function changeMedication(
   work: Work,
@@ -20,11 +21,14 @@ export async function changeMedication(
   return { patient, medication };
 }
 
+/** The first write of every change to an order. She is told of any that a person makes. */
 export async function saveMedication(
-  { db, now }: Work,
+  work: Work | CallerWork,
   patient: PatientRow,
   medication: Medication,
 ): Promise<void> {
+  const { db, now } = work;
+  if ('caller' in work) await openDraft(work, patient.id);
   const openEnded =
     medication.status === 'active' && regimenOf(medication.schedule).endDate === null;
   const tomorrow = startOfDay(addDays(dateAt(now, patient.timezone), 1), patient.timezone);

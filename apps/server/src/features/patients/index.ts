@@ -1,24 +1,21 @@
 import { getPatient, listPatients, updatePatient } from '@ivf/contract/patients';
 import { freeText, id } from '@ivf/contract/values';
-import { fold } from '@ivf/domain/fold';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { type Feature, handle } from '../../platform/feature';
 import { changeIdentity } from './identity';
+import { matches } from './search';
 
 export const patients: Feature = {
   routes: [
     handle(listPatients, async ({ db, caller }, { query: { q = '', limit, cursor } }) => {
       const after = readCursor(cursor, z.tuple([freeText(2000), id]));
-      const words = fold(q).split(/[ ,]+/);
       const rows = await db
         .selectFrom('patients')
         .selectAll()
         .where('clinicId', '=', caller.clinicId)
-        .where((row) =>
-          row.and(words.map((word) => sql<boolean>`strpos(search_text, ${word}) > 0`)),
-        )
+        .where(matches(q))
         .$if(after !== undefined, (page) =>
           page.where(sql<boolean>`(search_text, id) > (${sql.join(after ?? [])})`),
         )

@@ -8,6 +8,7 @@ import { handle, handleTagged } from '../../platform/feature';
 import type { Work } from '../../platform/work';
 import { unreadByPatient } from '../chat/threads';
 import { type DoseFilter, readDoses, withState } from '../doses/store';
+import { waitingUpdates } from '../updates/store';
 import { ownerOf } from './owner';
 
 /** Row security leaves out the notes that the caller may not see. */
@@ -15,12 +16,13 @@ async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan
   const { db } = work;
   const { id: patientId, revision, clinicRevision, timezone } = await work.patient(id);
   const epoch = await readEpoch(db);
-  const [cycles, medications, doses, events, notes] = await Promise.all([
+  const [cycles, medications, doses, events, notes, updates] = await Promise.all([
     db.selectFrom('cycles').selectAll().where('patientId', '=', id).orderBy('startDate').execute(),
     db.selectFrom('medications').selectAll().where('patientId', '=', id).orderBy('name').execute(),
     readDoses(db, id, only),
     db.selectFrom('events').selectAll().where('patientId', '=', id).orderBy('at').execute(),
     db.selectFrom('notes').selectAll().where('patientId', '=', id).orderBy('createdAt').execute(),
+    waitingUpdates(db, [patientId]),
   ]);
   return {
     patientId,
@@ -33,6 +35,7 @@ async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan
     doses,
     events,
     notes,
+    updates,
   };
 }
 

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Db } from '../../platform/database/database';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { handle, type Services } from '../../platform/feature';
+import { matches } from '../patients/search';
 
 const rowKey = z.tuple([z.int().min(0).max(LEVELS.length), freeText(1000), id]);
 
@@ -20,6 +21,12 @@ export const dashboard = handle(getDashboard, async ({ db, caller }, { query }) 
     .orderBy('patientId')
     .limit(query.limit + 1);
   if (query.level) rows = rows.where('rank', '=', LEVELS.indexOf(query.level));
+  if (query.nurseId) rows = rows.where('nurseId', '=', query.nurseId);
+  if (query.awaitsUpdate) rows = rows.where(sql<boolean>`awaits_update`);
+  if (query.q) {
+    const hers = db.selectFrom('patients').select('id').where('clinicId', '=', caller.clinicId);
+    rows = rows.where('patientId', 'in', hers.where(matches(query.q)));
+  }
   if (after) rows = rows.where(sql`(rank, sort_name, patient_id)`, '>', sql`(${sql.join(after)})`);
 
   const [found, counts] = await Promise.all([rows.execute(), levelCounts(db, caller.clinicId)]);

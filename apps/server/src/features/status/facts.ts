@@ -5,20 +5,26 @@ import { type FlaggedLog, offPlanConcerns } from '@ivf/domain/status/flags';
 import type { Facts } from '@ivf/domain/status/status';
 import type { Instant } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
+import { unconfirmedConcerns } from '@ivf/domain/updates/confirming';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { PatientRow, Work } from '../../platform/work';
 import { lostChangeConcerns } from '../backups/restored';
 import { answerConcerns } from '../questionnaires/concerns';
+import { waitingUpdates } from '../updates/store';
+import { readRound } from './round';
 
 /** All that her status follows from, in one batch of reads. */
-export async function readFacts({ db, now }: Work, patient: PatientRow): Promise<Facts> {
+export async function readFacts(work: Work, patient: PatientRow): Promise<Facts> {
+  const { db, now } = work;
   const { id: patientId, displayName, phone, lastActivityAt, joinedAt, timezone } = patient;
-  const [doses, flagged, answers, lost, cycles] = await Promise.all([
+  const [doses, flagged, answers, lost, updates, round, cycles] = await Promise.all([
     watchedDoses(db, patientId, now),
     flaggedLogs(db, patientId),
     answerConcerns(db, patient),
     lostChangeConcerns(db, patientId),
+    waitingUpdates(db, [patientId]),
+    readRound(work, patient),
     db
       .selectFrom('cycles')
       .select(['startDate', 'closedAs'])
@@ -33,13 +39,20 @@ export async function readFacts({ db, now }: Work, patient: PatientRow): Promise
       displayName,
       phone,
       lastActivityAt,
+      nurseId: round.nurseId,
       cycleDay: cycle && cycleDay(cycle, today),
     },
     zone: timezone,
     joinedAt,
     hasOpenCycle: cycle !== null,
+    updateDueFrom: cycle && round.updateDueFrom,
     doses,
-    concerns: [...offPlanConcerns(flagged), ...answers, ...lost],
+    concerns: [
+      ...offPlanConcerns(flagged),
+      ...answers,
+      ...lost,
+      ...unconfirmedConcerns(updates, now),
+    ],
   };
 }
 

@@ -7,6 +7,7 @@ import type { CallerWork } from '../../platform/work';
 import { callerName } from './caller-name';
 import { dashboard, foldCounts } from './dashboard';
 import { refreshStatus, sweepStatuses } from './refresh';
+import { assign } from './round';
 import { statusSchema } from './tables';
 
 async function override(
@@ -33,6 +34,7 @@ export const status: Feature = {
   migrations: [statusSchema],
   routes: [
     dashboard,
+    assign,
     handle(getStatus, async (work, { params }) => {
       const patient = await work.patient(params.id);
       const stored = await work.db

@@ -20,7 +20,10 @@ declare module '../../platform/database/tables' {
       /** The place of her `sortLevel` in `LEVELS`. */
       rank: number;
       sortName: Generated<string>;
+      nurseId: Generated<string | null>;
+      awaitsUpdate: Generated<boolean>;
     };
+    assignedNurses: OfPatient & { nurseId: string | null };
     statusCounts: Tally;
     statusCountChanges: Tally;
   }
@@ -36,11 +39,22 @@ export const statusSchema: Migration = {
       decisions jsonb not null,
       check_at timestamptz,
       rank smallint not null,
-      sort_name text not null generated always as (lower(status->>'displayName')) stored
+      sort_name text not null generated always as (lower(status->>'displayName')) stored,
+      nurse_id uuid generated always as ((status->>'nurseId')::uuid) stored,
+      awaits_update boolean generated always as ((status->'awaitsUpdate')::boolean) stored
     );
     create index on statuses (check_at) where check_at is not null;
     create index on statuses (clinic_id, rank, sort_name, patient_id);
+    create index on statuses (nurse_id, rank, sort_name, patient_id) where nurse_id is not null;
+    create index on statuses (clinic_id, rank, sort_name, patient_id) where awaits_update;
     ${protect('statuses', { select: IS_STAFF })}
+
+    create table assigned_nurses (
+      patient_id uuid primary key references patients on delete cascade,
+      clinic_id uuid not null,
+      nurse_id uuid references users
+    );
+    ${protect('assigned_nurses', { select: IS_STAFF, insert: IS_STAFF, update: IS_STAFF })}
 
     create table status_counts (
       clinic_id uuid not null,

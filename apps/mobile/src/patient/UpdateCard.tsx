@@ -1,0 +1,150 @@
+import type { Plan } from '@ivf/domain/plans/records';
+import { isWaiting, openChanges } from '@ivf/domain/updates/confirming';
+import type { Change } from '@ivf/domain/updates/records';
+import { catalogue } from '@ivf/domain/wording';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useConnection } from '../data/session';
+import { useNow } from '../data/useNow';
+import { Button } from '../ui/Button';
+import { useFormats } from '../ui/formats';
+import { useWording } from '../ui/language';
+import { Stack } from '../ui/layout';
+import { Banner } from '../ui/notices';
+import { Hint, Text } from '../ui/Text';
+import { radius, space, useColours } from '../ui/theme';
+import { useChangeText } from '../ui/useChangeText';
+import { patientWording } from './wording';
+
+const updateWording = catalogue({
+  en: {
+    changed: 'Your plan has changed',
+    update: 'Your update from the clinic',
+    noChange: 'No change to your medication.',
+    nextVisit: 'Next visit',
+    confirm: 'I have read this',
+  },
+  es: {
+    changed: 'Tu plan ha cambiado',
+    update: 'Actualización de tu clínica',
+    noChange: 'Tu medicación no cambia.',
+    nextVisit: 'Próxima visita',
+    confirm: 'Lo he leído',
+  },
+});
+
+/** A tap that was meant for what she had read must not confirm what has just arrived. */
+const READING_MS = 1000;
+
+function Item({
+  title,
+  text,
+  hints,
+}: {
+  title: string;
+  text: string;
+  hints: unknown[];
+}): ReactNode {
+  const hint = hints.filter((one) => typeof one === 'string').join('\n');
+  return (
+    <Stack gap="none">
+      <Text strong>{title}</Text>
+      <Text size="heading" strong={false}>
+        {text}
+      </Text>
+      {hint !== '' && <Hint>{hint}</Hint>}
+    </Stack>
+  );
+}
+
+/** What her clinic has told her, above all else on Today until she confirms it. */
+export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
+  const [words, { notStored }] = [useWording(updateWording), useWording(patientWording)];
+  const [formats, colours, now, { write }] = [
+    useFormats('own'),
+    useColours(),
+    useNow(),
+    useConnection(),
+  ];
+  const textOf = useChangeText(formats, now);
+  const waiting = plan.updates.filter((update) => isWaiting(update, now));
+  const newest = waiting.at(-1)?.id;
+  const [readable, setReadable] = useState(newest);
+  const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReadable(newest), READING_MS);
+    return () => clearTimeout(timer);
+  }, [newest]);
+  if (waiting.length === 0) return null;
+
+  const changes = waiting.flatMap((update) => openChanges(update, now));
+  const visits = plan.events.filter(
+    ({ id, status }) => status === 'scheduled' && waiting.some(({ visitId }) => visitId === id),
+  );
+  const instructionsOf = ({ kind, medicationId }: Change): string | null | undefined =>
+    ['start', 'details', 'trigger'].includes(kind)
+      ? plan.medications.find(({ id }) => id === medicationId)?.instructions
+      : null;
+
+  async function confirm(): Promise<void> {
+    const stored = await Promise.allSettled(
+      waiting.map(({ id }) => write('confirm', { params: { id } })),
+    );
+    setFailed(stored.some(({ status }) => status === 'rejected'));
+  }
+
+  return (
+    <Stack
+      gap="l"
+      aria-live="polite"
+      style={{
+        padding: space.l,
+        borderRadius: radius.surface,
+        borderWidth: 2,
+        borderColor: colours.accent,
+        backgroundColor: colours.surface,
+      }}
+    >
+      <Text role="heading" aria-level={2} size="heading" colour="accent">
+        {changes.length > 0 ? words.changed : words.update}
+      </Text>
+      {waiting.every((update) => update.changes.length === 0) && <Text>{words.noChange}</Text>}
+      {changes.map((change, index) => (
+        <Item
+          key={index}
+          {...textOf(change)}
+          hints={[
+            !['stop', 'trigger'].includes(change.kind) &&
+              change.dose &&
+              formats.moment(change.dose.at),
+            instructionsOf(change),
+          ]}
+        />
+      ))}
+      {visits.map(({ id, at, title, preparation }) => (
+        <Item
+          key={id}
+          title={words.nextVisit}
+          text={formats.moment(at)}
+          hints={[title, preparation]}
+        />
+      ))}
+      {waiting.map(
+        ({ id, message, authorName }) =>
+          message !== null && (
+            <Stack key={id} gap="none">
+              <Text strong>{authorName}</Text>
+              <Text>{message}</Text>
+            </Stack>
+          ),
+      )}
+      {failed && <Banner tone="red" text={notStored} />}
+      <Button
+        kind="main"
+        icon="done"
+        label={words.confirm}
+        busy={readable !== newest}
+        onPress={confirm}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,103 @@
+import { addDays } from '@ivf/domain/time/dates';
+import type { Instant } from '@ivf/domain/time/instants';
+import { wallClock } from '@ivf/domain/time/zones';
+import type { Change } from '@ivf/domain/updates/records';
+import { stopNotice } from '@ivf/domain/updates/notice';
+import { catalogue } from '@ivf/domain/wording';
+import type { Formats } from './formats';
+import { useWording } from './language';
+
+const changeWording = catalogue({
+  en: {
+    today: 'today',
+    tonight: 'tonight',
+    tomorrow: 'tomorrow',
+    on: (date: string) => date,
+    from: (day: string) => `from ${day}`,
+    between: (day: string, last: string) => `from ${day} through ${last}`,
+    once: (day: string) => `${day} only`,
+    onlyAt: (times: string) => `, at ${times} only`,
+    stop: 'Do not take any more.',
+    start: (amount: string, when: string) => `New: ${amount} ${when}`,
+    extra: (amount: string, when: string) => `Added: ${amount} ${when}`,
+    hold: (when: string) => `No dose ${when}`,
+    end: (when: string) => `No more doses ${when}`,
+    details: (when: string) => `New instructions ${when}`,
+    replaces: (name: string, when: string) => `Replaces ${name} ${when}`,
+    trigger: (amount: string, when: string) => `Trigger: ${amount}, ${when}`,
+  },
+  es: {
+    today: 'hoy',
+    tonight: 'esta noche',
+    tomorrow: 'mañana',
+    on: (date) => `el ${date}`,
+    from: (day) => `desde ${day}`,
+    between: (day, last) => `desde ${day} hasta ${last}, inclusive`,
+    once: (day) => `solo ${day}`,
+    onlyAt: (times) => `, solo a las ${times}`,
+    stop: 'No lo tomes más.',
+    start: (amount, when) => `Nuevo: ${amount} ${when}`,
+    extra: (amount, when) => `Se añade: ${amount} ${when}`,
+    hold: (when) => `Sin dosis ${when}`,
+    end: (when) => `No hay más dosis ${when}`,
+    details: (when) => `Nuevas instrucciones ${when}`,
+    replaces: (name, when) => `Sustituye a ${name} ${when}`,
+    trigger: (amount, when) => `Inyección de disparo: ${amount}, ${when}`,
+  },
+});
+
+const EVENING = '17:00';
+
+/** A change in the words that she reads, which are also what staff say to her on the phone. */
+export function useChangeText(
+  formats: Formats,
+  now: Instant,
+): (change: Change) => { title: string; text: string } {
+  const [words, stopped] = [useWording(changeWording), useWording(stopNotice)];
+  const today = wallClock(now, formats.zone).date;
+
+  function dayOf(at: Instant): string {
+    const { date, time } = wallClock(at, formats.zone);
+    if (date === today) return time < EVENING ? words.today : words.tonight;
+    return date === addDays(today, 1) ? words.tomorrow : words.on(formats.date(date));
+  }
+
+  function spanOf({ until, onlyAt }: Change, first: Instant): string {
+    const times = onlyAt.length > 0 ? words.onlyAt(onlyAt.map(formats.time).join(', ')) : '';
+    if (until === null) return words.from(dayOf(first)) + times;
+    return (
+      (until === first ? words.once(dayOf(first)) : words.between(dayOf(first), dayOf(until))) +
+      times
+    );
+  }
+
+  function textOf(change: Change): string {
+    const { kind, dose, was, formerName } = change;
+    if (kind === 'stop' || !dose) return words.stop;
+    const [amount, when] = [formats.amount(dose), spanOf(change, dose.at)];
+    switch (kind) {
+      case 'amount': {
+        if (!was || formats.amount(was) === amount) return `${amount} ${when}`;
+        const old = formats.amount(was.unit === dose.unit ? { ...was, unit: '' } : was).trim();
+        return `${old} → ${amount} ${when}`;
+      }
+      case 'time':
+        return `${formats.time(was?.at ?? dose.at)} → ${formats.time(dose.at)} ${spanOf({ ...change, onlyAt: [] }, dose.at)}`;
+      case 'trigger':
+        return words.trigger(amount, formats.moment(dose.at));
+      case 'details':
+        return formerName === null ? words.details(when) : words.replaces(formerName, when);
+      case 'start':
+      case 'extra':
+        return words[kind](amount, when);
+      case 'hold':
+      case 'end':
+        return words[kind](when);
+    }
+  }
+
+  return (change) => ({
+    title: change.kind === 'stop' ? stopped(change.name) : change.name,
+    text: textOf(change),
+  });
+}

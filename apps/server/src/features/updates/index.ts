@@ -1,0 +1,67 @@
+import { confirmByPhone, confirmUpdate, listUpdates } from '@ivf/contract/updates';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../platform/database/pages';
+import { type Feature, handle } from '../../platform/feature';
+import { missing } from '../../platform/refusal';
+import type { CallerWork } from '../../platform/work';
+import { callerName } from '../status/caller-name';
+import { sendDraft } from './send';
+import { updateSchema } from './tables';
+
+const LAST_REVISION = 2 ** 31 - 1;
+
+/** One that is already closed stays as it was, so a confirmation can safely be sent twice. */
+async function confirm(
+  work: CallerWork,
+  id: string,
+  closedAs: 'app' | 'phone',
+): Promise<undefined> {
+  const { db, now } = work;
+  const { patientId } = await db
+    .selectFrom('updates')
+    .select('patientId')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(missing);
+  await work.changePlan(patientId);
+  const recordedByName = closedAs === 'phone' ? await callerName(work) : null;
+  await db
+    .updateTable('updates')
+    .set({ closedAs, closedAt: now, recordedByName })
+    .where('id', '=', id)
+    .where('closedAs', 'is', null)
+    .execute();
+  if (closedAs === 'app') {
+    await db
+      .updateTable('patients')
+      .set({ lastActivityAt: now })
+      .where('id', '=', patientId)
+      .execute();
+  }
+  return undefined;
+}
+
+export const updates: Feature = {
+  migrations: [updateSchema],
+  onPatientChange: sendDraft,
+  routes: [
+    handle(confirmUpdate, (work, { params }) => confirm(work, params.id, 'app')),
+    handle(confirmByPhone, (work, { params }) => confirm(work, params.id, 'phone')),
+
+    handle(listUpdates, async (work, { params, query: { limit, cursor } }) => {
+      const patient = await work.patient(params.id);
+      const rows = await work.db
+        .selectFrom('updates')
+        .selectAll()
+        .where('patientId', '=', patient.id)
+        .where('revision', '<', readCursor(cursor, z.int32()) ?? LAST_REVISION)
+        .orderBy('revision', 'desc')
+        .limit(limit + 1)
+        .execute();
+      const tracked = rows.map((row) => ({
+        ...row,
+        reached: row.closedAs === 'app' || row.closedAs === 'log',
+      }));
+      return toPage(tracked, limit, ({ revision }) => revision);
+    }),
+  ],
+};

@@ -1,0 +1,179 @@
+import { currentTerms } from '../doses/outcome';
+import type { PlanDose } from '../doses/records';
+import { isLogged, isOver } from '../doses/standing';
+import type { Moment } from '../orders/generate';
+import type { Medication } from '../orders/records';
+import { isFinished, regimenOf } from '../orders/schedule';
+import { dateAt, wallClock } from '../time/zones';
+import { type Change, CHANGE_KINDS, type ChangeKind } from './records';
+
+/** Her medications at one moment, with at least their doses that are not over, in order of time. */
+export interface Orders {
+  medications: readonly Medication[];
+  doses: readonly PlanDose[];
+}
+
+interface Course {
+  medication: Medication;
+  /** Those that she has still to take. */
+  doses: PlanDose[];
+}
+
+function courseOf(medication: Medication, { doses }: Orders, { now }: Moment): Course {
+  const ahead = (dose: PlanDose): boolean =>
+    dose.withdrawnAt === null && !isLogged(dose) && !isOver(dose, now);
+  return {
+    medication,
+    doses: doses.filter((one) => one.medicationId === medication.id && ahead(one)),
+  };
+}
+
+function shown(dose: PlanDose | undefined): Change['dose'] {
+  if (!dose) return null;
+  const { dose: amount, unit, draw, drawUnit, scheduledAt: at } = currentTerms(dose);
+  return { dose: amount, unit, draw, drawUnit, at };
+}
+
+const amountOf = (dose: PlanDose): string =>
+  [dose.dose, dose.unit, dose.draw, dose.drawUnit].join();
+
+function detailsOf(order: Medication): string {
+  const { name, route, method, windowMin, critical, instructions, ifMissed } = order;
+  return JSON.stringify([name, route, method, windowMin, critical, instructions, ifMissed]);
+}
+
+function changeOf(kind: ChangeKind, medication: Medication, first?: PlanDose): Change {
+  const { id: medicationId, name, version } = medication;
+  return {
+    kind,
+    medicationId,
+    name,
+    formerName: null,
+    version,
+    dose: shown(first),
+    was: null,
+    until: null,
+    onlyAt: [],
+  };
+}
+
+/** One change for each set of doses that are affected in the same way. */
+function spans(
+  kind: ChangeKind,
+  { medication, doses: all }: Course,
+  how: (dose: PlanDose) => string | false,
+  { zone }: Moment,
+  before?: Map<string, PlanDose>,
+): Change[] {
+  const ways = [...new Set(all.map(how))].filter((way) => way !== false);
+  return ways.flatMap((way) => {
+    const affected = all.filter((dose) => how(dose) === way);
+    const [first, last] = [affected[0], affected.at(-1)];
+    if (!first || !last) return [];
+    const timeOf = (dose: PlanDose): string => wallClock(dose.scheduledAt, zone).time;
+    const between = all.slice(all.indexOf(first), all.indexOf(last));
+    const times = affected.filter(
+      (dose) => affected.find((one) => timeOf(one) === timeOf(dose)) === dose,
+    );
+    const partial = between.some((dose) => !times.some((one) => timeOf(one) === timeOf(dose)));
+    return {
+      ...changeOf(kind, medication, first),
+      was: shown(before?.get(first.id)),
+      until: all.some(({ date }) => date > last.date) ? last.scheduledAt : null,
+      onlyAt: partial ? times.map(({ scheduledAt }) => scheduledAt) : [],
+    };
+  });
+}
+
+/** Numbers each unbroken run of days that have such a dose, so that two holds are not told as one. */
+function runs(
+  doses: PlanDose[],
+  applies: (dose: PlanDose) => boolean,
+): (dose: PlanDose) => string | false {
+  const days = new Set(doses.filter(applies).map(({ date }) => date));
+  const others = doses.map(({ date }) => date).filter((date) => !days.has(date));
+  return (dose) => applies(dose) && String(others.filter((date) => date < dose.date).length);
+}
+
+function editsOf(old: Course, course: Course, moment: Moment): Change[] {
+  const { medication, doses } = course;
+  const [before, after] = [old, course].map(
+    (one) => new Map(one.doses.map((dose) => [dose.id, dose])),
+  ) as [Map<string, PlanDose>, Map<string, PlanDose>];
+  const differs = (aspect: (dose: PlanDose) => string) => (dose: PlanDose) => {
+    const was = before.get(dose.id);
+    return was !== undefined && aspect(was) !== aspect(dose) && `${aspect(was)} ${aspect(dose)}`;
+  };
+  const timeOf = (dose: PlanDose): string => wallClock(dose.scheduledAt, moment.zone).time;
+  const formerName = old.medication.name === medication.name ? null : old.medication.name;
+  const edits = [
+    ...spans('amount', course, differs(amountOf), moment, before),
+    ...spans('time', course, differs(timeOf), moment, before),
+    ...(doses[0] && detailsOf(old.medication) !== detailsOf(medication)
+      ? [{ ...changeOf('details', medication, doses[0]), formerName }]
+      : []),
+  ];
+
+  const [was, is] = [regimenOf(old.medication.schedule), regimenOf(medication.schedule)];
+  if (was.startDate !== is.startDate && was.startDate === old.doses[0]?.date && doses[0]) {
+    return [changeOf('start', medication, doses[0]), ...edits];
+  }
+
+  // An order with no end has doses only so far ahead, and where that falls is no news.
+  const lastOf = ({ doses: all }: Course): string => all.at(-1)?.date ?? '';
+  const isGone = (dose: PlanDose): boolean =>
+    !after.has(dose.id) && (is.endDate !== null || dose.date <= lastOf(course));
+  const isAdded = (dose: PlanDose): boolean =>
+    !before.has(dose.id) && (was.endDate !== null || dose.date <= lastOf(old));
+  const ends = (dose: PlanDose): boolean => is.endDate !== null && dose.date > is.endDate;
+  const ended = old.doses.find(ends);
+  const kept = old.doses.filter((dose) => !ends(dose));
+  return [
+    ...edits,
+    ...spans('hold', { medication, doses: kept }, runs(kept, isGone), moment),
+    ...(ended ? [changeOf('end', medication, ended)] : []),
+    ...spans('extra', course, runs(doses, isAdded), moment),
+  ];
+}
+
+function changesOf(old: Course | undefined, course: Course, moment: Moment): Change[] {
+  const { medication, doses } = course;
+  if (medication.status === 'stopped') {
+    // Closing a cycle also stops courses that she finished long ago.
+    const finished = isFinished(medication.schedule, dateAt(moment.now, moment.zone));
+    return old?.medication.status === 'active' && !finished
+      ? [changeOf('stop', medication, old.doses[0])]
+      : [];
+  }
+  if (old?.medication.version === medication.version) return [];
+  const [first] = doses;
+  if (medication.schedule.at) {
+    return first ? [{ ...changeOf('trigger', medication, first), until: first.scheduledAt }] : [];
+  }
+  if (old) return editsOf(old, course, moment);
+  return first ? [changeOf('start', medication, first)] : [];
+}
+
+/** What she has to do differently, read from her doses, so that it holds for any kind of edit. */
+export function changesBetween(before: Orders, after: Orders, moment: Moment): Change[] {
+  const changes = after.medications.flatMap((medication) => {
+    const old = before.medications.find(({ id }) => id === medication.id);
+    return changesOf(
+      old && courseOf(old, before, moment),
+      courseOf(medication, after, moment),
+      moment,
+    );
+  });
+  const triggers = changes.filter(({ kind }) => kind === 'trigger').map(({ name }) => name);
+  const wasTrigger = (id: string): boolean =>
+    before.medications.some((one) => one.id === id && one.schedule.at !== undefined);
+  return (
+    changes
+      // "Stopped" beside a new time for the same trigger would tell her not to take it.
+      .filter(
+        ({ kind, name, medicationId }) =>
+          !(kind === 'stop' && wasTrigger(medicationId) && triggers.includes(name)),
+      )
+      .sort((one, other) => CHANGE_KINDS.indexOf(one.kind) - CHANGE_KINDS.indexOf(other.kind))
+  );
+}

@@ -1,0 +1,149 @@
+import type { Dose } from '../doses/records';
+import type { Moment } from '../orders/generate';
+import type { OpeningHours } from '../people';
+import type { Concern } from '../status/concern';
+import { weekdayOf } from '../time/dates';
+import { addMinutes, DAY_MIN, earliest, HOUR_MIN, type Instant } from '../time/instants';
+import { dateAt, instantAt } from '../time/zones';
+import type { Change, ChangeKind, SentChange, Update } from './records';
+
+const BEFORE_CLOSING_MIN = 30;
+const LEAST_TIME_MIN = 15;
+
+/** What a dose's card shows in full. A log says nothing about a dose that is not there. */
+const SHOWN_BY_A_DOSE: ChangeKind[] = ['start', 'amount', 'extra'];
+
+const FOR_STAFF: Record<ChangeKind, string> = {
+  stop: 'stop',
+  trigger: 'trigger',
+  hold: 'hold',
+  end: 'earlier end',
+  amount: 'new amount',
+  time: 'new time',
+  start: 'start',
+  extra: 'added doses',
+  details: 'new instructions',
+};
+
+/** While there is still time, and somebody at the clinic, to phone her before this dose. */
+export function deadlineOf(
+  dose: Instant,
+  hours: OpeningHours | null,
+  { now, zone }: Moment,
+): Instant {
+  const date = dateAt(dose, zone);
+  const closes = hours?.[weekdayOf(date)]?.closes;
+  const beforeDose = addMinutes(dose, -HOUR_MIN);
+  const beforeClosing = closes
+    ? addMinutes(instantAt(date, closes, zone), -BEFORE_CLOSING_MIN)
+    : beforeDose;
+  const wanted = beforeClosing < beforeDose ? beforeClosing : beforeDose;
+  const soonest = addMinutes(now, LEAST_TIME_MIN);
+  return wanted < soonest ? soonest : wanted;
+}
+
+/** A dose that moved is affected from the earlier of its two times. */
+export function asSent(change: Change, hours: OpeningHours | null, moment: Moment): SentChange {
+  const first = earliest([change.dose?.at ?? null, change.was?.at ?? null]);
+  return { ...change, deadline: first && deadlineOf(first, hours, moment), settled: null };
+}
+
+/** A day after its last dose, there is nothing left that she could do differently. */
+function lapsesAt({ until }: Change): Instant | null {
+  return until && addMinutes(until, DAY_MIN);
+}
+
+export function openChanges({ changes, closedAs }: Update, now: Instant): SentChange[] {
+  const stands = (change: SentChange): boolean => now < (lapsesAt(change) ?? addMinutes(now, 1));
+  return closedAs ? [] : changes.filter((change) => change.settled === null && stands(change));
+}
+
+/** Whether Today shows it. */
+export function isWaiting(update: Update, now: Instant): boolean {
+  const { closedAs, changes, message, visitId } = update;
+  const saysMore = changes.length === 0 || message !== null || visitId !== null;
+  return closedAs === null && (saysMore || openChanges(update, now).length > 0);
+}
+
+function settle(
+  update: Update,
+  how: 'log' | 'replaced',
+  applies: (change: SentChange) => boolean,
+  now: Instant,
+): Update {
+  const settling = openChanges(update, now).filter(applies);
+  if (settling.length === 0) return update;
+  const changes = update.changes.map((one) =>
+    settling.includes(one) ? { ...one, settled: how } : one,
+  );
+  const after = { ...update, changes };
+  return isWaiting(after, now) ? after : { ...after, closedAs: how, closedAt: now };
+}
+
+/** A taken dose confirms the amount that her screen showed for it, and nothing else. */
+export function afterLog(update: Update, dose: Dose, now: Instant): Update {
+  const shows = ({ kind, medicationId, version, dose: told }: Change): boolean =>
+    SHOWN_BY_A_DOSE.includes(kind) &&
+    medicationId === dose.medicationId &&
+    version <= dose.version &&
+    told?.dose === dose.dose &&
+    told.unit === dose.unit;
+  return dose.logState === 'taken' ? settle(update, 'log', shows, now) : update;
+}
+
+function replaces(later: Change, older: Change): boolean {
+  if (later.kind === 'trigger' && older.kind === 'trigger' && later.name === older.name)
+    return true;
+  if (later.medicationId !== older.medicationId) return false;
+  if (later.kind === 'stop' || (later.kind === 'start' && older.kind === 'start')) return true;
+  if (!later.dose || !older.dose || later.onlyAt.length > 0) return false;
+  const covers =
+    later.dose.at <= older.dose.at &&
+    (later.until === null || (older.until !== null && older.until <= later.until));
+  const undone: Partial<Record<ChangeKind, ChangeKind[]>> = {
+    amount: ['amount', 'start'],
+    extra: ['hold', 'end'],
+    hold: ['extra'],
+    end: ['extra', 'end', 'hold', 'amount', 'time', 'start'],
+    details: older.formerName ? [] : ['details'],
+  };
+  if (later.kind === 'time') return older.kind === 'time' && later.was?.at === older.dose.at;
+  return covers && (undone[later.kind]?.includes(older.kind) ?? false);
+}
+
+/**
+ * An update that she has not confirmed, once a later one is out: she is never shown two amounts for
+ * one dose. A later afternoon update also takes the place of one that holds only words.
+ */
+export function afterLater(
+  update: Update,
+  later: readonly Change[],
+  isAfternoon: boolean,
+  now: Instant,
+): Update {
+  const after = settle(
+    update,
+    'replaced',
+    (older) => later.some((one) => replaces(one, older)),
+    now,
+  );
+  const stale = isAfternoon && after.closedAs === null && openChanges(after, now).length === 0;
+  return stale ? { ...after, closedAs: 'replaced', closedAt: now } : after;
+}
+
+export function unconfirmedConcerns(updates: readonly Update[], now: Instant): Concern[] {
+  return updates.flatMap((update) =>
+    openChanges(update, now).flatMap((change): Concern | [] =>
+      change.deadline === null
+        ? []
+        : {
+            level: 'amber',
+            reason: `Not confirmed: ${change.name} ${FOR_STAFF[change.kind]}`,
+            since: change.deadline,
+            until: lapsesAt(change),
+            alert: 'unconfirmed_change',
+            cause: `${update.id} ${change.medicationId} ${change.kind}`,
+          },
+    ),
+  );
+}

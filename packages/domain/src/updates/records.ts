@@ -1,0 +1,67 @@
+import type { Terms } from '../doses/records';
+import type { Instant } from '../time/instants';
+
+export const CHANGE_KINDS = [
+  'stop',
+  'trigger',
+  'hold',
+  'end',
+  'amount',
+  'time',
+  'start',
+  'extra',
+  'details',
+] as const;
+export type ChangeKind = (typeof CHANGE_KINDS)[number];
+
+export type Portion = Pick<Terms, 'dose' | 'unit' | 'draw' | 'drawUnit'>;
+
+/** One thing that she has to do differently. */
+export interface Change {
+  kind: ChangeKind;
+  medicationId: string;
+  name: string;
+  /** The drug that the order named before, if it named another. */
+  formerName: string | null;
+  /** The version of the order that made it. */
+  version: number;
+  /** The first dose that it affects, as it now is. Null for a stop that withdrew none. */
+  dose: (Portion & { at: Instant }) | null;
+  /** That dose as it was, for a new amount or time. */
+  was: (Portion & { at: Instant }) | null;
+  /** The last dose that it affects, unless it holds to the end of the order. */
+  until: Instant | null;
+  /** When it affects only some times of the day: a dose at each of them. */
+  onlyAt: Instant[];
+}
+
+export interface SentChange extends Change {
+  /** From then on the clinic has to phone her. */
+  deadline: Instant | null;
+  /** It needs no confirming: she logged the amount, or a later change took its place. */
+  settled: 'log' | 'replaced' | null;
+}
+
+export const CLOSINGS = ['app', 'phone', 'log', 'replaced'] as const;
+
+/** All that one act of the clinic told her. With no changes, it says "carry on". */
+export interface Update {
+  id: string;
+  publishedAt: Instant;
+  authorName: string;
+  changes: SentChange[];
+  message: string | null;
+  /** The visit that was booked with it. */
+  visitId: string | null;
+  /** How it stopped waiting for her, or null while it waits. */
+  closedAs: (typeof CLOSINGS)[number] | null;
+  closedAt: Instant | null;
+}
+
+/** An update as staff follow it. */
+export interface TrackedUpdate extends Update {
+  /** Some device of hers has fetched a plan that holds it. */
+  reached: boolean;
+  /** Who took her confirmation by phone. */
+  recordedByName: string | null;
+}
