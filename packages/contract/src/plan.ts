@@ -1,6 +1,8 @@
 import { ROLES, STAFF } from '@ivf/domain/people';
 import type { Plan } from '@ivf/domain/plans/records';
 import { z } from 'zod';
+import { suggestion } from './articles';
+import { assignment } from './assignments';
 import { clinicEvent, cycle, nurseNote } from './cycles';
 import { dose, planDose } from './doses';
 import { medication } from './medications';
@@ -19,6 +21,8 @@ const plan = z.object({
   doses: z.array(planDose),
   events: z.array(clinicEvent),
   notes: z.array(nurseNote),
+  assignments: z.array(assignment),
+  suggestions: z.array(suggestion),
   updates: z.array(update),
 }) satisfies z.ZodType<Plan>;
 

@@ -1,3 +1,4 @@
+import { submitResponse } from '@ivf/contract/assignments';
 import { reportHeldPlan } from '@ivf/contract/backups';
 import { sendMessage, sendReceipts, uploadAttachment } from '@ivf/contract/chat';
 import type { FileData } from '@ivf/contract/files';
@@ -7,6 +8,7 @@ import type { ParsedOf, Route } from '@ivf/contract/route';
 import { confirmUpdate } from '@ivf/contract/updates';
 import { withLog } from '@ivf/domain/doses/logging';
 import type { Plan } from '@ivf/domain/plans/records';
+import { withSubmission } from '@ivf/domain/questionnaires/responses';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Api } from './client';
 import { afterLog } from '@ivf/domain/updates/confirming';
@@ -62,6 +64,11 @@ export const WRITES = {
       ...plan,
       updates: plan.updates.filter(({ id }) => id !== params.id),
     }),
+  }),
+  answer: kind({
+    route: submitResponse,
+    lane: 'answers',
+    over: (plan, { params, body }, now) => withSubmission(plan, params.id, body, now),
   }),
   dismiss: kind({ route: dismissNotification, lane: 'answers' }),
 };

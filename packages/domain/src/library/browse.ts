@@ -1,7 +1,7 @@
 import { fold } from '../fold';
 import type { Plan } from '../plans/records';
 import type { PlainDate } from '../time/dates';
-import type { Article, Suggestion } from './records';
+import type { Article } from './records';
 
 /** Those that hold every word of the query, whatever its case and accents. */
 export function searchArticles(articles: readonly Article[], query: string): Article[] {
@@ -26,7 +26,7 @@ export function byCategory(articles: readonly Article[]): [string, Article[]][] 
 /** What her open cycles have pointed her to so far, the latest first. */
 export function suggestedArticles(
   articles: readonly Article[],
-  { cycles, suggestions }: Pick<Plan, 'cycles'> & { suggestions: Suggestion[] },
+  { cycles, suggestions }: Pick<Plan, 'cycles' | 'suggestions'>,
   today: PlainDate,
 ): Article[] {
   const open = new Set(cycles.filter(({ closedAs }) => !closedAs).map(({ id }) => id));

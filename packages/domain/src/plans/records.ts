@@ -1,5 +1,7 @@
 import type { PlanDose } from '../doses/records';
+import type { Suggestion } from '../library/records';
 import type { Medication } from '../orders/records';
+import type { Assignment } from '../questionnaires/records';
 import type { PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import type { Zone } from '../time/zones';
@@ -61,6 +63,10 @@ export interface Plan {
   doses: PlanDose[];
   events: ClinicEvent[];
   notes: NurseNote[];
+  /** By due date, withdrawn ones too. */
+  assignments: Assignment[];
+  /** By date. */
+  suggestions: Suggestion[];
   /** Those that she has not confirmed, oldest first. */
   updates: Update[];
 }

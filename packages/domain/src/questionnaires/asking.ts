@@ -9,9 +9,7 @@ export type Asked = Pick<Assignment, 'dueAt' | 'until'> & {
 };
 
 /** Those that are still put to her: not withdrawn, and in a cycle that is open. */
-export function liveAssignments(
-  plan: Pick<Plan, 'cycles'> & { assignments: Assignment[] },
-): Assignment[] {
+export function liveAssignments(plan: Pick<Plan, 'cycles' | 'assignments'>): Assignment[] {
   const open = new Set(plan.cycles.filter(({ closedAs }) => !closedAs).map(({ id }) => id));
   return plan.assignments.filter(({ cycleId, withdrawnAt }) => !withdrawnAt && open.has(cycleId));
 }

@@ -27,12 +27,12 @@ export function revisionOf(
 }
 
 /** The plan with this submission in it. One that it already holds changes nothing. */
-export function withSubmission<P extends Pick<Plan, 'timezone'> & { assignments: Assignment[] }>(
-  plan: P,
+export function withSubmission(
+  plan: Plan,
   questionnaireId: string,
   submission: Submission,
   now: Instant,
-): P {
+): Plan {
   const assignments = plan.assignments.map((one) => {
     const isNew =
       one.questionnaireId === questionnaireId &&

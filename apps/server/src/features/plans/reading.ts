@@ -9,6 +9,8 @@ import type { Work } from '../../platform/work';
 import { unreadByPatient } from '../chat/threads';
 import { type DoseFilter, readDoses, withState } from '../doses/store';
 import { waitingUpdates } from '../updates/store';
+import { readSuggestions } from '../library/suggest';
+import { readAssignments } from '../questionnaires/reading';
 import { ownerOf } from './owner';
 
 /** Row security leaves out the notes that the caller may not see. */
@@ -16,14 +18,27 @@ async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan
   const { db } = work;
   const { id: patientId, revision, clinicRevision, timezone } = await work.patient(id);
   const epoch = await readEpoch(db);
-  const [cycles, medications, doses, events, notes, updates] = await Promise.all([
-    db.selectFrom('cycles').selectAll().where('patientId', '=', id).orderBy('startDate').execute(),
-    db.selectFrom('medications').selectAll().where('patientId', '=', id).orderBy('name').execute(),
-    readDoses(db, id, only),
-    db.selectFrom('events').selectAll().where('patientId', '=', id).orderBy('at').execute(),
-    db.selectFrom('notes').selectAll().where('patientId', '=', id).orderBy('createdAt').execute(),
-    waitingUpdates(db, [patientId]),
-  ]);
+  const [cycles, medications, doses, events, notes, updates, assignments, suggestions] =
+    await Promise.all([
+      db
+        .selectFrom('cycles')
+        .selectAll()
+        .where('patientId', '=', id)
+        .orderBy('startDate')
+        .execute(),
+      db
+        .selectFrom('medications')
+        .selectAll()
+        .where('patientId', '=', id)
+        .orderBy('name')
+        .execute(),
+      readDoses(db, id, only),
+      db.selectFrom('events').selectAll().where('patientId', '=', id).orderBy('at').execute(),
+      db.selectFrom('notes').selectAll().where('patientId', '=', id).orderBy('createdAt').execute(),
+      waitingUpdates(db, [patientId]),
+      readAssignments(db, id),
+      readSuggestions(db, id),
+    ]);
   return {
     patientId,
     epoch,
@@ -36,6 +51,8 @@ async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan
     events,
     notes,
     updates,
+    assignments,
+    suggestions,
   };
 }
 
