@@ -1,6 +1,7 @@
 import { CLINICIANS } from '@ivf/domain/people';
 import { CYCLE_STATUSES, EVENT_KINDS, EVENT_STATUSES } from '@ivf/domain/plans/records';
 import { z } from 'zod';
+import { anchors } from './anchors';
 import { problem } from './problems';
 import { route } from './route';
 import { id, idParams, instant, optionalText, plainDate, text } from './values';
@@ -16,8 +17,10 @@ export const cycle = z.object({
   startDate: plainDate,
   closedAs: closedAs.nullable(),
   closedAt: instant.nullable(),
+  anchors,
+  followsCycleId: id.nullable(),
 });
-const cycleReply = cycle.extend({ status: z.enum(CYCLE_STATUSES) });
+export const cycleReply = cycle.extend({ status: z.enum(CYCLE_STATUSES) });
 
 export const clinicEvent = z.object({
   id,
@@ -29,6 +32,7 @@ export const clinicEvent = z.object({
   instructions: z.string().nullable(),
   preparation: z.string().nullable(),
   status: z.enum(EVENT_STATUSES),
+  estimated: z.boolean(),
 });
 
 export const nurseNote = z.object({
@@ -98,6 +102,7 @@ export const updateEvent = route({
   body: eventFields.extend({ status: z.enum(EVENT_STATUSES) }).partial(),
   reply: clinicEvent,
   repeatable: true,
+  problems: [cycleClosed],
 });
 
 export const createNote = route({

@@ -7,6 +7,7 @@ import { clinicEvent, cycle, nurseNote } from './cycles';
 import { dose, planDose } from './doses';
 import { medication } from './medications';
 import { route } from './route';
+import { trigger } from './triggers';
 import { update } from './updates';
 import { id, idParams, plainDate } from './values';
 
@@ -18,6 +19,7 @@ const plan = z.object({
   timezone: z.string(),
   cycles: z.array(cycle),
   medications: z.array(medication),
+  triggers: z.array(trigger),
   doses: z.array(planDose),
   events: z.array(clinicEvent),
   notes: z.array(nurseNote),

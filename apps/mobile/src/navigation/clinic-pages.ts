@@ -5,9 +5,12 @@ import { AuditScreen } from '../clinic/audit/AuditScreen';
 import { ThreadScreen } from '../clinic/inbox/PatientThread';
 import { InviteScreen } from '../clinic/patients/InviteScreen';
 import { DataRequestsScreen } from '../clinic/privacy/DataRequestsScreen';
+import { ProtocolScreen } from '../clinic/protocols/ProtocolScreen';
+import { ProtocolsScreen } from '../clinic/protocols/ProtocolsScreen';
 import { SignInPolicyScreen } from '../clinic/security/SignInPolicyScreen';
 import { StaffSecurityScreen } from '../clinic/security/StaffSecurityScreen';
 import { StaffScreen } from '../clinic/staff/StaffScreen';
+import { TriggersScreen } from '../clinic/triggers/TriggersScreen';
 import type { RootParams } from './routes';
 
 interface Page {
@@ -25,6 +28,25 @@ export const GROUPS = ['Care', 'People', 'Records', 'Settings'] as const;
 /** The hub's pages beyond its tabs. */
 const PAGES: Page[] = [
   { name: 'Thread', path: 'threads/:id', screen: ThreadScreen, who: STAFF },
+  {
+    name: 'Triggers',
+    path: 'triggers',
+    screen: TriggersScreen,
+    who: STAFF,
+    link: {
+      group: 'Care',
+      title: 'Triggers tonight',
+      about: 'Who injects when, and who has confirmed',
+    },
+  },
+  {
+    name: 'Protocols',
+    path: 'protocols',
+    screen: ProtocolsScreen,
+    who: STAFF,
+    link: { group: 'Care', title: 'Protocols', about: 'The plans that cycles start from' },
+  },
+  { name: 'Protocol', path: 'protocols/:id', screen: ProtocolScreen, who: STAFF },
   {
     name: 'OnCall',
     path: 'on-call',

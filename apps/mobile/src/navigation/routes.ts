@@ -35,6 +35,9 @@ export type RootParams = {
   DataRequests: undefined;
   Audit: { patientId?: string; actorId?: string } | undefined;
   OnCall: undefined;
+  Triggers: undefined;
+  Protocols: undefined;
+  Protocol: { id: string };
 };
 
 export function useGo(): NavigationProp<RootParams> {

@@ -1,27 +1,44 @@
 import { currentCycle, cycleDay } from '@ivf/domain/plans/cycles';
 import type { Plan } from '@ivf/domain/plans/records';
 import { timelineOf } from '@ivf/domain/plans/timeline';
+import { inOrder } from '@ivf/domain/protocols/anchors';
+import { phaseWording, stageOf } from '@ivf/domain/protocols/phases';
 import type { PlainDate } from '@ivf/domain/time/dates';
+import { latest } from '@ivf/domain/time/instants';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
 import { Row, Stack } from '../ui/layout';
 import { Hint, Text } from '../ui/Text';
 import { space, useColours } from '../ui/theme';
+import { estimateWording } from './estimates';
 import { patientWording } from './wording';
 
-/** The cycle day, and how far through the planned days she is. */
+/** Her phase and day, how far through the cycle she is, and its next key day. */
 export function CycleStrip({ plan, date }: { plan: Plan; date: PlainDate }): ReactNode {
   const [words, colours] = [useWording(patientWording), useColours()];
+  const [phases, estimates, formats] = [
+    useWording(phaseWording),
+    useWording(estimateWording),
+    useFormats(),
+  ];
   const cycle = currentCycle(plan.cycles, date);
   const day = cycle && cycleDay(cycle, date);
   if (!cycle || day === null) return null;
-  const lastDay = timelineOf(plan, cycle.id).at(-1)?.cycleDay ?? day;
+  const [stage, keyDays] = [stageOf(cycle, date), inOrder(cycle.anchors)];
+  const next = keyDays.find((one) => one.date > date);
+  const lastDate = latest(keyDays.map((one) => one.date));
+  const lastDay =
+    (lastDate ? cycleDay(cycle, lastDate) : timelineOf(plan, cycle.id).at(-1)?.cycleDay) ?? day;
+  const source = plan.cycles.find(({ id }) => id === cycle.followsCycleId);
+  const say = (what: string, when: string): string =>
+    next?.estimated ? estimates.around(what, when) : `${what}: ${when}`;
   return (
     <Stack gap="s">
-      <Row>
-        <Text strong>{words.cycleDay(day)}</Text>
-        <Hint>{cycle.name}</Hint>
+      <Row wrap>
+        <Text strong>{stage ? phases.stages[stage.phase](stage.days) : words.cycleDay(day)}</Text>
+        <Hint>{source ? `${cycle.name} · ${estimates.embryosFrom(source.name)}` : cycle.name}</Hint>
       </Row>
       <Row
         gap="none"
@@ -31,6 +48,7 @@ export function CycleStrip({ plan, date }: { plan: Plan; date: PlainDate }): Rea
         <View style={{ flex: day, height: space.xs, backgroundColor: colours.accent }} />
         <View style={{ flex: Math.max(0, lastDay - day) }} />
       </Row>
+      {next && <Hint>{say(phases.anchors[next.anchor], formats.date(next.date))}</Hint>}
     </Stack>
   );
 }

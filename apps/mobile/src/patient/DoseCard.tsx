@@ -1,10 +1,12 @@
 import type { Dose } from '@ivf/domain/doses/records';
+import { orderWording } from '@ivf/domain/orders/wording';
 import type { ReactNode } from 'react';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
 import { Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { radius, space, useColours } from '../ui/theme';
+import { useDrawText } from '../ui/useDrawText';
 import { patientWording } from './wording';
 
 /** The one filled thing on the screen, with the amount in the largest type. */
@@ -18,8 +20,9 @@ export function DoseCard({
   children?: ReactNode;
 }): ReactNode {
   const [words, formats, colours] = [useWording(patientWording), useFormats('own'), useColours()];
+  const [{ methods }, draw] = [useWording(orderWording), useDrawText()(dose)];
   const details = [
-    words.routes[dose.route],
+    dose.method ? methods[dose.method] : words.routes[dose.route],
     words.until(formats.time(dose.dueUntil)),
     formats.atClinic(dose.scheduledAt),
   ];
@@ -38,6 +41,11 @@ export function DoseCard({
         <Text size="title" colour="onAccent">
           {dose.name}
         </Text>
+        {draw !== null && (
+          <Text size="heading" colour="onAccent">
+            {draw}
+          </Text>
+        )}
         <Text colour="onAccent">{details.filter(Boolean).join(' · ')}</Text>
         {dose.critical && (
           <Text strong colour="onAccent">

@@ -1,6 +1,7 @@
 import { SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
 import { isLogged, isOnPlan, isOver } from '@ivf/domain/doses/standing';
 import { stateAt } from '@ivf/domain/doses/state';
+import { orderWording } from '@ivf/domain/orders/wording';
 import { addMinutes } from '@ivf/domain/time/instants';
 import { type ReactNode, useState } from 'react';
 import { type Logging, usePlan } from '../data/plan';
@@ -27,6 +28,7 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
     useNow(),
   ];
   const { plan, query } = usePlan();
+  const { ifMissed } = useWording(orderWording);
   const actions = useDoseActions(plan?.doses ?? []);
   const [sheet, setSheet] = useState<'skip' | 'earlier' | null>(null);
   const dose = plan?.doses.find((one) => one.id === route.params.id && isOnPlan(one));
@@ -51,6 +53,9 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
   return (
     <Screen title={words.states[state]} onBack={back}>
       {dose.timingWarning && <Banner tone="amber" text={words.outside(dose.minutesOutside)} />}
+      {state === 'missed' && !!medication?.ifMissed && (
+        <Banner text={`${ifMissed}: ${medication.ifMissed}`} />
+      )}
       {actions.prompts}
       <DoseCard dose={dose} lead={formats.moment(dose.scheduledAt)}>
         {state !== 'taken' && (
@@ -87,6 +92,7 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
           value={`${formats.time(addMinutes(dose.scheduledAt, -dose.windowMin))} – ${formats.time(dose.dueUntil)}`}
         />
         <Fact label={words.instructions} value={medication?.instructions} />
+        {state !== 'missed' && <Fact label={ifMissed} value={medication?.ifMissed} />}
       </Section>
       {sheet === 'skip' && <SkipSheet log={log} onClose={close} />}
       {sheet === 'earlier' && <EarlierSheet log={log} onClose={close} />}

@@ -1,3 +1,4 @@
+import { dateAt } from '@ivf/domain/time/zones';
 import type { ReactNode } from 'react';
 import { usePlan } from '../data/plan';
 import { type RootParams, useBack } from '../navigation/routes';
@@ -7,6 +8,7 @@ import { useWording } from '../ui/language';
 import { Section } from '../ui/layout';
 import { Banner } from '../ui/notices';
 import { LoadState, Screen } from '../ui/Screen';
+import { estimateWording } from './estimates';
 import { patientWording } from './wording';
 
 export function EventScreen({ route }: { route: { params: RootParams['Event'] } }): ReactNode {
@@ -15,6 +17,7 @@ export function EventScreen({ route }: { route: { params: RootParams['Event'] } 
     useFormats('own'),
     usePlan(),
   ];
+  const { estimate, mayMove } = useWording(estimateWording);
   const event = plan?.events.find(({ id }) => id === route.params.id);
   return (
     <Screen title={event?.title ?? words.kinds.appointment} onBack={useBack()}>
@@ -24,11 +27,20 @@ export function EventScreen({ route }: { route: { params: RootParams['Event'] } 
         <Section>
           <Fact
             label={words.when}
-            value={[formats.moment(event.at), formats.atClinic(event.at)]
-              .filter(Boolean)
-              .join(' · ')}
+            value={
+              event.estimated
+                ? `${formats.date(dateAt(event.at, formats.zone))}. ${mayMove}`
+                : [formats.moment(event.at), formats.atClinic(event.at)].filter(Boolean).join(' · ')
+            }
           />
-          <Fact label={words.status} value={words.eventStatuses[event.status]} />
+          <Fact
+            label={words.status}
+            value={
+              event.estimated && event.status === 'scheduled'
+                ? estimate
+                : words.eventStatuses[event.status]
+            }
+          />
           <Fact label={words.where} value={event.location} />
           <Fact label={words.preparation} value={event.preparation} />
           <Fact label={words.instructions} value={event.instructions} />

@@ -1,4 +1,6 @@
+import { currentCycle } from '@ivf/domain/plans/cycles';
 import { type TimelineDay, timelineOf } from '@ivf/domain/plans/timeline';
+import { expectedStage, phaseWording } from '@ivf/domain/protocols/phases';
 import { dateAt } from '@ivf/domain/time/zones';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
@@ -14,6 +16,7 @@ import { LoadState, Screen } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
+import { ExpectedTrigger } from './estimates';
 import { DayLines } from './lines';
 import { patientWording } from './wording';
 
@@ -36,6 +39,7 @@ export function TimelineScreen(): ReactNode {
     useNow(),
     usePlan(),
   ];
+  const { stages } = useWording(phaseWording);
   const [filter, setFilter] = useState<Filter>('all');
   const [noted, setNoted] = useState<TimelineDay | null>(null);
   const today = dateAt(now, plan?.timezone ?? formats.zone);
@@ -43,9 +47,11 @@ export function TimelineScreen(): ReactNode {
   const past = days.filter(({ date }) => date < today).length;
 
   function renderDay({ item: day }: { item: TimelineDay }): ReactNode {
+    const cycle = plan && currentCycle(plan.cycles, day.date);
+    const stage = cycle && expectedStage(cycle, day.date);
     const title = [
       day.date === today ? words.today : formats.date(day.date),
-      day.cycleDay && words.cycleDay(day.cycleDay),
+      stage ? stages[stage.phase](stage.days) : day.cycleDay && words.cycleDay(day.cycleDay),
     ];
     const note = day.notes.length > 0 && (
       <Button
@@ -58,6 +64,7 @@ export function TimelineScreen(): ReactNode {
     return (
       <Section title={title.filter(Boolean).join(' · ')} action={note}>
         <DayLines {...day} now={now} />
+        {plan && <ExpectedTrigger plan={plan} date={day.date} />}
       </Section>
     );
   }

@@ -21,6 +21,7 @@ import { CycleStrip } from './CycleStrip';
 import { DoseCard } from './DoseCard';
 import { DayLines } from './lines';
 import { Notices } from './Notices';
+import { TriggerCountdown } from './trigger/TriggerCountdown';
 import { UpdateCard } from './UpdateCard';
 import { useDoseActions } from './useDoseActions';
 import { patientWording } from './wording';
@@ -59,6 +60,7 @@ function Day({ plan }: { plan: Plan }): ReactNode {
         .map(({ id, name }) => (
           <Banner key={id} tone="red" text={words.callClinic(name, clinic.urgentPhone)} />
         ))}
+      <TriggerCountdown plan={plan} now={now} />
       {last?.timingWarning && <Banner tone="amber" text={words.outside(last.minutesOutside)} />}
       {last && lastAt && (
         <Banner

@@ -12,6 +12,7 @@ import { useWording } from '../ui/language';
 import { Line, Stack } from '../ui/layout';
 import { Badge } from '../ui/notices';
 import { Hint, Text } from '../ui/Text';
+import { Estimate, estimateWording, TIME_COLUMN } from './estimates';
 import { patientWording } from './wording';
 
 interface Day {
@@ -35,7 +36,7 @@ function Timed({
   const [own, atClinic] = [dateAt(at, formats.zone), formats.atClinic(at)];
   return (
     <>
-      <Stack gap="none" style={{ minWidth: 66 }}>
+      <Stack gap="none" style={{ minWidth: TIME_COLUMN }}>
         <Text size="small" strong>
           {formats.time(at)}
         </Text>
@@ -66,15 +67,23 @@ function DoseLine({ dose, date, now }: Day & { dose: Dose }): ReactNode {
 }
 
 function EventLine({ event, date }: Day & { event: ClinicEvent }): ReactNode {
-  const [words, go] = [useWording(patientWording), useGo()];
+  const [words, { mayMove }, go] = [
+    useWording(patientWording),
+    useWording(estimateWording),
+    useGo(),
+  ];
   return (
     <Line onPress={() => go.navigate('Event', { id: event.id })}>
-      <Timed
-        at={event.at}
-        date={date}
-        title={event.title}
-        detail={event.preparation ?? words.kinds[event.kind]}
-      />
+      {event.estimated ? (
+        <Estimate title={event.title} detail={mayMove} />
+      ) : (
+        <Timed
+          at={event.at}
+          date={date}
+          title={event.title}
+          detail={event.preparation ?? words.kinds[event.kind]}
+        />
+      )}
       <Icon name={event.status === 'done' ? 'done' : 'forward'} colour="muted" />
     </Line>
   );

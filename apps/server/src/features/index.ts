@@ -14,10 +14,12 @@ import { notifications } from './notifications';
 import { patients } from './patients';
 import { plans } from './plans';
 import { privacy } from './privacy';
+import { protocols } from './protocols';
 import { questionnaires } from './questionnaires';
 import { security } from './security';
 import { staff } from './staff';
 import { status } from './status';
+import { triggers } from './triggers';
 import { updates } from './updates';
 
 export const features: Feature[] = [
@@ -35,6 +37,8 @@ export const features: Feature[] = [
   monitoring,
   questionnaires,
   library,
+  protocols,
+  triggers,
   notifications,
   chat,
   // Before the status, which watches what she has not confirmed.

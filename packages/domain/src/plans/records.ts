@@ -1,10 +1,12 @@
 import type { PlanDose } from '../doses/records';
 import type { Suggestion } from '../library/records';
 import type { Medication } from '../orders/records';
+import type { Anchors } from '../protocols/anchors';
 import type { Assignment } from '../questionnaires/records';
 import type { PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import type { Zone } from '../time/zones';
+import type { Trigger } from '../triggers/records';
 import type { Update } from '../updates/records';
 
 export const CYCLE_STATUSES = ['planned', 'active', 'completed', 'cancelled'] as const;
@@ -18,6 +20,10 @@ export interface Cycle {
   /** Null while the cycle is open; planned or active then follows from the date. */
   closedAs: 'completed' | 'cancelled' | null;
   closedAt: Instant | null;
+  /** Its key days, from its protocol and its trigger. */
+  anchors: Anchors;
+  /** For a frozen transfer, the cycle that made its embryos. */
+  followsCycleId: string | null;
 }
 
 export const EVENT_KINDS = ['test', 'appointment', 'milestone'] as const;
@@ -34,6 +40,8 @@ export interface ClinicEvent {
   /** What she must do beforehand, such as fasting. */
   preparation: string | null;
   status: (typeof EVENT_STATUSES)[number];
+  /** It hangs on a key day that is not yet set, so its time is no booking. */
+  estimated: boolean;
 }
 
 export interface NurseNote {
@@ -59,6 +67,7 @@ export interface Plan {
   timezone: Zone;
   cycles: Cycle[];
   medications: Medication[];
+  triggers: Trigger[];
   /** By scheduled time, withdrawn ones too: a queued log must still find its dose. */
   doses: PlanDose[];
   events: ClinicEvent[];

@@ -35,6 +35,8 @@ export function todayOf(
       (event) =>
         open.has(event.cycleId) && event.status !== 'cancelled' && dateAt(event.at, zone) === day,
     );
+  const isTonight = (dose: PlanDose): boolean =>
+    dose.date === nextDate && dose.scheduledAt < morning;
   // One that she logs after midnight stays in sight, so that she can undo it.
   const lingers = (dose: PlanDose): boolean =>
     isLogged(dose)
@@ -46,9 +48,9 @@ export function todayOf(
       (dose) =>
         dose.date === date ||
         (dose.date === yesterday && lingers(dose)) ||
-        (dose.date < date && needsReview(dose, now)),
+        (!isTonight(dose) && needsReview(dose, now)),
     ),
-    tonight: doses.filter((dose) => dose.date === nextDate && dose.scheduledAt < morning),
+    tonight: doses.filter(isTonight),
     events: eventsOn(date),
     tomorrow: eventsOn(nextDate).find((event) => event.kind !== 'milestone') ?? null,
   };

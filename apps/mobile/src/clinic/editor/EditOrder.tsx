@@ -1,114 +1,103 @@
-import { staleVersion, updateMedication, versionChanges } from '@ivf/contract/medications';
+import { cautionsOf } from '@ivf/domain/orders/cautions';
 import type { Medication } from '@ivf/domain/orders/records';
-import { regimenOf } from '@ivf/domain/orders/schedule';
+import { dosingOf, regimenOf, scheduleOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { PlainDate } from '@ivf/domain/time/dates';
-import { amountText } from '@ivf/domain/typing/amounts';
 import type { ReactNode } from 'react';
-import { isProblem } from '../../data/errors';
-import { useAction } from '../../data/queries';
 import { useFormats } from '../../ui/formats';
 import { PickerField } from '../../ui/forms/PickerField';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import type { Chart } from '../patient-detail/chart';
+import { clearedBy } from './cautions';
 import { ClockChangeNote } from './ClockChangeNote';
+import { dosingText } from './describe';
 import { OrderFields } from './OrderFields';
-import { previewOf, type TypedOrder, typedOrder, withEnd } from './typed-order';
+import {
+  dosingAsTyped,
+  drugAsTyped,
+  type ParsedOrder,
+  parseOrder,
+  previewOf,
+  type TypedOrder,
+} from './typed-order';
+import { type Change, describeChange, LABELS, said, useSaveEdit } from './useSaveEdit';
 
-const LABELS: Record<string, string> = {
-  name: 'Drug',
-  rxcui: 'Drug code',
-  dose: 'Amount',
-  unit: 'Unit',
-  route: 'Route',
-  times: 'Times',
-  windowMin: 'Window',
-  startDate: 'Start',
-  endDate: 'End',
-  critical: 'Critical',
-  callToday: 'Call today',
-  instructions: 'Instructions',
-};
-
-const said = (value: unknown): string => [value as string | null].flat().join(', ') || 'none';
-
-function describe({ field, from, to }: { field: string; from: unknown; to: unknown }): string {
-  return `${LABELS[field] ?? field}: ${said(from)} → ${said(to)}`;
-}
-
-/** With the amount and times that hold today. */
-function asTyped(medication: Medication, today: PlainDate): TypedOrder {
-  const { name, rxcui, unit, route, windowMin, critical, callToday, instructions, schedule } =
-    medication;
-  const { startDate, endDate } = regimenOf(schedule);
-  const current = schedule.segments.find(({ to }) => to === null || to >= today);
-  const { dose, times } = regimenOf(current ? { segments: [current] } : schedule);
-  return {
-    name,
-    unit,
-    route,
-    critical,
-    callToday,
-    startDate,
-    rxcui: rxcui ?? '',
-    dose: amountText(dose),
-    times: times.join(', '),
-    windowMin: String(windowMin),
-    endDate: endDate ?? '',
-    untilStopped: endDate === null,
-    instructions: instructions ?? '',
-  };
-}
-
-export function EditOrder({
-  chart,
-  medication,
-  onClose,
-}: {
+interface Props {
   chart: Chart;
   medication: Medication;
   onClose: () => void;
-}): ReactNode {
-  const [update, formats] = [useAction(updateMedication), useFormats()];
-  const initial = asTyped(medication, chart.today);
+}
 
-  const form = useForm({ ...initial, from: chart.today }, async (values, confirm) => {
-    const [old, order] = [withEnd(initial), withEnd(values)].map((one): Record<string, unknown> =>
-      typedOrder.parse(one),
+/** With the amounts and times that hold today, and those that are planned as later changes. */
+function asTyped(medication: Medication, today: PlainDate): TypedOrder {
+  const { startDate, endDate } = regimenOf(medication.schedule);
+  const segments = segmentsFrom(medication.schedule, today);
+  const steps = segments
+    .slice(1)
+    .map((one) => ({ ...dosingAsTyped(dosingOf(one)), when: one.from }));
+  return {
+    ...drugAsTyped({ ...medication, ...regimenOf({ segments: segments.slice(0, 1) }) }, steps),
+    ...{ startDate, endDate: endDate ?? '', untilStopped: endDate === null },
+  };
+}
+
+function changesBetween(old: ParsedOrder, order: ParsedOrder): Change[] {
+  return (Object.keys(LABELS) as (keyof typeof LABELS)[])
+    .map((field) => ({ field, from: old[field], to: order[field] }))
+    .filter(({ from, to }) => said(from) !== said(to));
+}
+
+export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
+  const [save, formats, { today, plan }] = [useSaveEdit(medication), useFormats(), chart];
+  const initial = asTyped(medication, today);
+
+  const form = useForm({ ...initial, from: today }, async (values, confirm) => {
+    const [old, order] = [parseOrder(initial), parseOrder(values)];
+    const changes = changesBetween(old, order);
+    const later = values.from > today;
+    const { dose, doseAt, times, concentration } = order;
+    const steps = order.steps.filter(({ from }) => from > values.from);
+    const touches = (...fields: string[]): boolean =>
+      changes.some(({ field }) => fields.includes(field));
+    // Amounts are sent whole, so that she gets just what this form shows.
+    const redosed =
+      touches('dose', 'doseAt', 'times', 'unit') || said(old.steps) !== said(order.steps);
+    if (changes.length === 0 && !redosed) throw new Error('Nothing has been changed.');
+
+    const stepText = (step: (typeof steps)[number]): string =>
+      `${formats.date(step.from)}: ${dosingText(step, order.unit, formats)}`;
+    const dropped = old.steps.filter(
+      ({ from }) => from >= values.from && !steps.some((one) => one.from === from),
     );
-    const later = values.from > chart.today;
-    // An amount is always sent with a new unit, and with a date, where it may replace a planned change.
-    const sent = later || values.unit !== initial.unit ? ['dose'] : [];
-    const changes = Object.keys(LABELS)
-      .map((field) => ({ field, from: old?.[field], to: order?.[field] }))
-      .filter(({ field, from, to }) => said(from) !== said(to) || sent.includes(field));
-    if (changes.length === 0) throw new Error('Nothing has been changed.');
-    const body = updateMedication.body.parse({
-      ...Object.fromEntries(changes.map(({ field, to }) => [field, to])),
-      baseVersion: medication.version,
-      from: values.from,
-    });
+    const lines = [
+      ...changes.map(describeChange),
+      ...(redosed ? steps.map((step) => `Then, from ${stepText(step)}`) : []),
+      ...(redosed
+        ? dropped.map((step) => `This drops the change planned from ${stepText(step)}`)
+        : []),
+    ];
+    const cautions = cautionsOf(
+      { ...order, schedule: scheduleOf(order) },
+      plan.medications,
+      today,
+      medication,
+    );
     const title = `Change ${medication.name} from ${later ? formats.date(values.from) : 'now'}?`;
-    const planned = medication.schedule.segments
-      .slice(1)
-      .findLast(({ from }) => from > chart.today);
-    const lines = changes.map(describe);
-    if (planned && (body.dose !== undefined || body.times)) {
-      lines.push(`This overrides the change already planned from ${formats.date(planned.from)}.`);
-    }
+    if (
+      (redosed || touches('name', 'startDate', 'endDate')) &&
+      !(await clearedBy(confirm, cautions))
+    )
+      return;
     if (!(await confirm({ title, lines, yes: 'Confirm change' }))) return;
-    await update.mutateAsync({ params: { id: medication.id }, body }).catch((error: unknown) => {
-      if (!isProblem(error, staleVersion)) throw error;
-      const theirs = versionChanges.parse(error.problem.changes).map(describe);
-      throw new Error(
-        [error.message, ...theirs, 'Close this and open it again to edit the new version.'].join(
-          '\n',
-        ),
-      );
+    await save({
+      ...Object.fromEntries(changes.map(({ field, to }) => [field, to])),
+      ...(redosed && { dose, doseAt, times, steps }),
+      ...(touches('name', 'rxcui', 'unit') && { concentration }),
+      from: values.from,
     });
     onClose();
   });
 
-  const preview = previewOf(form.values, chart.today);
+  const preview = previewOf(form.values, today);
   return (
     <FormSheet
       title={`Edit ${medication.name}`}
@@ -124,7 +113,7 @@ export function EditOrder({
         {...form.field('from')}
       />
       {preview && (
-        <ClockChangeNote regimen={preview} moment={{ now: chart.now, zone: chart.plan.timezone }} />
+        <ClockChangeNote regimen={preview} moment={{ now: chart.now, zone: plan.timezone }} />
       )}
     </FormSheet>
   );

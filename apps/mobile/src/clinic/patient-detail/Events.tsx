@@ -14,7 +14,11 @@ import { Empty } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { type Chart, inCycle, useCycleId } from './chart';
 
-const KINDS = { appointment: 'Appointment', test: 'Test', milestone: 'Milestone' };
+export const EVENT_KIND_NAMES = {
+  appointment: 'Appointment',
+  test: 'Test',
+  milestone: 'Milestone',
+};
 const STATUSES = { scheduled: 'Scheduled', done: 'Done', cancelled: 'Cancelled' };
 
 const typedEvent = createEvent.body.omit({ at: true }).extend({ date: plainDate, time: wallTime });
@@ -43,9 +47,10 @@ function EventSheet({
     instructions: event?.instructions ?? '',
     ...(event ? wallClock(event.at, zone) : { date: chart.today, time: '' }),
   };
+  const isRetrieval = chart.plan.triggers.some(({ eventId }) => eventId === event?.id);
   const form = useForm(initial, async (values) => {
     const { date, time, ...fields } = typedEvent.parse(values);
-    const body = { ...fields, at: instantAt(date, time, zone) };
+    const body = { ...fields, at: event && isRetrieval ? event.at : instantAt(date, time, zone) };
     if (event)
       await update.mutateAsync({
         params: { id: event.id },
@@ -62,12 +67,16 @@ function EventSheet({
       onClose={onClose}
     >
       {event && <ChoiceField label="Status" options={STATUSES} {...form.field('status')} />}
-      <ChoiceField label="Kind" options={KINDS} {...form.field('kind')} />
+      <ChoiceField label="Kind" options={EVENT_KIND_NAMES} {...form.field('kind')} />
       <TextField label="Title" {...form.field('title')} />
-      <Row wrap gap="m">
-        <PickerField grow mode="date" label="Date" {...form.field('date')} />
-        <PickerField grow mode="time" label="Time" {...form.field('time')} />
-      </Row>
+      {isRetrieval ? (
+        <Hint>To move it, use “Change trigger”: the two move together.</Hint>
+      ) : (
+        <Row wrap gap="m">
+          <PickerField grow mode="date" label="Date" {...form.field('date')} />
+          <PickerField grow mode="time" label="Time" {...form.field('time')} />
+        </Row>
+      )}
       <TextField label="Location (optional)" {...form.field('location')} />
       <TextField
         label="Preparation (optional)"
@@ -95,9 +104,13 @@ export function Events(chart: Chart): ReactNode {
           <Line key={event.id} onPress={chart.editable ? () => setOpen({ event }) : undefined}>
             <Stack gap="none" grow>
               <Text strong>{event.title}</Text>
-              <Hint>{`${formats.moment(event.at)} · ${KINDS[event.kind]}`}</Hint>
+              <Hint>{`${event.estimated ? 'About ' : ''}${formats.moment(event.at)} · ${EVENT_KIND_NAMES[event.kind]}`}</Hint>
             </Stack>
-            <Hint>{STATUSES[event.status]}</Hint>
+            <Hint>
+              {event.estimated && event.status === 'scheduled'
+                ? 'Estimate'
+                : STATUSES[event.status]}
+            </Hint>
           </Line>
         ))}
       </Section>

@@ -3,32 +3,21 @@ import type { Medication } from '@ivf/domain/orders/records';
 import { type ReactNode, useState } from 'react';
 import { useAction } from '../../data/queries';
 import { Button } from '../../ui/Button';
-import { type Formats, useFormats } from '../../ui/formats';
+import { useFormats } from '../../ui/formats';
 import { TextField } from '../../ui/forms/fields';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
-import { Line, Section, Stack } from '../../ui/layout';
+import { Line, Row, Section, Stack } from '../../ui/layout';
 import { Empty } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
+import { scheduleLines } from '../editor/describe';
 import { EditOrder } from '../editor/EditOrder';
+import { HoldSheet } from '../editor/HoldSheet';
 import { NewOrder } from '../editor/NewOrder';
 import { type Chart, inCycle } from './chart';
 import { PlanGrid } from './PlanGrid';
 
-function linesOf(
-  { schedule, unit, stoppedAt, stopReason }: Medication,
-  today: string,
-  formats: Formats,
-): string[] {
-  if (stoppedAt) return [`Stopped ${formats.moment(stoppedAt)}: ${stopReason ?? ''}`];
-  return schedule.segments
-    .filter(({ to }, index, all) => index === all.length - 1 || to === null || to >= today)
-    .map(({ from, to, amounts }) => {
-      const times = amounts.map(
-        ({ time, dose }) => `${formats.amount({ dose, unit })} at ${formats.wallTime(time)}`,
-      );
-      return `${times.join(', ')} · ${formats.date(from)} ${to ? `to ${formats.date(to)}` : 'until stopped'}`;
-    });
-}
+const ACTIONS = ['Edit', 'Hold', 'Stop'] as const;
+const LEAST_TEXT_WIDTH = 200;
 
 function StopSheet({
   medication,
@@ -63,58 +52,55 @@ function StopSheet({
 
 export function Medications(chart: Chart): ReactNode {
   const formats = useFormats();
-  const [open, setOpen] = useState<'new' | { edit: Medication } | { stop: Medication } | null>(
-    null,
-  );
+  const [adding, setAdding] = useState(false);
+  const [open, setOpen] = useState<{ action: (typeof ACTIONS)[number]; medication: Medication }>();
   const medications = inCycle(chart, chart.plan.medications);
-  const close = (): void => setOpen(null);
+  const sheet = open && { medication: open.medication, onClose: () => setOpen(undefined) };
   const add = chart.editable && (
-    <Button kind="main" icon="add" label="Add medication" onPress={() => setOpen('new')} />
+    <Button kind="main" icon="add" label="Add medication" onPress={() => setAdding(true)} />
   );
+  const linesOf = (one: Medication): string[] =>
+    one.stoppedAt
+      ? [`Stopped ${formats.moment(one.stoppedAt)}: ${one.stopReason ?? ''}`]
+      : scheduleLines(one, chart.today, formats);
+  // A trigger's drugs change with the trigger itself.
+  const actionsOf = ({ stoppedAt, schedule }: Medication): (typeof ACTIONS)[number][] =>
+    ACTIONS.filter((action) => chart.editable && !stoppedAt && (!schedule.at || action === 'Stop'));
   return (
     <>
       <Section title="Medications" action={add}>
         {medications.length === 0 && <Empty text="No medications ordered." />}
         {medications.map((one) => (
           <Line key={one.id}>
-            <Stack gap="none" grow>
-              <Text strong colour={one.stoppedAt ? 'muted' : 'ink'}>
-                {one.critical ? `${one.name} (critical)` : one.name}
-              </Text>
-              {linesOf(one, chart.today, formats).map((line) => (
-                <Hint key={line}>{line}</Hint>
-              ))}
-            </Stack>
-            {chart.editable && !one.stoppedAt && (
-              <>
-                <Button
-                  kind="quiet"
-                  label="Edit"
-                  spoken={`Edit ${one.name}`}
-                  onPress={() => setOpen({ edit: one })}
-                />
-                <Button
-                  kind="quiet"
-                  label="Stop"
-                  spoken={`Stop ${one.name}`}
-                  onPress={() => setOpen({ stop: one })}
-                />
-              </>
-            )}
+            <Row grow wrap>
+              <Stack gap="none" style={{ flexGrow: 1, flexBasis: LEAST_TEXT_WIDTH }}>
+                <Text strong colour={one.stoppedAt ? 'muted' : 'ink'}>
+                  {one.critical ? `${one.name} (critical)` : one.name}
+                </Text>
+                {linesOf(one).map((line) => (
+                  <Hint key={line}>{line}</Hint>
+                ))}
+              </Stack>
+              <Row>
+                {actionsOf(one).map((action) => (
+                  <Button
+                    key={action}
+                    kind="quiet"
+                    label={action}
+                    spoken={`${action} ${one.name}`}
+                    onPress={() => setOpen({ action, medication: one })}
+                  />
+                ))}
+              </Row>
+            </Row>
           </Line>
         ))}
       </Section>
       {medications.length > 0 && <PlanGrid {...chart} />}
-      {open === 'new' ? (
-        <NewOrder chart={chart} onClose={close} />
-      ) : (
-        open &&
-        ('edit' in open ? (
-          <EditOrder chart={chart} medication={open.edit} onClose={close} />
-        ) : (
-          <StopSheet medication={open.stop} onClose={close} />
-        ))
-      )}
+      {adding && <NewOrder chart={chart} onClose={() => setAdding(false)} />}
+      {sheet && open.action === 'Edit' && <EditOrder chart={chart} {...sheet} />}
+      {sheet && open.action === 'Hold' && <HoldSheet today={chart.today} {...sheet} />}
+      {sheet && open.action === 'Stop' && <StopSheet {...sheet} />}
     </>
   );
 }

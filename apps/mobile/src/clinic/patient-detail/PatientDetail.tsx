@@ -14,6 +14,8 @@ import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { LoadState, Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { IdentityFields, identityOf } from '../patients/identity';
+import { DataRequestBanner, PatientAccount } from '../privacy/PatientAccount';
+import { KeyDays } from '../protocols/KeyDays';
 import { PatientStatus } from '../status/PatientStatus';
 import { Cycles } from './Cycles';
 import { DoseLog } from './DoseLog';
@@ -39,6 +41,7 @@ function Treatment({ plan }: { plan: Plan }): ReactNode {
       )}
       {part === 'plan' && (
         <>
+          <KeyDays chart={chart} mayStart={isClinician(role)} onStarted={setCycleId} />
           <Medications {...chart} />
           <Events {...chart} />
         </>
@@ -95,8 +98,10 @@ export function PatientDetail({
     >
       {patient && <Hint selectable>{identityOf(patient)}</Hint>}
       <LoadState query={plan} />
+      {patient && <DataRequestBanner patientId={patientId} />}
       {patient && <PatientStatus patientId={patientId} />}
       {plan.data && <Treatment plan={plan.data} />}
+      {patient && <PatientAccount patientId={patientId} />}
       {editing && patient && <IdentitySheet patient={patient} onClose={() => setEditing(false)} />}
     </Screen>
   );

@@ -29,17 +29,26 @@ function Amount({ dose, now }: { dose: Dose; now: string }): ReactNode {
   );
 }
 
+interface Props extends Chart {
+  /** More rows, under the medications. */
+  rows?: { name: string; cell: (date: string) => ReactNode }[];
+  daysBack?: number;
+}
+
 /** A week of medications by day. */
-export function PlanGrid(chart: Chart): ReactNode {
+export function PlanGrid({ rows = [], daysBack = 2, ...chart }: Props): ReactNode {
   const [formats, colours] = [useFormats(), useColours()];
   // A phone has room for two days, which should not both be past.
-  const daysBack = useWidth() === 'phone' ? 0 : 2;
-  const [first, setFirst] = useState(addDays(chart.today, -daysBack));
+  const [first, setFirst] = useState(addDays(chart.today, useWidth() === 'phone' ? 0 : -daysBack));
   const dates = eachDate(first, addDays(first, 6));
   const doses = chart.plan.doses.filter((dose) => isOnPlan(dose) && dates.includes(dose.date));
-  const row = (key: string, head: ReactNode, cell: (date: string) => ReactNode): ReactNode => (
+  const row = (key: string, head: string | null, cell: (date: string) => ReactNode): ReactNode => (
     <Row key={key} gap="none" style={{ alignItems: 'stretch', backgroundColor: colours.surface }}>
-      <Stack style={{ width: 128, padding: space.s, paddingLeft: space.l }}>{head}</Stack>
+      <Stack style={{ width: 128, padding: space.s, paddingLeft: space.l }}>
+        <Text size="small" strong>
+          {head}
+        </Text>
+      </Stack>
       {dates.map((date) => (
         <Stack
           key={date}
@@ -84,17 +93,13 @@ export function PlanGrid(chart: Chart): ReactNode {
           <Hint>{formats.date(date)}</Hint>
         ))}
         {inCycle(chart, chart.plan.medications).map(({ id, name }) =>
-          row(
-            id,
-            <Text size="small" strong>
-              {name}
-            </Text>,
-            (date) =>
-              doses
-                .filter((dose) => dose.medicationId === id && dose.date === date)
-                .map((dose) => <Amount key={dose.id} dose={dose} now={chart.now} />),
+          row(id, name, (date) =>
+            doses
+              .filter((dose) => dose.medicationId === id && dose.date === date)
+              .map((dose) => <Amount key={dose.id} dose={dose} now={chart.now} />),
           ),
         )}
+        {rows.map(({ name, cell }) => row(name, name, cell))}
       </ScrollView>
     </Section>
   );

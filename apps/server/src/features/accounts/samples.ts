@@ -2,6 +2,7 @@ import { SAMPLE_ARTICLES } from '@ivf/domain/library/samples';
 import { SAMPLE_QUESTIONNAIRES } from '@ivf/domain/questionnaires/samples';
 import { sampleId } from '@ivf/domain/samples';
 import type { Work } from '../../platform/work';
+import { addSampleProtocols } from '../protocols/samples';
 import { addQuestionnaire } from '../questionnaires/forms';
 
 /** Gives a new clinic its own copy of each sample. */
@@ -17,4 +18,5 @@ export async function addSamples(work: Work, clinicId: string): Promise<void> {
     id: sampleId(clinicId, key),
   }));
   await work.db.insertInto('articles').values(articles).execute();
+  await addSampleProtocols(work, clinicId);
 }

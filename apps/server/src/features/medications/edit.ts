@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { medicationStopped, staleVersion, type updateMedication } from '@ivf/contract/medications';
 import type { ParsedOf } from '@ivf/contract/route';
+import { orderOf } from '@ivf/domain/orders/order';
 import { type Medication, type Order, ROUTE_OF } from '@ivf/domain/orders/records';
 import {
   dosingOf,
@@ -14,7 +15,7 @@ import { dateAt } from '@ivf/domain/time/zones';
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 import { checkOrder } from './order';
-import { changeMedication, orderOf, saveEdit } from './store';
+import { changeMedication, saveEdit } from './store';
 
 type Input = ParsedOf<typeof updateMedication>;
 type Changes = Omit<Input['body'], 'baseVersion' | 'from'>;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type createMedication, pastDosesNeeded } from '@ivf/contract/medications';
 import type { ParsedOf } from '@ivf/contract/route';
 import { faultsOf } from '@ivf/domain/orders/faults';
+import { type Drafted, orderOf } from '@ivf/domain/orders/order';
 import { firstDoses, type PastDoseChoice, pastDosesOf } from '@ivf/domain/orders/past-doses';
 import type { Medication } from '@ivf/domain/orders/records';
 import { regimenOf, scheduleOf } from '@ivf/domain/orders/schedule';
@@ -10,7 +11,7 @@ import type { CallerWork, PatientRow, Work } from '../../platform/work';
 import { saveDoses } from '../doses/store';
 import { checkNear } from '../plans/diary';
 import { changeOpenCycle } from '../plans/owner';
-import { type Drafted, orderOf, saveMedication, saveVersion } from './store';
+import { saveMedication, saveVersion } from './store';
 
 export function checkOrder(work: Work, order: Parameters<typeof faultsOf>[0]): void {
   checkNear(work, 'startDate', order.startDate);

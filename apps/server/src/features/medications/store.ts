@@ -1,3 +1,4 @@
+import { orderOf } from '@ivf/domain/orders/order';
 import type { Medication, Order } from '@ivf/domain/orders/records';
 import { revisedDoses } from '@ivf/domain/orders/revise';
 import { regimenOf } from '@ivf/domain/orders/schedule';
@@ -60,20 +61,6 @@ export async function applyMedication(
     patient,
     revisedDoses(medication, doses, { now: work.now, zone: patient.timezone }),
   );
-}
-
-export type Drafted = Pick<Order, 'name' | 'unit' | 'route' | 'schedule' | 'windowMin'> &
-  Partial<Order>;
-
-/** The fields of an order alone, with those that were left out at their defaults. */
-export function orderOf(draft: Drafted): Order {
-  const { name, unit, route, schedule, windowMin, critical = false, callToday = false } = draft;
-  const { rxcui = null, method = null, concentration = null } = draft;
-  const { instructions = null, ifMissed = null } = draft;
-  return {
-    ...{ name, rxcui, unit, route, method, concentration, schedule, windowMin },
-    ...{ critical, callToday, instructions, ifMissed },
-  };
 }
 
 /** Makes these changes the medication's next version. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { closeCycle, createCycle } from '@ivf/contract/cycles';
 import { cycleStatus } from '@ivf/domain/plans/cycles';
+import type { Cycle, CycleStatus } from '@ivf/domain/plans/records';
 import { dateAt } from '@ivf/domain/time/zones';
 import { handle } from '../../platform/feature';
 import { invalidField } from '../../platform/refusal';
@@ -25,18 +26,30 @@ async function carryOn(
     .execute();
 }
 
+export function openCycle(
+  { db }: Work,
+  patient: PatientRow,
+  fields: Pick<Cycle, 'name' | 'startDate'> & Partial<Pick<Cycle, 'followsCycleId'>>,
+): Promise<Cycle> {
+  return db
+    .insertInto('cycles')
+    .values({ id: randomUUID(), ...ofPatient(patient), ...fields, anchors: '{}' })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function withStatus(
+  { now }: Work,
+  patient: PatientRow,
+  cycle: Cycle,
+): Cycle & { status: CycleStatus } {
+  return { ...cycle, status: cycleStatus(cycle, dateAt(now, patient.timezone)) };
+}
+
 export const cycleRoutes = [
   handle(createCycle, async (work, { params, body }) => {
     const patient = await work.changePlan(params.id);
-    const cycle = {
-      id: randomUUID(),
-      ...ofPatient(patient),
-      ...body,
-      closedAs: null,
-      closedAt: null,
-    };
-    await work.db.insertInto('cycles').values(cycle).execute();
-    return { ...cycle, status: cycleStatus(cycle, dateAt(work.now, patient.timezone)) };
+    return withStatus(work, patient, await openCycle(work, patient, body));
   }),
 
   handle(closeCycle, async (work, { params, body: { status, carryOn: carried } }) => {

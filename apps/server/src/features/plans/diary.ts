@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createEvent, createNote, updateEvent } from '@ivf/contract/cycles';
+import type { ParsedOf } from '@ivf/contract/route';
+import type { ClinicEvent, NurseNote } from '@ivf/domain/plans/records';
 import { isNear } from '@ivf/domain/plans/span';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import { handle } from '../../platform/feature';
 import { invalidField, missing } from '../../platform/refusal';
-import type { Work } from '../../platform/work';
+import type { CallerWork, Work } from '../../platform/work';
+import { followRetrieval } from '../triggers/order';
 import { changeOpenCycle, ofPatient, ownerOf } from './owner';
 
 export function checkNear({ now }: Work, field: string, date: PlainDate): void {
@@ -14,22 +17,45 @@ export function checkNear({ now }: Work, field: string, date: PlainDate): void {
   }
 }
 
+export async function addEvent(
+  work: CallerWork,
+  { params, body }: ParsedOf<typeof createEvent>,
+): Promise<ClinicEvent> {
+  const { patient, cycle } = await changeOpenCycle(work, params.id);
+  checkNear(work, 'at', dateAt(body.at, patient.timezone));
+  return work.db
+    .insertInto('events')
+    .values({
+      id: randomUUID(),
+      ...ofPatient(patient),
+      cycleId: cycle.id,
+      ...body,
+      status: 'scheduled',
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function addNote(
+  work: CallerWork,
+  { params, body }: ParsedOf<typeof createNote>,
+): Promise<NurseNote> {
+  const { db, caller, now } = work;
+  const patientId = await ownerOf(work, 'cycles', params.id);
+  checkNear(work, 'date', body.date);
+  // A hidden note must not even move her revision.
+  const patient = await (body.visibleToPatient ? work.changePlan : work.changeRecord)(patientId);
+  const authorName = db.selectFrom('users').select('displayName').where('id', '=', caller.userId);
+  const author = { authorId: caller.userId, authorName, createdAt: now };
+  return db
+    .insertInto('notes')
+    .values({ id: randomUUID(), ...ofPatient(patient), cycleId: params.id, ...body, ...author })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
 export const diaryRoutes = [
-  handle(createEvent, async (work, { params, body }) => {
-    const { patient, cycle } = await changeOpenCycle(work, params.id);
-    checkNear(work, 'at', dateAt(body.at, patient.timezone));
-    return work.db
-      .insertInto('events')
-      .values({
-        id: randomUUID(),
-        ...ofPatient(patient),
-        cycleId: cycle.id,
-        ...body,
-        status: 'scheduled',
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-  }),
+  handle(createEvent, addEvent),
 
   handle(updateEvent, async (work, { params, body }) => {
     const { cycleId } = await work.db
@@ -37,8 +63,11 @@ export const diaryRoutes = [
       .select('cycleId')
       .where('id', '=', params.id)
       .executeTakeFirstOrThrow(missing);
-    const { patient } = await changeOpenCycle(work, cycleId);
-    if (body.at) checkNear(work, 'at', dateAt(body.at, patient.timezone));
+    const { patient, cycle } = await changeOpenCycle(work, cycleId);
+    if (body.at) {
+      checkNear(work, 'at', dateAt(body.at, patient.timezone));
+      await followRetrieval(work, cycle, params.id, body.at);
+    }
     return work.db
       .updateTable('events')
       .set({ ...body, patientId: patient.id })
@@ -47,18 +76,5 @@ export const diaryRoutes = [
       .executeTakeFirstOrThrow();
   }),
 
-  handle(createNote, async (work, { params, body }) => {
-    const { db, caller, now } = work;
-    const patientId = await ownerOf(work, 'cycles', params.id);
-    checkNear(work, 'date', body.date);
-    // A hidden note must not even move her revision.
-    const patient = await (body.visibleToPatient ? work.changePlan : work.changeRecord)(patientId);
-    const authorName = db.selectFrom('users').select('displayName').where('id', '=', caller.userId);
-    const author = { authorId: caller.userId, authorName, createdAt: now };
-    return db
-      .insertInto('notes')
-      .values({ id: randomUUID(), ...ofPatient(patient), cycleId: params.id, ...body, ...author })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-  }),
+  handle(createNote, addNote),
 ];

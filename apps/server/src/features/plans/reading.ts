@@ -18,7 +18,7 @@ async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan
   const { db } = work;
   const { id: patientId, revision, clinicRevision, timezone } = await work.patient(id);
   const epoch = await readEpoch(db);
-  const [cycles, medications, doses, events, notes, updates, assignments, suggestions] =
+  const [cycles, medications, doses, events, notes, updates, assignments, suggestions, triggers] =
     await Promise.all([
       db
         .selectFrom('cycles')
@@ -38,6 +38,7 @@ async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan
       waitingUpdates(db, [patientId]),
       readAssignments(db, id),
       readSuggestions(db, id),
+      db.selectFrom('triggers').selectAll().where('patientId', '=', id).execute(),
     ]);
   return {
     patientId,
@@ -47,6 +48,7 @@ async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan
     timezone,
     cycles,
     medications,
+    triggers,
     doses,
     events,
     notes,

@@ -15,8 +15,11 @@ import type { Migration } from '../../platform/feature';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    cycles: Cycle & { clinicId: string };
-    events: ClinicEvent & OfPatient;
+    cycles: Omit<Cycle, 'anchors'> & {
+      clinicId: string;
+      anchors: JSONColumnType<Cycle['anchors']>;
+    };
+    events: Omit<ClinicEvent, 'estimated'> & OfPatient & { estimated: Generated<boolean> };
     notes: NurseNote & OfPatient;
     medications: Omit<Medication, 'schedule' | 'concentration'> &
       OfPatient & {
@@ -55,7 +58,9 @@ export const planSchema: Migration = {
       name text not null,
       start_date date not null,
       closed_as text,
-      closed_at timestamptz
+      closed_at timestamptz,
+      anchors jsonb not null,
+      follows_cycle_id uuid references cycles on delete set null
     );
     create index on cycles (patient_id);
     ${protect('cycles', PLAN_ACCESS)}
@@ -67,7 +72,8 @@ export const planSchema: Migration = {
       location text,
       instructions text,
       preparation text,
-      status text not null
+      status text not null,
+      estimated boolean not null default false
     );
     create index on events (patient_id, at);
     ${protect('events', PLAN_ACCESS)}

@@ -1,5 +1,6 @@
 import { isOnPlan } from '@ivf/domain/doses/standing';
 import { currentCycle, cycleDay } from '@ivf/domain/plans/cycles';
+import { unsetAnchorConcerns } from '@ivf/domain/protocols/phases';
 import { type WatchedDose, watchedSpan } from '@ivf/domain/status/doses';
 import { type FlaggedLog, offPlanConcerns } from '@ivf/domain/status/flags';
 import type { Facts } from '@ivf/domain/status/status';
@@ -27,7 +28,7 @@ export async function readFacts(work: Work, patient: PatientRow): Promise<Facts>
     readRound(work, patient),
     db
       .selectFrom('cycles')
-      .select(['startDate', 'closedAs'])
+      .select(['startDate', 'closedAs', 'anchors'])
       .where('patientId', '=', patientId)
       .execute(),
   ]);
@@ -49,6 +50,7 @@ export async function readFacts(work: Work, patient: PatientRow): Promise<Facts>
     doses,
     concerns: [
       ...offPlanConcerns(flagged),
+      ...unsetAnchorConcerns(cycles, timezone),
       ...answers,
       ...lost,
       ...unconfirmedConcerns(updates, now),

@@ -1,0 +1,65 @@
+import { plainDate } from '@ivf/contract/values';
+import type { Medication } from '@ivf/domain/orders/records';
+import type { PlainDate } from '@ivf/domain/time/dates';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useFormats } from '../../ui/formats';
+import { CheckField } from '../../ui/forms/fields';
+import { PickerField } from '../../ui/forms/PickerField';
+import { FormSheet, useForm } from '../../ui/forms/useForm';
+import { Row } from '../../ui/layout';
+import { Hint } from '../../ui/Text';
+import { spanText } from './describe';
+import { useSaveEdit } from './useSaveEdit';
+
+interface Props {
+  medication: Medication;
+  today: PlainDate;
+  onClose: () => void;
+}
+
+const typedHold = z
+  .object({ from: plainDate, to: plainDate })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end is before the start' });
+
+/** Puts a medication on hold, or changes or lifts the hold that it has. */
+export function HoldSheet({ medication, today, onClose }: Props): ReactNode {
+  const [save, formats, { holds = [] }] = [
+    useSaveEdit(medication),
+    useFormats(),
+    medication.schedule,
+  ];
+  const current = holds.find(({ to }) => to >= today);
+  const form = useForm({ from: today, to: today, ...current, lift: false }, async (values) => {
+    const others = holds.filter((hold) => hold !== current);
+    await save({ holds: values.lift ? others : [...others, typedHold.parse(values)] });
+    onClose();
+  });
+  const { lift } = form.values;
+  return (
+    <FormSheet
+      title={`Hold ${medication.name}`}
+      form={form}
+      submit={lift ? 'Lift hold' : 'Save hold'}
+      onClose={onClose}
+    >
+      {current && (
+        <CheckField
+          label={`Lift the hold of ${spanText(current.from, current.to, formats)}`}
+          {...form.field('lift')}
+        />
+      )}
+      {!lift && (
+        <Row wrap gap="m">
+          <PickerField grow mode="date" label="First day without it" {...form.field('from')} />
+          <PickerField grow mode="date" label="Last day without it" {...form.field('to')} />
+        </Row>
+      )}
+      <Hint>
+        {lift
+          ? 'Her doses come back from the next one.'
+          : 'Her doses start again by themselves the day after.'}
+      </Hint>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,11 @@
+import type { Confirm } from '../../ui/useConfirm';
+
+/** True if there is nothing to ask, or staff have read the cautions and go ahead. */
+export async function clearedBy(confirm: Confirm, cautions: string[]): Promise<boolean> {
+  if (cautions.length === 0) return true;
+  return confirm({
+    title: 'Check this order',
+    lines: [...new Set(cautions)],
+    yes: 'It is right, go ahead',
+  });
+}

@@ -1,0 +1,66 @@
+import { moveAnchor } from '@ivf/contract/protocols';
+import type { Cycle } from '@ivf/domain/plans/records';
+import { isNear } from '@ivf/domain/plans/span';
+import {
+  type Anchor,
+  type AnchorDate,
+  movedAnchors,
+  SET_BY_TRIGGER,
+} from '@ivf/domain/protocols/anchors';
+import type { AppliedProtocol } from '@ivf/domain/protocols/records';
+import type { ReactNode } from 'react';
+import { useAction } from '../../data/queries';
+import { CheckField } from '../../ui/forms/fields';
+import { PickerField } from '../../ui/forms/PickerField';
+import { FormSheet, useForm } from '../../ui/forms/useForm';
+import { Hint } from '../../ui/Text';
+import type { Chart } from '../patient-detail/chart';
+import { ANCHOR_NAMES } from './points';
+import { MovePreview } from './steps';
+
+interface Props {
+  chart: Chart;
+  cycle: Cycle;
+  applied: AppliedProtocol;
+  day: AnchorDate & { anchor: Anchor };
+  onClose: () => void;
+}
+
+export function MoveSheet({ chart, cycle, applied, day, onClose }: Props): ReactNode {
+  const [save, { plan, now, today }, { anchor }] = [useAction(moveAnchor), chart, day];
+  const bodyOf = ({ date, certain }: { date: string; certain: boolean }): object => ({
+    anchor,
+    date,
+    estimated: !certain,
+  });
+  const form = useForm({ date: day.date, certain: !day.estimated }, (values) =>
+    save
+      .mutateAsync({ params: { id: cycle.id }, body: moveAnchor.body.parse(bodyOf(values)) })
+      .then(onClose),
+  );
+  const { data: typed } = moveAnchor.body.safeParse(bodyOf(form.values));
+  const set =
+    typed && isNear(typed.date, today)
+      ? { [anchor]: { date: typed.date, estimated: typed.estimated } }
+      : {};
+  const after = movedAnchors(applied.template.anchors, cycle.anchors, set, today);
+  const byTrigger = SET_BY_TRIGGER.includes(anchor);
+  return (
+    <FormSheet
+      title={ANCHOR_NAMES[anchor]}
+      form={form}
+      submit="Save these changes"
+      onClose={onClose}
+    >
+      <PickerField mode="date" label="Date" {...form.field('date')} />
+      {byTrigger && <Hint>This stays an estimate until you order the trigger.</Hint>}
+      {day.estimated && !byTrigger && (
+        <CheckField label="This day is now certain" {...form.field('certain')} />
+      )}
+      <MovePreview
+        {...{ applied, plan }}
+        move={{ before: cycle.anchors, after, now, zone: plan.timezone }}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Moment } from '@ivf/domain/orders/generate';
+import { pastDosesOf } from '@ivf/domain/orders/past-doses';
+import { type Anchors, inOrder } from '@ivf/domain/protocols/anchors';
+import { hasBegun, type Move, type Step, stepsToFollow } from '@ivf/domain/protocols/follow';
+import type { AppliedProtocol } from '@ivf/domain/protocols/records';
+import type { Plan } from '@ivf/domain/plans/records';
+import { dateAt } from '@ivf/domain/time/zones';
+import type { ReactNode } from 'react';
+import { Fact } from '../../ui/Fact';
+import { type Formats, useFormats } from '../../ui/formats';
+import { Section } from '../../ui/layout';
+import { Banner } from '../../ui/notices';
+import { Empty } from '../../ui/Screen';
+import { scheduleLines } from '../editor/describe';
+import { ANCHOR_NAMES } from './points';
+
+/** A drug whose first times are over starts with its next dose, which staff must know. */
+export function lateStarts(steps: Step[], moment: Moment, formats: Formats): string[] {
+  return steps.flatMap((step) => {
+    if (step.step !== 'prescribe') return [];
+    const past = pastDosesOf({ critical: false, ...step.drug, schedule: step.schedule }, moment);
+    const next = past?.nextAt ? `She starts on ${formats.moment(past.nextAt)}.` : 'None is left.';
+    return past ? `${step.drug.name}: ${past.count} of its times are already over. ${next}` : [];
+  });
+}
+
+type Said = [what: string, change: string];
+
+function anchorLines(before: Anchors, after: Anchors, formats: Formats): Said[] {
+  const said = ({ date, estimated }: { date: string; estimated: boolean }): string =>
+    `${estimated ? 'about ' : ''}${formats.date(date)}`;
+  return inOrder(after).flatMap(({ anchor, ...is }): Said[] => {
+    const was = before[anchor];
+    return was && said(was) !== said(is)
+      ? [[ANCHOR_NAMES[anchor], `${said(was)} → ${said(is)}`]]
+      : [];
+  });
+}
+
+function stepLine(step: Step, { now, zone }: Moment, formats: Formats): Said {
+  const today = dateAt(now, zone);
+  switch (step.step) {
+    case 'prescribe':
+      return [
+        `${step.drug.name} is ordered`,
+        scheduleLines({ ...step.drug, ...step }, today, formats).join('\n'),
+      ];
+    case 'reschedule':
+      return [
+        step.medication.name,
+        scheduleLines({ ...step.medication, ...step }, today, formats).join('\n'),
+      ];
+    case 'stop':
+      return [step.medication.name, 'Stops, since it would end before it starts'];
+    case 'book':
+      return [step.visit.title, formats.moment(step.at)];
+    case 'move':
+      return [
+        step.event.title,
+        `${formats.moment(step.event.at)} → ${step.estimated ? 'about ' : ''}${formats.moment(step.at)}`,
+      ];
+    case 'assign':
+      return ['Questionnaire', `From ${formats.date(step.dueAt)}`];
+    case 'suggest':
+      return ['Article', `From ${formats.date(step.date)}`];
+  }
+}
+
+interface Props {
+  applied: AppliedProtocol;
+  plan: Plan;
+  move: Move;
+  /** What the form around it already shows. */
+  hides?: (step: Step) => boolean;
+}
+
+/** All that follows from moving the anchors, before anything is saved. */
+export function MovePreview({ applied, plan, move, hides }: Props): ReactNode {
+  const formats = useFormats();
+  const steps = stepsToFollow(applied, plan, move).filter((step) => !hides?.(step));
+  const begun = applied.template.drugs.flatMap(({ start }, index): Said[] => {
+    const medication = plan.medications.find(({ id }) => id === applied.medicationIds[index]);
+    const moves = move.before[start.anchor]?.date !== move.after[start.anchor]?.date;
+    return medication && moves && hasBegun(medication, plan, move.now)
+      ? [[medication.name, 'Has begun, and keeps its start']]
+      : [];
+  });
+  const lines = [
+    ...anchorLines(move.before, move.after, formats),
+    ...begun,
+    ...steps.map((step) => stepLine(step, move, formats)),
+  ];
+  return (
+    <>
+      {lateStarts(steps, move, formats).map((text) => (
+        <Banner key={text} tone="amber" text={text} />
+      ))}
+      <Section title="What this changes">
+        {lines.length === 0 && <Empty text="Nothing yet." />}
+        {lines.map(([label, value], index) => (
+          <Fact key={index} label={label} value={value} />
+        ))}
+      </Section>
+    </>
+  );
+}

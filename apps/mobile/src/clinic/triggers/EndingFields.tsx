@@ -1,0 +1,64 @@
+import type { Medication } from '@ivf/domain/orders/records';
+import { addDays, type PlainDate } from '@ivf/domain/time/dates';
+import type { Ending } from '@ivf/domain/triggers/records';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useFormats } from '../../ui/formats';
+import { ChoiceField } from '../../ui/forms/fields';
+import type { Bound } from '../../ui/forms/useForm';
+
+const answers = z.record(z.string(), z.enum(['eve', 'day', 'on']));
+/** By medication: it ends the day before the trigger, ends that day, or goes on. */
+type Answers = z.infer<typeof answers>;
+
+export function answersFor(endings: Ending[]): Answers {
+  return Object.fromEntries(
+    endings.map((one) => [one.medicationId, one.takesThatDay ? 'day' : 'eve']),
+  );
+}
+
+/** Nothing is assumed: each of these medications needs an answer. */
+export function typedEndings(medications: Medication[]): z.ZodType<Ending[], Answers> {
+  return answers
+    .refine((given) => medications.every(({ id }) => id in given), 'Say what becomes of this drug')
+    .transform((given) =>
+      medications
+        .filter(({ id }) => given[id] !== 'on')
+        .map(({ id }) => ({ medicationId: id, takesThatDay: given[id] === 'day' })),
+    );
+}
+
+interface Props extends Bound<Answers> {
+  medications: Medication[];
+  /** Those that the trigger has already given an end. */
+  ended: Ending[];
+  night: PlainDate;
+}
+
+export function EndingFields({
+  medications,
+  ended,
+  night,
+  value,
+  onChange,
+  error,
+}: Props): ReactNode {
+  const formats = useFormats();
+  const ends = {
+    eve: `Last on ${formats.date(addDays(night, -1))}`,
+    day: `Last on ${formats.date(night)}`,
+  };
+  return medications.map(({ id, name }) => (
+    <ChoiceField<Answers[string]>
+      key={id}
+      label={name}
+      options={{
+        ...ends,
+        on: ended.some((one) => one.medicationId === id) ? 'Keep its end' : 'Goes on',
+      }}
+      value={value[id] ?? null}
+      error={id in value ? undefined : error}
+      onChange={(answer) => onChange({ ...value, [id]: answer })}
+    />
+  ));
+}

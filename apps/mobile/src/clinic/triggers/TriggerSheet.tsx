@@ -1,0 +1,222 @@
+import { drugFields } from '@ivf/contract/medications';
+import { hoursBefore, orderTrigger, triggerDrugs } from '@ivf/contract/triggers';
+import { plainDate, wallTime } from '@ivf/contract/values';
+import { cautionsOf } from '@ivf/domain/orders/cautions';
+import { isFinished, regimenOf } from '@ivf/domain/orders/schedule';
+import type { Cycle } from '@ivf/domain/plans/records';
+import { isNear } from '@ivf/domain/plans/span';
+import { movedAnchors } from '@ivf/domain/protocols/anchors';
+import type { AppliedProtocol } from '@ivf/domain/protocols/records';
+import type { Instant } from '@ivf/domain/time/instants';
+import { instantAt, wallClock } from '@ivf/domain/time/zones';
+import { injectionsOf } from '@ivf/domain/triggers/injections';
+import { hoursApart, nightOf, triggerAt } from '@ivf/domain/triggers/night';
+import { TRIGGER_WINDOW_MIN, USUAL_HOURS_BEFORE } from '@ivf/domain/triggers/records';
+import {
+  anchorsSetBy,
+  drugsOf,
+  endingsOf,
+  injectedAt,
+  plannedVisit,
+  procedureOf,
+  triggerState,
+} from '@ivf/domain/triggers/state';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useAction } from '../../data/queries';
+import { useFormats } from '../../ui/formats';
+import { CheckField, TextField } from '../../ui/forms/fields';
+import { PickerField } from '../../ui/forms/PickerField';
+import { FormSheet, useForm } from '../../ui/forms/useForm';
+import { Row } from '../../ui/layout';
+import { Banner } from '../../ui/notices';
+import { useTriggerTime } from '../../ui/useTriggerTime';
+import { clearedBy } from '../editor/cautions';
+import { typedNumber } from '../editor/typed-order';
+import { type Chart, inCycle } from '../patient-detail/chart';
+import { ANCHOR_NAMES } from '../protocols/points';
+import { MovePreview } from '../protocols/steps';
+import { answersFor, EndingFields, typedEndings } from './EndingFields';
+import { TriggerDrugList } from './TriggerDrugList';
+
+interface Props {
+  chart: Chart;
+  cycle: Cycle;
+  applied: AppliedProtocol | null;
+  onClose: () => void;
+}
+
+const typedTimes = z.object({ date: plainDate, time: wallTime, hours: typedNumber(hoursBefore) });
+
+/** Orders the trigger, or moves or replaces the one that she has. */
+export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNode {
+  const [save, formats, say] = [useAction(orderTrigger), useFormats(), useTriggerTime(chart.now)];
+  const { plan, now, today } = chart;
+  const [zone, procedure, usual] = [
+    plan.timezone,
+    procedureOf(cycle.anchors),
+    applied?.template.trigger,
+  ];
+  const before = plan.triggers.find(({ cycleId }) => cycleId === cycle.id);
+  const state = before && triggerState(before, plan.doses, now);
+  const injected = before && injectedAt(before, plan.doses);
+  const standing = plan.medications.find(({ id }) => id === before?.medicationIds[0]);
+  const ended = before
+    ? state === 'ahead'
+      ? before.ending
+      : []
+    : applied
+      ? endingsOf(applied)
+      : [];
+  const running = inCycle(chart, plan.medications).filter(
+    ({ id, status, schedule }) =>
+      status === 'active' &&
+      !schedule.at &&
+      !isFinished(schedule, today) &&
+      ((regimenOf(schedule).endDate ?? today) >= today ||
+        ended.some((one) => one.medicationId === id)),
+  );
+
+  const timesOf = ({
+    date,
+    time,
+    hours,
+  }: z.output<typeof typedTimes>): { retrievalAt: Instant; scheduledAt: Instant } => {
+    const retrievalAt = instantAt(date, time, zone);
+    return {
+      retrievalAt,
+      scheduledAt: before && injected ? before.scheduledAt : triggerAt(retrievalAt, hours),
+    };
+  };
+  const isPast = (at: Instant): boolean =>
+    !injected && at < now && !(state === 'ahead' && at === before?.scheduledAt);
+
+  const form = useForm(
+    {
+      ...(before
+        ? wallClock(before.retrievalAt, zone)
+        : { date: cycle.anchors[procedure]?.date ?? '', time: '' }),
+      hours: String(
+        before
+          ? hoursApart(before.scheduledAt, before.retrievalAt)
+          : (usual?.hoursBefore ?? USUAL_HOURS_BEFORE),
+      ),
+      windowMin: String(standing?.windowMin ?? TRIGGER_WINDOW_MIN),
+      medications: before ? drugsOf(before, plan.medications) : (usual?.medications ?? []),
+      ending: answersFor(ended),
+      checked: false,
+      told: false,
+    },
+    async (values, confirm) => {
+      const typed = typedTimes
+        .extend({
+          windowMin: typedNumber(drugFields.shape.windowMin),
+          medications: triggerDrugs,
+          ending: typedEndings(injected ? [] : running),
+          checked: z
+            .boolean()
+            .refine((yes) => yes || (!injected && state !== 'missed'), 'Confirm this first'),
+        })
+        .parse(values);
+      const { retrievalAt, scheduledAt } = timesOf(typed);
+      const { medications, windowMin, ending } = typed;
+      const others = plan.medications.filter(({ id }) => !before?.medicationIds.includes(id));
+      const cautions = injectionsOf(medications, scheduledAt, windowMin, zone).flatMap((one) =>
+        cautionsOf(one, others, today),
+      );
+      if (!injected && !(await clearedBy(confirm, cautions))) return;
+      await save.mutateAsync({
+        params: { id: cycle.id },
+        body: {
+          ...{ retrievalAt, hoursBefore: typed.hours, medications, windowMin, ending },
+          ...(typed.checked && { confirmed: injected ? 'taken' : 'not_injected' }),
+          ...(values.told && isPast(scheduledAt) && { pastDoses: 'keep' }),
+        },
+      });
+      onClose();
+    },
+  );
+
+  const { data } = typedTimes.safeParse(form.values);
+  const times = data && isNear(data.date, today) ? timesOf(data) : null;
+  const set = times && anchorsSetBy(times, cycle.anchors, zone);
+  const name = ANCHOR_NAMES[procedure];
+  return (
+    <FormSheet
+      title={before ? 'Change trigger' : 'Order trigger'}
+      form={form}
+      submit={injected ? `Move ${name.toLowerCase()}` : 'Save trigger'}
+      onClose={onClose}
+    >
+      {injected && (
+        <Banner
+          tone="red"
+          text={`She injected on ${formats.moment(injected)}. The trigger cannot move.`}
+        />
+      )}
+      {state === 'missed' && (
+        <Banner
+          tone="red"
+          text="Her trigger was not logged as taken. Phone her before you order a new one."
+        />
+      )}
+      {state === 'ahead' && <Banner text="If its time changes, she has to confirm it again." />}
+      <Row wrap gap="m">
+        <PickerField grow mode="date" label={`${name} date`} {...form.field('date')} />
+        <PickerField grow mode="time" label={`${name} time`} {...form.field('time')} />
+      </Row>
+      {injected ? (
+        <CheckField
+          label={`Move it all the same${times ? `, to ${hoursApart(injected, times.retrievalAt)} hours after her injection` : ''}`}
+          {...form.field('checked')}
+        />
+      ) : (
+        <>
+          <Row wrap gap="m">
+            <TextField grow label="Hours before" inputMode="decimal" {...form.field('hours')} />
+            <TextField
+              grow
+              label="Window (minutes)"
+              inputMode="numeric"
+              {...form.field('windowMin')}
+            />
+          </Row>
+          {times && <Banner text={`She injects ${say(times.scheduledAt)}`} />}
+          {times && isPast(times.scheduledAt) && (
+            <CheckField label="That has passed, but she was already told" {...form.field('told')} />
+          )}
+          <TriggerDrugList {...form.field('medications')} />
+          {times && (
+            <EndingFields
+              medications={running}
+              ended={before ? ended : []}
+              night={nightOf(times.scheduledAt, zone)}
+              {...form.field('ending')}
+            />
+          )}
+          {state === 'missed' && (
+            <CheckField
+              label="She has confirmed that she did not inject"
+              {...form.field('checked')}
+            />
+          )}
+        </>
+      )}
+      {applied && set && (
+        <MovePreview
+          {...{ applied, plan }}
+          move={{
+            before: cycle.anchors,
+            after: movedAnchors(applied.template.anchors, cycle.anchors, set, today),
+            now,
+            zone,
+          }}
+          hides={(step) =>
+            (step.step === 'move' && step.event.id === plannedVisit(applied, cycle.anchors)) ||
+            (step.step === 'reschedule' && !!step.schedule.expectedEnd)
+          }
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Plan } from '@ivf/domain/plans/records';
+import type { PlainDate } from '@ivf/domain/time/dates';
+import { catalogue } from '@ivf/domain/wording';
+import { phaseWording } from '@ivf/domain/protocols/phases';
+import type { ReactNode } from 'react';
+import { useWording } from '../ui/language';
+import { Line, Stack } from '../ui/layout';
+import { Hint, Text } from '../ui/Text';
+
+export const estimateWording = catalogue({
+  en: {
+    estimate: 'Estimate',
+    mayMove: 'This day may change. Your clinic will confirm it.',
+    notYet: 'Do not inject it until your clinic gives you the exact time.',
+    around: (what: string, date: string) => `${what}: around ${date}`,
+    embryosFrom: (cycle: string) => `Embryos from ${cycle}`,
+  },
+  es: {
+    estimate: 'Estimado',
+    mayMove: 'Este día puede cambiar. Tu clínica lo confirmará.',
+    notYet: 'No te la pongas hasta que tu clínica te dé la hora exacta.',
+    around: (what, date) => `${what}: hacia el ${date}`,
+    embryosFrom: (cycle) => `Embriones de ${cycle}`,
+  },
+});
+
+export const TIME_COLUMN = 66;
+
+/** An estimate shows no time of day, so that it cannot be taken for a booking or a dose. */
+export function Estimate({ title, detail }: { title: string; detail: string }): ReactNode {
+  return (
+    <>
+      <Hint style={{ minWidth: TIME_COLUMN }}>{useWording(estimateWording).estimate}</Hint>
+      <Stack gap="none" grow>
+        <Text colour="muted">{title}</Text>
+        <Hint>{detail}</Hint>
+      </Stack>
+    </>
+  );
+}
+
+export function ExpectedTrigger({ plan, date }: { plan: Plan; date: PlainDate }): ReactNode {
+  const [words, { anchors }] = [useWording(estimateWording), useWording(phaseWording)];
+  const isExpected = plan.cycles.some(
+    ({ closedAs, anchors: { trigger } }) =>
+      !closedAs && trigger?.estimated && trigger.date === date,
+  );
+  return (
+    isExpected && (
+      <Line>
+        <Estimate title={anchors.trigger} detail={words.notYet} />
+      </Line>
+    )
+  );
+}

@@ -1,0 +1,36 @@
+import type { Instant } from '@ivf/domain/time/instants';
+import { timesToPickFrom } from '@ivf/domain/triggers/night';
+import { type ReactNode, useState } from 'react';
+import { useNow } from '../../data/useNow';
+import { Button } from '../../ui/Button';
+import { useWording } from '../../ui/language';
+import { Stack } from '../../ui/layout';
+import { Banner } from '../../ui/notices';
+import { Text } from '../../ui/Text';
+import { useTriggerTime } from '../../ui/useTriggerTime';
+import { triggerWording } from './wording';
+
+/** She confirms a trigger by picking its time from among those that it is mistaken for. */
+export function PickTheTime({
+  scheduledAt,
+  onRight,
+}: {
+  scheduledAt: Instant;
+  onRight: () => unknown;
+}): ReactNode {
+  const [words, say] = [useWording(triggerWording), useTriggerTime(useNow(), 'own')];
+  const [wrong, setWrong] = useState(false);
+  return (
+    <Stack gap="s">
+      <Text strong>{words.pick}</Text>
+      {timesToPickFrom(scheduledAt).map((at) => (
+        <Button
+          key={at}
+          label={say(at)}
+          onPress={() => (at === scheduledAt ? onRight() : setWrong(true))}
+        />
+      ))}
+      {wrong && <Banner tone="amber" text={words.wrong(say(scheduledAt))} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Plan } from '@ivf/domain/plans/records';
+import { HOUR_MIN, type Instant, minutesBetween } from '@ivf/domain/time/instants';
+import { nextInjections } from '@ivf/domain/triggers/state';
+import type { ReactNode } from 'react';
+import { useFormats } from '../../ui/formats';
+import { useWording } from '../../ui/language';
+import { Stack } from '../../ui/layout';
+import { Hint, Text } from '../../ui/Text';
+import { radius, space, useColours } from '../../ui/theme';
+import { useTriggerTime } from '../../ui/useTriggerTime';
+import { triggerWording } from './wording';
+
+/** From the moment of the order until she has injected. */
+export function TriggerCountdown({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
+  const [words, formats, colours] = [useWording(triggerWording), useFormats('own'), useColours()];
+  const say = useTriggerTime(now, 'own');
+  return plan.triggers.map((trigger) => {
+    const doses = nextInjections(trigger, plan.doses, now);
+    const at = doses[0]?.scheduledAt;
+    if (!at) return null;
+    const minutes = minutesBetween(now, at);
+    const visit = plan.events.find(
+      ({ id, status }) => id === trigger.eventId && status === 'scheduled',
+    );
+    const atClinic = formats.atClinic(at);
+    return (
+      <Stack
+        key={trigger.cycleId}
+        gap="xs"
+        style={{
+          padding: space.l,
+          borderRadius: radius.surface,
+          borderWidth: 2,
+          borderColor: colours.accent,
+          backgroundColor: colours.surface,
+        }}
+      >
+        <Text role="heading" aria-level={2} strong colour="accent">
+          {at === trigger.scheduledAt ? words.title : words.repeat}
+        </Text>
+        <Text size="title">{say(at).replace(/^./, (first) => first.toUpperCase())}</Text>
+        {atClinic !== null && <Hint>{atClinic}</Hint>}
+        <Text size="heading">
+          {minutes > 0
+            ? words.inTime(Math.floor(minutes / HOUR_MIN), minutes % HOUR_MIN)
+            : words.now}
+        </Text>
+        <Text>{doses.map((dose) => `${dose.name} ${formats.amount(dose)}`).join('\n')}</Text>
+        {visit && <Hint>{words.procedure(visit.title, formats.moment(visit.at))}</Hint>}
+      </Stack>
+    );
+  });
+}

@@ -1,0 +1,24 @@
+import { catalogue } from '@ivf/domain/wording';
+
+export const triggerWording = catalogue({
+  en: {
+    title: 'Your trigger injection',
+    repeat: 'Your second trigger injection',
+    inTime: (hours: number, minutes: number) =>
+      hours > 0 ? `In ${hours} h ${minutes} min` : `In ${minutes} min`,
+    now: 'It is due now',
+    procedure: (name: string, when: string) => `${name}: ${when}`,
+    pick: 'To confirm, pick the time of your trigger',
+    wrong: (when: string) => `That is not the time. Your trigger is ${when}.`,
+  },
+  es: {
+    title: 'Tu inyección desencadenante',
+    repeat: 'Tu segunda inyección desencadenante',
+    inTime: (hours, minutes) =>
+      hours > 0 ? `Dentro de ${hours} h ${minutes} min` : `Dentro de ${minutes} min`,
+    now: 'Toca ahora',
+    procedure: (name, when) => `${name}: ${when}`,
+    pick: 'Para confirmar, elige la hora de tu inyección',
+    wrong: (when) => `Esa no es la hora. Tu inyección es ${when}.`,
+  },
+});

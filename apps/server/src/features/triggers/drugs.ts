@@ -1,0 +1,66 @@
+import { isDeepStrictEqual } from 'node:util';
+import { orderOf } from '@ivf/domain/orders/order';
+import type { Medication, Order } from '@ivf/domain/orders/records';
+import { editedSchedule, isFinished, regimenOf } from '@ivf/domain/orders/schedule';
+import { addDays } from '@ivf/domain/time/dates';
+import { dateAt } from '@ivf/domain/time/zones';
+import { nightOf } from '@ivf/domain/triggers/night';
+import type { Trigger } from '@ivf/domain/triggers/records';
+import { invalidField } from '../../platform/refusal';
+import type { CallerWork, PatientRow } from '../../platform/work';
+import { prescribe } from '../medications/order';
+import { stop } from '../medications/stop';
+import { saveEdit } from '../medications/store';
+
+/** A drug that she was already to inject keeps its dose, so that a log from an offline phone finds it. */
+export async function orderInjections(
+  work: CallerWork,
+  patient: PatientRow,
+  cycleId: string,
+  wanted: Order[],
+  standing: Medication[],
+): Promise<string[]> {
+  const spare = [...standing];
+  const ids = [];
+  for (const order of wanted) {
+    const index = spare.findIndex(({ name }) => name === order.name);
+    const [same] = index < 0 ? [] : spare.splice(index, 1);
+    if (same && !isDeepStrictEqual(orderOf(same), order))
+      await saveEdit(work, patient, same, order);
+    ids.push((same ?? (await prescribe(work, patient, cycleId, order, 'keep'))).id);
+  }
+  for (const medication of spare)
+    await stop(work, patient, medication, 'No longer part of the trigger');
+  return ids;
+}
+
+/** An end only comes sooner, unless the trigger's earlier time had set it. */
+export async function endStimulation(
+  work: CallerWork,
+  patient: PatientRow,
+  medications: Medication[],
+  { scheduledAt, ending }: Pick<Trigger, 'scheduledAt' | 'ending'>,
+  before: Trigger | undefined,
+): Promise<void> {
+  const [night, today] = [
+    nightOf(scheduledAt, patient.timezone),
+    dateAt(work.now, patient.timezone),
+  ];
+  if (new Set(ending.map(({ medicationId }) => medicationId)).size < ending.length) {
+    throw invalidField('ending', 'A medication is listed twice');
+  }
+  for (const { medicationId, takesThatDay } of ending) {
+    const medication = medications.find(({ id, schedule }) => id === medicationId && !schedule.at);
+    if (!medication) throw invalidField('ending', 'Choose medications of this cycle');
+    if (medication.status === 'stopped' || isFinished(medication.schedule, today)) continue;
+    const endDate = takesThatDay ? night : addDays(night, -1);
+    const { startDate, endDate: was } = regimenOf(medication.schedule);
+    const follows = before?.ending.some((one) => one.medicationId === medicationId);
+    if (was !== null && (was === endDate || (was < endDate && !follows))) continue;
+    if (endDate < startDate) await stop(work, patient, medication, 'Not needed before the trigger');
+    else {
+      const schedule = editedSchedule(medication.schedule, { endDate }, startDate, 0);
+      await saveEdit(work, patient, medication, { schedule });
+    }
+  }
+}

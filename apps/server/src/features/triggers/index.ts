@@ -1,0 +1,72 @@
+import { listTriggers, orderTrigger } from '@ivf/contract/triggers';
+import { id, instant } from '@ivf/contract/values';
+import { nightOf, spanOfNight } from '@ivf/domain/triggers/night';
+import { dosesOfTrigger } from '@ivf/domain/triggers/state';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../platform/database/pages';
+import { type Feature, handle } from '../../platform/feature';
+import { withState } from '../doses/store';
+import { waitingUpdates } from '../updates/store';
+import { placeTrigger } from './order';
+import { triggerSchema } from './tables';
+
+const triggersOfNight = handle(listTriggers, async ({ db, now, caller }, { query }) => {
+  const { timezone } = await db
+    .selectFrom('clinics')
+    .select('timezone')
+    .where('id', '=', caller.clinicId)
+    .executeTakeFirstOrThrow();
+  const { from, before } = spanOfNight(query.date ?? nightOf(now, timezone), timezone);
+  const after = readCursor(query.cursor, z.tuple([instant, id]));
+  let rows = db
+    .selectFrom('triggers')
+    .innerJoin('patients', 'patients.id', 'triggers.patientId')
+    .innerJoin('cycles', 'cycles.id', 'triggers.cycleId')
+    .selectAll('triggers')
+    .select(['displayName', 'phone'])
+    .where('triggers.clinicId', '=', caller.clinicId)
+    .where('closedAs', 'is', null)
+    .where('scheduledAt', '>=', from)
+    .where('scheduledAt', '<', before)
+    .orderBy('scheduledAt')
+    .orderBy('cycleId')
+    .limit(query.limit + 1);
+  if (after) rows = rows.where(sql`(scheduled_at, cycle_id)`, '>', sql`(${sql.join(after)})`);
+  const { items, next } = toPage(await rows.execute(), query.limit, (row) => [
+    row.scheduledAt,
+    row.cycleId,
+  ]);
+  if (items.length === 0) return { items: [], next };
+
+  const patientIds = items.map(({ patientId }) => patientId);
+  const critical = await db
+    .selectFrom('doses')
+    .selectAll()
+    .where('patientId', 'in', patientIds)
+    .where('critical', '=', true)
+    .orderBy('scheduledAt')
+    .execute();
+  const doses = critical.map((dose) => ({ ...dose, logs: [] }));
+  const unconfirmed = (await waitingUpdates(db, patientIds))
+    .flatMap(({ changes }) => changes)
+    .filter(({ kind, settled }) => kind === 'trigger' && settled === null);
+  return {
+    next,
+    items: items.map((trigger) => ({
+      ...trigger,
+      confirmed: !unconfirmed.some(({ medicationId }) =>
+        trigger.medicationIds.includes(medicationId),
+      ),
+      doses: dosesOfTrigger(trigger, doses).map(withState(now)),
+    })),
+  };
+});
+
+export const triggers: Feature = {
+  migrations: [triggerSchema],
+  routes: [
+    handle(orderTrigger, (work, { params, body }) => placeTrigger(work, params.id, body)),
+    triggersOfNight,
+  ],
+};

@@ -1,0 +1,195 @@
+import { isLogged, isOnPlan, isOver } from '../doses/standing';
+import type { Moment } from '../orders/generate';
+import type { Medication, Schedule } from '../orders/records';
+import { editedSchedule, type Regimen, regimenOf, scheduleOf } from '../orders/schedule';
+import type { ClinicEvent, Plan } from '../plans/records';
+import { addDays, type PlainDate } from '../time/dates';
+import type { Instant } from '../time/instants';
+import { dateAt, instantAt, wallClock } from '../time/zones';
+import { type Anchors, dateOf, type Point, shiftOf } from './anchors';
+import type { AppliedProtocol, ProtocolDrug, ProtocolVisit, Template } from './records';
+
+/** One thing to do so that a plan follows its anchors. The preview lists them; the server does them. */
+export type Step =
+  | { step: 'prescribe'; index: number; drug: ProtocolDrug; schedule: Schedule }
+  | { step: 'reschedule'; medication: Medication; schedule: Schedule }
+  | { step: 'stop'; medication: Medication }
+  | { step: 'book'; index: number; visit: ProtocolVisit; at: Instant; estimated: boolean }
+  | { step: 'move'; event: ClinicEvent; at: Instant; estimated: boolean }
+  | { step: 'assign'; questionnaireId: string; dueAt: PlainDate; until?: PlainDate }
+  | { step: 'suggest'; articleId: string; date: PlainDate };
+
+export interface Move extends Moment {
+  /** Empty for a protocol that is being applied. */
+  before: Anchors;
+  after: Anchors;
+}
+
+type Records = Pick<Plan, 'medications' | 'doses' | 'events'>;
+
+/** The drug's dates by these anchors, estimated or not. */
+export function regimenFor(drug: ProtocolDrug, anchors: Anchors): Regimen {
+  const { dose, times, doseAt, everyDays, steps = [], start, end } = drug;
+  const startDate = dateOf(anchors, start).date;
+  return {
+    ...{ dose, times, doseAt, everyDays, startDate },
+    endDate: end && dateOf(anchors, end).date,
+    steps: steps.map(({ afterDays, ...step }) => ({
+      ...step,
+      from: addDays(startDate, afterDays),
+    })),
+  };
+}
+
+/** An estimate never ends a drug: its doses go on until the day is set. */
+function firstSchedule(drug: ProtocolDrug, anchors: Anchors): Schedule | null {
+  const regimen = regimenFor(drug, anchors);
+  const { startDate, endDate } = regimen;
+  if (drug.end && endDate && dateOf(anchors, drug.end).estimated) {
+    return { ...scheduleOf({ ...regimen, endDate: null }), expectedEnd: endDate };
+  }
+  return endDate !== null && endDate < startDate ? null : scheduleOf(regimen);
+}
+
+function shifted(schedule: Schedule, days: number): Schedule {
+  const segments = schedule.segments.map(({ from, to, every, amounts }) => ({
+    from: addDays(from, days),
+    to: to && addDays(to, days),
+    amounts,
+    ...(every && { every: { ...every, countedFrom: addDays(every.countedFrom, days) } }),
+  }));
+  return { ...schedule, segments };
+}
+
+function movedEnd(
+  drug: ProtocolDrug,
+  was: PlainDate | null,
+  startShift: number,
+  move: Move,
+): PlainDate | null {
+  const { before, after, now, zone } = move;
+  const { start, end } = drug;
+  // The trigger order itself says which drugs end with it.
+  if (!end || end.anchor === 'trigger' || dateOf(after, end).estimated) return was;
+  if (dateOf(before, end).estimated) return was ?? dateOf(after, end).date;
+  if (was === null) return null;
+  // A course of so many days keeps its length.
+  if (end.anchor === start.anchor) return addDays(was, startShift);
+  return was < dateAt(now, zone) ? was : addDays(was, shiftOf(end.anchor, before, after));
+}
+
+export function hasBegun(
+  { id }: Medication,
+  { doses }: Pick<Plan, 'doses'>,
+  now: Instant,
+): boolean {
+  return doses.some(
+    (dose) => dose.medicationId === id && isOnPlan(dose) && (isLogged(dose) || isOver(dose, now)),
+  );
+}
+
+/** Dates move by as many days as their anchor did, so whatever staff changed by hand is kept. */
+function movedDrug(
+  drug: ProtocolDrug,
+  medication: Medication,
+  records: Records,
+  move: Move,
+): Step[] {
+  const { before, after, now } = move;
+  const was = regimenOf(medication.schedule);
+  const days = hasBegun(medication, records, now) ? 0 : shiftOf(drug.start.anchor, before, after);
+  const startDate = addDays(was.startDate, days);
+  const endDate = movedEnd(drug, was.endDate, days, move);
+  if (endDate !== null && endDate < startDate) return [{ step: 'stop', medication }];
+  const old = medication.schedule.expectedEnd;
+  const expectedEnd =
+    old && drug.end && endDate === null ? dateOf(after, drug.end).date : undefined;
+  if (days === 0 && endDate === was.endDate && expectedEnd === old) return [];
+  const schedule = editedSchedule(
+    { ...shifted(medication.schedule, days), expectedEnd },
+    { endDate },
+    startDate,
+    0,
+  );
+  return [{ step: 'reschedule', medication, schedule }];
+}
+
+function drugSteps(applied: AppliedProtocol, records: Records, move: Move): Step[] {
+  return applied.template.drugs.flatMap((drug, index): Step[] => {
+    const medication = records.medications.find(({ id }) => id === applied.medicationIds[index]);
+    if (medication)
+      return medication.status === 'active' ? movedDrug(drug, medication, records, move) : [];
+    const schedule = becomesCertain(drug.start, move) && firstSchedule(drug, move.after);
+    return schedule ? [{ step: 'prescribe', index, drug, schedule }] : [];
+  });
+}
+
+function becomesCertain({ anchor }: Point, { before, after }: Move): boolean {
+  return after[anchor]?.estimated === false && before[anchor]?.estimated !== false;
+}
+
+function visitSteps(applied: AppliedProtocol, { events }: Records, move: Move): Step[] {
+  const { before, after, now, zone } = move;
+  return applied.template.visits.flatMap((visit, index): Step[] => {
+    const { date, estimated } = dateOf(after, visit.on);
+    if (!before.start) {
+      const at = instantAt(date, visit.time, zone);
+      return at > now || estimated ? [{ step: 'book', index, visit, at, estimated }] : [];
+    }
+    const event = events.find(({ id }) => id === applied.eventIds[index]);
+    if (event?.status !== 'scheduled' || (event.at <= now && !event.estimated)) return [];
+    const days = shiftOf(visit.on.anchor, before, after);
+    if (days === 0 && estimated === event.estimated) return [];
+    const wall = wallClock(event.at, zone);
+    return [
+      { step: 'move', event, at: instantAt(addDays(wall.date, days), wall.time, zone), estimated },
+    ];
+  });
+}
+
+function readingSteps({ questionnaires, articles }: Template, move: Move): Step[] {
+  const { before, after, now, zone } = move;
+  const today = dateAt(now, zone);
+  const isAhead = (point: Point): boolean => !before.start || dateOf(before, point).date >= today;
+  const moves = (point: Point | null): boolean =>
+    !!point && isAhead(point) && shiftOf(point.anchor, before, after) !== 0;
+  const assigned = questionnaires.flatMap(({ questionnaireId, on, until }): Step[] => {
+    const isNew = becomesCertain(on, move);
+    if (dateOf(after, on).estimated || !(isNew || moves(on) || moves(until))) return [];
+    const first = dateOf(isNew || isAhead(on) ? after : before, on).date;
+    // She cannot be late for a form that she has only now been given.
+    const dueAt = isNew && first < today ? today : first;
+    const last = until ? dateOf(after, until).date : undefined;
+    return last && last < dueAt ? [] : [{ step: 'assign', questionnaireId, dueAt, until: last }];
+  });
+  const suggested = articles
+    .filter(({ on }) => !before.start || moves(on))
+    .map(({ articleId, on }): Step => ({
+      step: 'suggest',
+      articleId,
+      date: dateOf(after, on).date,
+    }));
+  return [...assigned, ...suggested];
+}
+
+/**
+ * What brings all that hangs on the anchors, and is still ahead, into line with them. A visit on an
+ * estimate is shown as one; a drug or questionnaire on an estimate waits until the day is set.
+ */
+export function stepsToFollow(applied: AppliedProtocol, records: Records, move: Move): Step[] {
+  return [
+    ...drugSteps(applied, records, move),
+    ...visitSteps(applied, records, move),
+    ...readingSteps(applied.template, move),
+  ];
+}
+
+export function unapplied(name: string, template: Template): AppliedProtocol {
+  const none = (): null => null;
+  return {
+    name,
+    template,
+    medicationIds: template.drugs.map(none),
+    eventIds: template.visits.map(none),
+  };
+}
