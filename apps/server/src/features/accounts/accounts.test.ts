@@ -1,32 +1,20 @@
 import { getMe, login, logout, refresh, register, updateMe } from '@ivf/contract/auth';
 import { createInvite, getPatient, listPatients } from '@ivf/contract/patients';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { at, PASSWORD, startTestServer } from '../../../test/harness';
+import { startRelay } from '../../../test/relay';
 
-const mailbox = [];
-let relayRefuses = false;
-const relay = new SMTPServer({
-  authOptional: true,
-  disabledCommands: ['STARTTLS'],
-  async onData(stream, { envelope }, done) {
-    const text = Buffer.concat(await stream.toArray()).toString();
-    if (relayRefuses) return done(new Error('Try later'));
-    mailbox.push({ to: envelope.rcptTo[0].address, text });
-    done();
-  },
-});
+const relay = await startRelay();
+const { mailbox } = relay;
 
 let server, clinic;
 beforeAll(async () => {
-  await new Promise((listening) => relay.listen(0, '127.0.0.1', listening));
-  const SMTP_URL = `smtp://127.0.0.1:${relay.server.address().port}`;
-  server = await startTestServer({ env: { SMTP_URL } });
+  server = await startTestServer({ env: { SMTP_URL: relay.url } });
   clinic = await server.newClinic();
 });
 afterAll(async () => {
   await server.close();
-  await new Promise((closed) => relay.close(closed));
+  await relay.close();
 });
 
 const invite = (email, more = {}) =>
@@ -70,9 +58,9 @@ describe('an invite', () => {
 
   test('that the relay refuses says so, and is sent once it recovers', async () => {
     await server.travel('2027-05-10 08:00');
-    relayRefuses = true;
+    relay.refuses = true;
     const { code, sent } = await invite('later@example.org');
-    relayRefuses = false;
+    relay.refuses = false;
     expect(sent).toBe(false);
     await server.travel('2027-05-10 08:05');
     await server.travel('2027-05-10 08:30');

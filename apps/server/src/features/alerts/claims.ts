@@ -6,6 +6,7 @@ import type { CallerWork } from '../../platform/work';
 import { callerName } from '../status/caller-name';
 import { announceStatus } from '../status/refresh';
 import { selectAlerts } from './lists';
+import { recallPages } from './paging';
 
 type Claim = Pick<Alert, 'claimedBy' | 'claimedByName'>;
 
@@ -17,6 +18,7 @@ async function setClaim(
 ): Promise<Alert> {
   const { db, now, caller } = work;
   const alert = await selectAlerts(work)
+    .select('paged')
     .where('alerts.id', '=', id)
     .forNoKeyUpdate('alerts')
     .executeTakeFirstOrThrow(missing);
@@ -32,6 +34,7 @@ async function setClaim(
     .set({ ...claim, pageDueAt })
     .where('id', '=', id)
     .execute();
+  await work.privileged(() => recallPages(work, alert));
   await announceStatus(work, { clinicId, patientId });
   return { ...alert, ...claim };
 }

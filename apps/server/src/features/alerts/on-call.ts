@@ -19,6 +19,7 @@ export function cliniciansOf(
     .select(sql<boolean>`false`.as('byPush'))
     .where('users.clinicId', '=', clinicId)
     .where(sql<boolean>`role in ('nurse', 'doctor')`)
+    .where('deactivatedAt', 'is', null)
     .orderBy('displayName')
     .execute();
 }

@@ -8,6 +8,7 @@ import { reviewAnswers } from '../questionnaires/concerns';
 import { callerName } from '../status/caller-name';
 import { announceStatus, markResolved } from '../status/refresh';
 import { selectAlerts } from './lists';
+import { recallPages } from './paging';
 
 type Review = (work: Work, patientId: string, causes: string[]) => Promise<unknown>;
 
@@ -20,7 +21,7 @@ const REVIEWS: Partial<Record<AlertKind, Review>> = {
 
 export const resolve = handle(resolveAlert, async (work, { params, body }) => {
   const { db, now, caller } = work;
-  const read = selectAlerts(work).select('causes').where('alerts.id', '=', params.id);
+  const read = selectAlerts(work).select(['causes', 'paged']).where('alerts.id', '=', params.id);
   const { patientId, kind } = await read.executeTakeFirstOrThrow(missing);
   // A dose that has been reviewed leaves her Today, so she has to hear of it.
   const reviews = ALERT_RULES[kind].resolving === 'reviews';
@@ -41,7 +42,9 @@ export const resolve = handle(resolveAlert, async (work, { params, body }) => {
     .where('id', '=', alert.id)
     .execute();
   if (causes.length > 0) await REVIEWS[kind]?.(work, patientId, causes.map(causeOf));
-  await work.privileged(() => markResolved(db, patientId, causes));
+  await work.privileged(() =>
+    Promise.all([markResolved(db, patientId, causes), recallPages(work, alert)]),
+  );
   await announceStatus(work, { clinicId: patient.clinicId, patientId });
   return { ...alert, ...closing };
 });
