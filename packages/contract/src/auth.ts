@@ -164,6 +164,7 @@ export const getMe = route({
   who: ROLES,
   evenIfLocked: true,
   reply: user.extend({ clinic }),
+  refreshOn: ['clinic.changed'],
   offline: true,
 });
 

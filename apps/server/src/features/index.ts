@@ -4,6 +4,7 @@ import { alerts } from './alerts';
 import { auditTrail } from './audit';
 import { backups } from './backups';
 import { chat } from './chat';
+import { clinic } from './clinic';
 import { doses } from './doses';
 import { library } from './library';
 import { health } from './health';
@@ -37,6 +38,7 @@ export const features: Feature[] = [
   monitoring,
   questionnaires,
   library,
+  clinic,
   protocols,
   triggers,
   notifications,

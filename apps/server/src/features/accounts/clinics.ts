@@ -4,6 +4,7 @@ import type { Db } from '../../platform/database/database';
 import type { Tokens } from '../../platform/tokens';
 import { audit, type Work } from '../../platform/work';
 import { invite } from './invites';
+import { addSamples } from './samples';
 
 /** What the set-up link's token is the seal of. */
 export const SETUP = 'set-up';
@@ -26,6 +27,7 @@ export async function createClinic(
     .insertInto('clinics')
     .values({ id: clinicId, ...clinic, createdAt: work.now })
     .execute();
+  await addSamples(work, clinicId);
   const { code } = await invite(work, tokens, {
     clinicId,
     email,

@@ -9,7 +9,8 @@ declare module '../../platform/database/tables' {
     invites: {
       userId: string;
       clinicId: string;
-      codeSeal: string;
+      /** Null once revoked. */
+      codeSeal: string | null;
       expiresAt: Instant;
       usedAt: Instant | null;
     };

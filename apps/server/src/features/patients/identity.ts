@@ -1,6 +1,7 @@
 import { fold } from '@ivf/domain/fold';
 import type { PatientRow, Work } from '../../platform/work';
 import { openThread } from '../chat/threads';
+import { giveReminderDefaults } from '../clinic/defaults';
 
 type Identity = Pick<
   PatientRow,
@@ -10,7 +11,7 @@ type Identity = Pick<
 export async function changeIdentity(
   work: Work,
   id: string,
-  changes: Partial<Identity & Pick<PatientRow, 'joinedAt'>>,
+  changes: Partial<Identity & Pick<PatientRow, 'joinedAt' | 'email'>>,
 ): Promise<PatientRow> {
   const patient = { ...(await work.changeRecord(id)), ...changes };
   const searchText = fold([patient.displayName, patient.email, patient.recordNumber].join(' '));
@@ -46,5 +47,6 @@ export async function enrol(work: Work, enrolment: Enrolment): Promise<void> {
 
 export async function markJoined(work: Work, id: string, displayName: string): Promise<void> {
   const { namedByClinic } = await work.changeRecord(id);
-  await changeIdentity(work, id, { joinedAt: work.now, ...(!namedByClinic && { displayName }) });
+  const joining = { joinedAt: work.now, ...(!namedByClinic && { displayName }) };
+  await giveReminderDefaults(work, await changeIdentity(work, id, joining));
 }

@@ -6,7 +6,7 @@ import type { WebSocket } from 'ws';
 import type { Services } from '../feature';
 import { Refusal } from '../refusal';
 import { asCaller } from '../work';
-import { CHANNEL, type Signal } from './signals';
+import { CHANNEL, everyoneAt, type Signal } from './signals';
 
 const AUTH_WAIT_MS = 10_000;
 /** The app sends four. */
@@ -53,6 +53,7 @@ export async function openSockets(services: Services): Promise<(socket: WebSocke
       );
       clearTimeout(deadline);
       follow(caller.userId, send);
+      follow(everyoneAt(caller.clinicId).topic, send);
       if (isStaff(caller.role)) follow(caller.clinicId, send);
       follow(GAP, resync);
       send({ type: 'ready' });
