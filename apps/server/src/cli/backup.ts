@@ -66,7 +66,7 @@ export async function restoreCommand(file: string): Promise<void> {
     const where = secret ? `, which \`gzip -dc ${file} | head -n 1\` shows` : '';
     console.error(
       `Before you start the server, set JWT_SECRET to the secret of the one that made this backup${where}. ` +
-        'With any other, every phone is signed out, and invites and authenticator codes stop working.',
+        'With any other, every phone is signed out, and open invites stop working.',
     );
   }
 }
