@@ -107,7 +107,7 @@ export const phaseWording = catalogue<{
       start: 'Día 1 del ciclo',
       stimulation: 'Día 1 de estimulación',
       surge: 'Pico de LH',
-      trigger: 'Inyección desencadenante',
+      trigger: 'Inyección de disparo',
       retrieval: 'Punción ovárica',
       insemination: 'Inseminación',
       progesterone: 'Inicio de la progesterona',
@@ -116,7 +116,7 @@ export const phaseWording = catalogue<{
     stages: {
       preparation: (days) => `Preparación, día ${days + 1}`,
       stimulation: (days) => `Día ${days + 1} de estimulación`,
-      trigger: tras('la inyección desencadenante', 'Día de la inyección desencadenante'),
+      trigger: tras('la inyección de disparo', 'Día de la inyección de disparo'),
       retrieval: tras('la punción', 'Día de la punción'),
       insemination: tras('la inseminación', 'Día de la inseminación'),
       progesterone: (days) => `Día ${days + 1} de progesterona`,

@@ -12,8 +12,8 @@ export const triggerWording = catalogue({
     wrong: (when: string) => `That is not the time. Your trigger is ${when}.`,
   },
   es: {
-    title: 'Tu inyección desencadenante',
-    repeat: 'Tu segunda inyección desencadenante',
+    title: 'Tu inyección de disparo',
+    repeat: 'Tu segunda inyección de disparo',
     inTime: (hours, minutes) =>
       hours > 0 ? `Dentro de ${hours} h ${minutes} min` : `Dentro de ${minutes} min`,
     now: 'Toca ahora',
