@@ -37,7 +37,10 @@ export const newPassword = z
   .min(MIN_PASSWORD_LENGTH, 'Use at least 15 characters; a few words will do')
   .max(256, 'Use at most 256 characters');
 
-export const givenPassword = z.string().min(1, 'This is required').max(256);
+export const givenPassword = z
+  .string()
+  .min(1, 'This is required')
+  .max(256, 'Use at most 256 characters');
 
 const preferences = z.object({
   pushEnabled: z.boolean(),

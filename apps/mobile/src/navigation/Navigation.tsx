@@ -23,11 +23,22 @@ const ENTRANCE_PATHS: Paths = {
   ResetPassword: 'reset',
 };
 const PATIENT_PATHS: Paths = {
-  Tabs: { screens: { Today: 'today', Timeline: 'timeline', Chat: 'chat', Profile: 'profile' } },
+  Tabs: {
+    screens: {
+      Today: 'today',
+      Timeline: 'timeline',
+      Chat: 'chat',
+      Resources: 'resources',
+      Profile: 'profile',
+    },
+  },
   Security: 'security',
   YourData: 'your-data',
   Dose: 'doses/:id',
   Event: 'events/:id',
+  Questionnaires: 'questionnaires',
+  Questionnaire: 'questionnaires/:id',
+  Article: 'articles/:id',
 };
 
 const Stack = createNativeStackNavigator<RootParams>();

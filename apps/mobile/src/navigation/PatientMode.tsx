@@ -4,11 +4,17 @@ import { ProfileScreen } from '../account/ProfileScreen';
 import { SecurityScreen } from '../account/security/SecurityScreen';
 import { useThread } from '../chat/useThread';
 import { chatWording } from '../chat/wording';
+import { useArticles } from '../data/articles';
 import { useUser } from '../data/session';
 import { ChatScreen } from '../patient/ChatScreen';
 import { DoseScreen } from '../patient/DoseScreen';
 import { EventScreen } from '../patient/EventScreen';
 import { YourDataScreen } from '../patient/privacy/YourDataScreen';
+import { QuestionnairesScreen } from '../patient/questionnaires/lists';
+import { QuestionnaireScreen } from '../patient/questionnaires/QuestionnaireScreen';
+import { ArticleScreen } from '../patient/resources/ArticleScreen';
+import { ResourcesScreen } from '../patient/resources/ResourcesScreen';
+import { resourceWording } from '../patient/resources/wording';
 import { TimelineScreen } from '../patient/TimelineScreen';
 import { TodayScreen } from '../patient/TodayScreen';
 import { patientWording } from '../patient/wording';
@@ -19,6 +25,9 @@ import { Tabs } from './Tabs';
 function PatientTabs(): ReactNode {
   const [words, { chat }] = [useWording(patientWording), useWording(chatWording)];
   const { unread } = useThread(useUser().id);
+  const { resources } = useWording(resourceWording);
+  // Fetched from the start, so that the library is on her device before she is offline.
+  useArticles();
   return (
     <Tabs
       badges={{ Chat: unread }}
@@ -26,6 +35,7 @@ function PatientTabs(): ReactNode {
         { name: 'Today', title: words.today, icon: 'today', screen: TodayScreen },
         { name: 'Timeline', title: words.timeline, icon: 'timeline', screen: TimelineScreen },
         { name: 'Chat', title: chat, icon: 'chat', screen: ChatScreen },
+        { name: 'Resources', title: resources, icon: 'resources', screen: ResourcesScreen },
         { name: 'Profile', title: words.profile, icon: 'account', screen: ProfileScreen },
       ]}
     />
@@ -40,6 +50,9 @@ export function PatientMode(): ReactNode {
       <Stack.Screen name="Tabs" component={PatientTabs} />
       <Stack.Screen name="Dose" component={DoseScreen} />
       <Stack.Screen name="Event" component={EventScreen} />
+      <Stack.Screen name="Questionnaires" component={QuestionnairesScreen} />
+      <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
+      <Stack.Screen name="Article" component={ArticleScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="YourData" component={YourDataScreen} />
     </Stack.Navigator>

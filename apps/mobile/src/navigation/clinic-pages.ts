@@ -3,12 +3,17 @@ import type { ComponentType } from 'react';
 import { OnCallScreen } from '../clinic/alerts/OnCallScreen';
 import { AuditScreen } from '../clinic/audit/AuditScreen';
 import { ThreadScreen } from '../clinic/inbox/PatientThread';
+import { ArticleScreen, NewArticleScreen } from '../clinic/library/ArticleScreen';
+import { LibraryScreen } from '../clinic/library/LibraryScreen';
 import { InviteScreen } from '../clinic/patients/InviteScreen';
 import { DataRequestsScreen } from '../clinic/privacy/DataRequestsScreen';
 import { ProtocolScreen } from '../clinic/protocols/ProtocolScreen';
 import { ProtocolsScreen } from '../clinic/protocols/ProtocolsScreen';
+import { BuilderScreen, NewQuestionnaireScreen } from '../clinic/questionnaires/BuilderScreen';
+import { QuestionnairesScreen } from '../clinic/questionnaires/QuestionnairesScreen';
 import { SignInPolicyScreen } from '../clinic/security/SignInPolicyScreen';
 import { StaffSecurityScreen } from '../clinic/security/StaffSecurityScreen';
+import { SettingsScreen } from '../clinic/settings/SettingsScreen';
 import { StaffScreen } from '../clinic/staff/StaffScreen';
 import { TriggersScreen } from '../clinic/triggers/TriggersScreen';
 import type { RootParams } from './routes';
@@ -47,6 +52,40 @@ const PAGES: Page[] = [
     link: { group: 'Care', title: 'Protocols', about: 'The plans that cycles start from' },
   },
   { name: 'Protocol', path: 'protocols/:id', screen: ProtocolScreen, who: STAFF },
+  {
+    name: 'Questionnaires',
+    path: 'questionnaires',
+    screen: QuestionnairesScreen,
+    who: STAFF,
+    link: { group: 'Care', title: 'Questionnaires', about: 'What patients are asked' },
+  },
+  {
+    name: 'NewQuestionnaire',
+    path: 'questionnaires/new',
+    screen: NewQuestionnaireScreen,
+    who: STAFF,
+  },
+  { name: 'Questionnaire', path: 'questionnaires/:id', screen: BuilderScreen, who: STAFF },
+  {
+    name: 'Library',
+    path: 'library',
+    screen: LibraryScreen,
+    who: STAFF,
+    link: { group: 'Care', title: 'Library', about: 'What patients read under Resources' },
+  },
+  { name: 'NewArticle', path: 'library/new', screen: NewArticleScreen, who: ['manager'] },
+  { name: 'Article', path: 'library/:id', screen: ArticleScreen, who: STAFF },
+  {
+    name: 'ClinicSettings',
+    path: 'settings',
+    screen: SettingsScreen,
+    who: ['manager'],
+    link: {
+      group: 'Settings',
+      title: 'Clinic settings',
+      about: 'Urgent number, hours and default reminders',
+    },
+  },
   {
     name: 'OnCall',
     path: 'on-call',

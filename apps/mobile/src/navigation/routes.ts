@@ -8,6 +8,7 @@ export type TabParams = Record<
   | 'Today'
   | 'Timeline'
   | 'Chat'
+  | 'Resources'
   | 'Inbox'
   | 'Dashboard'
   | 'Worklist'
@@ -27,6 +28,13 @@ export type RootParams = {
   Patient: { id: string };
   Thread: { id: string };
   Invite: undefined;
+  ClinicSettings: undefined;
+  Questionnaires: undefined;
+  Questionnaire: { id: string };
+  NewQuestionnaire: undefined;
+  Library: undefined;
+  Article: { id: string };
+  NewArticle: undefined;
   ResetPassword: { code?: string } | undefined;
   Security: undefined;
   YourData: undefined;

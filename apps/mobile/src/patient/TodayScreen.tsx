@@ -21,6 +21,7 @@ import { CycleStrip } from './CycleStrip';
 import { DoseCard } from './DoseCard';
 import { DayLines } from './lines';
 import { Notices } from './Notices';
+import { TodaysQuestionnaires } from './questionnaires/lists';
 import { TriggerCountdown } from './trigger/TriggerCountdown';
 import { UpdateCard } from './UpdateCard';
 import { useDoseActions } from './useDoseActions';
@@ -104,6 +105,7 @@ function Day({ plan }: { plan: Plan }): ReactNode {
           <DayLines doses={tonight} date={date} now={now} />
         </Section>
       )}
+      <TodaysQuestionnaires plan={plan} date={date} />
       {tomorrow && (
         <Section title={words.tomorrow}>
           <DayLines events={[tomorrow]} date={addDays(date, 1)} now={now} />

@@ -1,3 +1,4 @@
+import { inLanguage } from '@ivf/contract/messages';
 import { type Catalogue, catalogue, type Language } from '@ivf/domain/wording';
 import { createContext, use } from 'react';
 
@@ -5,6 +6,12 @@ export const LanguageContext = createContext<Language>('en');
 
 export function useWording<Messages>(wording: Catalogue<Messages>): Messages {
   return wording[use(LanguageContext)];
+}
+
+/** Puts a refusal or a validation message into the reader's language. */
+export function useMessages(): (message: string) => string {
+  const language = use(LanguageContext);
+  return (message) => inLanguage(message, language);
 }
 
 export const commonWording = catalogue({

@@ -16,6 +16,7 @@ import { Hint } from '../../ui/Text';
 import { IdentityFields, identityOf } from '../patients/identity';
 import { DataRequestBanner, PatientAccount } from '../privacy/PatientAccount';
 import { KeyDays } from '../protocols/KeyDays';
+import { Answers } from '../questionnaires/Answers';
 import { PatientStatus } from '../status/PatientStatus';
 import { Cycles } from './Cycles';
 import { DoseLog } from './DoseLog';
@@ -23,7 +24,13 @@ import { Events } from './Events';
 import { Medications } from './Medications';
 import { Notes } from './Notes';
 
-const PARTS = { plan: 'Plan', log: 'Dose log', notes: 'Notes', cycles: 'Cycles' };
+const PARTS = {
+  plan: 'Plan',
+  log: 'Dose log',
+  answers: 'Answers',
+  notes: 'Notes',
+  cycles: 'Cycles',
+};
 
 function Treatment({ plan }: { plan: Plan }): ReactNode {
   const [{ role }, now] = [useUser(), useNow()];
@@ -47,6 +54,7 @@ function Treatment({ plan }: { plan: Plan }): ReactNode {
         </>
       )}
       {part === 'log' && <DoseLog {...chart} />}
+      {part === 'answers' && <Answers {...chart} />}
       {part === 'notes' && <Notes {...chart} />}
       {part === 'cycles' && <Cycles {...chart} editable={isClinician(role)} />}
     </>

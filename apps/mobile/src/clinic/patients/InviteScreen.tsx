@@ -1,20 +1,16 @@
 import { createInvite } from '@ivf/contract/patients';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/queries';
 import { useBack } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { Fact } from '../../ui/Fact';
-import { useFormats } from '../../ui/formats';
 import { ChoiceField, TextField } from '../../ui/forms/fields';
 import { useForm } from '../../ui/forms/useForm';
-import { Section } from '../../ui/layout';
-import { Banner } from '../../ui/notices';
 import { Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { IdentityFields } from './identity';
+import { InviteCode, ROLE_NAMES } from './InviteCode';
+import { OpenInvites } from './OpenInvites';
 
-const ROLE_NAMES = { patient: 'Patient', nurse: 'Nurse', doctor: 'Doctor', manager: 'Manager' };
 const BLANK = {
   email: '',
   role: 'patient',
@@ -25,7 +21,7 @@ const BLANK = {
 };
 
 export function InviteScreen(): ReactNode {
-  const [invite, formats, back] = [useAction(createInvite), useFormats(), useBack()];
+  const [invite, back] = [useAction(createInvite), useBack()];
   const form = useForm(BLANK, (values) =>
     invite.mutateAsync({
       body: createInvite.body.parse({ ...values, dateOfBirth: values.dateOfBirth || null }),
@@ -35,16 +31,7 @@ export function InviteScreen(): ReactNode {
   if (made) {
     return (
       <Screen title="Invite" onBack={back}>
-        <Banner
-          tone={made.sent ? 'green' : 'amber'}
-          text={made.sent ? 'Invite sent' : 'Invite not sent, copy code instead'}
-        />
-        <Section>
-          <Fact label="For" value={invite.variables.body.email} />
-          <Fact label="Invite code" value={made.code} />
-          <Fact label="Works once, until" value={formats.moment(made.expiresAt)} />
-        </Section>
-        <Button kind="main" label="Copy code" onPress={() => setStringAsync(made.code)} />
+        <InviteCode email={invite.variables.body.email} made={made} />
         <Button
           label="Invite someone else"
           onPress={() => {
@@ -69,6 +56,7 @@ export function InviteScreen(): ReactNode {
         </>
       )}
       {form.footer('Send invite')}
+      <OpenInvites />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { Button } from '../Button';
-import { commonWording, useWording } from '../language';
+import { commonWording, useMessages, useWording } from '../language';
 import { Banner } from '../notices';
 import { Sheet } from '../Sheet';
 import { type Confirm, useConfirm } from '../useConfirm';
@@ -42,7 +42,7 @@ export function useForm<Values extends object>(
   initialValues: Values,
   save: (values: Values, confirm: Confirm) => Promise<unknown>,
 ): Form<Values> {
-  const words = useWording(commonWording);
+  const [words, say] = [useWording(commonWording), useMessages()];
   const [confirm, dialog] = useConfirm();
   const [errors, setErrors] = useState<FieldErrors>([]);
   const formik = useFormik({
@@ -53,11 +53,13 @@ export function useForm<Values extends object>(
         await save(values, confirm);
       } catch (error) {
         if (error instanceof Interruption) return;
-        const named = fieldErrorsOf(error).map((one) => ({
-          ...one,
-          field: one.field.split('.')[0] ?? '',
+        const named = fieldErrorsOf(error).map(({ field, message }) => ({
+          field: field.split('.')[0] ?? '',
+          message: say(message),
         }));
-        setErrors(named.length > 0 ? named : [{ field: '', message: (error as Error).message }]);
+        setErrors(
+          named.length > 0 ? named : [{ field: '', message: say((error as Error).message) }],
+        );
       }
     },
   });

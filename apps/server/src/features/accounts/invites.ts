@@ -76,10 +76,14 @@ export async function acceptInvite(
   if (now >= expiresAt) throw new Refusal(inviteExpired);
   await cancelMail(work, userId, INVITE_MAIL);
   await db.insertInto('credentials').values({ userId, passwordHash, consentedAt: now }).execute();
-  await db.updateTable('users').set({ displayName }).where('id', '=', userId).execute();
-  const issued = await openSession(work, tokens, userId, visitor);
-  const isPatient = issued.user.role === 'patient';
+  const { role } = await db
+    .updateTable('users')
+    .set({ displayName })
+    .where('id', '=', userId)
+    .returning('role')
+    .executeTakeFirstOrThrow();
+  const isPatient = role === 'patient';
   if (isPatient) await markJoined(work, userId, displayName);
   await audit(work, { action: 'invite accepted' }, { clinicId, userId }, isPatient ? [userId] : []);
-  return issued;
+  return openSession(work, tokens, userId, visitor);
 }
