@@ -12,11 +12,11 @@ import { notify } from '../notifications/notify';
 const outOfDate = catalogue({
   en: {
     title: 'Please call your clinic',
-    body: 'A recent change to your plan was lost, so the plan shown here may be out of date. Your clinic has been told.',
+    body: 'A recent change to your plan was lost, so what you see here may be out of date. Please call your clinic to check it.',
   },
   es: {
     title: 'Llama a tu clínica',
-    body: 'Se perdió un cambio reciente de tu plan, así que el plan que ves puede estar desactualizado. Ya se avisó a tu clínica.',
+    body: 'Se perdió un cambio reciente de tu plan, así que el plan que ves puede estar desactualizado. Llama a tu clínica para comprobarlo.',
   },
 });
 
