@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { ProfileScreen } from '../account/ProfileScreen';
-import { WorklistScreen } from '../clinic/alerts/WorklistScreen';
+import { useUnclaimed, WorklistScreen } from '../clinic/alerts/WorklistScreen';
 import { DashboardScreen } from '../clinic/dashboard/DashboardScreen';
 import { InboxScreen, useWaitingThreads } from '../clinic/inbox/InboxScreen';
 import { PatientDetail } from '../clinic/patient-detail/PatientDetail';
@@ -25,7 +25,7 @@ const TABS: Tab[] = [
 ];
 
 function ClinicTabs(): ReactNode {
-  return <Tabs tabs={TABS} badges={{ Inbox: useWaitingThreads() }} />;
+  return <Tabs tabs={TABS} badges={{ Worklist: useUnclaimed(), Inbox: useWaitingThreads() }} />;
 }
 
 function PatientScreen({ route }: { route: { params: RootParams['Patient'] } }): ReactNode {

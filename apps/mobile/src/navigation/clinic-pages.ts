@@ -1,4 +1,4 @@
-import { type Role, STAFF } from '@ivf/domain/people';
+import { CLINICIANS, type Role, STAFF } from '@ivf/domain/people';
 import type { ComponentType } from 'react';
 import { OnCallScreen } from '../clinic/alerts/OnCallScreen';
 import { AuditScreen } from '../clinic/audit/AuditScreen';
@@ -16,6 +16,7 @@ import { StaffSecurityScreen } from '../clinic/security/StaffSecurityScreen';
 import { SettingsScreen } from '../clinic/settings/SettingsScreen';
 import { StaffScreen } from '../clinic/staff/StaffScreen';
 import { TriggersScreen } from '../clinic/triggers/TriggersScreen';
+import { UpdateScreen } from '../clinic/updates/UpdateScreen';
 import type { RootParams } from './routes';
 
 interface Page {
@@ -32,6 +33,7 @@ export const GROUPS = ['Care', 'People', 'Records', 'Settings'] as const;
 
 /** The hub's pages beyond its tabs. */
 const PAGES: Page[] = [
+  { name: 'Update', path: 'patients/:id/update', screen: UpdateScreen, who: CLINICIANS },
   { name: 'Thread', path: 'threads/:id', screen: ThreadScreen, who: STAFF },
   {
     name: 'Triggers',

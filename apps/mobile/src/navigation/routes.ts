@@ -43,6 +43,7 @@ export type RootParams = {
   DataRequests: undefined;
   Audit: { patientId?: string; actorId?: string } | undefined;
   OnCall: undefined;
+  Update: { id: string };
   Triggers: undefined;
   Protocols: undefined;
   Protocol: { id: string };

@@ -1,4 +1,5 @@
 import type { Plan } from '@ivf/domain/plans/records';
+import { earliest } from '@ivf/domain/time/instants';
 import { isWaiting, openChanges } from '@ivf/domain/updates/confirming';
 import type { Change } from '@ivf/domain/updates/records';
 import { catalogue } from '@ivf/domain/wording';
@@ -13,6 +14,7 @@ import { Banner } from '../ui/notices';
 import { Hint, Text } from '../ui/Text';
 import { radius, space, useColours } from '../ui/theme';
 import { useChangeText } from '../ui/useChangeText';
+import { PickTheTime } from './trigger/PickTheTime';
 import { patientWording } from './wording';
 
 const updateWording = catalogue({
@@ -65,7 +67,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
     useNow(),
     useConnection(),
   ];
-  const textOf = useChangeText(formats, now);
+  const textOf = useChangeText('own', now);
   const waiting = plan.updates.filter((update) => isWaiting(update, now));
   const newest = waiting.at(-1)?.id;
   const [readable, setReadable] = useState(newest);
@@ -79,6 +81,9 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   const changes = waiting.flatMap((update) => openChanges(update, now));
   const visits = plan.events.filter(
     ({ id, status }) => status === 'scheduled' && waiting.some(({ visitId }) => visitId === id),
+  );
+  const triggerAt = earliest(
+    changes.map(({ kind, dose }) => (kind === 'trigger' && dose ? dose.at : null)),
   );
   const instructionsOf = ({ kind, medicationId }: Change): string | null | undefined =>
     ['start', 'details', 'trigger'].includes(kind)
@@ -138,13 +143,17 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
           ),
       )}
       {failed && <Banner tone="red" text={notStored} />}
-      <Button
-        kind="main"
-        icon="done"
-        label={words.confirm}
-        busy={readable !== newest}
-        onPress={confirm}
-      />
+      {triggerAt === null ? (
+        <Button
+          kind="main"
+          icon="done"
+          label={words.confirm}
+          busy={readable !== newest}
+          onPress={confirm}
+        />
+      ) : (
+        <PickTheTime key={newest} scheduledAt={triggerAt} onRight={confirm} />
+      )}
     </Stack>
   );
 }

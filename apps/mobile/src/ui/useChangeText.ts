@@ -1,11 +1,13 @@
 import { addDays } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
 import { wallClock } from '@ivf/domain/time/zones';
-import type { Change } from '@ivf/domain/updates/records';
+import type { Change, ChangeKind } from '@ivf/domain/updates/records';
 import { stopNotice } from '@ivf/domain/updates/notice';
 import { catalogue } from '@ivf/domain/wording';
-import type { Formats } from './formats';
+import { useFormats } from './formats';
 import { useWording } from './language';
+import { useDrawText } from './useDrawText';
+import { useTriggerTime } from './useTriggerTime';
 
 const changeWording = catalogue({
   en: {
@@ -42,18 +44,24 @@ const changeWording = catalogue({
     end: (when) => `No hay más dosis ${when}`,
     details: (when) => `Nuevas instrucciones ${when}`,
     replaces: (name, when) => `Sustituye a ${name} ${when}`,
-    trigger: (amount, when) => `Inyección de disparo: ${amount}, ${when}`,
+    trigger: (amount, when) => `Inyección desencadenante: ${amount}, ${when}`,
   },
 });
 
 const EVENING = '17:00';
+const TO_TAKE: ChangeKind[] = ['start', 'amount', 'extra', 'trigger'];
 
 /** A change in the words that she reads, which are also what staff say to her on the phone. */
 export function useChangeText(
-  formats: Formats,
+  clock: 'clinic' | 'own',
   now: Instant,
 ): (change: Change) => { title: string; text: string } {
   const [words, stopped] = [useWording(changeWording), useWording(stopNotice)];
+  const [formats, triggerTime, drawText] = [
+    useFormats(clock),
+    useTriggerTime(now, clock),
+    useDrawText(),
+  ];
   const today = wallClock(now, formats.zone).date;
 
   function dayOf(at: Instant): string {
@@ -84,7 +92,7 @@ export function useChangeText(
       case 'time':
         return `${formats.time(was?.at ?? dose.at)} → ${formats.time(dose.at)} ${spanOf({ ...change, onlyAt: [] }, dose.at)}`;
       case 'trigger':
-        return words.trigger(amount, formats.moment(dose.at));
+        return words.trigger(amount, triggerTime(dose.at));
       case 'details':
         return formerName === null ? words.details(when) : words.replaces(formerName, when);
       case 'start':
@@ -96,8 +104,11 @@ export function useChangeText(
     }
   }
 
-  return (change) => ({
-    title: change.kind === 'stop' ? stopped(change.name) : change.name,
-    text: textOf(change),
-  });
+  return (change) => {
+    const draw = change.dose && TO_TAKE.includes(change.kind) ? drawText(change.dose) : null;
+    return {
+      title: change.kind === 'stop' ? stopped(change.name) : change.name,
+      text: draw === null ? textOf(change) : `${textOf(change)}. ${draw}`,
+    };
+  };
 }

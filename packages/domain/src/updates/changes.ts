@@ -2,9 +2,10 @@ import { currentTerms } from '../doses/outcome';
 import type { PlanDose } from '../doses/records';
 import { isLogged, isOver } from '../doses/standing';
 import type { Moment } from '../orders/generate';
-import type { Medication } from '../orders/records';
+import type { Hold, Medication } from '../orders/records';
 import { isFinished, regimenOf } from '../orders/schedule';
-import { dateAt, wallClock } from '../time/zones';
+import type { PlainDate } from '../time/dates';
+import { dateAt, instantAt, wallClock, type Zone } from '../time/zones';
 import { type Change, CHANGE_KINDS, type ChangeKind } from './records';
 
 /** Her medications at one moment, with at least their doses that are not over, in order of time. */
@@ -95,6 +96,25 @@ function runs(
   return (dose) => applies(dose) && String(others.filter((date) => date < dose.date).length);
 }
 
+function holdOver({ schedule }: Medication, date: PlainDate): Hold | undefined {
+  return schedule.holds?.find(({ from, to }) => from <= date && date <= to);
+}
+
+/** An order with no end has doses only so far ahead, and where that falls is no news. */
+function isDecided({ medication, doses }: Course, { date }: PlanDose): boolean {
+  const reaches =
+    regimenOf(medication.schedule).endDate !== null || doses.some((one) => one.date >= date);
+  return reaches || holdOver(medication, date) !== undefined;
+}
+
+/** A hold is told with its last day, even where that is beyond the doses made so far. */
+function withLastDay(change: Change, medication: Medication, zone: Zone): Change {
+  if (change.until !== null || !change.dose) return change;
+  const { date, time } = wallClock(change.dose.at, zone);
+  const hold = holdOver(medication, date);
+  return hold ? { ...change, until: instantAt(hold.to, time, zone) } : change;
+}
+
 function editsOf(old: Course, course: Course, moment: Moment): Change[] {
   const { medication, doses } = course;
   const [before, after] = [old, course].map(
@@ -119,21 +139,23 @@ function editsOf(old: Course, course: Course, moment: Moment): Change[] {
     return [changeOf('start', medication, doses[0]), ...edits];
   }
 
-  // An order with no end has doses only so far ahead, and where that falls is no news.
-  const lastOf = ({ doses: all }: Course): string => all.at(-1)?.date ?? '';
-  const isGone = (dose: PlanDose): boolean =>
-    !after.has(dose.id) && (is.endDate !== null || dose.date <= lastOf(course));
-  const isAdded = (dose: PlanDose): boolean =>
-    !before.has(dose.id) && (was.endDate !== null || dose.date <= lastOf(old));
+  const isGone = (dose: PlanDose): boolean => !after.has(dose.id) && isDecided(course, dose);
+  const isAdded = (dose: PlanDose): boolean => !before.has(dose.id) && isDecided(old, dose);
   const ends = (dose: PlanDose): boolean => is.endDate !== null && dose.date > is.endDate;
   const ended = old.doses.find(ends);
   const kept = old.doses.filter((dose) => !ends(dose));
   return [
     ...edits,
-    ...spans('hold', { medication, doses: kept }, runs(kept, isGone), moment),
+    ...spans('hold', { medication, doses: kept }, runs(kept, isGone), moment).map((hold) =>
+      withLastDay(hold, medication, moment.zone),
+    ),
     ...(ended ? [changeOf('end', medication, ended)] : []),
     ...spans('extra', course, runs(doses, isAdded), moment),
   ];
+}
+
+function triggerOf({ medication, doses: [dose] }: Course): Change[] {
+  return dose ? [{ ...changeOf('trigger', medication, dose), until: dose.scheduledAt }] : [];
 }
 
 function changesOf(old: Course | undefined, course: Course, moment: Moment): Change[] {
@@ -147,9 +169,7 @@ function changesOf(old: Course | undefined, course: Course, moment: Moment): Cha
   }
   if (old?.medication.version === medication.version) return [];
   const [first] = doses;
-  if (medication.schedule.at) {
-    return first ? [{ ...changeOf('trigger', medication, first), until: first.scheduledAt }] : [];
-  }
+  if (medication.schedule.at) return triggerOf(course);
   if (old) return editsOf(old, course, moment);
   return first ? [changeOf('start', medication, first)] : [];
 }
@@ -164,16 +184,18 @@ export function changesBetween(before: Orders, after: Orders, moment: Moment): C
       moment,
     );
   });
-  const triggers = changes.filter(({ kind }) => kind === 'trigger').map(({ name }) => name);
-  const wasTrigger = (id: string): boolean =>
-    before.medications.some((one) => one.id === id && one.schedule.at !== undefined);
-  return (
-    changes
-      // "Stopped" beside a new time for the same trigger would tell her not to take it.
-      .filter(
-        ({ kind, name, medicationId }) =>
-          !(kind === 'stop' && wasTrigger(medicationId) && triggers.includes(name)),
-      )
-      .sort((one, other) => CHANGE_KINDS.indexOf(one.kind) - CHANGE_KINDS.indexOf(other.kind))
+
+  // A change to one injection of a trigger restates them all. "Stopped" beside a drug that is still
+  // among them would tell her not to take it.
+  const injections = after.medications.filter(({ schedule }) => schedule.at);
+  const isInjection = ({ medicationId }: Change): boolean =>
+    injections.some(({ id }) => id === medicationId);
+  const restated = changes.some(isInjection)
+    ? injections.flatMap((one) => triggerOf(courseOf(one, after, moment)))
+    : [];
+  const isRestated = (change: Change): boolean =>
+    isInjection(change) && restated.some(({ name }) => name === change.name);
+  return [...changes.filter((change) => !isRestated(change)), ...restated].sort(
+    (one, other) => CHANGE_KINDS.indexOf(one.kind) - CHANGE_KINDS.indexOf(other.kind),
   );
 }

@@ -99,6 +99,34 @@ describe('what she is told', () => {
     ]);
   });
 
+  test('a hold that outlasts the doses made so far is told with its last day', () => {
+    const open = ordered({ endDate: null });
+    const soon = { medications: open.medications, doses: open.doses.slice(0, 3) };
+    const held = edited(soon, { holds: [hold('05-11', '05-20')] });
+    expect(changesBetween(soon, { ...held, doses: held.doses.slice(0, 3) }, moment)).toMatchObject([
+      { kind: 'hold', until: at('05-20 20:00') },
+    ]);
+  });
+
+  test('dropping the repeat of a trigger restates the trigger, and never says that it is stopped', () => {
+    const [first, repeat] = [11, 12].map((day) => {
+      const one = ordered({
+        id: `00000000-0000-4000-8000-0000000000${day}`,
+        startDate: `2027-05-${day}`,
+        endDate: `2027-05-${day}`,
+      });
+      one.medications[0].schedule.at = at(`05-${day} 20:00`);
+      return one;
+    });
+    const both = (other) => ({
+      medications: [...first.medications, ...other.medications],
+      doses: [...first.doses, ...other.doses],
+    });
+    expect(changesBetween(both(repeat), both(edited(repeat, ...STOP)), moment)).toMatchObject([
+      { kind: 'trigger', dose: { at: at('05-11 20:00') } },
+    ]);
+  });
+
   test('what changes nothing for her is no news', () => {
     expect(told(ordered(), {}, { callToday: true })).toEqual([]);
     expect(told(ordered({ startDate: '2027-05-01', endDate: '2027-05-05' }), ...STOP)).toEqual([]);

@@ -16,6 +16,12 @@ const EMPTY = {
   closed: 'No alert has been closed yet.',
 };
 
+/** For the tab's badge. It counts the first page, which holds the most urgent. */
+export function useUnclaimed(): number {
+  const { data = [] } = useList(listAlerts, { query: {} });
+  return data.filter(({ claimedBy }) => claimedBy === null).length;
+}
+
 export function WorklistScreen(): ReactNode {
   const [list, setList] = useState<keyof typeof LISTS>('open');
   const alerts = useList(list === 'open' ? listAlerts : listClosedAlerts, { query: {} });

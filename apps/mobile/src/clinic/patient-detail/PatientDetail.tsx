@@ -8,11 +8,14 @@ import { type ReactNode, useState } from 'react';
 import { useAction, useRoute } from '../../data/queries';
 import { useUser } from '../../data/session';
 import { useNow } from '../../data/useNow';
+import { useGo } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
+import { Row, Stack } from '../../ui/layout';
 import { LoadState, Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
+import { MonitoringPart } from '../monitoring/MonitoringPart';
 import { IdentityFields, identityOf } from '../patients/identity';
 import { DataRequestBanner, PatientAccount } from '../privacy/PatientAccount';
 import { KeyDays } from '../protocols/KeyDays';
@@ -26,6 +29,7 @@ import { Notes } from './Notes';
 
 const PARTS = {
   plan: 'Plan',
+  monitoring: 'Monitoring',
   log: 'Dose log',
   answers: 'Answers',
   notes: 'Notes',
@@ -33,7 +37,7 @@ const PARTS = {
 };
 
 function Treatment({ plan }: { plan: Plan }): ReactNode {
-  const [{ role }, now] = [useUser(), useNow()];
+  const [{ role }, now, go] = [useUser(), useNow(), useGo()];
   const [part, setPart] = useState<keyof typeof PARTS>('plan');
   const [cycleId, setCycleId] = useState<string | null>(null);
   const today = dateAt(now, plan.timezone);
@@ -42,7 +46,17 @@ function Treatment({ plan }: { plan: Plan }): ReactNode {
   const cycles = Object.fromEntries(plan.cycles.map(({ id, name }) => [id, name]));
   return (
     <>
-      <Chips label="Part of the record" options={PARTS} value={part} onChange={setPart} />
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Stack style={{ flexShrink: 1 }}>
+          <Chips label="Part of the record" options={PARTS} value={part} onChange={setPart} />
+        </Stack>
+        {cycle && chart.editable && (
+          <Button
+            label="Afternoon update"
+            onPress={() => go.navigate('Update', { id: plan.patientId })}
+          />
+        )}
+      </Row>
       {part !== 'cycles' && plan.cycles.some((one) => one !== cycle) && (
         <Chips label="Cycle" options={cycles} value={cycle?.id ?? null} onChange={setCycleId} />
       )}
@@ -53,6 +67,7 @@ function Treatment({ plan }: { plan: Plan }): ReactNode {
           <Events {...chart} />
         </>
       )}
+      {part === 'monitoring' && <MonitoringPart {...chart} />}
       {part === 'log' && <DoseLog {...chart} />}
       {part === 'answers' && <Answers {...chart} />}
       {part === 'notes' && <Notes {...chart} />}

@@ -44,7 +44,7 @@ function UpdateLine({ update }: { update: TrackedUpdate }): ReactNode {
   const [record, [confirm, dialog]] = [useAction(confirmByPhone), useConfirm()];
   const { id, changes, message, closedAt, recordedByName, publishedAt, authorName } = update;
   // "Tonight" is only true on the day.
-  const textOf = useChangeText(formats, isWaiting(update, now) ? now : publishedAt);
+  const textOf = useChangeText('clinic', isWaiting(update, now) ? now : publishedAt);
   const deadline = earliest(openChanges(update, now).map((change) => change.deadline));
   const said = changes.map((change) => {
     const { title, text } = textOf(change);

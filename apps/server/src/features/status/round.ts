@@ -24,7 +24,7 @@ export async function readRound(
       db
         .selectFrom('events')
         .select('at')
-        .where((row) => row.and({ patientId: id, kind: 'test' }))
+        .where((row) => row.and({ patientId: id, kind: 'test', estimated: false }))
         .where((row) =>
           row('at', '>=', morning).and('at', '<', midnight).and('status', '<>', 'cancelled'),
         )

@@ -21,6 +21,7 @@ declare module '../../platform/database/tables' {
       rank: number;
       sortName: Generated<string>;
       nurseId: Generated<string | null>;
+      phase: Generated<string | null>;
       awaitsUpdate: Generated<boolean>;
     };
     assignedNurses: OfPatient & { nurseId: string | null };
@@ -41,10 +42,12 @@ export const statusSchema: Migration = {
       rank smallint not null,
       sort_name text not null generated always as (lower(status->>'displayName')) stored,
       nurse_id uuid generated always as ((status->>'nurseId')::uuid) stored,
+      phase text generated always as (status->>'phase') stored,
       awaits_update boolean generated always as ((status->'awaitsUpdate')::boolean) stored
     );
     create index on statuses (check_at) where check_at is not null;
     create index on statuses (clinic_id, rank, sort_name, patient_id);
+    create index on statuses (clinic_id, phase, rank, sort_name, patient_id) where phase is not null;
     create index on statuses (nurse_id, rank, sort_name, patient_id) where nurse_id is not null;
     create index on statuses (clinic_id, rank, sort_name, patient_id) where awaits_update;
     ${protect('statuses', { select: IS_STAFF })}

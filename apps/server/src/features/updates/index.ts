@@ -5,6 +5,7 @@ import { type Feature, handle } from '../../platform/feature';
 import { missing } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 import { callerName } from '../status/caller-name';
+import { publish } from './afternoon';
 import { sendDraft } from './send';
 import { updateSchema } from './tables';
 
@@ -44,6 +45,7 @@ export const updates: Feature = {
   migrations: [updateSchema],
   onPatientChange: sendDraft,
   routes: [
+    publish,
     handle(confirmUpdate, (work, { params }) => confirm(work, params.id, 'app')),
     handle(confirmByPhone, (work, { params }) => confirm(work, params.id, 'phone')),
 

@@ -1,0 +1,73 @@
+import type { Medication } from '@ivf/domain/orders/records';
+import { regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
+import type { PlainDate } from '@ivf/domain/time/dates';
+import type { ReactNode } from 'react';
+import { Chips } from '../../ui/Chips';
+import { useFormats } from '../../ui/formats';
+import { TextField } from '../../ui/forms/fields';
+import { PickerField } from '../../ui/forms/PickerField';
+import type { Bound } from '../../ui/forms/useForm';
+import { Line, Row, Stack } from '../../ui/layout';
+import {
+  amountField,
+  amountsOf,
+  askedAmounts,
+  choiceField,
+  type Decisions,
+  untilField,
+} from './decisions';
+
+interface Props {
+  medication: Medication;
+  today: PlainDate;
+  field: (name: keyof Decisions) => Bound<string>;
+}
+
+const RUNNING = { continue: 'Continue', hold: 'Hold', stop: 'Stop' };
+const AHEAD = { continue: 'As planned', start: 'Start today', stop: 'Stop' };
+
+/** One drug. Typing over its amount changes it from her next dose on. */
+export function DecisionLine({ medication, today, field }: Props): ReactNode {
+  const formats = useFormats();
+  const { name, unit, schedule } = medication;
+  const [choice, asked] = [field(choiceField(medication)), askedAmounts(medication, today)];
+  const [{ startDate }, [, step]] = [regimenOf(schedule), segmentsFrom(schedule, today)];
+  const held = schedule.holds?.find(({ from, to }) => from <= today && today <= to);
+  const notes = [
+    asked.length === 1 &&
+      `At ${amountsOf(medication, today)
+        .map(({ time }) => formats.wallTime(time))
+        .join(', ')}`,
+    startDate > today && `from ${formats.date(startDate)}`,
+    held && `held through ${formats.date(held.to)}`,
+    step && `a change is planned from ${formats.date(step.from)}`,
+  ];
+
+  return (
+    <Line>
+      <Stack grow gap="s">
+        <Row wrap gap="m">
+          {asked.map((one) => (
+            <TextField
+              key={one.slot}
+              grow
+              inputMode="decimal"
+              label={`${name}${asked.length > 1 ? ` at ${formats.wallTime(one.time)}` : ''} (${unit})`}
+              hint={notes.filter(Boolean).join(' · ')}
+              {...field(amountField(medication, one))}
+              onSubmit={undefined}
+            />
+          ))}
+          <Chips<string> label={name} options={startDate > today ? AHEAD : RUNNING} {...choice} />
+        </Row>
+        {choice.value === 'hold' && (
+          <PickerField
+            mode="date"
+            label={`Hold ${name} from now through`}
+            {...field(untilField(medication))}
+          />
+        )}
+      </Stack>
+    </Line>
+  );
+}

@@ -1,0 +1,146 @@
+import type { Monitoring } from '@ivf/contract/monitoring';
+import { publishUpdate } from '@ivf/contract/updates';
+import { type ReactNode, useState } from 'react';
+import { useAction } from '../../data/queries';
+import { useConnection } from '../../data/session';
+import { Button } from '../../ui/Button';
+import { useFormats } from '../../ui/formats';
+import { TextField } from '../../ui/forms/fields';
+import { type Form, useForm } from '../../ui/forms/useForm';
+import { Line, Section } from '../../ui/layout';
+import { Banner } from '../../ui/notices';
+import { Empty } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { OrderSheet } from '../editor/OrderSheet';
+import type { OrderBody } from '../editor/typed-order';
+import { changedValues, type TypedValues, typedValues } from '../monitoring/typed-values';
+import { ValueFields } from '../monitoring/ValueFields';
+import { type Chart, inCycle } from '../patient-detail/chart';
+import { DecisionLine } from './DecisionLine';
+import { choiceField, type Decisions, editOf, needsDecision, undecided } from './decisions';
+import { orderText, reviewOf } from './review';
+import { blankVisit, type TypedVisit, VisitFields, visitOf } from './VisitFields';
+
+type Typed = TypedValues & TypedVisit & Decisions & { message: string; orders: OrderBody[] };
+
+interface Props {
+  chart: Chart;
+  cycleId: string;
+  monitoring: Monitoring;
+  onPublished: () => void;
+  onRestart: () => void;
+  /** Lays the fields out on a screen, whose way back has to ask first. */
+  children: (fields: ReactNode, leave: Form<Typed>['leave']) => ReactNode;
+}
+
+const STOP_REASON = 'Stopped after monitoring';
+
+export function UpdateForm({
+  chart,
+  cycleId,
+  monitoring,
+  onPublished,
+  onRestart,
+  children,
+}: Props): ReactNode {
+  const [publish, formats, { device }] = [useAction(publishUpdate), useFormats(), useConnection()];
+  const [adding, setAdding] = useState(false);
+  const current = inCycle(chart, chart.plan.medications).filter((one) =>
+    needsDecision(one, chart.today),
+  );
+  // Her decisions are about the orders that she saw, whatever a colleague has changed since.
+  const [{ medications, today, clientId, initial }] = useState(() => ({
+    medications: current,
+    today: chart.today,
+    clientId: device.randomId(),
+    initial: {
+      ...typedValues(monitoring, chart.today),
+      ...undecided(current, chart.today),
+      ...blankVisit(chart),
+      message: '',
+      orders: [],
+    } satisfies Typed,
+  }));
+  const versions = (orders: typeof current): string =>
+    orders.map(({ id, version }) => id + String(version)).join();
+  const outdated = versions(current) !== versions(medications) && publish.isIdle;
+
+  const form = useForm<Typed>(initial, async (typed, confirm) => {
+    const stopped = medications.filter((one) => typed[choiceField(one)] === 'stop');
+    const body = publishUpdate.body.parse({
+      clientId,
+      values: changedValues(typed, initial, today, monitoring.labUnits),
+      stops: stopped.map(({ id }) => ({ medicationId: id, reason: STOP_REASON })),
+      edits: medications.flatMap((one) =>
+        stopped.includes(one) ? [] : (editOf(one, typed, today) ?? []),
+      ),
+      orders: typed.orders,
+      visit: visitOf(typed, chart),
+      message: typed.message,
+    });
+    const lines = reviewOf(body, medications, chart, formats);
+    if (
+      lines.length > 0 &&
+      !(await confirm({ title: 'Send these changes?', lines, yes: 'Send to her' }))
+    )
+      return;
+    await publish.mutateAsync({ params: { id: cycleId }, body });
+    onPublished();
+  });
+  const { value: orders, onChange: setOrders } = form.field('orders');
+
+  const fields = (
+    <>
+      <Text role="heading" aria-level={2} size="heading">
+        Today’s values
+      </Text>
+      <ValueFields field={form.field} system={monitoring.labUnits} />
+      {outdated && (
+        <Banner
+          tone="amber"
+          text="Somebody has changed her medications since you opened this."
+          action={<Button kind="quiet" label="Start again" onPress={() => form.leave(onRestart)} />}
+        />
+      )}
+      <Section
+        title="Medications"
+        action={<Button kind="quiet" icon="add" label="Add drug" onPress={() => setAdding(true)} />}
+      >
+        {medications.length + orders.length === 0 && (
+          <Empty text="She has no medication at present." />
+        )}
+        {medications.map((medication) => (
+          <DecisionLine key={medication.id} {...{ medication, today }} field={form.field} />
+        ))}
+        {orders.map((order, index) => (
+          <Line key={index}>
+            <Text style={{ flex: 1 }}>{`New: ${orderText(order, formats)}`}</Text>
+            <Button
+              kind="quiet"
+              label="Remove"
+              spoken={`Remove ${order.name}`}
+              onPress={() => setOrders(orders.filter((one) => one !== order))}
+            />
+          </Line>
+        ))}
+      </Section>
+      <VisitFields chart={chart} field={form.field} />
+      <TextField
+        label="A line for her (optional)"
+        multiline
+        {...form.field('message')}
+        onSubmit={undefined}
+      />
+      {form.footer('Publish update')}
+      {adding && (
+        <OrderSheet
+          chart={chart}
+          submit="Add to the update"
+          onSave={(order) => setOrders([...orders, order])}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+  return children(fields, form.leave);
+}
