@@ -20,7 +20,7 @@ const INGREDIENTS: Ingredient[] = [
   { pattern: /(leuprol|lupron).*micro|micro.*(leuprol|lupron)/, usual: mg(0.02, 0.05) },
   { pattern: /leuprol|lupron/, usual: mg(0.25, 4) },
   { pattern: /menopur|menotropin/, usual: iu(75, 450) },
-  { pattern: /follitropin|gonal|follistim/, usual: iu(50, 450) },
+  { pattern: /follitropin|gonal|follistim/, usual: iu(37.5, 450) },
   { pattern: /ganirelix|cetrorelix|cetrotide|orgalutran/, usual: mg(0.25, 0.25) },
   { pattern: /choriogonadotropin|ovidrel|ovitrelle/, usual: mg(0.25, 0.5) },
   { pattern: /low.dose.hcg/, usual: iu(10, 200) },
