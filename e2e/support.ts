@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { PASSWORD, startTestServer } from '../apps/server/test/harness';
 
@@ -27,6 +28,14 @@ export async function fill(page: Page, fields: Record<string, string>) {
   for (const [label, value] of Object.entries(fields)) {
     await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(value);
   }
+}
+
+export async function expectAccessible(page) {
+  // react-native-web takes the role off a sheet that another covers, but leaves its aria-modal.
+  const { violations } = await new AxeBuilder({ page })
+    .exclude('[aria-modal]:not([role])')
+    .analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 
 export const test = base.extend({

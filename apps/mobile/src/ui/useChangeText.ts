@@ -1,6 +1,6 @@
 import { addDays } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
-import { wallClock } from '@ivf/domain/time/zones';
+import { dateAt, wallClock } from '@ivf/domain/time/zones';
 import type { Change, ChangeKind } from '@ivf/domain/updates/records';
 import { stopNotice } from '@ivf/domain/updates/notice';
 import { catalogue } from '@ivf/domain/wording';
@@ -44,7 +44,7 @@ const changeWording = catalogue({
     end: (when) => `No hay más dosis ${when}`,
     details: (when) => `Nuevas instrucciones ${when}`,
     replaces: (name, when) => `Sustituye a ${name} ${when}`,
-    trigger: (amount, when) => `Inyección desencadenante: ${amount}, ${when}`,
+    trigger: (amount, when) => `Inyección de disparo: ${amount}, ${when}`,
   },
 });
 
@@ -62,7 +62,7 @@ export function useChangeText(
     useTriggerTime(now, clock),
     useDrawText(),
   ];
-  const today = wallClock(now, formats.zone).date;
+  const today = dateAt(now, formats.zone);
 
   function dayOf(at: Instant): string {
     const { date, time } = wallClock(at, formats.zone);
@@ -70,13 +70,13 @@ export function useChangeText(
     return date === addDays(today, 1) ? words.tomorrow : words.on(formats.date(date));
   }
 
-  function spanOf({ until, onlyAt }: Change, first: Instant): string {
+  function spanOf({ kind, until, onlyAt }: Change, first: Instant): string {
     const times = onlyAt.length > 0 ? words.onlyAt(onlyAt.map(formats.time).join(', ')) : '';
-    if (until === null) return words.from(dayOf(first)) + times;
-    return (
-      (until === first ? words.once(dayOf(first)) : words.between(dayOf(first), dayOf(until))) +
-      times
-    );
+    const day = dayOf(first);
+    if (until === null) return words.from(day) + times;
+    if (dateAt(until, formats.zone) !== dateAt(first, formats.zone))
+      return words.between(day, dayOf(until)) + times;
+    return (kind === 'hold' ? day : words.once(day)) + times;
   }
 
   function textOf(change: Change): string {
