@@ -10,7 +10,7 @@ import { useConnection } from '../data/session';
 import type { Queued } from '../data/writes';
 import { Button } from '../ui/Button';
 import { useFormats } from '../ui/formats';
-import { useWording } from '../ui/language';
+import { useMessages, useWording } from '../ui/language';
 import { Stack } from '../ui/layout';
 import { Banner } from '../ui/notices';
 import { LoadState } from '../ui/Screen';
@@ -22,6 +22,7 @@ import { useThread } from './useThread';
 import { chatWording } from './wording';
 
 function Outgoing({ clientId, input, outcome, fileName }: Queued<'message'>): ReactNode {
+  const say = useMessages();
   const [words, { outbox }] = [useWording(chatWording), useConnection()];
   const failure = outcome.state === 'failed' && outcome.problem;
   return (
@@ -34,7 +35,7 @@ function Outgoing({ clientId, input, outcome, fileName }: Queued<'message'>): Re
       {failure && (
         <>
           <Hint role="alert" colour="red">
-            {words.notSent(words.refusals[failure.code] ?? failure.detail)}
+            {words.notSent(words.refusals[failure.code] ?? say(failure.detail))}
           </Hint>
           <Button kind="quiet" label={words.remove} onPress={() => outbox.discard(clientId)} />
         </>

@@ -2,11 +2,11 @@ import { openingAt } from '@ivf/domain/opening-hours';
 import { addDays, weekdayOf } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import { type ReactNode, useState } from 'react';
-import { Linking } from 'react-native';
 import { Thread } from '../chat/Thread';
 import { chatWording } from '../chat/wording';
 import { useUser } from '../data/session';
 import { useNow } from '../data/useNow';
+import { dial } from '../device/dial';
 import { Button } from '../ui/Button';
 import { Fact } from '../ui/Fact';
 import { useFormats } from '../ui/formats';
@@ -50,7 +50,7 @@ export function ChatScreen(): ReactNode {
           icon="phone"
           iconOnly
           label={words.call}
-          onPress={() => Linking.openURL(`tel:${urgentPhone.replace(/[^\d+]/g, '')}`)}
+          onPress={() => dial(urgentPhone)}
         />
       )}
     </Row>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAction, useRoute } from '../../data/queries';
 import { Button } from '../../ui/Button';
 import { useFormats } from '../../ui/formats';
-import { useWording } from '../../ui/language';
+import { useMessages, useWording } from '../../ui/language';
 import { Line, Section, Stack } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
 import { LoadState } from '../../ui/Screen';
@@ -12,6 +12,7 @@ import { useConfirm } from '../../ui/useConfirm';
 import { securityWording } from './wording';
 
 export function Devices(): ReactNode {
+  const say = useMessages();
   const [words, formats] = [useWording(securityWording), useFormats('own')];
   const [sessions, revoke] = [useRoute(listSessions, {}), useAction(revokeSession)];
   const [confirm, dialog] = useConfirm();
@@ -48,7 +49,7 @@ export function Devices(): ReactNode {
         })}
       </Section>
       <LoadState query={sessions} />
-      {revoke.error && <Banner tone="red" text={revoke.error.message} />}
+      {revoke.error && <Banner tone="red" text={say(revoke.error.message)} />}
       {dialog}
     </>
   );

@@ -8,7 +8,7 @@ import { Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 
 const EFFECTS = {
-  reviews: 'Resolving marks the dose as reviewed, which ends this red.',
+  reviews: 'Resolving marks the dose or answer as reviewed, which ends this red.',
   ends: 'Resolving takes this reason off her status.',
   leaves: 'Her status stays as it is. The alert opens again only for a new cause.',
 };

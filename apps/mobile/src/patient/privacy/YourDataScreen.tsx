@@ -12,7 +12,7 @@ import { saveFile } from '../../device/files';
 import { useBack } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { useFormats } from '../../ui/formats';
-import { useWording } from '../../ui/language';
+import { useMessages, useWording } from '../../ui/language';
 import { Section, Stack } from '../../ui/layout';
 import { LinkLine } from '../../ui/LinkLine';
 import { Banner } from '../../ui/notices';
@@ -24,6 +24,7 @@ import { privacyWording } from './wording';
 const KINDS = makeDataRequest.body.shape.kind.options;
 
 export function YourDataScreen(): ReactNode {
+  const say = useMessages();
   const [words, formats] = [useWording(privacyWording), useFormats('own')];
   const [standing, download] = [useRoute(getMyDataRequest, {}), useAction(downloadMyData)];
   const [make, takeBack] = [useAction(makeDataRequest), useAction(takeBackDataRequest)];
@@ -41,7 +42,7 @@ export function YourDataScreen(): ReactNode {
   return (
     <Screen title={words.title} onBack={useBack()}>
       <Text>{words.intro}</Text>
-      {error && <Banner tone="red" text={error.message} />}
+      {error && <Banner tone="red" text={say(error.message)} />}
       <Stack gap="s">
         <Button
           kind="main"

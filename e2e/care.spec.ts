@@ -1,0 +1,224 @@
+import AxeBuilder from '@axe-core/playwright';
+import { assignQuestionnaire, listResponses } from '@ivf/contract/assignments';
+import { getMe } from '@ivf/contract/auth';
+import { createInvite } from '@ivf/contract/patients';
+import { sampleId } from '@ivf/domain/samples';
+import { choose, expect, fill, openTab, press, shown, test } from './support';
+
+async function check(page, name) {
+  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect.soft(serious.map(({ id, nodes }) => `${name}, ${id}: ${nodes[0].html}`)).toEqual([]);
+}
+
+const answer = (page, question, name) =>
+  page
+    .getByRole('radiogroup', { name: question })
+    .getByRole('radio', { name, exact: true })
+    .click();
+const tick = (page, name) => page.getByRole('checkbox', { name }).click();
+
+test('a questionnaire is built, assigned, submitted twice, and has one response', async ({
+  server,
+  desk,
+}) => {
+  const clinic = await server.newClinic();
+  const nurse = await desk.signIn(clinic.nurse);
+  await openTab(nurse, 'clinic');
+  await press(nurse, /^Questionnaires/);
+  await press(nurse, 'New questionnaire');
+  await fill(nurse, { Title: 'After the scan' });
+  await press(nurse, 'Add question');
+  await fill(nurse, { 'What she is asked': 'Severe pain?' });
+  await choose(nurse, 'Yes');
+  await press(nurse, 'Keep question');
+  await press(nurse, 'Add question');
+  await choose(nurse, 'Scale, 0 to 10');
+  await fill(nurse, { 'What she is asked': 'Bloating', 'Urgent from (optional)': '11' });
+  await press(nurse, 'Keep question');
+  await expect(shown(nurse, 'No answer to this question could meet this rule')).toBeVisible();
+  await fill(nurse, { 'Urgent from (optional)': '9' });
+  await press(nurse, 'Keep question');
+  await press(nurse, 'Move up: Bloating');
+  await check(nurse, 'builder');
+  await press(nurse, 'Save questionnaire');
+  await expect(shown(nurse, '2 questions')).toBeVisible();
+
+  await nurse.goto(`${server.url}/patients/${clinic.patient.userId}`);
+  await choose(nurse, 'Answers');
+  await press(nurse, 'Ask a questionnaire');
+  await choose(nurse, 'After the scan');
+  await check(nurse, 'assign');
+  await press(nurse, 'Assign');
+
+  const patient = await desk.signIn(clinic.patient);
+  await press(patient, /After the scan.*Due today/);
+  await answer(patient, 'Bloating', '3');
+  await answer(patient, 'Severe pain?', 'Yes');
+  await expect(shown(patient, 'Please phone your clinic now on 555 0100')).toBeVisible();
+  await check(patient, 'form');
+  await press(patient, 'Send answers');
+  await expect(shown(patient, 'Your answers have reached your clinic.')).toBeVisible();
+  await press(patient, 'Done');
+  await press(patient, /After the scan.*Answered/);
+  await answer(patient, 'Severe pain?', 'No');
+  await press(patient, 'Update answers');
+  await expect(shown(patient, 'Your answers have reached your clinic.')).toBeVisible();
+
+  const { items } = await server.call(clinic.nurse, listResponses, {
+    params: { id: clinic.patient.userId },
+  });
+  expect(items.map(({ answers }) => Object.values(answers).sort())).toEqual([[3, false]]);
+  await nurse.bringToFront();
+  await expect(shown(nurse, 'Sent 2 times')).toBeVisible();
+  await expect(shown(nurse, 'Urgent answer: Severe pain?')).toBeVisible();
+  await check(nurse, 'answers');
+  await press(nurse, /^Resolve: Urgent answer/);
+  await fill(nurse, { 'What was done': 'Phoned: a slip of the thumb' });
+  await press(nurse, 'Resolve alert');
+  await expect(shown(nurse, 'Urgent, reviewed')).toBeVisible();
+});
+
+test('a check-in is answered offline, in Spanish, and is asked again next day', async ({
+  server,
+  desk,
+  context,
+}) => {
+  const clinic = await server.newClinic();
+  await server.call(clinic.nurse, assignQuestionnaire, {
+    params: { id: clinic.cycle.id },
+    body: {
+      questionnaireId: sampleId(clinic.nurse.clinicId, 'ohss-check-in'),
+      dueAt: '2027-05-10',
+      until: '2027-05-20',
+    },
+  });
+  const her = { params: { id: clinic.patient.userId } };
+  const responses = async () => (await server.call(clinic.nurse, listResponses, her)).items;
+  const page = await desk.signIn(clinic.patient);
+  await expect(shown(page, 'Due today')).toBeVisible();
+  await check(page, 'today');
+  await openTab(page, 'profile');
+  await choose(page, 'Español');
+  await openTab(page, 'today');
+  await expect(shown(page, 'Para hoy')).toBeVisible();
+
+  await context.setOffline(true);
+  await press(page, /Daily check-in/);
+  await press(page, 'Enviar respuestas');
+  await expect(shown(page, 'Responde al menos una pregunta')).toBeVisible();
+  await fill(page, { 'Your weight this morning (kg)': '135 lb' });
+  await answer(page, 'Have you been vomiting?', 'Sí');
+  await press(page, 'Enviar respuestas');
+  await expect(shown(page, 'Escribe solo el número')).toBeVisible();
+  await fill(page, { 'Your weight this morning (kg)': '61,5' });
+  await check(page, 'check-in');
+  await press(page, 'Enviar respuestas');
+  await press(page, 'Enviar igualmente');
+  await expect(shown(page, 'Llama ahora a tu clínica al 555 0100')).toBeVisible();
+  await expect(shown(page, 'Tu clínica aún no ha recibido tus respuestas')).toBeVisible();
+  await check(page, 'unsent');
+  await press(page, 'Listo');
+  await expect(shown(page, 'Respondido')).toBeVisible();
+  expect(await responses()).toEqual([]);
+
+  await context.setOffline(false);
+  await desk.travel('2027-05-11 07:00');
+  await expect
+    .poll(responses)
+    .toMatchObject([{ date: '2027-05-10', answers: { weight: 61.5, vomiting: true } }]);
+  await expect(shown(page, 'Para hoy')).toBeVisible();
+});
+
+test('an article is previewed, published, and read offline with its markup made harmless', async ({
+  server,
+  desk,
+  context,
+}) => {
+  const clinic = await server.newClinic();
+  const patient = await desk.signIn(clinic.patient);
+  const manager = await desk.signIn(clinic.manager);
+  await openTab(manager, 'clinic');
+  await press(manager, /^Library/);
+  await check(manager, 'library');
+  await press(manager, 'New article');
+  const text = [
+    '## Storing pens\nKeep them **cold** & dry.\n\n1. Fridge\n2. Not the freezer',
+    '> Ask if unsure.\n\n| Pen | Days |\n|---|---|\n| Opened | 28 |',
+    '<img src=x onerror=alert(1)>',
+    '[Leaflet](https://example.org/a) [Trap](javascript:alert(1)) ![Pen](https://example.org/p.png)',
+  ];
+  await fill(manager, { Title: 'Your médicaments', Text: text.join('\n\n') });
+  await choose(manager, 'Medications');
+  await expect(manager.getByRole('heading', { name: 'Storing pens' })).toBeVisible();
+  await tick(manager, /^Published/);
+  await check(manager, 'editor');
+  const fetched = patient.waitForResponse(/api\/articles/);
+  await press(manager, 'Save article');
+  await (await fetched).finished();
+
+  await context.setOffline(true);
+  await openTab(patient, 'resources');
+  await fill(patient, { 'Search articles': 'nothing like it' });
+  await expect(shown(patient, 'No article matches')).toBeVisible();
+  await fill(patient, { 'Search articles': 'FREEZER medicaments' });
+  await check(patient, 'resources');
+  await press(patient, 'Your médicaments');
+  await expect(shown(patient, 'Keep them cold & dry.')).toBeVisible();
+  await expect(shown(patient, '<img src=x onerror=alert(1)>')).toBeVisible();
+  await expect(
+    patient.locator('img[src="x"], img[src*="example"], [href^="javascript"]'),
+  ).toHaveCount(0);
+  await expect(patient.getByRole('link', { name: 'Leaflet' })).toHaveAttribute(
+    'href',
+    'https://example.org/a',
+  );
+  await check(patient, 'article');
+});
+
+test('the manager sets the clinic up, and resends and revokes an invite', async ({
+  server,
+  desk,
+}) => {
+  const clinic = await server.newClinic();
+  await server.call(clinic.manager, createInvite, {
+    body: { email: 'tpyo@example.org', role: 'patient' },
+  });
+  const patient = await desk.signIn(clinic.patient);
+  await openTab(patient, 'profile');
+  const manager = await desk.signIn(clinic.manager);
+  await openTab(manager, 'clinic');
+  await check(manager, 'clinic');
+  await press(manager, /^Clinic settings/);
+  await tick(manager, 'Monday');
+  await fill(manager, { 'Urgent number': '555 0199', 'Mon closes': '07:00' });
+  await press(manager, 'Save settings');
+  await expect(shown(manager, 'Closing time must be after opening time')).toBeVisible();
+  await fill(manager, { 'Mon closes': '15:30' });
+  await tick(manager, 'Tuesday');
+  await check(manager, 'settings');
+  await press(manager, 'Save settings');
+  await expect(shown(patient, '555 0199')).toBeVisible();
+  const open = { opens: '08:00', closes: '15:30' };
+  expect((await server.call(clinic.patient, getMe, {})).clinic.hours).toEqual([
+    null,
+    open,
+    open,
+    null,
+    null,
+    null,
+    null,
+  ]);
+
+  await press(manager, /^Invite/);
+  await press(manager, 'Resend to tpyo@example.org');
+  await fill(manager, { 'Send to': 'typo@example.org' });
+  await press(manager, 'Send new code');
+  await expect(shown(manager, 'Invite not sent, copy code instead')).toBeVisible();
+  await press(manager, 'Close');
+  await press(manager, 'Revoke typo@example.org');
+  await press(manager, 'Revoke invite');
+  await expect(shown(manager, 'Patient · Revoked')).toBeVisible();
+  await check(manager, 'invites');
+});
