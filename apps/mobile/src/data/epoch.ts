@@ -1,6 +1,7 @@
 import type { Plan } from '@ivf/domain/plans/records';
 import type { Connection } from './connection';
 import { keyOf } from './storage';
+import { ofKind } from './writes';
 
 type Held = Pick<Plan, 'epoch' | 'clinicRevision'>;
 
@@ -22,6 +23,8 @@ export async function noteEpoch(
     const held = (await storage.get(key)) as Held | undefined;
     if (held?.epoch === epoch && held.clinicRevision >= clinicRevision) return;
     if (held && held.epoch !== epoch) {
+      // They count places in a thread that may since have been renumbered.
+      for (const { clientId } of ofKind(await outbox.load(), 'read')) await outbox.discard(clientId);
       await outbox.requeueSent();
       await write('heldPlan', { body: held });
     }

@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { MailRelay } from './mail';
+import type { ExpoSender } from './push/expo';
+import type { WebSender } from './push/web';
 import { Refusal } from './refusal';
 import type { Settings } from './settings';
 import type { SweepRecord } from './sweeps';
@@ -22,6 +24,7 @@ export interface Services {
   clock: Clock;
   tokens: Tokens;
   relay: MailRelay | null;
+  push: { expo: ExpoSender; web: WebSender };
   /** For ids and codes only: never a name, an address, a drug or an error's message. */
   log: Logger;
   sweepRecords: SweepRecord[];

@@ -8,6 +8,8 @@ import { openPostgres } from './database/postgres';
 import type { Feature, Services } from './feature';
 import { openLog } from './log';
 import { openRelay } from './mail';
+import { expoSender } from './push/expo';
+import { webSender } from './push/web';
 import type { Settings } from './settings';
 import { createTokens } from './tokens';
 
@@ -29,5 +31,8 @@ export async function createServices(
   await migrate(database.root, migrationsOf(features));
   const tokens = createTokens(settings.JWT_SECRET ?? (await keptSecret(settings.DATA_DIR)));
   const relay = openRelay(settings);
-  return { settings, database, features, clock, tokens, relay, log, sweepRecords: [] };
+  // Made from the server's secret, the VAPID key is the same on every node with nothing to store.
+  const contact = settings.PUBLIC_URL?.startsWith('https:') ? settings.PUBLIC_URL : 'mailto:no-reply@example.org';
+  const push = { expo: expoSender(settings.EXPO_ACCESS_TOKEN), web: webSender(tokens.seal('vapid key'), contact) };
+  return { settings, database, features, clock, tokens, relay, push, log, sweepRecords: [] };
 }

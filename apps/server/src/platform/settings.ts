@@ -24,6 +24,7 @@ const variables = z
     RATE_LIMIT: count.min(5, 'must be at least 5').default(30_000),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s):// address' }).optional(),
     MAIL_FROM: z.string().optional(),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
     JWT_SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
     LOG_LEVEL: z
       .enum(['error', 'warn', 'info', 'debug'], 'must be error, warn, info or debug')

@@ -8,6 +8,8 @@ interface AlertRule {
    * it on the light until the facts change. An alert that reviews never closes by itself.
    */
   resolving: 'reviews' | 'ends' | 'leaves';
+  /** It is about her phone and not her treatment, so her light stays as it is. */
+  unlit?: true;
 }
 
 export const ALERT_RULES: Record<AlertKind, AlertRule> = {
@@ -19,6 +21,7 @@ export const ALERT_RULES: Record<AlertKind, AlertRule> = {
   taken_outdated: { title: 'Taken by an old order', resolving: 'ends' },
   unconfirmed_change: { title: 'Phone her', resolving: 'leaves' },
   support_lapsing: { title: 'Support ending', resolving: 'ends' },
+  unreachable: { title: 'Cannot be reminded', resolving: 'leaves', unlit: true },
   lost_change: { title: 'Change lost in a restore', resolving: 'ends' },
   red_under_override: { title: 'Red under an override', resolving: 'leaves' },
 };

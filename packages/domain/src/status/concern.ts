@@ -12,6 +12,7 @@ export const ALERT_KINDS = [
   'taken_outdated',
   'unconfirmed_change',
   'support_lapsing',
+  'unreachable',
   'lost_change',
   'red_under_override',
 ] as const;

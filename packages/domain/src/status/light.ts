@@ -51,7 +51,8 @@ export function assess(
   const reds = standing.filter(({ level }) => level === 'red');
   const newReds = override ? reds.filter((concern) => !covered.includes(keyOf(concern))) : [];
   const hidden = override?.level === 'red' ? [] : newReds.map(underOverride);
-  const computedLevel = worstOf(standing);
+  const lit = standing.filter(({ alert }) => !alert || !ALERT_RULES[alert].unlit);
+  const computedLevel = worstOf(lit);
   const level = override?.level ?? computedLevel;
 
   return {
@@ -59,7 +60,7 @@ export function assess(
       level,
       computedLevel,
       sortLevel: newReds.length > 0 ? 'red' : level,
-      reasons: reasonsOf(standing),
+      reasons: reasonsOf(lit),
       newReasons: reasonsOf(newReds),
     },
     current: [...standing, ...hidden],

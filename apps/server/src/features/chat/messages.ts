@@ -59,7 +59,7 @@ export const readThread = handle(
   },
 );
 
-/** Her own nurse hears of her message, or else every nurse and doctor. No notice quotes it. */
+/** Her own nurse hears of her message, or else every nurse and doctor. No notice quotes it or names her. */
 function tellTeam(work: CallerWork, patient: PatientRow): void {
   work.beforeCommit(async () => {
     const team = await work.db
@@ -68,10 +68,12 @@ function tellTeam(work: CallerWork, patient: PatientRow): void {
       .where('clinicId', '=', patient.clinicId)
       .where('role', 'in', CLINICIANS)
       .execute();
-    const text = { title: 'New message', body: `${patient.displayName} sent a message.` };
+    const hers = await work.db.selectFrom('assignedNurses').select('nurseId').where('patientId', '=', patient.id).executeTakeFirst();
+    const nurse = team.filter(({ id }) => id === hers?.nurseId);
+    const text = { title: 'New message', body: 'A patient has written to the team.' };
     notify(
       work,
-      team.map(({ id }) => id),
+      (nurse.length > 0 ? nurse : team).map(({ id }) => id),
       { kind: 'message', text, link: `/threads/${patient.id}` },
     );
   });

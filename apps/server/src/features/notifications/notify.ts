@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { NoticeKind, NoticeText } from '@ivf/domain/notices/records';
+import { afterQuietHours } from '@ivf/domain/reminders/quiet-hours';
+import { addMinutes, DAY_MIN } from '@ivf/domain/time/instants';
 import type { Catalogue } from '@ivf/domain/wording';
 import type { Work } from '../../platform/work';
+import { post } from './outbox';
+import { readRecipients } from './recipients';
+
+/** No setting holds these back. */
+const PRESSING: NoticeKind[] = ['plan', 'page', 'test'];
 
 export interface Notice {
   kind: NoticeKind;
@@ -20,20 +27,18 @@ export function notify(
   { text, pinned = false, ...notice }: Notice,
 ): void {
   if (userIds.length === 0) return;
+  const pressing = PRESSING.includes(notice.kind);
   work.beforeCommit(async () => {
-    const users = await work.db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', 'in', userIds)
-      .execute();
-    for (const { id: userId, clinicId, language } of users) {
-      const id = randomUUID();
-      const words = 'title' in text ? text : text[language];
-      await work.db
-        .insertInto('notifications')
-        .values({ id, clinicId, userId, ...notice, ...words, pinned, createdAt: work.now })
-        .execute();
-      await work.announce({ userId }, { type: 'notification', notificationId: id });
-    }
+    const postings = (await readRecipients(work.db, userIds)).map((to) => {
+      const dueAt = pressing ? work.now : afterQuietHours(work.now, to, to.zone);
+      return {
+        to,
+        notification: { id: randomUUID(), pinned, ...notice, ...('title' in text ? text : text[to.language]) },
+        devices: pressing || to.pushEnabled ? to.devices : [],
+        dueAt,
+        expiresAt: addMinutes(dueAt, DAY_MIN),
+      };
+    });
+    await post(work, postings);
   });
 }

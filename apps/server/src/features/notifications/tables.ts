@@ -1,11 +1,26 @@
 import type { Notification } from '@ivf/contract/notifications';
-import type { Generated } from 'kysely';
+import type { PushAddress } from '@ivf/contract/devices';
+import type { Instant } from '@ivf/domain/time/instants';
+import type { Generated, JSONColumnType } from 'kysely';
 import { CALLER_ID, protect } from '../../platform/database/row-security';
 import type { Migration } from '../../platform/feature';
+import type { PushContent } from '../../platform/push/sender';
 
 declare module '../../platform/database/tables' {
   interface Tables {
     notifications: Notification & { seq: Generated<number>; clinicId: string; userId: string };
+    /** A notification on its way to one device. The row goes once it has arrived or expired. */
+    pushes: {
+      id: Generated<number>;
+      notificationId: string;
+      sessionId: string;
+      service: PushAddress['service'];
+      content: JSONColumnType<PushContent>;
+      /** When to try it, or once it has a ticket, when to ask what became of it. */
+      dueAt: Instant;
+      expiresAt: Instant;
+      ticket: string | null;
+    };
   }
 }
 
@@ -29,5 +44,20 @@ export const notificationSchema: Migration = {
     );
     create index on notifications (user_id, seq);
     create index on notifications (user_id, seq) where pinned and dismissed_at is null;
-    ${protect('notifications', { select: OWN, update: OWN })}`,
+    ${protect('notifications', { select: OWN, update: OWN })}
+
+    create table pushes (
+      id bigint generated always as identity primary key,
+      notification_id uuid not null references notifications on delete cascade,
+      session_id uuid not null references devices on delete cascade,
+      service text not null,
+      content jsonb not null,
+      due_at timestamptz not null,
+      expires_at timestamptz not null,
+      ticket text
+    );
+    create index on pushes (service, due_at);
+    create index on pushes (notification_id);
+    create index on pushes (session_id);
+    ${protect('pushes', {})}`,
 };

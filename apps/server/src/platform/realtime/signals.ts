@@ -23,3 +23,8 @@ export type Signal = { to: Audience; frame: Frame } | { endedSession: string };
 export async function publish(db: Db, signal: Signal): Promise<void> {
   await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(db);
 }
+
+export async function publishAll(db: Db, signals: Signal[]): Promise<void> {
+  const payloads = signals.map((signal) => JSON.stringify(signal));
+  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+}
