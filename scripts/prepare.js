@@ -80,11 +80,40 @@ export function buildServer() {
   );
 }
 
+/** It lists each file with its hash, so a change to any of them makes a new version. */
+async function buildServiceWorker() {
+  const [{ build }, { getManifest }] = await Promise.all([
+    import('esbuild'),
+    import('workbox-build'),
+  ]);
+  const { manifestEntries } = await getManifest({
+    globDirectory: join(ROOT, 'dist/web'),
+    globPatterns: ['**/*.{html,js,ttf,png,webmanifest}'],
+    // The hub needs a connection anyway, and patients never load it. Fonts lie under node_modules.
+    globIgnores: ['**/ClinicMode-*.js'],
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+  });
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['apps/mobile/service-worker/index.ts'],
+    outfile: 'dist/web/service-worker.js',
+    bundle: true,
+    minify: true,
+    define: { 'self.__WB_MANIFEST': JSON.stringify(manifestEntries) },
+  });
+}
+
 export function buildWeb() {
-  const inputs = [...SHARED, 'apps/mobile/src', 'apps/mobile/index.ts', 'apps/mobile/app.json'];
-  return unlessFresh('Building the app, which takes a minute', 'dist/.web', inputs, () => {
+  const inputs = [
+    ...SHARED,
+    ...['src', 'public', 'service-worker', 'index.ts', 'app.json', 'metro.config.js'].map(
+      (name) => `apps/mobile/${name}`,
+    ),
+  ];
+  return unlessFresh('Building the app, which takes a minute', 'dist/.web', inputs, async () => {
     run('npx expo export --platform web', 'apps/mobile');
     rmSync(join(ROOT, 'dist/web'), { recursive: true, force: true });
     cpSync(join(ROOT, 'apps/mobile/dist'), join(ROOT, 'dist/web'), { recursive: true });
+    await buildServiceWorker();
   });
 }

@@ -4,6 +4,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useForeground } from './data/live';
 import { Connected, resumeSession, useSession } from './data/session';
 import { SignedIn, SignedOut } from './navigation/Navigation';
 import { FONT } from './ui/theme';
@@ -11,7 +12,8 @@ import { FONT } from './ui/theme';
 export function App(): ReactNode {
   const [loaded, failed] = useFonts({ [FONT.regular]: regular, [FONT.strong]: strong });
   const { connection } = useSession();
-  useEffect(() => void resumeSession(), []);
+  const foreground = useForeground();
+  useEffect(() => void resumeSession(), [foreground]);
   if (connection === undefined || !(loaded || failed)) return null;
   return (
     <SafeAreaProvider>

@@ -6,11 +6,19 @@ import { pageOf, pageQuery } from './lists';
 import { route } from './route';
 import { freeText, id, instant, zone } from './values';
 
-const key = (length: number): z.ZodString => z.string().regex(new RegExp(`^[\\w-]{${length}}={0,2}$`), 'Give the key that the browser gave');
+const key = (length: number): z.ZodString =>
+  z.string().regex(new RegExp(`^[\\w-]{${length}}={0,2}$`), 'Give the key that the browser gave');
 
 export const pushAddress = z.discriminatedUnion('service', [
-  z.object({ service: z.literal('expo'), to: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,100}\]$/, 'Give an Expo push token') }),
-  z.object({ service: z.literal('web'), to: freeText(2000), keys: z.object({ p256dh: key(87), auth: key(22) }) }),
+  z.object({
+    service: z.literal('expo'),
+    to: z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,100}\]$/, 'Give an Expo push token'),
+  }),
+  z.object({
+    service: z.literal('web'),
+    to: freeText(2000),
+    keys: z.object({ p256dh: key(87), auth: key(22) }),
+  }),
 ]);
 export type PushAddress = z.infer<typeof pushAddress>;
 
@@ -59,5 +67,7 @@ export const listReminders = route({
   summary: 'Her reminders for the next 7 days, soonest first',
   who: ['patient'],
   query: pageQuery,
-  reply: pageOf(z.object({ refType: z.enum(REMINDED), refId: id, fireAt: instant, purpose: z.enum(PURPOSES) })),
+  reply: pageOf(
+    z.object({ refType: z.enum(REMINDED), refId: id, fireAt: instant, purpose: z.enum(PURPOSES) }),
+  ),
 });

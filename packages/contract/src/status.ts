@@ -1,4 +1,5 @@
 import { CLINICIANS, STAFF } from '@ivf/domain/people';
+import { REACH_STATES } from '@ivf/domain/reminders/reach';
 import { LEVELS } from '@ivf/domain/status/concern';
 import type { PatientStatus } from '@ivf/domain/status/status';
 import { z } from 'zod';
@@ -22,6 +23,7 @@ export const patientStatus = z.object({
   adherence: z.int().min(0).max(100).nullable(),
   skips: z.array(z.object({ name: z.string(), reason: z.string(), scheduledAt: instant })),
   lastActivityAt: instant.nullable(),
+  reach: z.object({ state: z.enum(REACH_STATES), armedUntil: instant.nullable() }),
   nurseId: id.nullable(),
   awaitsUpdate: z.boolean(),
 }) satisfies z.ZodType<PatientStatus>;

@@ -50,6 +50,7 @@ export function factsOf(doses: WatchedDose[], changes: Partial<Facts> = {}): Fac
       cycleDay: null,
       lastActivityAt: null,
       nurseId: null,
+      reach: { state: 'none', armedUntil: null },
     },
     zone: 'America/New_York',
     joinedAt: at(-30 * DAY),

@@ -1,7 +1,7 @@
 import { setUpClinic } from '@ivf/contract/auth';
 import type { ReactNode } from 'react';
 import type { RootParams } from '../navigation/routes';
-import { deviceZone } from '../ui/formats';
+import { deviceZone } from '../device/whereabouts';
 import { TextField } from '../ui/forms/fields';
 import { Screen } from '../ui/Screen';
 import { NewPasswordField, ServerField, useEntrance } from './entrance';

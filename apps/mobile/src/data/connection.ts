@@ -1,4 +1,4 @@
-import { refresh } from '@ivf/contract/auth';
+import { getMe, refresh } from '@ivf/contract/auth';
 import type { FileData } from '@ivf/contract/files';
 import { getThread } from '@ivf/contract/chat';
 import { getPlan } from '@ivf/contract/plan';
@@ -16,8 +16,9 @@ import { sayFarewell } from './farewells';
 import type { HeldSession, Me } from './held-session';
 import { createOutbox, type Outbox } from './outbox';
 import { queuedFiles } from './queued-files';
+import { keepReminders, type ReminderKeeper } from './reminders/keeper';
 import { keyOf, memoryStorage, removeAll } from './storage';
-import { kindOf, ofKind, type WriteInput, type WriteKind, WRITES } from './writes';
+import { kindOf, type WriteInput, type WriteKind, WRITES } from './writes';
 
 /** All that belongs to one signed-in user, so that nothing of hers reaches the next. */
 export interface Connection {
@@ -28,6 +29,7 @@ export interface Connection {
   api: Api;
   queries: QueryClient;
   outbox: Outbox;
+  reminders: ReminderKeeper;
   /** Resolves once the write is stored on the device. It is sent when it can be. */
   write: <Name extends WriteKind>(
     name: Name,
@@ -56,6 +58,7 @@ export async function connect(
     if (ended) return;
     ended = true;
     stopKeeping();
+    await reminders.stop();
     await keeper.forget(sessionId);
     onEnd();
   }
@@ -101,15 +104,20 @@ export async function connect(
     void outbox.drain();
   };
 
-  queries.getQueryCache().subscribe(({ type, query }) => {
-    const plan = query.state.data as Plan | undefined;
-    const isPlan = (query.queryKey as unknown[])[0] === getPlan.path;
-    if (type === 'updated' && isPlan && plan && !ended)
-      void noteEpoch({ me, device, outbox, write }, plan);
+  const reminders = keepReminders({ me, device, api, queries, outbox });
+  outbox.items.subscribe(() => void reminders.refresh());
+  queries.getQueryCache().subscribe((event) => {
+    if (ended || event.type !== 'updated' || event.action.type !== 'success') return;
+    const [path] = event.query.queryKey as unknown[];
+    if (path === getPlan.path)
+      void noteEpoch({ me, device, outbox, write }, event.query.state.data as Plan);
+    if (path === getPlan.path || path === getMe.path) void reminders.refresh();
   });
 
   async function signOut(): Promise<void> {
     stopKeeping();
+    await reminders.stop();
+    await device.notifier.clear().catch(() => undefined);
     for (const { clientId } of await outbox.load()) await outbox.discard(clientId);
     await sayFarewell(real, { serverUrl, sessionId, refreshToken });
     await end();
@@ -123,6 +131,7 @@ export async function connect(
     api,
     queries,
     outbox,
+    reminders,
     write,
     renew,
     signOut,

@@ -24,7 +24,8 @@ export async function noteEpoch(
     if (held?.epoch === epoch && held.clinicRevision >= clinicRevision) return;
     if (held && held.epoch !== epoch) {
       // They count places in a thread that may since have been renumbered.
-      for (const { clientId } of ofKind(await outbox.load(), 'read')) await outbox.discard(clientId);
+      for (const { clientId } of ofKind(await outbox.load(), 'read'))
+        await outbox.discard(clientId);
       await outbox.requeueSent();
       await write('heldPlan', { body: held });
     }

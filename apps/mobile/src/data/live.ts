@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import type { Freshness } from './cache';
 import type { Connection } from './connection';
+import { announceNotices } from './reminders/announce';
 import { keepSocket } from './socket';
 
 const RESEND_MS = 15_000;
@@ -18,13 +19,8 @@ export const useForeground = create<boolean>(() => AppState.currentState !== 'ba
 AppState.addEventListener('change', (state) => useForeground.setState(state === 'active', true));
 
 /** Keeps what is on screen in step with the server, and the outbox moving. Returns the stop. */
-export function followServer({
-  serverUrl,
-  queries,
-  outbox,
-  accessToken,
-  renew,
-}: Connection): () => void {
+export function followServer(connection: Connection): () => void {
+  const { serverUrl, queries, outbox, reminders, accessToken, renew } = connection;
   const heard = new Set<Frame['type']>();
 
   function refetch(): void {
@@ -41,9 +37,13 @@ export function followServer({
   function catchUp(): void {
     void outbox.drain();
     void queries.invalidateQueries();
+    // Her zone or a permission may have changed while she was away.
+    void reminders.refresh();
   }
 
   void outbox.drain();
+  void reminders.refresh();
+  const stopAnnouncing = announceNotices(connection);
   const resend = setInterval(() => void outbox.drain(), RESEND_MS);
   const foreground = AppState.addEventListener(
     'change',
@@ -63,6 +63,7 @@ export function followServer({
   });
   return () => {
     hangUp();
+    stopAnnouncing();
     clearInterval(resend);
     foreground.remove();
     network.remove();

@@ -1,5 +1,6 @@
 import type { ProblemReply } from '@ivf/contract/problems';
 import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isProblem } from './errors';
 import { type DeviceStorage, keyOf } from './storage';
@@ -51,7 +52,8 @@ export function createOutbox({ userId, storage, now, send }: OutboxParts): Outbo
 
   async function read(): Promise<OutboxItem[]> {
     const stored = ((await storage.get(key)) ?? []) as OutboxItem[];
-    items.setState(stored, true);
+    // Most reads find nothing new, and must not redraw her screens.
+    items.setState((shown) => replaceEqualDeep(shown, stored), true);
     return stored;
   }
   const load = (): Promise<OutboxItem[]> => storage.exclusive(key, read);

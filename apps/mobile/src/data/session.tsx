@@ -1,9 +1,12 @@
 import { getMe, type SignedIn } from '@ivf/contract/auth';
+import { getPlan } from '@ivf/contract/plan';
+import { isStaff } from '@ivf/domain/people';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { create } from 'zustand';
 import { keeper } from '../device/held-session';
 import { thisDevice } from '../device/this-device';
+import { routeQuery } from './cache';
 import { type Api, apiAt } from './client';
 import { connect, type Connection } from './connection';
 import { sendFarewells } from './farewells';
@@ -22,8 +25,29 @@ async function begin(held: HeldSession | null, accessToken: string | null): Prom
   void sendFarewells(thisDevice);
 }
 
-export async function resumeSession(): Promise<void> {
-  await begin(await keeper.load().catch(() => null), null);
+let resuming: Promise<void> | undefined;
+
+/** A locked phone's secure store throws. That ends no session: it is asked again at the next call. */
+export function resumeSession(): Promise<void> {
+  if (useSession.getState().connection) return Promise.resolve();
+  return (resuming ??= keeper
+    .load()
+    .then((held) => begin(held, null))
+    .catch(() => {
+      resuming = undefined;
+      useSession.setState({ connection: null });
+    }));
+}
+
+/** Sends what is queued, fetches her plan and sets her reminders, with no screen open. */
+export async function syncUnseen(): Promise<void> {
+  await resumeSession();
+  const { connection } = useSession.getState();
+  if (!connection || isStaff(connection.me.role)) return;
+  const { api, queries, outbox, reminders } = connection;
+  await outbox.drain();
+  await queries.prefetchQuery(routeQuery(api, getPlan, {}));
+  await reminders.refresh();
 }
 
 function serverAt(typedAddress: string): string {

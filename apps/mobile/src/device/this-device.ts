@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Device } from '../data/device';
 import { formPart } from './files';
 import { keeper } from './held-session';
+import { notifier } from './notifier';
 import { storage } from './storage';
 
 export const thisDevice: Device = {
@@ -10,6 +11,7 @@ export const thisDevice: Device = {
   formPart,
   storage,
   keeper,
+  notifier,
   now: () => toInstant(Date.now()),
   randomId: randomUUID,
 };

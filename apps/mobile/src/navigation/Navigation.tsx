@@ -3,9 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { getLocales } from 'expo-localization';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { AcceptInviteScreen } from '../account/AcceptInviteScreen';
+import { NewVersion } from '../account/NewVersion';
 import { ResetPasswordScreen } from '../account/security/ResetPasswordScreen';
 import { SetupScreen } from '../account/SetupScreen';
 import { SignInScreen } from '../account/SignInScreen';
+import { UnlockGate } from '../account/UnlockGate';
 import { useUser } from '../data/session';
 import { ClinicZoneContext } from '../ui/formats';
 import { LanguageContext } from '../ui/language';
@@ -32,6 +34,8 @@ const PATIENT_PATHS: Paths = {
       Profile: 'profile',
     },
   },
+  Reminders: 'reminders',
+  Notifications: 'notifications',
   Security: 'security',
   YourData: 'your-data',
   Dose: 'doses/:id',
@@ -63,15 +67,18 @@ export function SignedIn(): ReactNode {
   return (
     <LanguageContext value={role === 'patient' ? language : 'en'}>
       <ClinicZoneContext value={clinic.timezone}>
-        <Suspense>
-          {role === 'patient' ? (
-            <Addressed paths={PATIENT_PATHS}>
-              <PatientMode />
-            </Addressed>
-          ) : (
-            <ClinicMode />
-          )}
-        </Suspense>
+        <UnlockGate>
+          <NewVersion />
+          <Suspense>
+            {role === 'patient' ? (
+              <Addressed paths={PATIENT_PATHS}>
+                <PatientMode />
+              </Addressed>
+            ) : (
+              <ClinicMode />
+            )}
+          </Suspense>
+        </UnlockGate>
       </ClinicZoneContext>
     </LanguageContext>
   );

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { ProfileScreen } from '../account/ProfileScreen';
+import { NotificationsScreen } from '../account/reminders/NotificationsScreen';
+import { RemindersScreen } from '../account/reminders/RemindersScreen';
 import { SecurityScreen } from '../account/security/SecurityScreen';
 import { useThread } from '../chat/useThread';
 import { chatWording } from '../chat/wording';
@@ -15,6 +17,7 @@ import { QuestionnaireScreen } from '../patient/questionnaires/QuestionnaireScre
 import { ArticleScreen } from '../patient/resources/ArticleScreen';
 import { ResourcesScreen } from '../patient/resources/ResourcesScreen';
 import { resourceWording } from '../patient/resources/wording';
+import { ReminderButtons } from '../patient/ReminderButtons';
 import { TimelineScreen } from '../patient/TimelineScreen';
 import { TodayScreen } from '../patient/TodayScreen';
 import { patientWording } from '../patient/wording';
@@ -29,16 +32,19 @@ function PatientTabs(): ReactNode {
   // Fetched from the start, so that the library is on her device before she is offline.
   useArticles();
   return (
-    <Tabs
-      badges={{ Chat: unread }}
-      tabs={[
-        { name: 'Today', title: words.today, icon: 'today', screen: TodayScreen },
-        { name: 'Timeline', title: words.timeline, icon: 'timeline', screen: TimelineScreen },
-        { name: 'Chat', title: chat, icon: 'chat', screen: ChatScreen },
-        { name: 'Resources', title: resources, icon: 'resources', screen: ResourcesScreen },
-        { name: 'Profile', title: words.profile, icon: 'account', screen: ProfileScreen },
-      ]}
-    />
+    <>
+      <ReminderButtons />
+      <Tabs
+        badges={{ Chat: unread }}
+        tabs={[
+          { name: 'Today', title: words.today, icon: 'today', screen: TodayScreen },
+          { name: 'Timeline', title: words.timeline, icon: 'timeline', screen: TimelineScreen },
+          { name: 'Chat', title: chat, icon: 'chat', screen: ChatScreen },
+          { name: 'Resources', title: resources, icon: 'resources', screen: ResourcesScreen },
+          { name: 'Profile', title: words.profile, icon: 'account', screen: ProfileScreen },
+        ]}
+      />
+    </>
   );
 }
 
@@ -53,6 +59,8 @@ export function PatientMode(): ReactNode {
       <Stack.Screen name="Questionnaires" component={QuestionnairesScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
       <Stack.Screen name="Article" component={ArticleScreen} />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Security" component={SecurityScreen} />
       <Stack.Screen name="YourData" component={YourDataScreen} />
     </Stack.Navigator>

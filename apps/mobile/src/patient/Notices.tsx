@@ -12,6 +12,7 @@ import { useGo } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { useWording } from '../ui/language';
 import { Banner } from '../ui/notices';
+import { ReminderBanner } from './ReminderBanner';
 import { patientWording } from './wording';
 
 /** What her clinic has told her, and logs that have not arrived. Each stays until it is dealt with. */
@@ -54,6 +55,7 @@ export function Notices({ offline }: { offline: boolean }): ReactNode {
             />
           ),
       )}
+      <ReminderBanner />
       {unread > 0 && (
         <Banner
           text={chat.unread(unread)}

@@ -1,9 +1,10 @@
 import type { PlainDate } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
-import { isZone, type WallTime, wallClock, type Zone } from '@ivf/domain/time/zones';
+import { type WallTime, wallClock, type Zone } from '@ivf/domain/time/zones';
 import { formatAmount } from '@ivf/domain/typing/amounts';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { createContext, use, useMemo } from 'react';
+import { deviceZone } from '../device/whereabouts';
 import { commonWording, LanguageContext } from './language';
 
 export const ClinicZoneContext = createContext<Zone>('UTC');
@@ -19,11 +20,6 @@ export interface Formats {
   /** "20:00 at the clinic", or null where its clock reads the same. */
   atClinic: (at: Instant) => string | null;
   amount: (of: { dose: number; unit: string }) => string;
-}
-
-export function deviceZone(): Zone | null {
-  const zone = getCalendars()[0].timeZone;
-  return zone && isZone(zone) ? zone : null;
 }
 
 /** In the reader's locale. Staff read the clinic's clock, and a patient her own. */

@@ -5,6 +5,7 @@ import { auditTrail } from './audit';
 import { backups } from './backups';
 import { chat } from './chat';
 import { clinic } from './clinic';
+import { devices } from './devices';
 import { doses } from './doses';
 import { library } from './library';
 import { health } from './health';
@@ -19,6 +20,7 @@ import { protocols } from './protocols';
 import { questionnaires } from './questionnaires';
 import { security } from './security';
 import { staff } from './staff';
+import { reminders } from './reminders';
 import { status } from './status';
 import { triggers } from './triggers';
 import { updates } from './updates';
@@ -42,6 +44,8 @@ export const features: Feature[] = [
   protocols,
   triggers,
   notifications,
+  devices,
+  reminders,
   chat,
   // Before the status, which watches what she has not confirmed.
   updates,

@@ -32,7 +32,12 @@ export async function createServices(
   const tokens = createTokens(settings.JWT_SECRET ?? (await keptSecret(settings.DATA_DIR)));
   const relay = openRelay(settings);
   // Made from the server's secret, the VAPID key is the same on every node with nothing to store.
-  const contact = settings.PUBLIC_URL?.startsWith('https:') ? settings.PUBLIC_URL : 'mailto:no-reply@example.org';
-  const push = { expo: expoSender(settings.EXPO_ACCESS_TOKEN), web: webSender(tokens.seal('vapid key'), contact) };
+  const contact = settings.PUBLIC_URL?.startsWith('https:')
+    ? settings.PUBLIC_URL
+    : 'mailto:no-reply@example.org';
+  const push = {
+    expo: expoSender(settings.EXPO_ACCESS_TOKEN),
+    web: webSender(tokens.seal('vapid key'), contact),
+  };
   return { settings, database, features, clock, tokens, relay, push, log, sweepRecords: [] };
 }

@@ -4,6 +4,11 @@ import { catalogue } from '../wording';
 export const NOTICE_KINDS = ['plan', 'reminder', 'message', 'page', 'news', 'test'] as const;
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
+/** Neither quiet hours nor any other setting holds it back. */
+export function isPressing(kind: NoticeKind): boolean {
+  return kind === 'plan' || kind === 'page' || kind === 'test';
+}
+
 export interface NoticeText {
   title: string;
   body: string;

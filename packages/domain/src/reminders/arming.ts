@@ -18,7 +18,9 @@ export interface Arming {
 }
 
 const isDoseTime = (gathering: Gathering): boolean =>
-  gathering.some(({ refType, purpose }) => refType === 'dose' && (purpose === 'due' || purpose === 'snooze'));
+  gathering.some(
+    ({ refType, purpose }) => refType === 'dose' && (purpose === 'due' || purpose === 'snooze'),
+  );
 
 /** Which reminders the phone holds: the next critical dose's, then one for each dose time, then the rest. */
 export function arming(reminders: readonly Reminder[], now: Instant): Arming {
@@ -26,8 +28,14 @@ export function arming(reminders: readonly Reminder[], now: Instant): Arming {
   const horizon = addMinutes(now, HORIZON_MIN);
   const near = ahead.filter(([{ fireAt }]) => fireAt < horizon);
   const criticalAt = ahead.flat().find(({ critical }) => critical)?.at;
-  const ofCritical = ahead.filter((gathering) => gathering.some(({ critical, at }) => critical && at === criticalAt));
-  const chosen = new Set([...ofCritical.slice(0, MOST_FOR_CRITICAL), ...near.filter(isDoseTime), ...near]);
+  const ofCritical = ahead.filter((gathering) =>
+    gathering.some(({ critical, at }) => critical && at === criticalAt),
+  );
+  const chosen = new Set([
+    ...ofCritical.slice(0, MOST_FOR_CRITICAL),
+    ...near.filter(isDoseTime),
+    ...near,
+  ]);
   const gatherings = [...chosen].slice(0, MOST_ARMED - 1);
 
   const doseTimes = ahead.filter(isDoseTime);

@@ -4,7 +4,11 @@ import type { Instant } from '../time/instants';
 import { instantAt, wallClock, type Zone } from '../time/zones';
 
 /** The end of the quiet hours that `at` falls in, or `at` itself. `zone` is her own. */
-export function afterQuietHours(at: Instant, { quietStart, quietEnd }: Pick<Preferences, 'quietStart' | 'quietEnd'>, zone: Zone): Instant {
+export function afterQuietHours(
+  at: Instant,
+  { quietStart, quietEnd }: Pick<Preferences, 'quietStart' | 'quietEnd'>,
+  zone: Zone,
+): Instant {
   if (quietStart === null || quietEnd === null) return at;
   const { date, time } = wallClock(at, zone);
   const [begun, unended] = [time >= quietStart, time < quietEnd];

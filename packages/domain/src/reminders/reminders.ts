@@ -17,7 +17,22 @@ const FOLLOW_UP_MIN = 15;
 const EVENT_GRACE_MIN = 5;
 const [EVE, MORNING] = ['18:00', '09:00'];
 
-export type RemindedDose = Pick<Dose, 'id' | 'version' | 'name' | 'dose' | 'unit' | 'route' | 'critical' | 'scheduledAt' | 'dueUntil' | 'withdrawnAt' | 'logState' | 'loggedAt' | 'snoozeUntil'>;
+export type RemindedDose = Pick<
+  Dose,
+  | 'id'
+  | 'version'
+  | 'name'
+  | 'dose'
+  | 'unit'
+  | 'route'
+  | 'critical'
+  | 'scheduledAt'
+  | 'dueUntil'
+  | 'withdrawnAt'
+  | 'logState'
+  | 'loggedAt'
+  | 'snoozeUntil'
+>;
 
 /** As much of her plan as reminders follow from. */
 export interface Reminded {
@@ -27,7 +42,10 @@ export interface Reminded {
   assignments: readonly (Asked & Pick<Assignment, 'id' | 'cycleId' | 'title' | 'withdrawnAt'>)[];
 }
 
-export type ReminderSettings = Pick<Preferences, 'pushEnabled' | 'quietStart' | 'quietEnd' | 'reminderLeadMin'> & {
+export type ReminderSettings = Pick<
+  Preferences,
+  'pushEnabled' | 'quietStart' | 'quietEnd' | 'reminderLeadMin'
+> & {
   /** Her own. */
   zone: Zone;
 };
@@ -42,11 +60,17 @@ interface Wish {
   endsAt: Instant;
 }
 
-function doseMoments({ critical, scheduledAt, dueUntil, ...dose }: RemindedDose, leadMin: number): Moment[] {
+function doseMoments(
+  { critical, scheduledAt, dueUntil, ...dose }: RemindedDose,
+  leadMin: number,
+): Moment[] {
   const open = minutesBetween(scheduledAt, dueUntil);
   const ahead = [leadMin, critical ? CRITICAL_AHEAD_MIN : 0].filter((minutes) => minutes > 0);
   const after = critical
-    ? Array.from({ length: Math.floor(open / CRITICAL_EVERY_MIN) }, (_, step) => (step + 1) * CRITICAL_EVERY_MIN)
+    ? Array.from(
+        { length: Math.floor(open / CRITICAL_EVERY_MIN) },
+        (_, step) => (step + 1) * CRITICAL_EVERY_MIN,
+      )
     : [open - Math.min(FOLLOW_UP_MIN, Math.ceil(open / 2))].filter((minutes) => minutes > 0);
   const moments: Moment[] = [
     ...ahead.map((minutes): Moment => ['advance', addMinutes(scheduledAt, -minutes)]),
@@ -64,7 +88,16 @@ function doseWish(dose: RemindedDose, { reminderLeadMin }: ReminderSettings): Wi
   const { id: refId, version, name, unit, critical, scheduledAt: at } = dose;
   const alarm = critical || dose.route === 'injection';
   return {
-    subject: { refType: 'dose', refId, version, name, amount: { dose: dose.dose, unit }, at, alarm, critical },
+    subject: {
+      refType: 'dose',
+      refId,
+      version,
+      name,
+      amount: { dose: dose.dose, unit },
+      at,
+      alarm,
+      critical,
+    },
     moments: doseMoments(dose, reminderLeadMin),
     latest: dose.dueUntil,
     endsAt: missedAt(dose),
@@ -73,9 +106,14 @@ function doseWish(dose: RemindedDose, { reminderLeadMin }: ReminderSettings): Wi
 
 const PLAIN = { version: 0, amount: null, alarm: false, critical: false };
 
-function eventWish({ id, title, at, preparation }: ClinicEvent, { reminderLeadMin, zone }: ReminderSettings): Wish {
+function eventWish(
+  { id, title, at, preparation }: ClinicEvent,
+  { reminderLeadMin, zone }: ReminderSettings,
+): Wish {
   // Preparation, such as fasting, starts the evening before.
-  const eve: Moment[] = preparation ? [['advance', instantAt(addDays(dateAt(at, zone), -1), EVE, zone)]] : [];
+  const eve: Moment[] = preparation
+    ? [['advance', instantAt(addDays(dateAt(at, zone), -1), EVE, zone)]]
+    : [];
   return {
     subject: { ...PLAIN, refType: 'event', refId: id, name: title, at },
     moments: [...eve, ['due', addMinutes(at, -reminderLeadMin)]],
@@ -84,15 +122,27 @@ function eventWish({ id, title, at, preparation }: ClinicEvent, { reminderLeadMi
   };
 }
 
-function questionnaireWishes(assignment: Reminded['assignments'][number], { zone }: ReminderSettings): Wish[] {
+function questionnaireWishes(
+  assignment: Reminded['assignments'][number],
+  { zone }: ReminderSettings,
+): Wish[] {
   return unansweredDates(assignment).map((date) => {
     const [at, endsAt] = [instantAt(date, MORNING, zone), startOfDay(addDays(date, 1), zone)];
-    const subject = { ...PLAIN, refType: 'questionnaire' as const, refId: assignment.id, name: assignment.title, at };
+    const subject = {
+      ...PLAIN,
+      refType: 'questionnaire' as const,
+      refId: assignment.id,
+      name: assignment.title,
+      at,
+    };
     return { subject, moments: [['due', at]], latest: addMinutes(endsAt, -1), endsAt };
   });
 }
 
-function granted({ subject, moments, latest, endsAt }: Wish, settings: ReminderSettings): Reminder[] {
+function granted(
+  { subject, moments, latest, endsAt }: Wish,
+  settings: ReminderSettings,
+): Reminder[] {
   const byMoment = new Map<Instant, Purpose>();
   for (const [purpose, at] of moments) {
     const woken = subject.alarm ? at : afterQuietHours(at, settings, settings.zone);
@@ -113,9 +163,15 @@ function granted({ subject, moments, latest, endsAt }: Wish, settings: ReminderS
 export function remindersOf(plan: Reminded, settings: ReminderSettings, now: Instant): Reminder[] {
   const open = new Set(plan.cycles.filter(({ closedAs }) => !closedAs).map(({ id }) => id));
   const wishes = [
-    ...plan.doses.filter((dose) => !dose.withdrawnAt && !isLogged(dose) && now < missedAt(dose)).map((dose) => doseWish(dose, settings)),
-    ...plan.events.filter(({ status, estimated }) => status === 'scheduled' && !estimated).map((event) => eventWish(event, settings)),
-    ...plan.assignments.filter(({ cycleId, withdrawnAt }) => !withdrawnAt && open.has(cycleId)).flatMap((one) => questionnaireWishes(one, settings)),
+    ...plan.doses
+      .filter((dose) => !dose.withdrawnAt && !isLogged(dose) && now < missedAt(dose))
+      .map((dose) => doseWish(dose, settings)),
+    ...plan.events
+      .filter(({ status, estimated }) => status === 'scheduled' && !estimated)
+      .map((event) => eventWish(event, settings)),
+    ...plan.assignments
+      .filter(({ cycleId, withdrawnAt }) => !withdrawnAt && open.has(cycleId))
+      .flatMap((one) => questionnaireWishes(one, settings)),
   ];
   return wishes
     .filter(({ subject }) => settings.pushEnabled || subject.critical)

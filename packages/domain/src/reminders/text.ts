@@ -13,7 +13,12 @@ export interface Reader {
 
 export const reminderWording = catalogue({
   en: {
-    dose: { advance: 'A dose is coming up', due: 'Time for your dose', snooze: 'Time for your dose', followUp: 'This dose is not logged yet' },
+    dose: {
+      advance: 'A dose is coming up',
+      due: 'Time for your dose',
+      snooze: 'Time for your dose',
+      followUp: 'This dose is not logged yet',
+    },
     exact: 'The exact time matters',
     event: 'Coming up at your clinic',
     questionnaire: 'A questionnaire is due today',
@@ -24,7 +29,12 @@ export const reminderWording = catalogue({
     snooze: 'Snooze 15 min',
   },
   es: {
-    dose: { advance: 'Se acerca una dosis', due: 'Es la hora de tu dosis', snooze: 'Es la hora de tu dosis', followUp: 'Esta dosis aún no está registrada' },
+    dose: {
+      advance: 'Se acerca una dosis',
+      due: 'Es la hora de tu dosis',
+      snooze: 'Es la hora de tu dosis',
+      followUp: 'Esta dosis aún no está registrada',
+    },
     exact: 'La hora exacta es importante',
     event: 'Próximamente en tu clínica',
     questionnaire: 'Hoy tienes un cuestionario',
@@ -38,10 +48,14 @@ export const reminderWording = catalogue({
 
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
-function lineOf({ refType, name, amount, at, fireAt }: Reminder, { language, locale, zone }: Reader): string {
+function lineOf(
+  { refType, name, amount, at, fireAt }: Reminder,
+  { language, locale, zone }: Reader,
+): string {
   if (refType === 'questionnaire') return name;
   // Making a formatter costs more than all the rest, and thousands of reminders fall in one minute.
-  const clock = clocks.get(locale) ?? new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: 'UTC' });
+  const clock =
+    clocks.get(locale) ?? new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: 'UTC' });
   clocks.set(locale, clock);
   const { date, time } = wallClock(at, zone);
   const what = amount ? `${name} ${formatAmount(amount.dose, amount.unit, locale)}` : name;
@@ -51,7 +65,10 @@ function lineOf({ refType, name, amount, at, fireAt }: Reminder, { language, loc
 
 export function reminderText(gathering: Gathering, reader: Reader): NoticeText {
   const words = reminderWording[reader.language];
-  const { refType, purpose, critical } = gathering.find((one) => one.critical) ?? gathering.find((one) => one.purpose === 'due') ?? gathering[0];
+  const { refType, purpose, critical } =
+    gathering.find((one) => one.critical) ??
+    gathering.find((one) => one.purpose === 'due') ??
+    gathering[0];
   const title = refType === 'dose' ? words.dose[purpose] : words[refType];
   return {
     title: critical ? `${title}. ${words.exact}.` : title,

@@ -1,3 +1,4 @@
+import type { Reach } from '../reminders/reach';
 import { addDays } from '../time/dates';
 import { earliest, type Instant } from '../time/instants';
 import { dateAt, startOfDay, type Zone } from '../time/zones';
@@ -13,6 +14,7 @@ export interface Particulars {
   cycleDay: number | null;
   lastActivityAt: Instant | null;
   nurseId: string | null;
+  reach: Reach;
 }
 
 /** Her row on the dashboard. */

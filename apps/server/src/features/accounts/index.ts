@@ -26,13 +26,15 @@ export const accounts: Feature = {
     handle(updateMe, async ({ db, caller, changeRecord }, { body }) => {
       // Her reminders, and what her clinic sees of them, follow from these.
       if (caller.role === 'patient') await changeRecord(caller.userId);
-      return db
-        .updateTable('users')
-        // Naming her role keeps the statement valid when the body is empty.
-        .set({ ...body, role: (row) => row.ref('role') })
-        .where('id', '=', caller.userId)
-        .returningAll()
-        .executeTakeFirstOrThrow();
+      return (
+        db
+          .updateTable('users')
+          // Naming her role keeps the statement valid when the body is empty.
+          .set({ ...body, role: (row) => row.ref('role') })
+          .where('id', '=', caller.userId)
+          .returningAll()
+          .executeTakeFirstOrThrow()
+      );
     }),
   ],
 };

@@ -68,7 +68,11 @@ function tellTeam(work: CallerWork, patient: PatientRow): void {
       .where('clinicId', '=', patient.clinicId)
       .where('role', 'in', CLINICIANS)
       .execute();
-    const hers = await work.db.selectFrom('assignedNurses').select('nurseId').where('patientId', '=', patient.id).executeTakeFirst();
+    const hers = await work.db
+      .selectFrom('assignedNurses')
+      .select('nurseId')
+      .where('patientId', '=', patient.id)
+      .executeTakeFirst();
     const nurse = team.filter(({ id }) => id === hers?.nurseId);
     const text = { title: 'New message', body: 'A patient has written to the team.' };
     notify(

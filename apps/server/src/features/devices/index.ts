@@ -12,7 +12,11 @@ export const devices: Feature = {
     handleRaw(getPushKey, ({ services }) => Promise.resolve({ key: services.push.web.publicKey })),
 
     handle(reportDevice, async (work, { body: { push, ...report } }) => {
-      const { db, now, caller: { sessionId, userId, clinicId, role } } = work;
+      const {
+        db,
+        now,
+        caller: { sessionId, userId, clinicId, role },
+      } = work;
       if (push?.service === 'web' && !isPublicHttps(push.to)) {
         throw invalidField('push.to', 'Give the public https address of a push service');
       }
@@ -21,7 +25,12 @@ export const devices: Feature = {
       await work.privileged(async () => {
         // A push address belongs to one session, so whoever had this phone before hears no more on it.
         if (push) {
-          await db.deleteFrom('devices').where(sql`push->>'to'`, '=', push.to).where('sessionId', '<>', sessionId).execute();
+          await db
+            .updateTable('devices')
+            .set({ push: null })
+            .where(sql`push->>'to'`, '=', push.to)
+            .where('sessionId', '<>', sessionId)
+            .execute();
         }
         await db
           .insertInto('devices')

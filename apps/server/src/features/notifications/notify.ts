@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { NoticeKind, NoticeText } from '@ivf/domain/notices/records';
+import { isPressing, type NoticeKind, type NoticeText } from '@ivf/domain/notices/records';
 import { afterQuietHours } from '@ivf/domain/reminders/quiet-hours';
 import { addMinutes, DAY_MIN } from '@ivf/domain/time/instants';
 import type { Catalogue } from '@ivf/domain/wording';
 import type { Work } from '../../platform/work';
 import { post } from './outbox';
 import { readRecipients } from './recipients';
-
-/** No setting holds these back. */
-const PRESSING: NoticeKind[] = ['plan', 'page', 'test'];
 
 export interface Notice {
   kind: NoticeKind;
@@ -27,13 +24,18 @@ export function notify(
   { text, pinned = false, ...notice }: Notice,
 ): void {
   if (userIds.length === 0) return;
-  const pressing = PRESSING.includes(notice.kind);
+  const pressing = isPressing(notice.kind);
   work.beforeCommit(async () => {
     const postings = (await readRecipients(work.db, userIds)).map((to) => {
       const dueAt = pressing ? work.now : afterQuietHours(work.now, to, to.zone);
       return {
         to,
-        notification: { id: randomUUID(), pinned, ...notice, ...('title' in text ? text : text[to.language]) },
+        notification: {
+          id: randomUUID(),
+          pinned,
+          ...notice,
+          ...('title' in text ? text : text[to.language]),
+        },
         devices: pressing || to.pushEnabled ? to.devices : [],
         dueAt,
         expiresAt: addMinutes(dueAt, DAY_MIN),

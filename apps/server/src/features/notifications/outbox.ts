@@ -19,17 +19,32 @@ export async function post({ db, now }: Work, postings: Posting[]): Promise<void
   if (postings.length === 0) return;
   await db
     .insertInto('notifications')
-    .values(postings.map(({ to, notification }) => ({ ...notification, userId: to.id, clinicId: to.clinicId, createdAt: now })))
+    .values(
+      postings.map(({ to, notification }) => ({
+        ...notification,
+        userId: to.id,
+        clinicId: to.clinicId,
+        createdAt: now,
+      })),
+    )
     .execute();
-  await publishAll(db, postings.map(({ to, notification }) => ({ to: { userId: to.id }, frame: { type: 'notification', notificationId: notification.id } })));
+  await publishAll(
+    db,
+    postings.map(({ to, notification }) => ({
+      to: { userId: to.id },
+      frame: { type: 'notification', notificationId: notification.id },
+    })),
+  );
 
-  const pushes = postings.flatMap(({ to, notification: { id, kind, link, title, body }, devices, dueAt, expiresAt }) =>
-    devices.map(({ sessionId, service }) => {
-      // Web Push is encrypted from end to end. Expo, Apple and Google can read what passes through them.
-      const words = service === 'web' && !to.hideNames ? { title, body } : discreetText[to.language][kind];
-      const content = JSON.stringify({ id, kind, link, ...words });
-      return { notificationId: id, sessionId, service, content, dueAt, expiresAt };
-    }),
+  const pushes = postings.flatMap(
+    ({ to, notification: { id, kind, link, title, body }, devices, dueAt, expiresAt }) =>
+      devices.map(({ sessionId, service }) => {
+        // Web Push is encrypted from end to end. Expo, Apple and Google can read what passes through them.
+        const words =
+          service === 'web' && !to.hideNames ? { title, body } : discreetText[to.language][kind];
+        const content = JSON.stringify({ id, kind, link, ...words });
+        return { notificationId: id, sessionId, service, content, dueAt, expiresAt };
+      }),
   );
   if (pushes.length > 0) await db.insertInto('pushes').values(pushes).execute();
 }

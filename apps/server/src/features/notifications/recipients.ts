@@ -13,8 +13,19 @@ export interface Recipient extends Preferences, Reader {
 /** Her zone and locale are those of the device that was heard from last, or else the clinic's. */
 export async function readRecipients(db: Db, userIds: string[]): Promise<Recipient[]> {
   const [users, devices] = await Promise.all([
-    db.selectFrom('users').innerJoin('clinics', 'clinics.id', 'users.clinicId').selectAll('users').select('timezone').where('users.id', 'in', userIds).execute(),
-    db.selectFrom('devices').selectAll().where('userId', 'in', userIds).orderBy('seenAt', 'desc').execute(),
+    db
+      .selectFrom('users')
+      .innerJoin('clinics', 'clinics.id', 'users.clinicId')
+      .selectAll('users')
+      .select('timezone')
+      .where('users.id', 'in', userIds)
+      .execute(),
+    db
+      .selectFrom('devices')
+      .selectAll()
+      .where('userId', 'in', userIds)
+      .orderBy('seenAt', 'desc')
+      .execute(),
   ]);
   return users.map((user) => {
     const hers = devices.filter(({ userId }) => userId === user.id);
@@ -22,7 +33,9 @@ export async function readRecipients(db: Db, userIds: string[]): Promise<Recipie
       ...user,
       zone: hers[0]?.zone ?? user.timezone,
       locale: hers.find(({ locale }) => locale.startsWith(user.language))?.locale ?? user.language,
-      devices: hers.flatMap(({ sessionId, push, armed }) => (push ? { sessionId, service: push.service, armed } : [])),
+      devices: hers.flatMap(({ sessionId, push, armed }) =>
+        push ? { sessionId, service: push.service, armed } : [],
+      ),
     };
   });
 }

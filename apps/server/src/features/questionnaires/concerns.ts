@@ -7,26 +7,37 @@ import type { PatientRow, Work } from '../../platform/work';
 import { selectRevisions } from './reading';
 
 /** What these patients are still asked, and for which days they have answered. */
-export function readAsked(db: Db, patientIds: string[]): Promise<(Reminded['assignments'][number] & { patientId: string })[]> {
+export function readAsked(
+  db: Db,
+  patientIds: string[],
+): Promise<(Reminded['assignments'][number] & { patientId: string })[]> {
   return db
-      .selectFrom('assignments')
-      .innerJoin('cycles', 'cycles.id', 'assignments.cycleId')
-      .innerJoin('questionnaireVersions as form', (join) =>
-        join
-          .onRef('form.questionnaireId', '=', 'assignments.questionnaireId')
-          .onRef('form.version', '=', 'assignments.version'),
-      )
-      .select(['assignments.id', 'assignments.patientId', 'cycleId', 'withdrawnAt', 'title', 'dueAt', 'until'])
-      .select(
-        sql<{ date: string | null }[]>`(
+    .selectFrom('assignments')
+    .innerJoin('cycles', 'cycles.id', 'assignments.cycleId')
+    .innerJoin('questionnaireVersions as form', (join) =>
+      join
+        .onRef('form.questionnaireId', '=', 'assignments.questionnaireId')
+        .onRef('form.version', '=', 'assignments.version'),
+    )
+    .select([
+      'assignments.id',
+      'assignments.patientId',
+      'cycleId',
+      'withdrawnAt',
+      'title',
+      'dueAt',
+      'until',
+    ])
+    .select(
+      sql<{ date: string | null }[]>`(
           select coalesce(jsonb_agg(jsonb_build_object('date', date)), '[]')
           from response_revisions where assignment_id = assignments.id)`.as('revisions'),
-      )
-      .where('assignments.patientId', 'in', patientIds)
-      .where('withdrawnAt', 'is', null)
-      .where('closedAs', 'is', null)
-      .orderBy('title')
-      .execute();
+    )
+    .where('assignments.patientId', 'in', patientIds)
+    .where('withdrawnAt', 'is', null)
+    .where('closedAs', 'is', null)
+    .orderBy('title')
+    .execute();
 }
 
 /** What her answers, and those that she still owes, mean for her status. */

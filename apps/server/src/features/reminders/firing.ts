@@ -12,11 +12,21 @@ import { readReminded } from './reading';
 
 const BATCH = 50;
 
-function postingOf({ now }: Work, to: Recipient, gathering: Gathering): Posting & { gathering: Gathering } {
+function postingOf(
+  { now }: Work,
+  to: Recipient,
+  gathering: Gathering,
+): Posting & { gathering: Gathering } {
   return {
     to,
     gathering,
-    notification: { id: randomUUID(), kind: 'reminder', link: linkOf(gathering), pinned: false, ...reminderText(gathering, to) },
+    notification: {
+      id: randomUUID(),
+      kind: 'reminder',
+      link: linkOf(gathering),
+      pinned: false,
+      ...reminderText(gathering, to),
+    },
     devices: to.devices.filter(({ armed }) => gathering.some(({ key }) => !armed.includes(key))),
     dueAt: now,
     expiresAt: earliest(gathering.map(({ until }) => until)) ?? now,
@@ -30,24 +40,58 @@ async function fire(work: Work, patientIds: string[]): Promise<void> {
     readReminded(db, patientIds, now, 1),
     db.selectFrom('firedReminders').selectAll().where('patientId', 'in', patientIds).execute(),
   ]);
-  const patients = recipients.map((to) => ({ to, plan: planOf(to.id), reminders: remindersOf(planOf(to.id), to, now) }));
+  const patients = recipients.map((to) => ({
+    to,
+    plan: planOf(to.id),
+    reminders: remindersOf(planOf(to.id), to, now),
+  }));
 
   // A push that is still waiting must not announce a dose that has since been logged, moved or stopped.
   const standing = new Set(patients.flatMap(({ reminders }) => reminders.map(({ key }) => key)));
-  const outdated = fired.filter(({ key }) => !standing.has(key)).map(({ notificationId }) => notificationId);
-  const unsent = outdated.length === 0 ? [] : await db.deleteFrom('pushes').where('notificationId', 'in', outdated).where('ticket', 'is', null).returning('notificationId').execute();
+  const outdated = fired
+    .filter(({ key }) => !standing.has(key))
+    .map(({ notificationId }) => notificationId);
+  const unsent =
+    outdated.length === 0
+      ? []
+      : await db
+          .deleteFrom('pushes')
+          .where('notificationId', 'in', outdated)
+          .where('ticket', 'is', null)
+          .returning('notificationId')
+          .execute();
   // Whatever else that push named fires anew.
-  const spent = fired.filter(({ until, notificationId }) => until <= now || unsent.some((push) => push.notificationId === notificationId));
+  const spent = fired.filter(
+    ({ until, notificationId }) =>
+      until <= now || unsent.some((push) => push.notificationId === notificationId),
+  );
   if (spent.length > 0) {
-    await db.deleteFrom('firedReminders').where('patientId', 'in', patientIds).where('key', 'in', spent.map(({ key }) => key)).execute();
+    await db
+      .deleteFrom('firedReminders')
+      .where('patientId', 'in', patientIds)
+      .where(
+        'key',
+        'in',
+        spent.map(({ key }) => key),
+      )
+      .execute();
   }
 
   const done = new Set(fired.filter((one) => !spent.includes(one)).map(({ key }) => key));
   const postings = patients.flatMap(({ to, reminders }) =>
-    gathered(reminders.filter(({ key, fireAt }) => fireAt <= now && !done.has(key))).map((gathering) => postingOf(work, to, gathering)),
+    gathered(reminders.filter(({ key, fireAt }) => fireAt <= now && !done.has(key))).map(
+      (gathering) => postingOf(work, to, gathering),
+    ),
   );
   await post(work, postings);
-  const firing = postings.flatMap(({ to, gathering, notification }) => gathering.map(({ key, until }) => ({ patientId: to.id, key, until, notificationId: notification.id })));
+  const firing = postings.flatMap(({ to, gathering, notification }) =>
+    gathering.map(({ key, until }) => ({
+      patientId: to.id,
+      key,
+      until,
+      notificationId: notification.id,
+    })),
+  );
   if (firing.length > 0) await db.insertInto('firedReminders').values(firing).execute();
 
   const clocks = patients.map(({ to, plan, reminders }) => ({
@@ -61,14 +105,35 @@ async function fire(work: Work, patientIds: string[]): Promise<void> {
   await setClocks(work, clocks);
 }
 
-export async function setClocks({ db }: Work, clocks: { patientId: string; dueAt: string | null }[]): Promise<void> {
-  await db.insertInto('reminderClocks').values(clocks).onConflict((conflict) => conflict.column('patientId').doUpdateSet({ dueAt: sql.ref('excluded.dueAt') })).execute();
+export async function setClocks(
+  { db }: Work,
+  clocks: { patientId: string; dueAt: string | null }[],
+): Promise<void> {
+  await db
+    .insertInto('reminderClocks')
+    .values(clocks)
+    .onConflict((conflict) =>
+      conflict.column('patientId').doUpdateSet({ dueAt: sql.ref('excluded.dueAt') }),
+    )
+    .execute();
 }
 
 export function fireReminders(services: Services): Promise<boolean> {
   return asSystem(services, async (work) => {
-    const due = await work.db.selectFrom('reminderClocks').select('patientId').where('dueAt', '<=', work.now).orderBy('dueAt').limit(BATCH).forUpdate().skipLocked().execute();
-    if (due.length > 0) await fire(work, due.map(({ patientId }) => patientId));
+    const due = await work.db
+      .selectFrom('reminderClocks')
+      .select('patientId')
+      .where('dueAt', '<=', work.now)
+      .orderBy('dueAt')
+      .limit(BATCH)
+      .forUpdate()
+      .skipLocked()
+      .execute();
+    if (due.length > 0)
+      await fire(
+        work,
+        due.map(({ patientId }) => patientId),
+      );
     return due.length === BATCH;
   });
 }

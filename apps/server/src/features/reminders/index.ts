@@ -18,8 +18,14 @@ export const reminders: Feature = {
   onPatientChange: (work, { id: patientId }) => setClocks(work, [{ patientId, dueAt: work.now }]),
   routes: [
     handle(listReminders, async ({ db, now, caller: { userId } }, { query: { limit, cursor } }) => {
-      const [recipients, planOf] = await Promise.all([readRecipients(db, [userId]), readReminded(db, [userId], now, LISTED_DAYS)]);
-      const [after, end] = [readCursor(cursor, z.string()) ?? '', addMinutes(now, LISTED_DAYS * DAY_MIN)];
+      const [recipients, planOf] = await Promise.all([
+        readRecipients(db, [userId]),
+        readReminded(db, [userId], now, LISTED_DAYS),
+      ]);
+      const [after, end] = [
+        readCursor(cursor, z.string()) ?? '',
+        addMinutes(now, LISTED_DAYS * DAY_MIN),
+      ];
       const listed = recipients
         .flatMap((settings) => remindersOf(planOf(userId), settings, now))
         .map((reminder) => ({ ...reminder, place: `${reminder.fireAt} ${reminder.refId}` }))

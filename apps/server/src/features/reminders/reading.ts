@@ -4,11 +4,20 @@ import type { Db } from '../../platform/database/database';
 import { readAsked } from '../questionnaires/concerns';
 
 /** What the reminders of these patients follow from, for the next `days` days, in one batch of reads. */
-export async function readReminded(db: Db, patientIds: string[], now: Instant, days: number): Promise<(patientId: string) => Reminded> {
+export async function readReminded(
+  db: Db,
+  patientIds: string[],
+  now: Instant,
+  days: number,
+): Promise<(patientId: string) => Reminded> {
   // A reminder can come a day before its visit, and a dose ordered late can be open all day.
   const [from, to] = [addMinutes(now, -2 * DAY_MIN), addMinutes(now, (days + 2) * DAY_MIN)];
   const [cycles, doses, events, assignments] = await Promise.all([
-    db.selectFrom('cycles').select(['patientId', 'id', 'closedAs']).where('patientId', 'in', patientIds).execute(),
+    db
+      .selectFrom('cycles')
+      .select(['patientId', 'id', 'closedAs'])
+      .where('patientId', 'in', patientIds)
+      .execute(),
     db
       .selectFrom('doses')
       .select(['patientId', 'id', 'version', 'name', 'dose', 'unit', 'route', 'critical'])
@@ -18,11 +27,22 @@ export async function readReminded(db: Db, patientIds: string[], now: Instant, d
       .where('dueUntil', '>', addMinutes(now, -1))
       .orderBy('name')
       .execute(),
-    db.selectFrom('events').selectAll().where('patientId', 'in', patientIds).where((row) => row.between('at', from, to)).execute(),
+    db
+      .selectFrom('events')
+      .selectAll()
+      .where('patientId', 'in', patientIds)
+      .where((row) => row.between('at', from, to))
+      .execute(),
     readAsked(db, patientIds),
   ]);
   return (patientId) => {
-    const hers = <Row extends { patientId: string }>(rows: Row[]): Row[] => rows.filter((row) => row.patientId === patientId);
-    return { cycles: hers(cycles), doses: hers(doses), events: hers(events), assignments: hers(assignments) };
+    const hers = <Row extends { patientId: string }>(rows: Row[]): Row[] =>
+      rows.filter((row) => row.patientId === patientId);
+    return {
+      cycles: hers(cycles),
+      doses: hers(doses),
+      events: hers(events),
+      assignments: hers(assignments),
+    };
   };
 }

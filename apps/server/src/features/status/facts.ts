@@ -1,16 +1,18 @@
 import { isOnPlan } from '@ivf/domain/doses/standing';
 import { currentCycle, cycleDay } from '@ivf/domain/plans/cycles';
 import { unsetAnchorConcerns } from '@ivf/domain/protocols/phases';
+import { reachOf, unreachableConcerns } from '@ivf/domain/reminders/reach';
 import { type WatchedDose, watchedSpan } from '@ivf/domain/status/doses';
 import { type FlaggedLog, offPlanConcerns } from '@ivf/domain/status/flags';
 import type { Facts } from '@ivf/domain/status/status';
-import type { Instant } from '@ivf/domain/time/instants';
+import { type Instant, latest } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import { unconfirmedConcerns } from '@ivf/domain/updates/confirming';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { PatientRow, Work } from '../../platform/work';
 import { lostChangeConcerns } from '../backups/restored';
+import { readDeviceStates } from '../devices/reach';
 import { answerConcerns } from '../questionnaires/concerns';
 import { waitingUpdates } from '../updates/store';
 import { readRound } from './round';
@@ -19,7 +21,8 @@ import { readRound } from './round';
 export async function readFacts(work: Work, patient: PatientRow): Promise<Facts> {
   const { db, now } = work;
   const { id: patientId, displayName, phone, lastActivityAt, joinedAt, timezone } = patient;
-  const [doses, flagged, answers, lost, updates, round, cycles] = await Promise.all([
+  const [devices, doses, flagged, answers, lost, updates, round, cycles] = await Promise.all([
+    readDeviceStates(db, patient),
     watchedDoses(db, patientId, now),
     flaggedLogs(db, patientId),
     answerConcerns(db, patient),
@@ -40,6 +43,7 @@ export async function readFacts(work: Work, patient: PatientRow): Promise<Facts>
       displayName,
       phone,
       lastActivityAt,
+      reach: reachOf(devices, now),
       nurseId: round.nurseId,
       cycleDay: cycle && cycleDay(cycle, today),
     },
@@ -52,6 +56,7 @@ export async function readFacts(work: Work, patient: PatientRow): Promise<Facts>
       ...offPlanConcerns(flagged),
       ...unsetAnchorConcerns(cycles, timezone),
       ...answers,
+      ...unreachableConcerns(doses, devices, joinedAt && latest([joinedAt, lastActivityAt])),
       ...lost,
       ...unconfirmedConcerns(updates, now),
     ],

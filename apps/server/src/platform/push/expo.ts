@@ -1,5 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { Expo, type ExpoPushMessage, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
+import {
+  Expo,
+  type ExpoPushMessage,
+  type ExpoPushReceipt,
+  type ExpoPushTicket,
+} from 'expo-server-sdk';
 import { type Push, PUSH_TIMEOUT_MS, type PushResult, type PushSender } from './sender';
 
 export interface ExpoSender extends PushSender<'expo'> {
@@ -7,7 +12,11 @@ export interface ExpoSender extends PushSender<'expo'> {
   receipts: (tickets: string[]) => Promise<Map<string, PushResult['outcome']>>;
 }
 
-function messageOf({ address, content: { title, body, ...data }, ttlSeconds }: Push<'expo'>): ExpoPushMessage {
+function messageOf({
+  address,
+  content: { title, body, ...data },
+  ttlSeconds,
+}: Push<'expo'>): ExpoPushMessage {
   const pressing = ['plan', 'reminder', 'page'].includes(data.kind);
   return {
     to: address.to,
@@ -43,14 +52,20 @@ export function expoSender(accessToken?: string): ExpoSender {
         const tickets = await inTime(expo.sendPushNotificationsAsync(batch));
         return batch.map((_, index): PushResult => {
           const ticket = tickets?.[index];
-          return ticket ? { outcome: outcomeOf(ticket), ticket: 'id' in ticket ? ticket.id : undefined } : { outcome: 'failed' };
+          return ticket
+            ? { outcome: outcomeOf(ticket), ticket: 'id' in ticket ? ticket.id : undefined }
+            : { outcome: 'failed' };
         });
       });
       return (await Promise.all(batches)).flat();
     },
     async receipts(tickets) {
       const expo = client();
-      const batches = await Promise.all(expo.chunkPushNotificationReceiptIds(tickets).map((ids) => inTime(expo.getPushNotificationReceiptsAsync(ids))));
+      const batches = await Promise.all(
+        expo
+          .chunkPushNotificationReceiptIds(tickets)
+          .map((ids) => inTime(expo.getPushNotificationReceiptsAsync(ids))),
+      );
       const answers = batches.flatMap((batch) => Object.entries(batch ?? {}));
       return new Map(answers.map(([ticket, receipt]) => [ticket, outcomeOf(receipt)]));
     },

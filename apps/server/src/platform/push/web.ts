@@ -15,19 +15,29 @@ export function isPublicHttps(address: string): boolean {
   const url = URL.parse(address);
   if (url?.protocol !== 'https:' || url.port !== '' || url.username !== '') return false;
   const host = url.hostname.replace(/\.$/, '');
-  return host.includes('.') && !isIP(host) && !/\.(localhost|local|internal|lan|home\.arpa)$/.test(host);
+  return (
+    host.includes('.') && !isIP(host) && !/\.(localhost|local|internal|lan|home\.arpa)$/.test(host)
+  );
 }
 
 /**
  * `privateKey` is 32 secret bytes in base64url. `subject` tells a push service whom to contact.
  * The default agent refuses to connect to any address that is not public.
  */
-export function webSender(privateKey: string, subject: string, agent: Agent = new RequestFilteringHttpsAgent({ keepAlive: true })): WebSender {
+export function webSender(
+  privateKey: string,
+  subject: string,
+  agent: Agent = new RequestFilteringHttpsAgent({ keepAlive: true }),
+): WebSender {
   const pair = createECDH('prime256v1');
   pair.setPrivateKey(privateKey, 'base64url');
   const publicKey = pair.getPublicKey('base64url');
 
-  async function sendOne({ address: { to: endpoint, keys }, content, ttlSeconds }: Push<'web'>): Promise<PushResult> {
+  async function sendOne({
+    address: { to: endpoint, keys },
+    content,
+    ttlSeconds,
+  }: Push<'web'>): Promise<PushResult> {
     try {
       await sendNotification({ endpoint, keys }, JSON.stringify(content), {
         vapidDetails: { subject, publicKey, privateKey },

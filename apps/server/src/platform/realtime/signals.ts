@@ -26,5 +26,7 @@ export async function publish(db: Db, signal: Signal): Promise<void> {
 
 export async function publishAll(db: Db, signals: Signal[]): Promise<void> {
   const payloads = signals.map((signal) => JSON.stringify(signal));
-  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
+    db,
+  );
 }

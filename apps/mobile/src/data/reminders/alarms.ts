@@ -1,0 +1,67 @@
+import { discreetText } from '@ivf/domain/notices/records';
+import type { Preferences } from '@ivf/domain/people';
+import type { Plan } from '@ivf/domain/plans/records';
+import { arming } from '@ivf/domain/reminders/arming';
+import type { Gathering } from '@ivf/domain/reminders/records';
+import { remindersOf } from '@ivf/domain/reminders/reminders';
+import { linkOf, type Reader, reminderText, reminderWording } from '@ivf/domain/reminders/text';
+import type { Instant } from '@ivf/domain/time/instants';
+import { v5 as uuidFromName } from 'uuid';
+import type { Alarm } from './notifier';
+
+type Settings = Preferences & Reader & { exact: boolean };
+
+export interface Wanted {
+  alarms: Alarm[];
+  /** The keys of the reminders in them. */
+  armed: string[];
+  armedUntil: Instant;
+}
+
+/** One tap must not log several drugs, and a critical dose cannot be snoozed. */
+function buttonsOf(gathering: Gathering): Alarm['buttons'] {
+  if (gathering[0].refType !== 'dose') return null;
+  const critical = gathering.some((reminder) => reminder.critical);
+  if (gathering.length > 1) return critical ? null : 'snooze';
+  return critical ? 'taken' : 'takenOrSnooze';
+}
+
+function alarmOf(gathering: Gathering, settings: Settings): Omit<Alarm, 'id'> {
+  const doses = gathering
+    .filter(({ refType }) => refType === 'dose')
+    .map(({ refId: id, version }) => ({ id, version }));
+  return {
+    ...(settings.hideNames
+      ? discreetText[settings.language].reminder
+      : reminderText(gathering, settings)),
+    fireAt: gathering[0].fireAt,
+    carried: { link: linkOf(gathering), doses },
+    // With no name on it, she could not know what she was logging.
+    buttons: settings.hideNames ? null : buttonsOf(gathering),
+    clock: gathering.some(({ alarm }) => alarm),
+  };
+}
+
+export function wantedAlarms(plan: Plan, settings: Settings, now: Instant): Wanted {
+  const { gatherings, armedUntil, topUpAt } = arming(remindersOf(plan, settings, now), now);
+  const alarms = gatherings.map((gathering) => alarmOf(gathering, settings));
+  if (topUpAt) {
+    const { runningOut } = reminderWording[settings.language];
+    alarms.push({
+      ...runningOut,
+      fireAt: topUpAt,
+      carried: { link: '/today' },
+      buttons: null,
+      clock: false,
+    });
+  }
+  return {
+    // An alarm set before exact ones were allowed stays inexact, so it has to be set again.
+    alarms: alarms.map((alarm) => ({
+      ...alarm,
+      id: uuidFromName(JSON.stringify([alarm, settings.exact]), plan.patientId),
+    })),
+    armed: gatherings.flat().map(({ key }) => key),
+    armedUntil,
+  };
+}
