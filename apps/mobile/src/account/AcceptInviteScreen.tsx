@@ -5,6 +5,8 @@ import { CheckField, TextField } from '../ui/forms/fields';
 import { useWording } from '../ui/language';
 import { Screen } from '../ui/Screen';
 import { NewPasswordField, ServerField, useEntrance } from './entrance';
+import { type InviteLink, readInviteLink } from './invite-link';
+import { InviteShortcut } from './InviteShortcut';
 import { accountWording } from './wording';
 
 export function AcceptInviteScreen({
@@ -14,13 +16,30 @@ export function AcceptInviteScreen({
 }): ReactNode {
   const [words, go] = [useWording(accountWording), useGo()];
   const form = useEntrance(
-    { server: '', code: route.params?.code ?? '', displayName: '', password: '', consent: false },
+    {
+      server: route.params?.server ?? '',
+      code: route.params?.code ?? '',
+      displayName: '',
+      password: '',
+      consent: false,
+    },
     (api, body) => api(register, { body: register.body.parse(body) }),
   );
+  const [server, code] = [form.field('server'), form.field('code')];
+  function take(invite: InviteLink): void {
+    server.onChange(invite.server);
+    code.onChange(invite.code);
+  }
+  function type(text: string): void {
+    const pasted = readInviteLink(text);
+    if (pasted) take(pasted);
+    else code.onChange(text);
+  }
   return (
     <Screen title={words.acceptInvite} onBack={() => go.reset({ routes: [{ name: 'SignIn' }] })}>
-      <ServerField {...form.field('server')} />
-      <TextField label={words.code} autoCapitalize="characters" {...form.field('code')} />
+      <InviteShortcut code={code.value} onInvite={take} />
+      <ServerField {...server} hint={words.checkServer} />
+      <TextField label={words.code} autoCapitalize="characters" {...code} onChange={type} />
       <TextField label={words.name} autoComplete="name" {...form.field('displayName')} />
       <NewPasswordField {...form.field('password')} />
       <CheckField label={words.consent} {...form.field('consent')} />

@@ -1,8 +1,12 @@
 import { updateMe } from '@ivf/contract/auth';
+import { currentCycle } from '@ivf/domain/plans/cycles';
+import { dateAt } from '@ivf/domain/time/zones';
 import type { ReactNode } from 'react';
-import { useQueued } from '../data/plan';
+import { usePlan, useQueued } from '../data/plan';
 import { useAction } from '../data/queries';
 import { useConnection, useUser } from '../data/session';
+import { useNow } from '../data/useNow';
+import { isUnsent } from '../data/writes';
 import { Button } from '../ui/Button';
 import { Fact } from '../ui/Fact';
 import { ChoiceField } from '../ui/forms/fields';
@@ -11,11 +15,22 @@ import { Section } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { useConfirm } from '../ui/useConfirm';
 import { AccountLinks } from './security/AccountLinks';
+import { UnlockSetting } from './UnlockGate';
 import { accountWording } from './wording';
+
+function CycleName(): ReactNode {
+  const [words, { plan }, now] = [useWording(accountWording), usePlan(), useNow()];
+  return (
+    <Fact
+      label={words.cycle}
+      value={plan && currentCycle(plan.cycles, dateAt(now, plan.timezone))?.name}
+    />
+  );
+}
 
 export function ProfileScreen(): ReactNode {
   const [words, user, connection] = [useWording(accountWording), useUser(), useConnection()];
-  const unsent = useQueued().some(({ outcome }) => outcome.state === 'pending');
+  const unsent = useQueued().some(isUnsent);
   const update = useAction(updateMe);
   const [confirm, dialog] = useConfirm();
 
@@ -34,6 +49,7 @@ export function ProfileScreen(): ReactNode {
         <Fact label={words.name} value={user.displayName} />
         <Fact label={words.email} value={user.email} />
         <Fact label={words.clinic} value={user.clinic.name} />
+        {user.role === 'patient' && <CycleName />}
         <Fact label={words.urgentPhone} value={user.clinic.urgentPhone} />
       </Section>
       {user.role === 'patient' && (
@@ -46,6 +62,7 @@ export function ProfileScreen(): ReactNode {
         />
       )}
       <AccountLinks />
+      <UnlockSetting />
       <Button label={words.signOut} onPress={signOut} />
       {dialog}
     </Screen>

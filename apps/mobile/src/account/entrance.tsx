@@ -24,7 +24,7 @@ export function useEntrance<Values extends { server: string }>(
   );
 }
 
-export function ServerField(field: Bound<string>): ReactNode {
+export function ServerField(field: Bound<string> & { hint?: string }): ReactNode {
   const words = useWording(accountWording);
   return (
     keeper.pageOrigin === null && (

@@ -13,6 +13,7 @@ import { pagesFor } from './clinic-pages';
 import { ClinicMenu } from './ClinicMenu';
 import { type RootParams, useBack } from './routes';
 import { type Tab, Tabs } from './Tabs';
+import { useTaps } from './useTaps';
 
 /** A tab's address is its name in lower case. */
 const TABS: Tab[] = [
@@ -25,6 +26,7 @@ const TABS: Tab[] = [
 ];
 
 function ClinicTabs(): ReactNode {
+  useTaps(true);
   return <Tabs tabs={TABS} badges={{ Worklist: useUnclaimed(), Inbox: useWaitingThreads() }} />;
 }
 

@@ -1,5 +1,7 @@
 import { CLINICIANS, type Role, STAFF } from '@ivf/domain/people';
 import type { ComponentType } from 'react';
+import { NotificationsScreen } from '../account/reminders/NotificationsScreen';
+import { RemindersScreen } from '../account/reminders/RemindersScreen';
 import { OnCallScreen } from '../clinic/alerts/OnCallScreen';
 import { AuditScreen } from '../clinic/audit/AuditScreen';
 import { ThreadScreen } from '../clinic/inbox/PatientThread';
@@ -34,6 +36,8 @@ export const GROUPS = ['Care', 'People', 'Records', 'Settings'] as const;
 /** The hub's pages beyond its tabs. */
 const PAGES: Page[] = [
   { name: 'Update', path: 'patients/:id/update', screen: UpdateScreen, who: CLINICIANS },
+  { name: 'Reminders', path: 'reminders', screen: RemindersScreen, who: STAFF },
+  { name: 'Notifications', path: 'notifications', screen: NotificationsScreen, who: STAFF },
   { name: 'Thread', path: 'threads/:id', screen: ThreadScreen, who: STAFF },
   {
     name: 'Triggers',

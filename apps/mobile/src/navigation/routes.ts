@@ -20,13 +20,15 @@ export type TabParams = Record<
 
 export type RootParams = {
   SignIn: undefined;
-  AcceptInvite: { code?: string } | undefined;
+  AcceptInvite: { code?: string; server?: string } | undefined;
   Setup: { token?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Dose: { id: string };
   Event: { id: string };
   Patient: { id: string };
   Thread: { id: string };
+  Reminders: undefined;
+  Notifications: undefined;
   Invite: undefined;
   ClinicSettings: undefined;
   Questionnaires: undefined;

@@ -48,10 +48,7 @@ function stateOf(
 }
 
 /** How surely she will be reminded, by the best of her devices. */
-export function reachOf(
-  devices: readonly DeviceState[],
-  now: Instant,
-): Reach {
+export function reachOf(devices: readonly DeviceState[], now: Instant): Reach {
   if (devices.length === 0) return { state: 'none', armedUntil: null };
   const current = devices.filter((device) => device.current);
   // A phone that is behind goes on announcing the old plan, whatever her other devices know.

@@ -7,13 +7,25 @@ import { useGo } from '../../navigation/routes';
 import { useWording } from '../../ui/language';
 import { Section } from '../../ui/layout';
 import { LinkLine } from '../../ui/LinkLine';
+import { remindersWording } from '../reminders/wording';
 import { securityWording } from './wording';
 
 export function AccountLinks(): ReactNode {
   const [words, go, { role }] = [useWording(securityWording), useGo(), useUser()];
+  const reminding = useWording(remindersWording);
   const lock = useAction(lockSession);
   return (
     <Section>
+      <LinkLine
+        title={isStaff(role) ? 'Pages and pushes' : reminding.reminders}
+        about={reminding.about}
+        onPress={() => go.navigate('Reminders')}
+      />
+      <LinkLine
+        title={reminding.notifications}
+        about={reminding.aboutNotifications}
+        onPress={() => go.navigate('Notifications')}
+      />
       <LinkLine title={words.title} onPress={() => go.navigate('Security')} />
       {role === 'patient' && (
         <LinkLine title={words.yourData} onPress={() => go.navigate('YourData')} />

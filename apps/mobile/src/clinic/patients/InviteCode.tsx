@@ -2,11 +2,14 @@ import type { createInvite } from '@ivf/contract/patients';
 import type { ReplyOf } from '@ivf/contract/route';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
+import { webLink } from '../../account/invite-link';
+import { useConnection } from '../../data/session';
 import { Button } from '../../ui/Button';
 import { Fact } from '../../ui/Fact';
 import { useFormats } from '../../ui/formats';
 import { Section } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
+import { QrCode } from '../../ui/QrCode';
 
 export const ROLE_NAMES = {
   patient: 'Patient',
@@ -23,7 +26,7 @@ export function InviteCode({
   email: string;
   made: ReplyOf<typeof createInvite>;
 }): ReactNode {
-  const { moment } = useFormats();
+  const [{ moment }, { serverUrl: server }] = [useFormats(), useConnection()];
   return (
     <>
       <Banner
@@ -35,6 +38,7 @@ export function InviteCode({
         <Fact label="Invite code" value={code} />
         <Fact label="Works once, until" value={moment(expiresAt)} />
       </Section>
+      <QrCode label="The invite, to scan with her phone" value={webLink({ server, code })} />
       <Button kind="main" label="Copy code" onPress={() => setStringAsync(code)} />
     </>
   );

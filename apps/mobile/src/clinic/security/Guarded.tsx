@@ -1,5 +1,5 @@
 import { unlockSession } from '@ivf/contract/security';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { PasswordField } from '../../account/security/PasswordField';
 import { useAction } from '../../data/queries';
@@ -35,6 +35,7 @@ function LockScreen(): ReactNode {
 
 /** Hides the hub while its session is locked, and until an authenticator that it needs is set up. */
 export function Guarded({ children }: { children: ReactNode }): ReactNode {
+  const coveredAbove = use(CoveredContext);
   const { settled, security, locked, onActivity } = useGuard();
   // It outlasts `mustEnrol`, since her recovery codes come after that has cleared.
   const [enrolling, setEnrolling] = useState(false);
@@ -66,7 +67,7 @@ export function Guarded({ children }: { children: ReactNode }): ReactNode {
         </Screen>
       )}
       {settled && !enrolling && (
-        <CoveredContext value={covered}>
+        <CoveredContext value={covered || coveredAbove}>
           <View style={{ flex: 1, display: covered ? 'none' : 'flex' }} {...activity}>
             {children}
           </View>

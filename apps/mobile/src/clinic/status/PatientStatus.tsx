@@ -4,6 +4,7 @@ import { isClinician } from '@ivf/domain/people';
 import { type ReactNode, useState } from 'react';
 import { useAction, useList, useRoute } from '../../data/queries';
 import { useUser } from '../../data/session';
+import { useGo } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Line, Row, Section, Stack } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
@@ -24,7 +25,7 @@ export function PatientStatus({ patientId }: { patientId: string }): ReactNode {
   const clear = useAction(clearOverride);
   const mayChange = isClinician(useUser().role);
   const [overriding, setOverriding] = useState(false);
-  const status = query.data;
+  const [status, go] = [query.data, useGo()];
 
   return (
     <Stack>
@@ -39,6 +40,13 @@ export function PatientStatus({ patientId }: { patientId: string }): ReactNode {
                   <Hint>{`7-day adherence ${adherenceText(status)}`}</Hint>
                   <AssignedNurse status={status} />
                 </Row>
+                <Button
+                  kind="quiet"
+                  icon="chat"
+                  iconOnly
+                  label="Messages"
+                  onPress={() => go.navigate('Thread', params)}
+                />
                 {mayChange && (
                   <Row wrap style={{ maxWidth: '50%', justifyContent: 'flex-end' }}>
                     <Button kind="quiet" label="Override" onPress={() => setOverriding(true)} />

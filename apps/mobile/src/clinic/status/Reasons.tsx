@@ -1,8 +1,9 @@
 import type { PatientStatus } from '@ivf/domain/status/status';
 import type { ReactNode } from 'react';
 import { Hint, Text } from '../../ui/Text';
+import { ReachNote } from './ReachNote';
 
-/** Why she has her level: an override and what has arisen since, her own reasons, and her skips. */
+/** Why she has her level: an override and what has arisen since, her own reasons, her skips and her reminders. */
 export function Reasons({ status }: { status: PatientStatus }): ReactNode {
   const { override, reasons, newReasons, skips } = status;
   const others = reasons.filter((reason) => !newReasons.includes(reason));
@@ -20,6 +21,7 @@ export function Reasons({ status }: { status: PatientStatus }): ReactNode {
       {skips.map(({ name, reason }, index) => (
         <Hint key={index}>{`Skipped ${name}: ${reason}`}</Hint>
       ))}
+      <ReachNote {...status.reach} />
     </>
   );
 }
