@@ -10,11 +10,11 @@ import type { Form } from '../../ui/forms/useForm';
 import { Line, Row, Section, Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 import { useDrawText } from '../../ui/useDrawText';
+import { ROUTE_NAMES } from './describe';
 import { type TypedProduct, typedProduct } from './typed-order';
 
 type Props = Pick<Form<TypedProduct>, 'field' | 'values'>;
 
-const ROUTE_NAMES = { injection: 'Injection', oral: 'Oral', vaginal: 'Vaginal', other: 'Other' };
 const DRAW_NAMES = {
   mL: 'mL',
   marks: 'Marks on the syringe',

@@ -1,5 +1,6 @@
-import type { Schedule } from '@ivf/domain/orders/records';
+import type { Order, Schedule } from '@ivf/domain/orders/records';
 import { type Dosing, dosingOf, segmentsFrom } from '@ivf/domain/orders/schedule';
+import { orderWording } from '@ivf/domain/orders/wording';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import type { Formats } from '../../ui/formats';
 
@@ -42,4 +43,29 @@ export function scheduleLines(
   });
   const held = holds.filter(({ to }) => to >= today);
   return [...runs, ...held.map(({ from, to }) => `On hold ${spanText(from, to, formats)}`)];
+}
+
+export const ROUTE_NAMES = {
+  injection: 'Injection',
+  oral: 'Oral',
+  vaginal: 'Vaginal',
+  other: 'Other',
+};
+
+export function adviceLines({ instructions, ifMissed }: Partial<Order>): string[] {
+  return [instructions, ifMissed && `If missed: ${ifMissed}`].filter(
+    (line) => typeof line === 'string',
+  );
+}
+
+/** All that an order says beyond its amounts and days. */
+export function smallPrint(order: Pick<Order, 'route' | 'windowMin'> & Partial<Order>): string[] {
+  const { route, method, windowMin, critical, callToday } = order;
+  const terms = [
+    method ? orderWording.en.methods[method] : ROUTE_NAMES[route],
+    `${windowMin} min window`,
+    critical && 'critical',
+    callToday && 'call today',
+  ];
+  return [terms.filter(Boolean).join(' · '), ...adviceLines(order)];
 }

@@ -8,7 +8,7 @@ import { CheckField } from '../../ui/forms/fields';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { useDrawText } from '../../ui/useDrawText';
 import { drawFor } from '@ivf/domain/orders/draw';
-import { dosingText } from '../editor/describe';
+import { dosingText, smallPrint } from '../editor/describe';
 import { StepFields, TimesFields, WatchFields } from '../editor/DosingFields';
 import { AdviceFields, ProductFields } from '../editor/ProductFields';
 import {
@@ -105,6 +105,8 @@ export function DrugList({ value, anchors, when, ...list }: ListProps<ProtocolDr
           (step) => `After ${step.afterDays} days: ${dosingText(step, drug.unit, formats)}`,
         ),
         `${when(start)} → ${end ? when(end) : 'until stopped'}`,
+        // Whoever approves a protocol reads all of it.
+        ...(list.onChange ? [] : smallPrint(drug)),
       ]}
     >
       {(sheet) => <DrugSheet {...sheet} anchors={anchors} />}

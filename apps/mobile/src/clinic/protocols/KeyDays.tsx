@@ -40,7 +40,6 @@ function DayTile({
       disabled={!onPress}
       onPress={onPress}
       style={({ pressed }) => ({
-        flexGrow: 1,
         paddingHorizontal: space.m,
         paddingVertical: space.s,
         borderRadius: radius.control,
@@ -97,7 +96,7 @@ function CycleDays({
           </Hint>
         </Stack>
         {apply}
-        {editable && query.data && (!applied || cycle.anchors.trigger) && (
+        {editable && (cycle.anchors.trigger ?? !cycle.anchors.start) && (
           <Button
             label={trigger ? 'Change trigger' : 'Order trigger'}
             onPress={() => setOpen('trigger')}

@@ -51,7 +51,7 @@ export function EndingFields({
   return medications.map(({ id, name }) => (
     <ChoiceField<Answers[string]>
       key={id}
-      label={name}
+      label={`When does ${name} end?`}
       options={{
         ...ends,
         on: ended.some((one) => one.medicationId === id) ? 'Keep its end' : 'Goes on',

@@ -7,6 +7,7 @@ import { useFormats } from '../../ui/formats';
 import { TextField } from '../../ui/forms/fields';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { useDrawText } from '../../ui/useDrawText';
+import { adviceLines } from '../editor/describe';
 import { AdviceFields, ProductFields } from '../editor/ProductFields';
 import { productAsTyped, typedNumber, typedProduct } from '../editor/typed-order';
 import { ItemList, type ItemSheetProps } from '../protocols/ItemList';
@@ -70,7 +71,11 @@ export function TriggerDrugList({ value, ...list }: Props): ReactNode {
       title="Trigger drugs"
       noun="trigger drug"
       items={value}
-      describe={(drug) => [drug.name, about(drug).filter(Boolean).join(' · ')]}
+      describe={(drug) => [
+        drug.name,
+        about(drug).filter(Boolean).join(' · '),
+        ...adviceLines(drug),
+      ]}
     >
       {(sheet) => <TriggerDrugSheet {...sheet} />}
     </ItemList>

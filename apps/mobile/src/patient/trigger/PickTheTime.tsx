@@ -2,9 +2,8 @@ import type { Instant } from '@ivf/domain/time/instants';
 import { timesToPickFrom } from '@ivf/domain/triggers/night';
 import { type ReactNode, useState } from 'react';
 import { useNow } from '../../data/useNow';
-import { Button } from '../../ui/Button';
 import { useWording } from '../../ui/language';
-import { Stack } from '../../ui/layout';
+import { Line, Section, Stack } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
 import { Text } from '../../ui/Text';
 import { useTriggerTime } from '../../ui/useTriggerTime';
@@ -23,11 +22,13 @@ export function PickTheTime({
   return (
     <Stack gap="s">
       <Text strong>{words.pick}</Text>
-      {timesToPickFrom(scheduledAt).map((at) => (
-        <Button
-          key={at}
-          label={say(at)}
-          onPress={() => (at === scheduledAt ? onRight() : setWrong(true))}
+      <Section>
+        {timesToPickFrom(scheduledAt).map((at) => (
+          <Line key={at} selected onPress={() => void (at === scheduledAt ? onRight() : setWrong(true))}>
+            <Text strong colour="accent">{say(at)}</Text>
+          </Line>
+        ))}
+      </Section>
         />
       ))}
       {wrong && <Banner tone="amber" text={words.wrong(say(scheduledAt))} />}
