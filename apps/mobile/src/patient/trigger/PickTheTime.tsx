@@ -24,13 +24,17 @@ export function PickTheTime({
       <Text strong>{words.pick}</Text>
       <Section>
         {timesToPickFrom(scheduledAt).map((at) => (
-          <Line key={at} selected onPress={() => void (at === scheduledAt ? onRight() : setWrong(true))}>
-            <Text strong colour="accent">{say(at)}</Text>
+          <Line
+            key={at}
+            selected
+            onPress={() => void (at === scheduledAt ? onRight() : setWrong(true))}
+          >
+            <Text strong colour="accent">
+              {say(at)}
+            </Text>
           </Line>
         ))}
       </Section>
-        />
-      ))}
       {wrong && <Banner tone="amber" text={words.wrong(say(scheduledAt))} />}
     </Stack>
   );
