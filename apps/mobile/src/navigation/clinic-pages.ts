@@ -3,7 +3,10 @@ import type { ComponentType } from 'react';
 import { NotificationsScreen } from '../account/reminders/NotificationsScreen';
 import { RemindersScreen } from '../account/reminders/RemindersScreen';
 import { OnCallScreen } from '../clinic/alerts/OnCallScreen';
+import { ApiKeysScreen } from '../clinic/api-keys/ApiKeysScreen';
 import { AuditScreen } from '../clinic/audit/AuditScreen';
+import { PatientImportScreen } from '../clinic/imports/PatientImportScreen';
+import { ResultImportScreen } from '../clinic/imports/ResultImportScreen';
 import { ThreadScreen } from '../clinic/inbox/PatientThread';
 import { ArticleScreen, NewArticleScreen } from '../clinic/library/ArticleScreen';
 import { LibraryScreen } from '../clinic/library/LibraryScreen';
@@ -13,6 +16,7 @@ import { ProtocolScreen } from '../clinic/protocols/ProtocolScreen';
 import { ProtocolsScreen } from '../clinic/protocols/ProtocolsScreen';
 import { BuilderScreen, NewQuestionnaireScreen } from '../clinic/questionnaires/BuilderScreen';
 import { QuestionnairesScreen } from '../clinic/questionnaires/QuestionnairesScreen';
+import { ReportScreen } from '../clinic/reports/ReportScreen';
 import { SignInPolicyScreen } from '../clinic/security/SignInPolicyScreen';
 import { StaffSecurityScreen } from '../clinic/security/StaffSecurityScreen';
 import { SettingsScreen } from '../clinic/settings/SettingsScreen';
@@ -138,6 +142,34 @@ const PAGES: Page[] = [
       title: 'Sign-in rules',
       about: 'Authenticator apps and the idle lock',
     },
+  },
+  {
+    name: 'ImportPatients',
+    path: 'import/patients',
+    screen: PatientImportScreen,
+    who: ['manager'],
+    link: { group: 'People', title: 'Import patients', about: 'From a CSV or xlsx file' },
+  },
+  {
+    name: 'ImportResults',
+    path: 'import/results',
+    screen: ResultImportScreen,
+    who: STAFF,
+    link: { group: 'Records', title: 'Import lab results', about: 'From the laboratory’s file' },
+  },
+  {
+    name: 'Report',
+    path: 'report',
+    screen: ReportScreen,
+    who: ['manager'],
+    link: { group: 'Records', title: 'Report', about: 'Adherence and response times, by month' },
+  },
+  {
+    name: 'ApiKeys',
+    path: 'api-keys',
+    screen: ApiKeysScreen,
+    who: ['manager'],
+    link: { group: 'Settings', title: 'API keys', about: 'Connect your records system' },
   },
 ];
 

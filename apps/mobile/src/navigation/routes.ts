@@ -45,6 +45,10 @@ export type RootParams = {
   DataRequests: undefined;
   Audit: { patientId?: string; actorId?: string } | undefined;
   OnCall: undefined;
+  ImportPatients: undefined;
+  ImportResults: undefined;
+  Report: undefined;
+  ApiKeys: undefined;
   Update: { id: string };
   Triggers: undefined;
   Protocols: undefined;

@@ -6,6 +6,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { usePlan } from '../data/plan';
 import { useNow } from '../data/useNow';
+import { Downloads } from '../downloads/Downloads';
 import { Button } from '../ui/Button';
 import { Chips } from '../ui/Chips';
 import { Fact } from '../ui/Fact';
@@ -70,7 +71,7 @@ export function TimelineScreen(): ReactNode {
   }
 
   return (
-    <Screen title={words.timeline} fixed>
+    <Screen title={words.timeline} fixed action={plan && <Downloads plan={plan} />}>
       <Chips label={words.show} options={words.filters} value={filter} onChange={setFilter} />
       <LoadState query={query} />
       {plan && days.length === 0 && <Text colour="muted">{words.nothingPlanned}</Text>}

@@ -18,6 +18,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -50,6 +51,7 @@ const ICONS = {
   phone: Phone,
   resources: BookOpen,
   send: SendHorizontal,
+  print: Printer,
   time: Clock,
   timeline: CalendarDays,
   today: Sun,

@@ -1,12 +1,15 @@
 import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { alerts } from './alerts';
+import { apiKeys } from './api-keys';
 import { auditTrail } from './audit';
 import { backups } from './backups';
 import { chat } from './chat';
 import { clinic } from './clinic';
 import { devices } from './devices';
 import { doses } from './doses';
+import { exported } from './exports';
+import { imported } from './imports';
 import { library } from './library';
 import { health } from './health';
 import { mail } from './mail';
@@ -18,6 +21,7 @@ import { plans } from './plans';
 import { privacy } from './privacy';
 import { protocols } from './protocols';
 import { questionnaires } from './questionnaires';
+import { reports } from './reports';
 import { security } from './security';
 import { staff } from './staff';
 import { reminders } from './reminders';
@@ -51,5 +55,9 @@ export const features: Feature[] = [
   updates,
   status,
   alerts,
+  imported,
+  exported,
+  apiKeys,
+  reports,
   backups,
 ];

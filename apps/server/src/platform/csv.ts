@@ -1,6 +1,11 @@
 import type { FileData } from '@ivf/contract/files';
 import { stringify } from 'csv-stringify/sync';
 
+/** Where lists are separated by semicolons, a spreadsheet also starts a cell after each of those. */
+function asText(value: string): string {
+  return value.replace(/(^|[;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g, "$1'");
+}
+
 /** Opens as UTF-8 in a spreadsheet, where no cell of it runs as a formula. */
 export function csvFile(
   name: string,
@@ -9,7 +14,7 @@ export function csvFile(
 ): FileData {
   const text = stringify([header, ...rows], {
     bom: true,
-    escape_formulas: true,
+    cast: { string: asText },
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
   });

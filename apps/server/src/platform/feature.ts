@@ -40,6 +40,8 @@ export interface Feature {
    * Health and metrics call it by the function's name.
    */
   sweeps?: ((services: Services) => Promise<boolean>)[];
+  /** Who holds a bearer token that is not a sign-in's, or null if it is one. Refuses as need be. */
+  identify?: (services: Services, token: string, route: Route) => Promise<Caller | null>;
   /** Runs as the system before a transaction that changed the patient commits. */
   onPatientChange?: (work: Work, patient: PatientRow) => Promise<void>;
 }

@@ -11,6 +11,10 @@ function numberIn(text: string): number | null {
   return whole ? Number(`${whole.replace(/\D/g, '')}.${fraction}`) : null;
 }
 
+export function isAmbiguous(number: string): boolean {
+  return AMBIGUOUS.test(number);
+}
+
 export function readAmount(typed: string): Reading<number> {
   const text = typed.normalize('NFKC').trim();
   if (AMBIGUOUS.test(text)) {

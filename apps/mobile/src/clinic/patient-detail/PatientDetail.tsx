@@ -9,6 +9,7 @@ import { useAction, useRoute } from '../../data/queries';
 import { useUser } from '../../data/session';
 import { useNow } from '../../data/useNow';
 import { useGo } from '../../navigation/routes';
+import { Downloads } from '../../downloads/Downloads';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
@@ -117,7 +118,12 @@ export function PatientDetail({
       title={patient?.displayName ?? 'Patient'}
       onBack={onBack}
       onRefresh={plan.refetch}
-      action={patient && <Button kind="quiet" label="Details" onPress={() => setEditing(true)} />}
+      action={
+        <>
+          {plan.data && <Downloads plan={plan.data} />}
+          {patient && <Button kind="quiet" label="Details" onPress={() => setEditing(true)} />}
+        </>
+      }
     >
       {patient && <Hint selectable>{identityOf(patient)}</Hint>}
       <LoadState query={plan} />

@@ -6,13 +6,16 @@ import type { Form } from '../../ui/forms/useForm';
 import { Row } from '../../ui/layout';
 
 /** What tells two patients of the same name apart. */
-export function identityOf({ dateOfBirth, recordNumber, phone, email, joinedAt }: Patient): string {
+export function identityOf(
+  patient: Omit<Patient, 'id' | 'displayName' | 'joinedAt'> & Partial<Patient>,
+): string {
+  const { dateOfBirth, recordNumber, phone, email, joinedAt } = patient;
   const parts = [
     dateOfBirth && `Born ${dateOfBirth}`,
     recordNumber && `No. ${recordNumber}`,
     phone,
     email,
-    !joinedAt && 'Not joined yet',
+    joinedAt === null && 'Not joined yet',
   ];
   return parts.filter(Boolean).join(' · ');
 }

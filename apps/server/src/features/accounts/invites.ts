@@ -12,7 +12,7 @@ import { INVITE_MAIL } from './mailer';
 import { type Issued, openSession } from './sessions';
 import type { Visitor } from './visitors';
 
-const VALID_MIN = 7 * DAY_MIN;
+export const INVITE_VALID_MIN = 7 * DAY_MIN;
 
 const sealOf = (tokens: Tokens, code: string): string => tokens.seal(`invite ${plainCode(code)}`);
 
@@ -47,7 +47,7 @@ export async function invite(
     .where((row) => row.and({ email, clinicId, role }))
     .executeTakeFirstOrThrow(() => new Refusal(emailTaken));
   const code = newCode(8);
-  const fresh = { codeSeal: sealOf(tokens, code), expiresAt: addMinutes(now, VALID_MIN) };
+  const fresh = { codeSeal: sealOf(tokens, code), expiresAt: addMinutes(now, INVITE_VALID_MIN) };
   await db
     .insertInto('invites')
     .values({ userId, clinicId, ...fresh })

@@ -1,5 +1,6 @@
 import { alertClaimed, alertClosed, claimAlert, releaseAlert } from '@ivf/contract/alerts';
 import { type Alert, isPaged } from '@ivf/domain/status/alerts';
+import { sql } from 'kysely';
 import { handle } from '../../platform/feature';
 import { missing, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
@@ -31,7 +32,7 @@ async function setClaim(
   const pageDueAt = claim.claimedBy === null && isPaged(alert.kind) ? now : null;
   await db
     .updateTable('alerts')
-    .set({ ...claim, pageDueAt })
+    .set({ ...claim, pageDueAt, firstClaimedAt: sql`coalesce(first_claimed_at, ${now})` })
     .where('id', '=', id)
     .execute();
   await work.privileged(() => recallPages(work, alert));

@@ -15,6 +15,7 @@ declare module '../../platform/database/tables' {
         openedAt: Instant;
         claimedBy: string | null;
         claimedByName: string | null;
+        firstClaimedAt: Instant | null;
         /** Who has been paged, by id and by name. */
         paged: Generated<string[]>;
         pagedNames: Generated<string[]>;
@@ -45,6 +46,7 @@ export const alertSchema: Migration = {
       opened_at timestamptz not null,
       claimed_by uuid references users,
       claimed_by_name text,
+      first_claimed_at timestamptz,
       paged text[] not null default '{}',
       paged_names text[] not null default '{}',
       page_due_at timestamptz,

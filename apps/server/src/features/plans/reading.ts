@@ -14,7 +14,7 @@ import { readAssignments } from '../questionnaires/reading';
 import { ownerOf } from './owner';
 
 /** Row security leaves out the notes that the caller may not see. */
-async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan> {
+export async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan> {
   const { db } = work;
   const { id: patientId, revision, clinicRevision, timezone } = await work.patient(id);
   const epoch = await readEpoch(db);

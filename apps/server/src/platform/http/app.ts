@@ -15,6 +15,7 @@ import manifest from '../../../../../package.json' with { type: 'json' };
 import type { Services } from '../feature';
 import { openSockets } from '../realtime/socket';
 import { missing } from '../refusal';
+import { addDocs } from './docs';
 import { sendProblem } from './errors';
 import { mount } from './mount';
 import { addProtections, trustedHops } from './protections';
@@ -56,6 +57,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
 
 export async function createApp(services: Services, webRoot?: string): Promise<FastifyInstance> {
   const app = await createApi(services);
+  await addDocs(app);
   await app.register(websocket, { options: { maxPayload: 4096 } });
   app.get('/api/ws', { websocket: true, schema: { hide: true } }, await openSockets(services));
   if (webRoot) {

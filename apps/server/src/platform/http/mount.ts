@@ -19,6 +19,7 @@ function schemaOf(route: Route): FastifySchema {
   const refusals = problems.map(({ status, code, detail }) => `- ${status} \`${code}\`: ${detail}`);
   return {
     summary,
+    tags: route.path.split(/[/.]/).slice(1, 2),
     description: [
       `For: ${[who].flat().join(', ')}.`,
       ...(upload ? ['Send the file in the multipart field `file`.'] : []),
@@ -37,6 +38,7 @@ function schemaOf(route: Route): FastifySchema {
 export const callers = new WeakMap<FastifyRequest, Caller>();
 
 export function mount(app: FastifyInstance, services: Services, { route, run }: Handler): void {
+  const identify = services.features.find((feature) => feature.identify)?.identify;
   app.route({
     method: route.method,
     url: `/api${route.path}`,
@@ -46,7 +48,9 @@ export function mount(app: FastifyInstance, services: Services, { route, run }: 
       reply.header('cache-control', 'no-store');
       if (route.who === 'anyone') return;
       const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-      const caller = await services.tokens.verify(token, services.clock());
+      const caller =
+        (await identify?.(services, token, route)) ??
+        (await services.tokens.verify(token, services.clock()));
       if (!route.who.includes(caller.role)) throw new Refusal(forbidden);
       callers.set(request, caller);
     },
