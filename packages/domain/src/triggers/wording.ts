@@ -6,12 +6,20 @@ import { nightOf } from './night';
 
 const EVENING = '17:00';
 
-const wording = catalogue({
+/** By days from now. */
+type Near = Record<number, string>;
+
+const wording = catalogue<{
+  weekdays: string[];
+  night: Near;
+  day: Near;
+  into: (one: string, next: string) => string;
+}>({
   en: {
     weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
-    night: { '-1': 'last night', 0: 'tonight', 1: 'tomorrow night' } as Record<number, string>,
-    day: { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' } as Record<number, string>,
-    into: (one: string, next: string) => `${one} into ${next}`,
+    night: { '-1': 'last night', 0: 'tonight', 1: 'tomorrow night' },
+    day: { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' },
+    into: (one, next) => `${one} into ${next}`,
   },
   es: {
     weekdays: ['domingo', 'lunes', 'martes', 'miércoles', 'jueves', 'viernes', 'sábado'],

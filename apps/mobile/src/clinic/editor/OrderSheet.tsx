@@ -2,7 +2,7 @@ import { createMedication } from '@ivf/contract/medications';
 import { cautionsOf } from '@ivf/domain/orders/cautions';
 import { type PastDoses, pastDosesOf } from '@ivf/domain/orders/past-doses';
 import { scheduleOf } from '@ivf/domain/orders/schedule';
-import { HOUR_MIN, type Instant, toInstant } from '@ivf/domain/time/instants';
+import { HOUR_MIN } from '@ivf/domain/time/instants';
 import type { ReactNode } from 'react';
 import { type Formats, useFormats } from '../../ui/formats';
 import { ChoiceField } from '../../ui/forms/fields';
@@ -45,16 +45,16 @@ function choicesFor(
 
 /** A new order, checked and confirmed. Saving it is up to the caller. */
 export function OrderSheet({ chart, submit, onSave, onClose }: Props): ReactNode {
-  const [formats, { plan, today }] = [useFormats(), chart];
+  const [formats, { plan, today, now }] = [useFormats(), chart];
   const zone = plan.timezone;
-  const pastOf = (order: ParsedOrder, now: Instant): PastDoses | null =>
+  const pastOf = (order: ParsedOrder): PastDoses | null =>
     pastDosesOf({ ...order, schedule: scheduleOf(order) }, { now, zone });
 
   const form = useForm<TypedOrder & { pastDoses?: string }>(
     { ...drugAsTyped(), startDate: today, endDate: '', untilStopped: true, pastDoses: undefined },
     async (values, confirm) => {
       const order = parseOrder(values);
-      const isPast = previewOf(values, today) && pastOf(order, toInstant(Date.now()));
+      const isPast = previewOf(values, today) && pastOf(order);
       const body = createMedication.body
         .refine(({ pastDoses }) => pastDoses ?? !isPast, {
           path: ['pastDoses'],
@@ -73,12 +73,12 @@ export function OrderSheet({ chart, submit, onSave, onClose }: Props): ReactNode
   );
 
   const preview = previewOf(form.values, today);
-  const past = preview && pastOf(preview, chart.now);
+  const past = preview && pastOf(preview);
   const choice = form.field('pastDoses');
   return (
     <FormSheet title="Add medication" form={form} submit={submit} onClose={onClose}>
       <OrderFields field={form.field} values={form.values} />
-      {preview && <ClockChangeNote regimen={preview} moment={{ now: chart.now, zone }} />}
+      {preview && <ClockChangeNote regimen={preview} moment={{ now, zone }} />}
       {past && (
         <ChoiceField
           label="Some of these times are already over"

@@ -39,12 +39,14 @@ export type TypedOrder = TypedDrug & { startDate: string; endDate: string; until
 
 export type OrderBody = z.output<typeof createMedication.body>;
 
-export function read<Value>(reader: (typed: string) => Reading<Value>): z.ZodType<Value, string> {
+export function read<Value>(
+  reader: (typed: string) => Reading<Value>,
+): z.ZodType<Value | null, string> {
   return z.string().transform((typed, context) => {
     const reading = reader(typed);
     if ('value' in reading) return reading.value;
     context.addIssue(reading.problem);
-    return z.NEVER;
+    return null;
   });
 }
 

@@ -33,7 +33,7 @@ function AnchorSheet({
 }: ItemSheetProps<AnchorRule> & { anchors: readonly Anchor[] }): ReactNode {
   const form = useForm(
     { anchor: '', estimated: true, ...item, after: pointAsTyped(item?.after) },
-    (values) => Promise.resolve(onSave(typedRule.parse(values))),
+    (values) => onSave(typedRule.parse(values)),
   );
   const earlier = item ? anchors.slice(0, anchors.indexOf(item.anchor)) : anchors;
   const free = ANCHORS.filter((one) => one === item?.anchor || !anchors.includes(one));

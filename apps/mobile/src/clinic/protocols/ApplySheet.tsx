@@ -39,6 +39,8 @@ interface Props {
   onClose: () => void;
 }
 
+const NONE_CHOSEN: Anchors = {};
+
 function Preview({
   chart,
   protocol,
@@ -60,7 +62,7 @@ function Preview({
       ...lists,
       name: protocol.name,
       startDate: today,
-      anchors: {} as Anchors,
+      anchors: NONE_CHOSEN,
       followsCycleId: sources.at(-1)?.id ?? '',
     },
     async ({ name, startDate, anchors: chosen, followsCycleId, ...adjusted }, confirm) => {

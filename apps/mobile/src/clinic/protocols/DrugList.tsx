@@ -63,7 +63,7 @@ function DrugSheet({
     (values) => {
       const lastDay = values.untilStopped ? null : values.end;
       const end = values.repeats === 'once' ? values.start : lastDay;
-      return Promise.resolve(onSave(typedProtocolDrug.parse({ ...shownDrug(values), end })));
+      onSave(typedProtocolDrug.parse({ ...shownDrug(values), end }));
     },
   );
   const { repeats, untilStopped } = form.values;

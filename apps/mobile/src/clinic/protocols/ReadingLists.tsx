@@ -46,7 +46,7 @@ function ReadingSheet({
       daily: !!item?.until,
     },
     ({ daily, until, ...values }) =>
-      Promise.resolve(onSave(typedReading.parse({ ...values, until: daily ? until : null }))),
+      onSave(typedReading.parse({ ...values, until: daily ? until : null })),
   );
   return (
     <FormSheet title={noun} form={form} submit={`Keep ${noun.toLowerCase()}`} onClose={onClose}>

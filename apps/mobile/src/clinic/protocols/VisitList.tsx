@@ -29,7 +29,7 @@ function VisitSheet({
       on: pointAsTyped(item?.on),
       preparation: item?.preparation ?? '',
     },
-    (values) => Promise.resolve(onSave(typedVisit.parse(values))),
+    (values) => onSave(typedVisit.parse(values)),
   );
   return (
     <FormSheet title={item?.title ?? 'Add visit'} form={form} submit="Keep visit" onClose={onClose}>

@@ -24,7 +24,7 @@ function TriggerDrugSheet({ item, onSave, onClose }: ItemSheetProps<TriggerDrug>
         method: values.method || null,
         repeatAfterHours: values.repeatAfterHours.trim() || null,
       };
-      return Promise.resolve(onSave(typedTriggerDrug.parse({ ...values, ...optional })));
+      onSave(typedTriggerDrug.parse({ ...values, ...optional }));
     },
   );
   return (

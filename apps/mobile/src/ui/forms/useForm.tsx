@@ -40,7 +40,7 @@ function fieldErrorsOf(error: unknown): FieldErrors {
 /** `save` parses with the route's own schema. Its errors and the server's both land at their fields. */
 export function useForm<Values extends object>(
   initialValues: Values,
-  save: (values: Values, confirm: Confirm) => Promise<unknown>,
+  save: (values: Values, confirm: Confirm) => unknown,
 ): Form<Values> {
   const [words, say] = [useWording(commonWording), useMessages()];
   const [confirm, dialog] = useConfirm();
