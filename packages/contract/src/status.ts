@@ -1,5 +1,6 @@
 import { CLINICIANS, STAFF } from '@ivf/domain/people';
 import { REACH_STATES } from '@ivf/domain/reminders/reach';
+import { PHASES } from '@ivf/domain/protocols/phases';
 import { LEVELS } from '@ivf/domain/status/concern';
 import type { PatientStatus } from '@ivf/domain/status/status';
 import { z } from 'zod';
@@ -20,6 +21,7 @@ export const patientStatus = z.object({
   newReasons: z.array(z.string()),
   override: z.object({ level, reason: z.string(), setBy: z.string(), setAt: instant }).nullable(),
   cycleDay: z.int().nullable(),
+  phase: z.enum(PHASES).nullable(),
   adherence: z.int().min(0).max(100).nullable(),
   skips: z.array(z.object({ name: z.string(), reason: z.string(), scheduledAt: instant })),
   lastActivityAt: instant.nullable(),
@@ -41,6 +43,7 @@ export const getDashboard = route({
     level: level.optional(),
     q: freeText(100).optional().describe('Name, email or record number'),
     nurseId: id.optional(),
+    phase: z.enum(PHASES).optional(),
     awaitsUpdate: z.literal('true').optional().describe('Only those seen today with no update yet'),
   }),
   reply: pageOf(patientStatus).extend({ counts: levelCounts }),

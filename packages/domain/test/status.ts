@@ -48,6 +48,7 @@ export function factsOf(doses: WatchedDose[], changes: Partial<Facts> = {}): Fac
       displayName: 'Pat Doe',
       phone: null,
       cycleDay: null,
+      phase: null,
       lastActivityAt: null,
       nurseId: null,
       reach: { state: 'none', armedUntil: null },

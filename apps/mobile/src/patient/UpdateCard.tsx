@@ -22,6 +22,7 @@ const updateWording = catalogue({
     changed: 'Your plan has changed',
     update: 'Your update from the clinic',
     noChange: 'No change to your medication.',
+    starting: (when: string) => `Starting ${when}`,
     nextVisit: 'Next visit',
     confirm: 'I have read this',
   },
@@ -29,6 +30,7 @@ const updateWording = catalogue({
     changed: 'Tu plan ha cambiado',
     update: 'Actualización de tu clínica',
     noChange: 'Tu medicación no cambia.',
+    starting: (when) => `A partir del ${when}`,
     nextVisit: 'Próxima visita',
     confirm: 'Lo he leído',
   },
@@ -120,7 +122,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
           hints={[
             !['stop', 'trigger'].includes(change.kind) &&
               change.dose &&
-              formats.moment(change.dose.at),
+              words.starting(formats.moment(change.dose.at)),
             instructionsOf(change),
           ]}
         />

@@ -1,4 +1,5 @@
 import type { Reach } from '../reminders/reach';
+import type { Phase } from '../protocols/phases';
 import { addDays } from '../time/dates';
 import { earliest, type Instant } from '../time/instants';
 import { dateAt, startOfDay, type Zone } from '../time/zones';
@@ -12,6 +13,7 @@ export interface Particulars {
   displayName: string;
   phone: string | null;
   cycleDay: number | null;
+  phase: Phase | null;
   lastActivityAt: Instant | null;
   nurseId: string | null;
   reach: Reach;

@@ -1,3 +1,4 @@
+import type { Phase } from '@ivf/domain/protocols/phases';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../ui/Button';
 import { CheckField, ChoiceField, TextField } from '../../ui/forms/fields';
@@ -8,11 +9,25 @@ import { useFilters } from './filters';
 
 const ANY = '';
 
+const PHASE_NAMES: Record<Phase, string> = {
+  preparation: 'Preparation',
+  stimulation: 'Stimulation',
+  trigger: 'Triggered',
+  retrieval: 'After retrieval',
+  insemination: 'After insemination',
+  progesterone: 'Progesterone',
+  transfer: 'After transfer',
+};
+
 export function FilterBar({ onSubmit }: { onSubmit: () => void }): ReactNode {
-  const { q = '', nurseId, awaitsUpdate } = useFilters();
+  const { q = '', nurseId, phase, awaitsUpdate } = useFilters();
   const [open, setOpen] = useState(false);
   const nurses = useClinicians();
-  const chosen = [nurseId && nurses[nurseId], awaitsUpdate && 'No update yet'].filter(Boolean);
+  const chosen = [
+    nurseId && nurses[nurseId],
+    phase && PHASE_NAMES[phase],
+    awaitsUpdate && 'No update yet',
+  ].filter(Boolean);
   return (
     <Row wrap style={{ alignItems: 'flex-end' }}>
       <TextField
@@ -39,6 +54,12 @@ export function FilterBar({ onSubmit }: { onSubmit: () => void }): ReactNode {
             options={{ [ANY]: 'Anyone', ...nurses }}
             value={nurseId ?? ANY}
             onChange={(id) => useFilters.setState({ nurseId: id === ANY ? undefined : id })}
+          />
+          <ChoiceField<Phase | typeof ANY>
+            label="Phase"
+            options={{ [ANY]: 'Any', ...PHASE_NAMES }}
+            value={phase ?? ANY}
+            onChange={(one) => useFilters.setState({ phase: one === ANY ? undefined : one })}
           />
           <Button kind="main" label="Show patients" onPress={() => setOpen(false)} />
         </Sheet>

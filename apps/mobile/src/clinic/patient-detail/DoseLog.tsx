@@ -65,22 +65,25 @@ export function DoseLog(chart: Chart): ReactNode {
                 <Hint key={log.clientId}>{told(log, formats)}</Hint>
               ))}
             </Stack>
-            {chart.editable &&
-              (dose.logState !== 'taken' ||
-                dose.timingWarning ||
-                dose.logs.at(-1)?.flags.includes('by_phone')) && (
-                <Button
-                  kind="quiet"
-                  label="By phone"
-                  spoken={`By phone: ${dose.name}, ${formats.moment(dose.scheduledAt)}`}
-                  onPress={() => setPhoned(dose)}
-                />
+            <Stack gap="none" style={{ alignItems: 'flex-end' }}>
+              {' '}
+              {isOnPlan(dose) ? (
+                <Badge {...STATES[stateAt(dose, chart.now)]} />
+              ) : (
+                <Hint>Withdrawn</Hint>
               )}
-            {isOnPlan(dose) ? (
-              <Badge {...STATES[stateAt(dose, chart.now)]} />
-            ) : (
-              <Hint>Withdrawn</Hint>
-            )}
+              {chart.editable &&
+                (dose.logState !== 'taken' ||
+                  dose.timingWarning ||
+                  dose.logs.at(-1)?.flags.includes('by_phone')) && (
+                  <Button
+                    kind="quiet"
+                    label="By phone"
+                    spoken={`By phone: ${dose.name}, ${formats.moment(dose.scheduledAt)}`}
+                    onPress={() => setPhoned(dose)}
+                  />
+                )}
+            </Stack>
           </Line>
         ))}
       </Section>

@@ -1,6 +1,7 @@
-import type { Medication } from '@ivf/domain/orders/records';
+import type { Medication, SlotAmount } from '@ivf/domain/orders/records';
 import { regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { PlainDate } from '@ivf/domain/time/dates';
+import { amountText } from '@ivf/domain/typing/amounts';
 import type { ReactNode } from 'react';
 import { Chips } from '../../ui/Chips';
 import { useFormats } from '../../ui/formats';
@@ -23,9 +24,6 @@ interface Props {
   field: (name: keyof Decisions) => Bound<string>;
 }
 
-const RUNNING = { continue: 'Continue', hold: 'Hold', stop: 'Stop' };
-const AHEAD = { continue: 'As planned', start: 'Start today', stop: 'Stop' };
-
 /** One drug. Typing over its amount changes it from her next dose on. */
 export function DecisionLine({ medication, today, field }: Props): ReactNode {
   const formats = useFormats();
@@ -42,6 +40,13 @@ export function DecisionLine({ medication, today, field }: Props): ReactNode {
     held && `held through ${formats.date(held.to)}`,
     step && `a change is planned from ${formats.date(step.from)}`,
   ];
+  const isChanged = (one: SlotAmount): boolean =>
+    field(amountField(medication, one)).value !== amountText(one.dose);
+  const options: Record<string, string> = {
+    continue: asked.some(isChanged) ? 'Change' : 'Continue',
+    ...(startDate > today ? { start: 'Start today' } : { hold: 'Hold' }),
+    stop: 'Stop',
+  };
 
   return (
     <Line>
@@ -53,12 +58,14 @@ export function DecisionLine({ medication, today, field }: Props): ReactNode {
               grow
               inputMode="decimal"
               label={`${name}${asked.length > 1 ? ` at ${formats.wallTime(one.time)}` : ''} (${unit})`}
-              hint={notes.filter(Boolean).join(' · ')}
+              hint={[isChanged(one) && `Was ${formats.amount({ ...one, unit })}`, ...notes]
+                .filter(Boolean)
+                .join(' · ')}
               {...field(amountField(medication, one))}
               onSubmit={undefined}
             />
           ))}
-          <Chips<string> label={name} options={startDate > today ? AHEAD : RUNNING} {...choice} />
+          <Chips label={name} options={options} {...choice} />
         </Row>
         {choice.value === 'hold' && (
           <PickerField

@@ -12,9 +12,9 @@ import { useFilters } from '../dashboard/filters';
 
 /** Leads to the next patient who waits for an update, among those that the dashboard is filtered to. */
 export function NextPatient({ after }: { after: string }): ReactNode {
-  const [go, { nurseId }] = [useGo(), useFilters()];
+  const [go, { nurseId, phase }] = [useGo(), useFilters()];
   const query = useRoute(getDashboard, {
-    query: { nurseId, awaitsUpdate: 'true', limit: 2 },
+    query: { nurseId, phase, awaitsUpdate: 'true', limit: 2 },
   });
   const next = query.data?.items.find(({ patientId }) => patientId !== after);
   return (

@@ -1,12 +1,14 @@
 import type { Monitoring } from '@ivf/contract/monitoring';
 import { publishUpdate } from '@ivf/contract/updates';
-import { type ReactNode, useState } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useAction } from '../../data/queries';
 import { useConnection } from '../../data/session';
+import { useGo } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { useFormats } from '../../ui/formats';
 import { TextField } from '../../ui/forms/fields';
-import { type Form, useForm } from '../../ui/forms/useForm';
+import { useForm } from '../../ui/forms/useForm';
 import { Line, Section } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
 import { Empty } from '../../ui/Screen';
@@ -29,8 +31,6 @@ interface Props {
   monitoring: Monitoring;
   onPublished: () => void;
   onRestart: () => void;
-  /** Lays the fields out on a screen, whose way back has to ask first. */
-  children: (fields: ReactNode, leave: Form<Typed>['leave']) => ReactNode;
 }
 
 const STOP_REASON = 'Stopped after monitoring';
@@ -41,7 +41,6 @@ export function UpdateForm({
   monitoring,
   onPublished,
   onRestart,
-  children,
 }: Props): ReactNode {
   const [publish, formats, { device }] = [useAction(publishUpdate), useFormats(), useConnection()];
   const [adding, setAdding] = useState(false);
@@ -63,7 +62,8 @@ export function UpdateForm({
   }));
   const versions = (orders: typeof current): string =>
     orders.map(({ id, version }) => id + String(version)).join();
-  const outdated = versions(current) !== versions(medications) && publish.isIdle;
+  const outdated =
+    versions(current) !== versions(medications) && !publish.isPending && !publish.isSuccess;
 
   const form = useForm<Typed>(initial, async (typed, confirm) => {
     const stopped = medications.filter((one) => typed[choiceField(one)] === 'stop');
@@ -89,7 +89,15 @@ export function UpdateForm({
   });
   const { value: orders, onChange: setOrders } = form.field('orders');
 
-  const fields = (
+  const go = useGo();
+  usePreventRemove(true, ({ data }) => form.leave(() => go.dispatch(data.action)));
+  // The reply can be lost although the update went out.
+  const wentOut = chart.plan.updates.some(({ id }) => id === clientId);
+  useEffect(() => {
+    if (wentOut) onPublished();
+  }, [wentOut, onPublished]);
+
+  return (
     <>
       <Text role="heading" aria-level={2} size="heading">
         Today’s values
@@ -142,5 +150,4 @@ export function UpdateForm({
       )}
     </>
   );
-  return children(fields, form.leave);
 }

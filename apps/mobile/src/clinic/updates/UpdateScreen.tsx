@@ -3,11 +3,12 @@ import { getPatient } from '@ivf/contract/patients';
 import { getPatientPlan } from '@ivf/contract/plan';
 import { currentCycle } from '@ivf/domain/plans/cycles';
 import { dateAt } from '@ivf/domain/time/zones';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useRoute } from '../../data/queries';
 import { useNow } from '../../data/useNow';
 import { type RootParams, useBack } from '../../navigation/routes';
-import { Row, Stack } from '../../ui/layout';
+import { Stack } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
 import { LoadState, Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
@@ -20,99 +21,69 @@ import { NextPatient } from './NextPatient';
 import { WaitingUpdates } from './SentUpdates';
 import { UpdateForm } from './UpdateForm';
 
-interface FrameProps {
-  patientId: string;
-  /** Asks before anything typed is lost. */
-  leave?: (then: () => void) => void;
-  children: ReactNode;
-}
-
-function Frame({ patientId, leave = (then) => then(), children }: FrameProps): ReactNode {
-  const [patient, back] = [useRoute(getPatient, { params: { id: patientId } }).data, useBack()];
-  return (
-    <Screen
-      wide
-      title={patient ? `Update for ${patient.displayName}` : 'Update'}
-      onBack={() => leave(back)}
-    >
-      {patient && <Hint selectable>{identityOf(patient)}</Hint>}
-      {children}
-    </Screen>
-  );
+/** The form starts from what is on screen, which must not be an old copy. */
+function fresh<Data>({ data, isFetchedAfterMount }: UseQueryResult<Data>): Data | undefined {
+  return isFetchedAfterMount ? data : undefined;
 }
 
 function Update({ chart, cycleId }: { chart: Chart; cycleId: string }): ReactNode {
   const query = useRoute(getMonitoring, { params: { id: cycleId } });
   const [[published, setPublished], [attempt, setAttempt]] = [useState(false), useState(0)];
-  const [{ patientId }, monitoring, beside] = [chart.plan, query.data, useWidth() === 'desktop'];
-  if (!monitoring) {
-    return (
-      <Frame patientId={patientId}>
-        <LoadState query={query} />
-      </Frame>
-    );
-  }
+  const [{ patientId }, monitoring, beside] = [chart.plan, fresh(query), useWidth() === 'desktop'];
+  if (!monitoring) return <LoadState query={query} />;
 
-  const record = (
-    <>
-      <KeyDays chart={chart} mayStart={false} onStarted={() => undefined} />
-      <DaySheet chart={chart} monitoring={monitoring} />
-      <WaitingUpdates patientId={patientId} />
-    </>
-  );
-  const layOut = (work: ReactNode, leave?: FrameProps['leave']): ReactNode => (
-    <Frame {...{ patientId, leave }}>
-      <Row gap="xl" style={{ flexDirection: beside ? 'row' : 'column', alignItems: 'stretch' }}>
-        <Stack gap="l" style={beside && { flex: 3 }}>
-          {record}
-        </Stack>
-        <Stack gap="l" style={beside && { flex: 2 }}>
-          {work}
-        </Stack>
-      </Row>
-    </Frame>
-  );
-
-  if (published) {
-    return (
-      <Frame patientId={patientId}>
-        <NextPatient after={patientId} />
-        {record}
-      </Frame>
-    );
-  }
+  // On a phone what comes next goes on top, in place of the long form below.
+  const column = published ? 'column-reverse' : 'column';
   return (
-    <UpdateForm
-      key={attempt}
-      {...{ chart, cycleId, monitoring }}
-      onPublished={() => setPublished(true)}
-      onRestart={() => setAttempt(attempt + 1)}
-    >
-      {layOut}
-    </UpdateForm>
+    <Stack gap="xl" style={{ flexDirection: beside ? 'row' : column }}>
+      <Stack gap="l" style={beside && { flex: 3 }}>
+        <KeyDays chart={chart} mayStart={false} onStarted={() => undefined} />
+        <DaySheet chart={chart} monitoring={monitoring} />
+      </Stack>
+      <Stack gap="l" style={beside && { flex: 2 }}>
+        {published && <NextPatient after={patientId} />}
+        <WaitingUpdates patientId={patientId} />
+        {!published && (
+          <UpdateForm
+            key={attempt}
+            {...{ chart, cycleId, monitoring }}
+            onPublished={() => setPublished(true)}
+            onRestart={() => setAttempt(attempt + 1)}
+          />
+        )}
+      </Stack>
+    </Stack>
   );
 }
 
 /** The afternoon update: her days and values beside all that the nurse has to decide. */
-export function UpdateScreen({ route }: { route: { params: RootParams['Update'] } }): ReactNode {
-  const [query, now] = [useRoute(getPatientPlan, { params: { id: route.params.id } }), useNow()];
-  // The form starts from what is on screen, which must not be an old copy.
-  const plan = query.isFetchedAfterMount ? query.data : undefined;
+export function UpdateScreen({
+  route: { params },
+}: {
+  route: { params: RootParams['Update'] };
+}): ReactNode {
+  const patient = useRoute(getPatient, { params }).data;
+  const [query, now] = [useRoute(getPatientPlan, { params }), useNow()];
+  const plan = fresh(query);
   const today = plan && dateAt(now, plan.timezone);
   const cycle = today && currentCycle(plan.cycles, today);
-  if (cycle) {
-    return (
-      <Update
-        key={cycle.id}
-        cycleId={cycle.id}
-        chart={{ plan, cycle, now, today, editable: true }}
-      />
-    );
-  }
   return (
-    <Frame patientId={route.params.id}>
+    <Screen
+      wide
+      title={patient ? `Update for ${patient.displayName}` : 'Update'}
+      onBack={useBack()}
+    >
+      {patient && <Hint selectable>{identityOf(patient)}</Hint>}
       <LoadState query={query} />
-      {plan && <Banner text="She has no open cycle. Start one from her record." />}
-    </Frame>
+      {cycle ? (
+        <Update
+          key={cycle.id}
+          cycleId={cycle.id}
+          chart={{ plan, cycle, now, today, editable: true }}
+        />
+      ) : (
+        plan && <Banner text="She has no open cycle. Start one from her record." />
+      )}
+    </Screen>
   );
 }

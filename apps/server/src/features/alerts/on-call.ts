@@ -16,7 +16,11 @@ export function cliniciansOf(
     .innerJoin('credentials', 'credentials.userId', 'users.id')
     .leftJoin('onCall', 'onCall.userId', 'users.id')
     .select(['users.id', 'displayName', 'position'])
-    .select(sql<boolean>`false`.as('byPush'))
+    .select(
+      sql<boolean>`exists (select from devices where user_id = users.id and push is not null)`.as(
+        'byPush',
+      ),
+    )
     .where('users.clinicId', '=', clinicId)
     .where(sql<boolean>`role in ('nurse', 'doctor')`)
     .where('deactivatedAt', 'is', null)

@@ -22,6 +22,7 @@ export const dashboard = handle(getDashboard, async ({ db, caller }, { query }) 
     .limit(query.limit + 1);
   if (query.level) rows = rows.where('rank', '=', LEVELS.indexOf(query.level));
   if (query.nurseId) rows = rows.where('nurseId', '=', query.nurseId);
+  if (query.phase) rows = rows.where('phase', '=', query.phase);
   if (query.awaitsUpdate) rows = rows.where(sql<boolean>`awaits_update`);
   if (query.q) {
     const hers = db.selectFrom('patients').select('id').where('clinicId', '=', caller.clinicId);

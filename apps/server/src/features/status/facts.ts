@@ -1,6 +1,6 @@
 import { isOnPlan } from '@ivf/domain/doses/standing';
 import { currentCycle, cycleDay } from '@ivf/domain/plans/cycles';
-import { unsetAnchorConcerns } from '@ivf/domain/protocols/phases';
+import { phaseOf, unsetAnchorConcerns } from '@ivf/domain/protocols/phases';
 import { reachOf, unreachableConcerns } from '@ivf/domain/reminders/reach';
 import { type WatchedDose, watchedSpan } from '@ivf/domain/status/doses';
 import { type FlaggedLog, offPlanConcerns } from '@ivf/domain/status/flags';
@@ -16,6 +16,7 @@ import { readDeviceStates } from '../devices/reach';
 import { answerConcerns } from '../questionnaires/concerns';
 import { waitingUpdates } from '../updates/store';
 import { readRound } from './round';
+import { lapsingSupport } from './support';
 
 /** All that her status follows from, in one batch of reads. */
 export async function readFacts(work: Work, patient: PatientRow): Promise<Facts> {
@@ -45,6 +46,7 @@ export async function readFacts(work: Work, patient: PatientRow): Promise<Facts>
       lastActivityAt,
       reach: reachOf(devices, now),
       nurseId: round.nurseId,
+      phase: cycle && phaseOf(cycle, today),
       cycleDay: cycle && cycleDay(cycle, today),
     },
     zone: timezone,
@@ -59,6 +61,7 @@ export async function readFacts(work: Work, patient: PatientRow): Promise<Facts>
       ...unreachableConcerns(doses, devices, joinedAt && latest([joinedAt, lastActivityAt])),
       ...lost,
       ...unconfirmedConcerns(updates, now),
+      ...(await lapsingSupport(db, patient, cycles)),
     ],
   };
 }

@@ -1,4 +1,5 @@
 import { confirmByPhone, confirmUpdate, listUpdates } from '@ivf/contract/updates';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { type Feature, handle } from '../../platform/feature';
@@ -10,6 +11,12 @@ import { sendDraft } from './send';
 import { updateSchema } from './tables';
 
 const LAST_REVISION = 2 ** 31 - 1;
+
+/** A device is forgotten when she signs out, but what she confirmed on it had reached her. */
+const REACHED = sql<boolean>`coalesce(closed_as in ('app', 'log'), false) or exists (
+  select from devices
+  where user_id = updates.patient_id and epoch = (select id from epoch) and revision >= updates.revision
+)`;
 
 /** One that is already closed stays as it was, so a confirmation can safely be sent twice. */
 async function confirm(
@@ -54,16 +61,13 @@ export const updates: Feature = {
       const rows = await work.db
         .selectFrom('updates')
         .selectAll()
+        .select(REACHED.as('reached'))
         .where('patientId', '=', patient.id)
         .where('revision', '<', readCursor(cursor, z.int32()) ?? LAST_REVISION)
         .orderBy('revision', 'desc')
         .limit(limit + 1)
         .execute();
-      const tracked = rows.map((row) => ({
-        ...row,
-        reached: row.closedAs === 'app' || row.closedAs === 'log',
-      }));
-      return toPage(tracked, limit, ({ revision }) => revision);
+      return toPage(rows, limit, ({ revision }) => revision);
     }),
   ],
 };

@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { listAlerts } from '@ivf/contract/alerts';
 import { createCycle, createEvent } from '@ivf/contract/cycles';
+import { reportDevice } from '@ivf/contract/devices';
 import { reportDose } from '@ivf/contract/doses';
 import { createMedication, stopMedication, updateMedication } from '@ivf/contract/medications';
 import { getMonitoring, recordMonitoring } from '@ivf/contract/monitoring';
 import { listNotifications } from '@ivf/contract/notifications';
 import { getPlan } from '@ivf/contract/plan';
 import { assignNurse, getDashboard, getStatus } from '@ivf/contract/status';
+import { orderTrigger } from '@ivf/contract/triggers';
 import { confirmByPhone, confirmUpdate, listUpdates, publishUpdate } from '@ivf/contract/updates';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { at, startTestServer } from '../../../test/harness';
+import { phoneHolding } from '../../../test/phone';
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -175,6 +178,31 @@ describe('the afternoon update', () => {
   });
 });
 
+test('support that runs out after a transfer alerts three days ahead; the dashboard filters by phase', async () => {
+  const { cycle, order, asNurse, alerts } = await afternoon();
+  const anchors = JSON.stringify({ transfer: { date: '2027-05-10', estimated: false } });
+  await server.services.database.root
+    .updateTable('cycles')
+    .set({ anchors })
+    .where('id', '=', cycle.id)
+    .execute();
+  const { id } = await order({
+    ...EVENINGS,
+    name: 'Progesterone',
+    unit: 'mg',
+    endDate: '2027-05-13',
+  });
+  expect(await alerts()).toMatchObject([{ kind: 'support_lapsing' }]);
+  await asNurse(updateMedication, {
+    params: { id },
+    body: { baseVersion: 1, endDate: '2027-05-14' },
+  });
+  expect(await alerts()).toEqual([]);
+
+  const inPhase = async (phase) => (await asNurse(getDashboard, { query: { phase } })).items.length;
+  expect([await inPhase('transfer'), await inPhase('stimulation')]).toEqual([1, 0]);
+});
+
 describe('values', () => {
   test('are kept as given, corrected without loss, and move nothing on her phone', async () => {
     const { nurse, cycle, plan, values } = await afternoon();
@@ -230,6 +258,38 @@ describe('confirmation', () => {
     await server.call(patient, confirmUpdate, { params });
     expect((await sent())[0]).toMatchObject({ closedAs: 'phone', recordedByName: 'Nora Nurse' });
     expect([(await status()).level, await alerts()]).toEqual(['green', []]);
+  });
+
+  test('staff see it sent, then on her phone, then confirmed', async () => {
+    const { lower, publish, patient, plan, sent, confirm } = await afternoon();
+    const stage = async () => (await sent()).map(({ reached, closedAs }) => [reached, closedAs])[0];
+    const old = await plan();
+    await publish({ edits: [lower] });
+    await server.call(patient, reportDevice, { body: phoneHolding(old) });
+    expect(await stage()).toEqual([false, null]);
+    await server.call(patient, reportDevice, { body: phoneHolding(await plan()) });
+    expect(await stage()).toEqual([true, null]);
+    await confirm();
+    expect(await stage()).toEqual([true, 'app']);
+  });
+
+  test('a moved trigger voids her confirmation', async () => {
+    const { cycle, asNurse, confirm, plan } = await afternoon();
+    const medications = [
+      { name: 'Leuprolide', dose: 4, unit: 'mg' },
+      { name: 'hCG', dose: 1500, unit: 'IU' },
+    ];
+    const trigger = (time) =>
+      asNurse(orderTrigger, {
+        params: { id: cycle.id },
+        body: { retrievalAt: at(`2027-05-12 ${time}`), hoursBefore: 36, medications },
+      });
+    await trigger('09:30');
+    await confirm();
+    await trigger('10:30');
+    await trigger('12:30');
+    const moved = { kind: 'trigger', dose: { at: at('2027-05-11 00:30') } };
+    expect((await plan()).updates).toMatchObject([{ changes: [moved, moved] }]);
   });
 
   test('a log confirms the amount that it showed, and leaves a stop waiting', async () => {

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { listAlerts, listClosedAlerts } from '@ivf/contract/alerts';
 import { createCycle } from '@ivf/contract/cycles';
+import { reportDevice } from '@ivf/contract/devices';
 import { logDose } from '@ivf/contract/doses';
 import { getPlan } from '@ivf/contract/plan';
 import { getDashboard } from '@ivf/contract/status';
 import { confirmUpdate, publishUpdate } from '@ivf/contract/updates';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../../../test/harness';
+import { phoneHolding } from '../../../test/phone';
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -69,6 +71,7 @@ test('a week of sixty patients who do as they are told raises no alert', async (
     await Promise.all(
       seen.map(async ({ one }) => {
         one.plan = await call(one.her, getPlan, {});
+        await call(one.her, reportDevice, { body: phoneHolding(one.plan) });
         for (const params of one.plan.updates) await call(one.her, confirmUpdate, { params });
       }),
     );
