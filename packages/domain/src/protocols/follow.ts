@@ -61,6 +61,11 @@ function shifted(schedule: Schedule, days: number): Schedule {
   return { ...schedule, segments };
 }
 
+/** A stimulation drug, whose end the trigger order itself gives: that day, or the day before. */
+export function endsWithTrigger({ start, end }: ProtocolDrug): boolean {
+  return start.anchor !== 'trigger' && end?.anchor === 'trigger' && [-1, 0].includes(end.days);
+}
+
 function movedEnd(
   drug: ProtocolDrug,
   was: PlainDate | null,
@@ -69,8 +74,7 @@ function movedEnd(
 ): PlainDate | null {
   const { before, after, now, zone } = move;
   const { start, end } = drug;
-  // The trigger order itself says which drugs end with it.
-  if (!end || end.anchor === 'trigger' || dateOf(after, end).estimated) return was;
+  if (!end || endsWithTrigger(drug) || dateOf(after, end).estimated) return was;
   if (dateOf(before, end).estimated) return was ?? dateOf(after, end).date;
   if (was === null) return null;
   // A course of so many days keeps its length.

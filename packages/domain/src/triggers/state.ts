@@ -5,6 +5,7 @@ import type { Medication } from '../orders/records';
 import { regimenOf } from '../orders/schedule';
 import type { AppliedProtocol } from '../protocols/records';
 import type { Anchors } from '../protocols/anchors';
+import { endsWithTrigger } from '../protocols/follow';
 import { earliest, type Instant } from '../time/instants';
 import { dateAt, type Zone } from '../time/zones';
 import { hoursApart, nightOf } from './night';
@@ -56,10 +57,10 @@ export function drugsOf(trigger: Trigger, medications: readonly Medication[]): T
 
 /** The drugs that her protocol ends with the trigger. */
 export function endingsOf({ template, medicationIds }: AppliedProtocol): Ending[] {
-  return template.drugs.flatMap(({ end }, index) => {
+  return template.drugs.flatMap((drug, index) => {
     const medicationId = medicationIds[index];
-    return medicationId && end?.anchor === 'trigger'
-      ? { medicationId, takesThatDay: end.days >= 0 }
+    return medicationId && endsWithTrigger(drug)
+      ? { medicationId, takesThatDay: drug.end?.days === 0 }
       : [];
   });
 }

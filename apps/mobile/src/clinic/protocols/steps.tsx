@@ -1,5 +1,6 @@
 import type { Moment } from '@ivf/domain/orders/generate';
 import { pastDosesOf } from '@ivf/domain/orders/past-doses';
+import { regimenOf } from '@ivf/domain/orders/schedule';
 import { type Anchors, inOrder } from '@ivf/domain/protocols/anchors';
 import { hasBegun, type Move, type Step, stepsToFollow } from '@ivf/domain/protocols/follow';
 import type { AppliedProtocol } from '@ivf/domain/protocols/records';
@@ -17,10 +18,14 @@ import { ANCHOR_NAMES } from './points';
 /** A drug whose first times are over starts with its next dose, which staff must know. */
 export function lateStarts(steps: Step[], moment: Moment, formats: Formats): string[] {
   return steps.flatMap((step) => {
-    if (step.step !== 'prescribe') return [];
-    const past = pastDosesOf({ critical: false, ...step.drug, schedule: step.schedule }, moment);
+    if (step.step !== 'prescribe' && step.step !== 'reschedule') return [];
+    const { schedule } = step;
+    const drug = step.step === 'prescribe' ? step.drug : step.medication;
+    if ('schedule' in drug && regimenOf(drug.schedule).startDate === regimenOf(schedule).startDate)
+      return [];
+    const past = pastDosesOf({ critical: false, ...drug, schedule }, moment);
     const next = past?.nextAt ? `She starts on ${formats.moment(past.nextAt)}.` : 'None is left.';
-    return past ? `${step.drug.name}: ${past.count} of its times are already over. ${next}` : [];
+    return past ? `${drug.name}: ${past.count} of its times are already over. ${next}` : [];
   });
 }
 

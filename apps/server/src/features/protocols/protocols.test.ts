@@ -302,6 +302,24 @@ describe('a protocol', () => {
     expect((await doses('Progesterone capsule'))[0].scheduledAt).toBe(may('25 14:00'));
   });
 
+  test('keeps the length of a course that starts with the trigger, or outlasts it, as it moves', async () => {
+    const { protocols, start, trigger, span } = await newClinic();
+    const { template } = (await protocols()).find(({ name }) => name === 'Egg freezing');
+    const tablet = { dose: 1, unit: 'mg', route: 'oral', times: ['22:00'], windowMin: 60 };
+    const after = (days) => ({ anchor: 'trigger', days });
+    const drugs = [
+      { ...tablet, name: 'Cabergoline', start: after(0), end: after(7) },
+      { ...tablet, name: 'Letrozole', start: { anchor: 'stimulation', days: 0 }, end: after(3) },
+    ];
+    await start('Egg freezing', { template: { ...template, drugs } });
+    await trigger('22 09:30');
+    await trigger('23 09:30');
+    expect([await span('Cabergoline'), await span('Letrozole')]).toEqual([
+      ['05-21', '05-28'],
+      ['05-11', '05-24'],
+    ]);
+  });
+
   test('halves leuprolide on the day that stimulation is set to start, with no gap or overlap', async () => {
     const { start, move, doses } = await newClinic();
     await start('Long agonist');
