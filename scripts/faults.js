@@ -5,3 +5,4 @@ await install();
 await buildServer();
 if (process.argv.includes('--long')) process.env.LONG = '1';
 run('npx vitest run --config apps/server/test/faults/vitest.config.ts', '.', 1);
+if (process.env.LONG) run('npx vitest run --project bad-input', '.', 1);

@@ -24,7 +24,7 @@ async function signIn(role, width, height) {
   const page = await browser.newPage({ viewport: { width, height }, timezoneId: 'UTC' });
   await page.goto(`${url}/sign-in`);
   await page.getByLabel('Email').fill(`${role}@demo.example`);
-  await page.getByLabel('Password').fill(password);
+  await page.getByLabel('Password', { exact: true }).fill(password);
   await page.keyboard.press('Enter');
   return page;
 }

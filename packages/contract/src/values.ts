@@ -20,8 +20,8 @@ export const instant = z
   .union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], {
     error: 'Give a time with its offset, such as 2027-03-14T08:00:00-04:00',
   })
-  .refine(inRange, { error: OUT_OF_RANGE, when: ({ issues }) => issues.length === 0 })
-  .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : toInstant(value)));
+  .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : toInstant(value)))
+  .refine(inRange, { error: OUT_OF_RANGE, when: ({ issues }) => issues.length === 0 });
 
 export const zone = z
   .string()

@@ -28,6 +28,7 @@ export function selectAlerts(
 }
 
 export const openAlerts = handle(listAlerts, async (work, { query }) => {
+  if (query.patientId) await work.patient(query.patientId);
   const after = readCursor(query.cursor, openKey);
   let rows = selectAlerts(work, query.patientId)
     .where('closedAt', 'is', null)
@@ -40,6 +41,7 @@ export const openAlerts = handle(listAlerts, async (work, { query }) => {
 });
 
 export const closedAlerts = handle(listClosedAlerts, async (work, { query }) => {
+  if (query.patientId) await work.patient(query.patientId);
   const before = readCursor(query.cursor, closedKey);
   let rows = selectAlerts(work, query.patientId)
     .where('closedAt', 'is not', null)

@@ -78,7 +78,7 @@ function tellTeam(work: CallerWork, patient: PatientRow): void {
     notify(
       work,
       (nurse.length > 0 ? nurse : team).map(({ id }) => id),
-      { kind: 'message', text, link: `/threads/${patient.id}` },
+      { kind: 'message', text, link: `/threads/${patient.id}`, aboutId: patient.id },
     );
   });
 }

@@ -1,7 +1,7 @@
 import { getPushKey, reportDevice } from '@ivf/contract/devices';
 import { isStaff } from '@ivf/domain/people';
 import { sql } from 'kysely';
-import { type Feature, handle, handleRaw } from '../../platform/feature';
+import { type Feature, handle } from '../../platform/feature';
 import { isPublicHttps } from '../../platform/push/web';
 import { invalidField } from '../../platform/refusal';
 import { deviceSchema } from './tables';
@@ -9,7 +9,7 @@ import { deviceSchema } from './tables';
 export const devices: Feature = {
   migrations: [deviceSchema],
   routes: [
-    handleRaw(getPushKey, ({ services }) => Promise.resolve({ key: services.push.web.publicKey })),
+    handle(getPushKey, (_work, _input, { push }) => Promise.resolve({ key: push.web.publicKey })),
 
     handle(reportDevice, async (work, { body: { push, ...report } }) => {
       const {

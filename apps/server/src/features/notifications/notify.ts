@@ -15,6 +15,8 @@ export interface Notice {
   link: string;
   /** It stays on her Today until she dismisses it. */
   pinned?: boolean;
+  /** The patient whom a notice to someone else names. It is erased with her. */
+  aboutId?: string;
 }
 
 /** Stores a notice for each user in the transaction of its cause, and tells their sockets and devices. */

@@ -7,7 +7,7 @@ import type { Recipient } from './recipients';
 
 export interface Posting {
   to: Recipient;
-  notification: Omit<Notification, 'createdAt' | 'dismissedAt'>;
+  notification: Omit<Notification, 'createdAt' | 'dismissedAt'> & { aboutId?: string };
   /** Those of her devices to push it to, and between which moments. */
   devices: Recipient['devices'];
   dueAt: Instant;

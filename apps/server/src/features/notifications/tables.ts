@@ -8,7 +8,12 @@ import type { PushContent } from '../../platform/push/sender';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    notifications: Notification & { seq: Generated<number>; clinicId: string; userId: string };
+    notifications: Notification & {
+      seq: Generated<number>;
+      clinicId: string;
+      userId: string;
+      aboutId: string | null;
+    };
     /** A notification on its way to one device. The row goes once it has arrived or expired. */
     pushes: {
       id: Generated<number>;
@@ -34,6 +39,7 @@ export const notificationSchema: Migration = {
       seq bigint generated always as identity,
       clinic_id uuid not null,
       user_id uuid not null references users on delete cascade,
+      about_id uuid references patients on delete cascade,
       kind text not null,
       title text not null,
       body text not null,
@@ -42,6 +48,7 @@ export const notificationSchema: Migration = {
       pinned boolean not null,
       dismissed_at timestamptz
     );
+    create index on notifications (about_id) where about_id is not null;
     create index on notifications (user_id, seq);
     create index on notifications (user_id, seq) where pinned and dismissed_at is null;
     ${protect('notifications', { select: OWN, update: OWN })}

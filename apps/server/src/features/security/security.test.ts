@@ -3,7 +3,12 @@ import { getMe, login, refresh, register } from '@ivf/contract/auth';
 import { SOCKET_CLOSE } from '@ivf/contract/frames';
 import { createInvite, getPatient, listPatients } from '@ivf/contract/patients';
 import * as security from '@ivf/contract/security';
-import { issuePatientResetCode, issueStaffResetCode, listStaff, updateStaff } from '@ivf/contract/staff';
+import {
+  issuePatientResetCode,
+  issueStaffResetCode,
+  listStaff,
+  updateStaff,
+} from '@ivf/contract/staff';
 import { parse } from 'csv-parse/sync';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -31,7 +36,12 @@ const outcome = async (sending) => {
 };
 const looks = (caller) => outcome(server.send(caller, listPatients, {}));
 const signIn = (email, fields = {}, headers = {}) =>
-  server.app.inject({ method: 'POST', url: '/api/auth/login', body: { email, password: PASSWORD, ...fields }, headers });
+  server.app.inject({
+    method: 'POST',
+    url: '/api/auth/login',
+    body: { email, password: PASSWORD, ...fields },
+    headers,
+  });
 const session = async (...given) => {
   const signedIn = (await signIn(...given)).json();
   return { ...signedIn, ...callerOf(signedIn) };
@@ -46,7 +56,9 @@ const setPolicy = ({ manager }, policy) =>
 async function enrol(caller, body = {}) {
   const { secret } = await server.call(caller, security.beginAuthenticator, { body });
   const code = () => codeAt(secret, server.services.clock());
-  const reply = await server.call(caller, security.confirmAuthenticator, { body: { code: code() } });
+  const reply = await server.call(caller, security.confirmAuthenticator, {
+    body: { code: code() },
+  });
   return { ...reply, secret, code };
 }
 
@@ -63,16 +75,27 @@ describe('an authenticator', () => {
     expect(await looks(manager)).toBe('authenticator_needed');
 
     await server.call(manager, security.beginAuthenticator, { body: {} });
-    const wrong = await server.send(manager, security.confirmAuthenticator, { body: { code: '12345' } });
+    const wrong = await server.send(manager, security.confirmAuthenticator, {
+      body: { code: '12345' },
+    });
     expect(wrong.json().errors[0].field).toBe('code');
     await enrol(manager);
     expect([await looks(manager), await looks(elsewhere)]).toEqual(['ok', 'unauthenticated']);
-    expect(await server.call(manager, security.getSignInPolicy, {})).toEqual({ staffMfa: true, idleLockMin: 15 });
-    const removal = server.send(manager, security.removeAuthenticator, { body: { password: PASSWORD } });
+    expect(await server.call(manager, security.getSignInPolicy, {})).toEqual({
+      staffMfa: true,
+      idleLockMin: 15,
+    });
+    const removal = server.send(manager, security.removeAuthenticator, {
+      body: { password: PASSWORD },
+    });
     expect(await outcome(removal)).toBe('authenticator_required');
 
-    const invited = await server.call(manager, createInvite, { body: { email: 'p@example.org', role: 'patient' } });
-    const patient = callerOf(await server.call(null, register, { body: { ...body, code: invited.code } }));
+    const invited = await server.call(manager, createInvite, {
+      body: { email: 'p@example.org', role: 'patient' },
+    });
+    const patient = callerOf(
+      await server.call(null, register, { body: { ...body, code: invited.code } }),
+    );
     expect(await outcome(server.send(patient, security.listSessions, {}))).toBe('ok');
   });
 
@@ -83,17 +106,27 @@ describe('an authenticator', () => {
     const using = (code) => outcome(signIn(nurse.email, { code }));
     const shown = (time) => codeAt(secret, `2027-05-10T${time}Z`);
     expect(await using(undefined)).toBe('code_needed');
-    expect(await outcome(signIn(nurse.email, { password: 'not it', code: shown('12:00:00') }))).toBe('wrong_credentials');
-    for (const time of ['11:59:29', '12:01:00']) expect(await using(shown(time))).toBe('wrong_code');
+    expect(
+      await outcome(signIn(nurse.email, { password: 'not it', code: shown('12:00:00') })),
+    ).toBe('wrong_credentials');
+    for (const time of ['11:59:29', '12:01:00'])
+      expect(await using(shown(time))).toBe('wrong_code');
     expect(await using(shown('11:59:30').replace(/.../, '$& '))).toBe('ok');
     const together = await Promise.all([using(shown('12:00:59')), using(shown('12:00:59'))]);
     expect(together.sort()).toEqual(['ok', 'wrong_code']);
 
     expect(await using(recoveryCodes[0].toLowerCase().replaceAll('-', ' '))).toBe('ok');
     expect(await using(recoveryCodes[0])).toBe('wrong_code');
-    expect((await server.call(nurse, security.getSecurity, {})).authenticator).toEqual({ recoveryCodesLeft: 9 });
-    const renewed = await server.call(nurse, security.renewRecoveryCodes, { body: { password: PASSWORD } });
-    expect([await using(recoveryCodes[1]), await using(renewed.recoveryCodes[1])]).toEqual(['wrong_code', 'ok']);
+    expect((await server.call(nurse, security.getSecurity, {})).authenticator).toEqual({
+      recoveryCodesLeft: 9,
+    });
+    const renewed = await server.call(nurse, security.renewRecoveryCodes, {
+      body: { password: PASSWORD },
+    });
+    expect([await using(recoveryCodes[1]), await using(renewed.recoveryCodes[1])]).toEqual([
+      'wrong_code',
+      'ok',
+    ]);
   });
 
   test('cannot be guessed by someone who knows the password', async () => {
@@ -103,7 +136,9 @@ describe('an authenticator', () => {
       await signIn(nurse.email);
       await signIn(nurse.email, { code: 'guess' });
     }
-    expect(await outcome(signIn(nurse.email, { code: recoveryCodes[0] }))).toBe('wrong_credentials');
+    expect(await outcome(signIn(nurse.email, { code: recoveryCodes[0] }))).toBe(
+      'wrong_credentials',
+    );
   });
 
   test('once required, binds those already signed in, who must give their password', async () => {
@@ -129,7 +164,9 @@ describe('wrong passwords', () => {
         signIn(patient.email, { password: 'not it' }, from(`203.0.113.1, 198.51.100.${n}`)),
       ),
     );
-    expect((await signIn(patient.email, {}, from('198.51.100.99'))).json()).toEqual(wrong[0].json());
+    expect((await signIn(patient.email, {}, from('198.51.100.99'))).json()).toEqual(
+      wrong[0].json(),
+    );
     expect(await outcome(signIn(patient.email, {}, from('203.0.113.1')))).toBe('ok');
   });
 
@@ -146,39 +183,57 @@ describe('wrong passwords', () => {
     }
     expect(await outcome(signIn(nurse.email))).toBe('ok');
     const { items } = await server.call(manager, searchAudit, { query: { actorId: nurse.userId } });
-    expect(items.filter(({ action }) => action === 'sign-in failed, and was paused')).toHaveLength(6);
+    expect(items.filter(({ action }) => action === 'sign-in failed, and was paused')).toHaveLength(
+      6,
+    );
   });
 });
 
 describe('a password', () => {
-  test.each(['passwordpassword', 'A'.repeat(20), '123456789012345', 'qwertyuiopasdfgh', '1qaz2wsx3edc4rfv'])(
-    '%s is too common',
-    async (password) => {
-      const reply = await server.send(null, security.resetPassword, { body: { code: 'any', password } });
-      expect(reply.json().errors).toEqual([{ field: 'password', message: expect.stringContaining('too common') }]);
-    },
-  );
+  test.each([
+    'passwordpassword',
+    'A'.repeat(20),
+    '123456789012345',
+    'qwertyuiopasdfgh',
+    '1qaz2wsx3edc4rfv',
+  ])('%s is too common', async (password) => {
+    const reply = await server.send(null, security.resetPassword, {
+      body: { code: 'any', password },
+    });
+    expect(reply.json().errors).toEqual([
+      { field: 'password', message: expect.stringContaining('too common') },
+    ]);
+  });
 
   test('is changed with the old one, whole and on any keyboard, and other devices are signed out', async () => {
     const { patient } = await server.newClinic();
     const other = await session(patient.email);
     const password = `contraseña ${'with a long tail '.repeat(8)}1`;
-    const change = (currentPassword) => server.send(patient, security.changePassword, { body: { currentPassword, password } });
+    const change = (currentPassword) =>
+      server.send(patient, security.changePassword, { body: { currentPassword, password } });
     expect((await change('not it')).json().errors[0].field).toBe('currentPassword');
     expect(await outcome(change(PASSWORD))).toBe('ok');
     const asks = (caller) => outcome(server.send(caller, getMe, {}));
     expect([await asks(patient), await asks(other)]).toEqual(['ok', 'unauthenticated']);
-    expect(await outcome(signIn(patient.email, { password: password.replace(/1$/, '2') }))).toBe('wrong_credentials');
-    expect(await outcome(signIn(patient.email, { password: password.normalize('NFD') }))).toBe('ok');
+    expect(await outcome(signIn(patient.email, { password: password.replace(/1$/, '2') }))).toBe(
+      'wrong_credentials',
+    );
+    expect(await outcome(signIn(patient.email, { password: password.normalize('NFD') }))).toBe(
+      'ok',
+    );
     await server.travel('2027-05-10 07:01');
-    expect(mailbox.at(-1)).toMatchObject({ to: patient.email, subject: 'Your password was changed' });
+    expect(mailbox.at(-1)).toMatchObject({
+      to: patient.email,
+      subject: 'Your password was changed',
+    });
   });
 
   test('is reset by a mailed code, once, within 30 minutes; the authenticator stays', async () => {
     const { nurse } = await server.newClinic();
     await enrol(nurse);
     const forgot = (email) => server.call(null, security.forgotPassword, { body: { email } });
-    const mailed = () => mailbox.filter(({ to, subject }) => to === nurse.email && subject === 'Reset your password');
+    const mailed = () =>
+      mailbox.filter(({ to, subject }) => to === nurse.email && subject === 'Reset your password');
     const code = () => /https:\/\/clinic.example\/reset\?code=(\S+)/.exec(mailed().at(-1).text)[1];
     expect(await forgot(nurse.email)).toEqual(await forgot('nobody@example.org'));
     await server.travel('2027-05-10 07:04');
@@ -190,7 +245,10 @@ describe('a password', () => {
     await forgot(nurse.email);
     await server.travel('2027-05-10 07:59');
     for (let tries = 0; tries < 10; tries++) await signIn(nurse.email, { password: 'not it' });
-    expect([await reset(code().toLowerCase()), await reset(code())]).toEqual(['ok', 'reset_code_unknown']);
+    expect([await reset(code().toLowerCase()), await reset(code())]).toEqual([
+      'ok',
+      'reset_code_unknown',
+    ]);
     expect(await looks(nurse)).toBe('unauthenticated');
     expect(await outcome(signIn(nurse.email, { password: NEW_PASSWORD }))).toBe('code_needed');
   });
@@ -198,8 +256,14 @@ describe('a password', () => {
   test("is reset by the manager's code for a day, which can also drop a lost authenticator", async () => {
     const { nurse, manager, patient } = await server.newClinic();
     await enrol(nurse);
-    const forStaff = ({ userId: id }) => server.call(manager, issueStaffResetCode, { params: { id }, body: { lostAuthenticator: true } });
-    const hers = await server.call(manager, issuePatientResetCode, { params: { id: patient.userId } });
+    const forStaff = ({ userId: id }) =>
+      server.call(manager, issueStaffResetCode, {
+        params: { id },
+        body: { lostAuthenticator: true },
+      });
+    const hers = await server.call(manager, issuePatientResetCode, {
+      params: { id: patient.userId },
+    });
     const { code, expiresAt } = await forStaff(nurse);
     await expect(forStaff(manager)).rejects.toThrow('own_account');
     expect(expiresAt).toBe(at('2027-05-11 07:00'));
@@ -221,12 +285,22 @@ test('15 idle minutes lock a screen until its password is given; its session and
   await server.travel('2027-05-10T11:24:59Z');
   expect(await looks(screen)).toBe('ok');
   await server.travel('2027-05-10 07:25');
-  expect([await looks(screen), await outcome(act()), await looks(script)]).toEqual(['session_locked', 'session_locked', 'ok']);
+  expect([await looks(screen), await outcome(act()), await looks(script)]).toEqual([
+    'session_locked',
+    'session_locked',
+    'ok',
+  ]);
 
-  const { accessToken } = await server.call(null, refresh, { body: { refreshToken: screen.refreshToken } });
+  const { accessToken } = await server.call(null, refresh, {
+    body: { refreshToken: screen.refreshToken },
+  });
   expect((await connectAs(server.url, accessToken)).frames).toEqual([{ type: 'ready' }]);
-  const unlock = (password) => outcome(server.send(screen, security.unlockSession, { body: { password } }));
-  expect([await unlock('not it'), await looks(screen)]).toEqual(['invalid_input', 'session_locked']);
+  const unlock = (password) =>
+    outcome(server.send(screen, security.unlockSession, { body: { password } }));
+  expect([await unlock('not it'), await looks(screen)]).toEqual([
+    'invalid_input',
+    'session_locked',
+  ]);
   expect([await unlock(PASSWORD), await looks(screen)]).toEqual(['ok', 'ok']);
 
   await server.call(screen, security.lockSession, {});
@@ -246,17 +320,23 @@ test('she sees her devices, and revoking one ends its tokens and its socket', as
   ]);
   await server.call(patient, security.revokeSession, { params: { id: laptop.sessionId } });
   expect(await closed).toBe(SOCKET_CLOSE.unauthenticated);
-  expect(await outcome(server.send(null, refresh, { body: { refreshToken: laptop.refreshToken } }))).toBe('unauthenticated');
+  expect(
+    await outcome(server.send(null, refresh, { body: { refreshToken: laptop.refreshToken } })),
+  ).toBe('unauthenticated');
 });
 
 describe('the manager', () => {
-  const update = (by, { userId: id }, body) => outcome(server.send(by, updateStaff, { params: { id }, body }));
+  const update = (by, { userId: id }, body) =>
+    outcome(server.send(by, updateStaff, { params: { id }, body }));
 
   test('deactivates a colleague, whose tokens, socket and reset codes end at once', async () => {
     const { manager, nurse, join } = await server.newClinic();
     const leaver = await join('manager', 'Lee Leaver');
     const { closed } = await connectAs(server.url, leaver.accessToken);
-    const { code } = await server.call(leaver, issueStaffResetCode, { params: { id: nurse.userId }, body: {} });
+    const { code } = await server.call(leaver, issueStaffResetCode, {
+      params: { id: nurse.userId },
+      body: {},
+    });
     await update(manager, leaver, { active: false });
     expect(await closed).toBe(SOCKET_CLOSE.unauthenticated);
     expect([await looks(leaver), await outcome(signIn(leaver.email)), await reset(code)]).toEqual([
@@ -276,30 +356,54 @@ describe('the manager', () => {
     expect(await looks(nurse)).toBe('unauthenticated');
     const first = await server.call(manager, listStaff, { query: { limit: 1 } });
     const rest = await server.call(manager, listStaff, { query: { cursor: first.next } });
-    expect([...first.items, ...rest.items]).toMatchObject([{ displayName: 'Max Manager' }, { displayName: 'Nora Nurse', role: 'manager' }]);
+    expect([...first.items, ...rest.items]).toMatchObject([
+      { displayName: 'Max Manager' },
+      { displayName: 'Nora Nurse', role: 'manager' },
+    ]);
   });
 
   test('is never the last to go, even when two remove each other at once', async () => {
     const { manager, join } = await server.newClinic();
-    await server.call(manager, createInvite, { body: { email: 'not.joined@example.org', role: 'manager' } });
-    for (const change of [{ active: false }, { role: 'nurse' }]) expect(await update(manager, manager, change)).toBe('last_manager');
+    await server.call(manager, createInvite, {
+      body: { email: 'not.joined@example.org', role: 'manager' },
+    });
+    for (const change of [{ active: false }, { role: 'nurse' }])
+      expect(await update(manager, manager, change)).toBe('last_manager');
     const second = await join('manager', 'Second');
-    const both = await Promise.all([update(manager, second, { active: false }), update(second, manager, { role: 'nurse' })]);
+    const both = await Promise.all([
+      update(manager, second, { active: false }),
+      update(second, manager, { role: 'nurse' }),
+    ]);
     expect(both.filter((one) => one === 'ok')).toHaveLength(1);
   });
 });
 
 describe('the audit trail', () => {
   test("is searched by patient, person and the clinic's date, and exported as text", async () => {
-    const { manager, nurse, patient } = await server.newClinic('2027-05-10 07:00', '=HYPERLINK("x"), Zoë');
+    const { manager, nurse, patient } = await server.newClinic(
+      '2027-05-10 07:00',
+      '=HYPERLINK("x"), Zoë',
+    );
     const view = (by) => server.call(by, getPatient, { params: { id: patient.userId } });
-    for (const moment of ['2027-05-10 23:59', '2027-05-11 00:00', '2027-05-11 23:59', '2027-05-12 00:00']) {
+    for (const moment of [
+      '2027-05-10 23:59',
+      '2027-05-11 00:00',
+      '2027-05-11 23:59',
+      '2027-05-12 00:00',
+    ]) {
       await server.travel(moment);
       await Promise.all([view(nurse), view(manager)]);
     }
-    const query = { patientId: patient.userId, actorId: nurse.userId, from: '2027-05-11', to: '2027-05-11' };
+    const query = {
+      patientId: patient.userId,
+      actorId: nurse.userId,
+      from: '2027-05-11',
+      to: '2027-05-11',
+    };
     const first = await server.call(manager, searchAudit, { query: { ...query, limit: 1 } });
-    const rest = await server.call(manager, searchAudit, { query: { ...query, cursor: first.next } });
+    const rest = await server.call(manager, searchAudit, {
+      query: { ...query, cursor: first.next },
+    });
     expect([...first.items, ...rest.items]).toMatchObject([
       { at: at('2027-05-11 23:59'), actorName: 'Nora Nurse', kind: 'view' },
       { at: at('2027-05-11 00:00') },
@@ -310,23 +414,32 @@ describe('the audit trail', () => {
       { 'Clinic time': '2027-05-11 23:59', Person: 'Nora Nurse', Patient: `'=HYPERLINK("x"), Zoë` },
       { 'Clinic time': '2027-05-11 00:00' },
     ]);
-    const { items } = await server.call(manager, searchAudit, { query: { actorId: manager.userId } });
+    const { items } = await server.call(manager, searchAudit, {
+      query: { actorId: manager.userId },
+    });
     expect(items.map(({ description }) => description)).toContain('Exported the audit trail');
   });
 
-  test.each(["update audit_entries set action = ''", 'delete from audit_entries', 'truncate audit_entries'])(
-    'refuses even the server: %s',
-    async (statement) => {
-      await server.newClinic();
-      await expect(sql.raw(statement).execute(server.services.database.root)).rejects.toThrow('append-only');
-    },
-  );
+  test.each([
+    "update audit_entries set action = ''",
+    'delete from audit_entries',
+    'truncate audit_entries',
+  ])('refuses even the server: %s', async (statement) => {
+    await server.newClinic();
+    await expect(sql.raw(statement).execute(server.services.database.root)).rejects.toThrow(
+      'append-only',
+    );
+  });
 });
 
 describe('the server', () => {
   test('sends a strict policy, forbids caching, and answers no other origin', async () => {
     const { nurse } = await server.newClinic();
-    const { headers, cookies } = await signIn(nurse.email, { cookie: true }, { origin: 'https://other.example' });
+    const { headers, cookies } = await signIn(
+      nurse.email,
+      { cookie: true },
+      { origin: 'https://other.example' },
+    );
     expect(headers['content-security-policy'].split(';')).toEqual(
       expect.arrayContaining(["default-src 'self'", "script-src 'self'", "frame-ancestors 'none'"]),
     );
@@ -337,14 +450,25 @@ describe('the server', () => {
       'strict-transport-security': expect.stringContaining('max-age'),
     });
     expect(headers).not.toHaveProperty('access-control-allow-origin');
-    expect(cookies).toMatchObject([{ httpOnly: true, secure: true, sameSite: 'Strict', path: '/api/auth' }]);
+    expect(cookies).toMatchObject([
+      { httpOnly: true, secure: true, sameSite: 'Strict', path: '/api/auth' },
+    ]);
   });
 
   test("takes no sign-in from another site's form, which cannot send JSON", async () => {
     const { nurse } = await server.newClinic();
     const body = JSON.stringify({ email: nurse.email, password: PASSWORD, cookie: true });
-    for (const type of ['text/plain', 'application/x-www-form-urlencoded', 'multipart/form-data; boundary=x']) {
-      const reply = await server.app.inject({ method: 'POST', url: '/api/auth/login', body, headers: { 'content-type': type } });
+    for (const type of [
+      'text/plain',
+      'application/x-www-form-urlencoded',
+      'multipart/form-data; boundary=x',
+    ]) {
+      const reply = await server.app.inject({
+        method: 'POST',
+        url: '/api/auth/login',
+        body,
+        headers: { 'content-type': type },
+      });
       expect([400, 415]).toContain(reply.statusCode);
     }
   });
@@ -357,9 +481,13 @@ describe('the server', () => {
     const { send } = localClient(app, limited);
     for (let sent = 0; sent < 10; sent++) expect(await outcome(send(nurse, getMe, {}))).toBe('ok');
     const refused = await send(nurse, listPatients, {});
-    expect([refused.json().code, Number(refused.headers['retry-after']) > 0]).toEqual(['too_many_requests', true]);
+    expect([refused.json().code, Number(refused.headers['retry-after']) > 0]).toEqual([
+      'too_many_requests',
+      true,
+    ]);
     expect(await outcome(send(manager, getMe, {}))).toBe('ok');
-    const open = () => outcome(send(null, login, { body: { email: nurse.email, password: PASSWORD } }));
+    const open = () =>
+      outcome(send(null, login, { body: { email: nurse.email, password: PASSWORD } }));
     expect([await open(), await open(), await open()]).toEqual(['ok', 'ok', 'too_many_requests']);
     await app.close();
   });
@@ -368,7 +496,11 @@ describe('the server', () => {
     const start = (env) => () => refusePlainHttp(readSettings({ HOST: '0.0.0.0', ...env }));
     expect(start({})).toThrow('PUBLIC_URL');
     expect(start({ PUBLIC_URL: 'http://clinic.example' })).toThrow('PUBLIC_URL');
-    for (const env of [{ PUBLIC_URL: 'https://clinic.example' }, { INSECURE_HTTP: '1' }, { HOST: '::1' }]) {
+    for (const env of [
+      { PUBLIC_URL: 'https://clinic.example' },
+      { INSECURE_HTTP: '1' },
+      { HOST: '::1' },
+    ]) {
       expect(start(env)).not.toThrow();
     }
   });

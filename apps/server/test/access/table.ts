@@ -1,0 +1,185 @@
+// Who may do what. It is written out here, and not read from the contract, so that a change there
+// has to be made twice. A row is enough for most routes; inputs.ts has what some need besides.
+
+export const ANYONE = [];
+const [PATIENT, DOCTOR, MANAGER] = [['patient'], ['doctor'], ['manager']];
+const CLINICIANS = ['nurse', 'doctor'];
+const STAFF = [...CLINICIANS, 'manager'];
+const ALL = ['patient', ...STAFF];
+
+/** In the order of their paths. */
+export const ACCESS = {
+  'GET /alerts': STAFF,
+  'DELETE /alerts/:id/claim': CLINICIANS,
+  'PUT /alerts/:id/claim': CLINICIANS,
+  'POST /alerts/:id/resolve': CLINICIANS,
+  'GET /alerts/closed': STAFF,
+  'GET /articles': ALL,
+  'POST /articles': MANAGER,
+  'DELETE /articles/:id': MANAGER,
+  'PATCH /articles/:id': MANAGER,
+  'POST /articles/:id/approve': DOCTOR,
+  'DELETE /assignments/:id': CLINICIANS,
+  'GET /attachments/:id': ALL,
+  'GET /audit': MANAGER,
+  'GET /audit.csv': MANAGER,
+  'POST /auth/forgot-password': ANYONE,
+  'POST /auth/login': ANYONE,
+  'POST /auth/logout': ANYONE,
+  'POST /auth/refresh': ANYONE,
+  'POST /auth/register': ANYONE,
+  'POST /auth/reset-password': ANYONE,
+  'GET /clinic': MANAGER,
+  'PUT /clinic': MANAGER,
+  'POST /cycles/:id/anchors': CLINICIANS,
+  'POST /cycles/:id/close': CLINICIANS,
+  'POST /cycles/:id/events': CLINICIANS,
+  'POST /cycles/:id/medications': CLINICIANS,
+  'GET /cycles/:id/monitoring': STAFF,
+  'POST /cycles/:id/monitoring': CLINICIANS,
+  'POST /cycles/:id/notes': CLINICIANS,
+  'GET /cycles/:id/protocol': STAFF,
+  'POST /cycles/:id/questionnaires': CLINICIANS,
+  'GET /cycles/:id/timeline': ALL,
+  'POST /cycles/:id/trigger': CLINICIANS,
+  'POST /cycles/:id/updates': CLINICIANS,
+  'GET /dashboard': STAFF,
+  'GET /data-requests': MANAGER,
+  'PUT /device': ALL,
+  'POST /doses/:id/log': PATIENT,
+  'POST /doses/:id/log-by-phone': CLINICIANS,
+  'PATCH /events/:id': CLINICIANS,
+  'GET /health': ANYONE,
+  'GET /invites': MANAGER,
+  'POST /invites': MANAGER,
+  'DELETE /invites/:id': MANAGER,
+  'POST /invites/:id/resend': MANAGER,
+  'GET /me': ALL,
+  'PATCH /me': ALL,
+  'POST /me/activity': STAFF,
+  'POST /me/authenticator': STAFF,
+  'POST /me/authenticator/confirm': STAFF,
+  'POST /me/authenticator/recovery-codes': STAFF,
+  'POST /me/authenticator/remove': STAFF,
+  'DELETE /me/data-request': PATIENT,
+  'GET /me/data-request': PATIENT,
+  'PUT /me/data-request': PATIENT,
+  'GET /me/data.zip': PATIENT,
+  'POST /me/lock': STAFF,
+  'POST /me/password': ALL,
+  'GET /me/security': STAFF,
+  'GET /me/sessions': ALL,
+  'DELETE /me/sessions/:id': ALL,
+  'POST /me/unlock': STAFF,
+  'PATCH /medications/:id': CLINICIANS,
+  'POST /medications/:id/stop': CLINICIANS,
+  'GET /notifications': ALL,
+  'POST /notifications/:id/dismiss': ALL,
+  'POST /notifications/test': ALL,
+  'GET /on-call': STAFF,
+  'PUT /on-call': STAFF,
+  'GET /patients': STAFF,
+  'GET /patients/:id': STAFF,
+  'PUT /patients/:id': STAFF,
+  'POST /patients/:id/close-account': MANAGER,
+  'POST /patients/:id/cycles': CLINICIANS,
+  'GET /patients/:id/data-request': STAFF,
+  'POST /patients/:id/erase': MANAGER,
+  'PUT /patients/:id/nurse': STAFF,
+  'DELETE /patients/:id/override': CLINICIANS,
+  'PUT /patients/:id/override': CLINICIANS,
+  'GET /patients/:id/plan': STAFF,
+  'POST /patients/:id/protocol': CLINICIANS,
+  'POST /patients/:id/reset-code': MANAGER,
+  'GET /patients/:id/responses': STAFF,
+  'GET /patients/:id/status': STAFF,
+  'GET /patients/:id/updates': STAFF,
+  'GET /plan': PATIENT,
+  'POST /plan/held': PATIENT,
+  'GET /protocols': STAFF,
+  'POST /protocols': CLINICIANS,
+  'DELETE /protocols/:id': CLINICIANS,
+  'GET /protocols/:id': STAFF,
+  'PUT /protocols/:id': CLINICIANS,
+  'POST /protocols/:id/approve': DOCTOR,
+  'GET /push-key': ALL,
+  'GET /questionnaires': STAFF,
+  'POST /questionnaires': STAFF,
+  'GET /questionnaires/:id': STAFF,
+  'PATCH /questionnaires/:id': STAFF,
+  'POST /questionnaires/:id/approve': DOCTOR,
+  'PUT /questionnaires/:id/response': PATIENT,
+  'POST /receipts': ALL,
+  'GET /reminders': PATIENT,
+  'POST /setup': ANYONE,
+  'GET /sign-in-policy': MANAGER,
+  'PUT /sign-in-policy': MANAGER,
+  'GET /staff': MANAGER,
+  'PATCH /staff/:id': MANAGER,
+  'POST /staff/:id/reset-code': MANAGER,
+  'GET /threads': ALL,
+  'GET /threads/:id': ALL,
+  'POST /threads/:id/attachments': ALL,
+  'POST /threads/:id/messages': ALL,
+  'GET /today': PATIENT,
+  'GET /triggers': STAFF,
+  'POST /updates/:id/confirm': PATIENT,
+  'POST /updates/:id/confirm-by-phone': CLINICIANS,
+};
+
+/** Open to a session that is locked, or has yet to set up its authenticator. */
+export const WHILE_LOCKED = [
+  'GET /me',
+  'GET /me/security',
+  'POST /me/unlock',
+  'POST /me/authenticator',
+  'POST /me/authenticator/confirm',
+];
+
+/** Signs of life that the app sends by itself. */
+export const UNAUDITED = ['POST /me/activity', 'PUT /device'];
+
+const receipt = ({ call, people }, read) =>
+  call('POST /receipts', people.nurse, {
+    threads: [{ id: people.patient.userId, seq: 1000, read }],
+  });
+
+/** A route that causes the frame, and everyone who then hears it. */
+export const FRAMES = {
+  'plan.changed': ['POST /cycles/:id/events', ALL],
+  'record.changed': ['PUT /patients/:id', STAFF],
+  'status.changed': ['PUT /patients/:id/override', STAFF],
+  notification: ['POST /cycles/:id/medications', PATIENT],
+  'medication.stopped': ['POST /medications/:id/stop', ALL],
+  'message.new': ['POST /threads/:id/messages', ALL],
+  'message.delivered': [(world) => receipt(world, false), ALL],
+  'message.read': [(world) => receipt(world, true), ALL],
+  'on-call.changed': ['PUT /on-call', STAFF],
+  'library.changed': ['POST /articles', [...ALL, 'otherPatient']],
+  'clinic.changed': ['PUT /clinic', [...ALL, 'otherPatient']],
+};
+
+/** Tables that belong to no clinic, and that any request may read. */
+export const PUBLIC_TABLES = ['epoch'];
+
+/** Tables about a patient that she cannot read, and that her download therefore leaves out. */
+export const NOT_FOR_HER = [
+  // Secrets, and the workings of signing in and of delivery.
+  'authenticators',
+  'credentials',
+  'fired_reminders',
+  'invites',
+  'known_addresses',
+  'mail_outbox',
+  'password_resets',
+  'reminder_clocks',
+  'sessions',
+  // The team's working papers.
+  'alerts',
+  'applied_protocols',
+  'assigned_nurses',
+  'audit_entries',
+  'medication_versions',
+  'on_call',
+  'statuses',
+];
