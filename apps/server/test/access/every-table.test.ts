@@ -140,7 +140,10 @@ describe('her data', () => {
       await world.call('DELETE /me/data-request');
       await expect(erase(world.name)).rejects.toThrow('no_data_request');
       await ask('delete');
-      const counted = async () => Object.values((await server.call(manager, getDashboard, {})).counts).reduce((sum, one) => sum + one);
+      const counted = async () =>
+        Object.values((await server.call(manager, getDashboard, {})).counts).reduce(
+          (sum, one) => sum + one,
+        );
       const before = await counted();
       await erase(world.name);
 

@@ -25,6 +25,8 @@ export const FIELDS = {
   endDate: () => '2027-05-12',
 };
 
+const csv = (text) => ({ file: { name: 'list.csv', type: 'text/csv', bytes: Buffer.from(text) } });
+
 async function withAuthenticator({ db, caller }) {
   await db()
     .insertInto('authenticators')
@@ -60,6 +62,11 @@ export const INPUTS = {
   'POST /patients/:id/erase': atHerRequest,
   'PUT /device': () => ({ body: { zone: null, locale: 'en', push: null } }),
   'POST /cycles/:id/updates': () => ({ body: { message: 'No change today' } }),
+  'POST /imports/patients': () => csv('Name,Email\nIda Imported,ida@example.org'),
+  'POST /imports/results': () => csv('Record number,Date,Estradiol (pg/mL)\n0042,2027-05-10,400'),
+  'POST /imports/invites': async ({ call }) => ({
+    body: { patientIds: [(await call('POST /patients')).id] },
+  }),
   'PUT /clinic': () => ({ body: { hours: null, urgentPhone: null } }),
   'DELETE /invites/:id': pendingInvite,
   'POST /invites/:id/resend': pendingInvite,
@@ -96,6 +103,7 @@ export const FURNISHING = [
   'POST /questionnaires',
   'POST /cycles/:id/questionnaires',
   'PUT /questionnaires/:id/response',
+  'POST /api-keys',
   'POST /articles',
   'POST /protocols/:id/approve',
   'PUT /device',

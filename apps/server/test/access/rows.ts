@@ -63,6 +63,8 @@ export async function fillEveryTable(db, tables, patient, name) {
     const values = {};
     for (const { name: column, type, parent, key } of columns) {
       if (column in known) values[column] = `'${known[column]}'`;
+      else if (parent === 'users')
+        values[column] = `(select id from users where role = 'nurse' limit 1)`;
       else if (parent) {
         await fill(byName(parent));
         values[column] = `(select "${key}" from ${parent} where ${ours(byName(parent))} limit 1)`;
