@@ -3,7 +3,7 @@ import { MAX_FILE_BYTES } from '@ivf/contract/files';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startTestServer } from '../harness';
-import { imageBomb, workbookBomb } from './bombs';
+import { imageBomb, rangeBomb, workbookBomb } from './bombs';
 import { BAD_BODIES, BAD_TEXT, BAD_VALUES, placesOf } from './mutations';
 import { ACCESS } from './table';
 import { undoing } from './undo';
@@ -116,6 +116,8 @@ test.each(routes)('%s', async (key, role) => {
         'bomb.png': imageBomb(),
         'bomb.xlsx': workbookBomb(),
         'lying.xlsx': workbookBomb(1000),
+        'ranges.xlsx': await rangeBomb(),
+        'commas.csv': Buffer.alloc(MAX_FILE_BYTES, ','),
         'cut.png': imageBomb().subarray(0, 20),
         'empty.csv': Buffer.alloc(0),
         'nul.csv': Buffer.alloc(1000),

@@ -1,5 +1,6 @@
 import { constants, crc32, deflateRawSync } from 'node:zlib';
-import { Zip } from 'fflate';
+import excel from 'exceljs';
+import { unzipSync, Zip, zipSync } from 'fflate';
 
 const MB = 2 ** 20;
 
@@ -36,4 +37,18 @@ export function workbookBomb(claimed = 3072 * MB) {
   sheet.ondata(null, zeros(3072), true);
   zip.end();
   return Buffer.concat(parts);
+}
+
+/** A small, real workbook with a drop-down list on every cell, and every cell merged into one. */
+export async function rangeBomb() {
+  const book = new excel.Workbook();
+  book.addWorksheet('List').addRow(['Nothing']);
+  const files = unzipSync(await book.xlsx.writeBuffer());
+  const ranges = `<mergeCells><mergeCell ref="A1:XFD1048576"/></mergeCells>
+    <dataValidations><dataValidation type="list" sqref="A1:XFD1048576"/></dataValidations>`;
+  const sheet = String(Buffer.from(files['xl/worksheets/sheet1.xml'])).replace(
+    '</sheetData>',
+    `$&${ranges}`,
+  );
+  return zipSync({ ...files, 'xl/worksheets/sheet1.xml': Buffer.from(sheet) });
 }

@@ -5,13 +5,18 @@ import { amountText } from '@ivf/domain/typing/amounts';
 import { detect } from 'chardet';
 import { parse } from 'csv-parse/sync';
 import type { Cell, Worksheet } from 'exceljs';
-import { unzipSync } from 'fflate';
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import { Refusal } from '../../platform/refusal';
 
 const MOST_LINES = 5000;
 const MOST_COLUMNS = 100;
 const MOST_UNPACKED_BYTES = 30 * 1024 * 1024;
+/** A step unpacks to at most a thousand times this. */
+const UNPACK_STEP = 16 * 1024;
+/** The library would make an object of each cell in these, and one can span billions. */
+const RANGES = ['dataValidations', 'mergeCells', 'cols'];
+const MOST_LINE_LENGTH = 100_000;
 const SEPARATORS = [',', ';', '\t', '|'];
 
 const unreadable = (detail: string): Refusal => new Refusal(unreadableFile, { detail });
@@ -39,15 +44,37 @@ function gridOf(sheet: Worksheet): Grid {
   return Array.from(grid, (row?: string[]) => row ?? []);
 }
 
+/** Counts what really comes out, since a zip can lie about its sizes, and packs only that again. */
+function repacked(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
+  const parts = new Map<string, Uint8Array[]>();
+  let unpacked = 0;
+  const zip = new Unzip((entry) => {
+    const pieces: Uint8Array[] = [];
+    parts.set(entry.name, pieces);
+    entry.ondata = (error, piece) => {
+      if (error) throw error;
+      unpacked += piece.length;
+      pieces.push(piece);
+    };
+    entry.start();
+  });
+  zip.register(UnzipInflate);
+  for (let from = 0; from < bytes.length; from += UNPACK_STEP) {
+    zip.push(bytes.subarray(from, from + UNPACK_STEP), from + UNPACK_STEP >= bytes.length);
+    if (unpacked > MOST_UNPACKED_BYTES)
+      throw unreadable('The workbook is too large. Import it in parts.');
+  }
+  const whole = Array.from(parts, ([name, pieces]) => [name, Buffer.concat(pieces)] as const);
+  return zipSync(Object.fromEntries(whole), { level: 0 });
+}
+
 async function sheetsIn(bytes: Uint8Array): Promise<Grid[]> {
   // Loaded at the first workbook, to keep the server's start quick.
   const { default: excel } = await import('exceljs');
   try {
-    let unpacked = 0;
-    unzipSync(bytes, { filter: ({ originalSize }) => (unpacked += originalSize) < 0 });
-    if (unpacked > MOST_UNPACKED_BYTES)
-      throw unreadable('The workbook is too large. Import it in parts.');
-    const book = await new excel.Workbook().xlsx.load(new Uint8Array(bytes).buffer);
+    const book = await new excel.Workbook().xlsx.load(repacked(bytes).buffer, {
+      ignoreNodes: RANGES,
+    });
     return book.worksheets
       .filter(({ state }) => !state.toLowerCase().includes('hidden'))
       .map(gridOf);
@@ -66,6 +93,9 @@ function textIn(bytes: Uint8Array): string {
 }
 
 function splitsOf(text: string): Grid[] {
+  const lines = text.split(/[\r\n]+/, 10 * MOST_LINES);
+  if (lines.some(({ length }) => length > MOST_LINE_LENGTH))
+    throw unreadable('A line is too long for a list.');
   const splits = SEPARATORS.map((delimiter) => {
     const faults: unknown[] = [];
     const grid = parse(text.trimEnd(), {
