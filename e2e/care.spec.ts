@@ -24,33 +24,37 @@ test('a questionnaire is built, assigned, submitted twice, and has one response'
   desk,
 }) => {
   const clinic = await server.newClinic();
-  const nurse = await desk.signIn(clinic.nurse);
-  await openTab(nurse, 'clinic');
-  await press(nurse, /^Questionnaires/);
-  await press(nurse, 'New questionnaire');
-  await fill(nurse, { Title: 'After the scan' });
-  await press(nurse, 'Add question');
-  await fill(nurse, { 'What she is asked': 'Severe pain?' });
-  await choose(nurse, 'Yes');
-  await press(nurse, 'Keep question');
-  await press(nurse, 'Add question');
-  await choose(nurse, 'Scale, 0 to 10');
-  await fill(nurse, { 'What she is asked': 'Bloating', 'Urgent from (optional)': '11' });
-  await press(nurse, 'Keep question');
-  await expect(shown(nurse, 'No answer to this question could meet this rule')).toBeVisible();
-  await fill(nurse, { 'Urgent from (optional)': '9' });
-  await press(nurse, 'Keep question');
-  await press(nurse, 'Move up: Bloating');
-  await check(nurse, 'builder');
-  await press(nurse, 'Save questionnaire');
-  await expect(shown(nurse, '2 questions')).toBeVisible();
+  const doctor = await desk.signIn(await clinic.join('doctor', 'Dee'));
+  await openTab(doctor, 'clinic');
+  await press(doctor, /^Questionnaires/);
+  await press(doctor, /^Daily check-in/);
+  await press(doctor, 'Approve');
+  await expect(shown(doctor, 'A sample that no clinician has checked')).toBeHidden();
+  await press(doctor, 'Back');
+  await press(doctor, 'New questionnaire');
+  await fill(doctor, { Title: 'After the scan' });
+  await press(doctor, 'Add question');
+  await fill(doctor, { 'What she is asked': 'Severe pain?' });
+  await choose(doctor, 'Yes');
+  await press(doctor, 'Keep question');
+  await press(doctor, 'Add question');
+  await choose(doctor, 'Scale, 0 to 10');
+  await fill(doctor, { 'What she is asked': 'Bloating', 'Urgent from (optional)': '11' });
+  await press(doctor, 'Keep question');
+  await expect(shown(doctor, 'No answer to this question could meet this rule')).toBeVisible();
+  await fill(doctor, { 'Urgent from (optional)': '9' });
+  await press(doctor, 'Keep question');
+  await press(doctor, 'Move up: Bloating');
+  await check(doctor, 'builder');
+  await press(doctor, 'Save questionnaire');
+  await expect(shown(doctor, '2 questions')).toBeVisible();
 
-  await nurse.goto(`${server.url}/patients/${clinic.patient.userId}`);
-  await choose(nurse, 'Answers');
-  await press(nurse, 'Ask a questionnaire');
-  await choose(nurse, 'After the scan');
-  await check(nurse, 'assign');
-  await press(nurse, 'Assign');
+  await doctor.goto(`${server.url}/patients/${clinic.patient.userId}`);
+  await choose(doctor, 'Answers');
+  await press(doctor, 'Ask a questionnaire');
+  await choose(doctor, 'After the scan');
+  await check(doctor, 'assign');
+  await press(doctor, 'Assign');
 
   const patient = await desk.signIn(clinic.patient);
   await press(patient, /After the scan.*Due today/);
@@ -70,14 +74,14 @@ test('a questionnaire is built, assigned, submitted twice, and has one response'
     params: { id: clinic.patient.userId },
   });
   expect(items.map(({ answers }) => Object.values(answers).sort())).toEqual([[3, false]]);
-  await nurse.bringToFront();
-  await expect(shown(nurse, 'Sent 2 times')).toBeVisible();
-  await expect(shown(nurse, 'Urgent answer: Severe pain?')).toBeVisible();
-  await check(nurse, 'answers');
-  await press(nurse, /^Resolve: Urgent answer/);
-  await fill(nurse, { 'What was done': 'Phoned: a slip of the thumb' });
-  await press(nurse, 'Resolve alert');
-  await expect(shown(nurse, 'Urgent, reviewed')).toBeVisible();
+  await doctor.bringToFront();
+  await expect(shown(doctor, 'Sent 2 times')).toBeVisible();
+  await expect(shown(doctor, 'Urgent answer: Severe pain?')).toBeVisible();
+  await check(doctor, 'answers');
+  await press(doctor, /^Resolve: Urgent answer/);
+  await fill(doctor, { 'What was done': 'Phoned: a slip of the thumb' });
+  await press(doctor, 'Resolve alert');
+  await expect(shown(doctor, 'Urgent, reviewed')).toBeVisible();
 });
 
 test('a check-in is answered offline, in Spanish, and is asked again next day', async ({
@@ -104,6 +108,7 @@ test('a check-in is answered offline, in Spanish, and is asked again next day', 
   await openTab(page, 'today');
   await expect(shown(page, 'Para hoy')).toBeVisible();
 
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => null));
   await context.setOffline(true);
   await press(page, /Daily check-in/);
   await press(page, 'Enviar respuestas');
@@ -120,6 +125,7 @@ test('a check-in is answered offline, in Spanish, and is asked again next day', 
   await expect(shown(page, 'Tu clínica aún no ha recibido tus respuestas')).toBeVisible();
   await check(page, 'unsent');
   await press(page, 'Listo');
+  await page.reload();
   await expect(shown(page, 'Respondido')).toBeVisible();
   expect(await responses()).toEqual([]);
 
@@ -158,7 +164,9 @@ test('an article is previewed, published, and read offline with its markup made 
   await press(manager, 'Save article');
   await (await fetched).finished();
 
+  await patient.evaluate(() => navigator.serviceWorker.ready.then(() => null));
   await context.setOffline(true);
+  await patient.reload();
   await openTab(patient, 'resources');
   await fill(patient, { 'Search articles': 'nothing like it' });
   await expect(shown(patient, 'No article matches')).toBeVisible();

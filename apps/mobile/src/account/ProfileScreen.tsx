@@ -10,7 +10,7 @@ import { isUnsent } from '../data/writes';
 import { Button } from '../ui/Button';
 import { Fact } from '../ui/Fact';
 import { ChoiceField } from '../ui/forms/fields';
-import { useWording } from '../ui/language';
+import { useMessages, useWording } from '../ui/language';
 import { Section } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { useConfirm } from '../ui/useConfirm';
@@ -29,6 +29,7 @@ function CycleName(): ReactNode {
 }
 
 export function ProfileScreen(): ReactNode {
+  const say = useMessages();
   const [words, user, connection] = [useWording(accountWording), useUser(), useConnection()];
   const unsent = useQueued().some(isUnsent);
   const update = useAction(updateMe);
@@ -57,7 +58,7 @@ export function ProfileScreen(): ReactNode {
           label={words.language}
           options={{ en: 'English', es: 'Español' }}
           value={user.language}
-          error={update.error?.message}
+          error={update.error ? say(update.error.message) : undefined}
           onChange={(language) => update.mutate({ body: { language } })}
         />
       )}

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useUser } from '../data/session';
 import { Section } from '../ui/layout';
@@ -14,7 +15,11 @@ export function ClinicMenu(): ReactNode {
       {GROUPS.map((group) => {
         const lines = pagesFor(role).flatMap(({ name, link }) =>
           link?.group === group ? (
-            <LinkLine key={name} {...link} onPress={() => go.navigate(name as never)} />
+            <LinkLine
+              key={name}
+              {...link}
+              onPress={() => go.dispatch(CommonActions.navigate(name))}
+            />
           ) : (
             []
           ),

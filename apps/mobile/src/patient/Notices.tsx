@@ -10,13 +10,14 @@ import { useConnection } from '../data/session';
 import { isUnsent, ofKind } from '../data/writes';
 import { useGo } from '../navigation/routes';
 import { Button } from '../ui/Button';
-import { useWording } from '../ui/language';
+import { useMessages, useWording } from '../ui/language';
 import { Banner } from '../ui/notices';
 import { ReminderBanner } from './ReminderBanner';
 import { patientWording } from './wording';
 
 /** What her clinic has told her, and logs that have not arrived. Each stays until it is dealt with. */
 export function Notices({ offline }: { offline: boolean }): ReactNode {
+  const say = useMessages();
   const [words, queued, live, { outbox, write, me }] = [
     useWording(patientWording),
     useQueued(),
@@ -49,7 +50,7 @@ export function Notices({ offline }: { offline: boolean }): ReactNode {
               text={
                 outcome.problem.code === medicationStopped.code
                   ? words.afterStop
-                  : words.refused(outcome.problem.detail)
+                  : words.refused(say(outcome.problem.detail))
               }
               action={closer(() => outbox.discard(clientId))}
             />

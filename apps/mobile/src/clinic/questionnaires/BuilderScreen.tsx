@@ -29,7 +29,7 @@ function Builder({ stored }: { stored?: Questionnaire }): ReactNode {
       : create.mutateAsync({ body }));
     back();
   });
-  const unchanged = form.values.title === title && form.values.questions === questions;
+  const unchanged = JSON.stringify(form.values) === JSON.stringify({ title, questions, archived });
 
   return (
     <Screen title={stored?.title ?? 'New questionnaire'} onBack={() => form.leave(back)}>

@@ -8,13 +8,16 @@ import { LinkLine } from '../../ui/LinkLine';
 import { Badge } from '../../ui/notices';
 import { LoadState, Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
+import { useWidth } from '../../ui/theme';
 
 export function QuestionnairesScreen(): ReactNode {
   const [list, go] = [useList(listQuestionnaires, { query: {} }), useGo()];
+  const phone = useWidth() === 'phone';
   const add = (
     <Button
       kind="main"
       icon="add"
+      iconOnly={phone}
       label="New"
       spoken="New questionnaire"
       onPress={() => go.navigate('NewQuestionnaire')}
