@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import Svg, { Circle, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Line, Polyline, Text as SvgText, type TextProps } from 'react-native-svg';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { FONT, radius, space, useColours } from './theme';
@@ -26,6 +26,10 @@ const LEAST_WIDTH = 220;
 const INSET = { side: 20, top: 22, bottom: 26 };
 const LABEL_SIZE = 12;
 
+function labelAt(x: number, y: number): TextProps {
+  return { fontFamily: FONT.regular, fontSize: LABEL_SIZE, transform: `translate(${x} ${y})` };
+}
+
 /** One series on an axis from zero, with its highest and last values written in. It judges nothing. */
 export function LineChart({ title, points, scattered = false }: Props): ReactNode {
   const colours = useColours();
@@ -39,7 +43,6 @@ export function LineChart({ title, points, scattered = false }: Props): ReactNod
     last.x === first.x ? 0.5 : (x - first.x) / (last.x - first.x);
   const across = ({ x }: ChartPoint): number => INSET.side + share(x) * (width - 2 * INSET.side);
   const down = ({ y }: ChartPoint): number => floor - (y / (peak.y || 1)) * (floor - INSET.top);
-  const type = { fontFamily: FONT.regular, fontSize: LABEL_SIZE };
 
   return (
     <Stack
@@ -84,9 +87,7 @@ export function LineChart({ title, points, scattered = false }: Props): ReactNod
           {[...new Set([peak, scattered ? peak : last])].map((point, index) => (
             <SvgText
               key={index}
-              {...type}
-              x={across(point)}
-              y={down(point) - space.s}
+              {...labelAt(across(point), down(point) - space.s)}
               textAnchor="middle"
               fill={colours.ink}
             >
@@ -94,14 +95,12 @@ export function LineChart({ title, points, scattered = false }: Props): ReactNod
             </SvgText>
           ))}
           {first.x !== last.x && (
-            <SvgText {...type} x={0} y={HEIGHT - space.xs} fill={colours.muted}>
+            <SvgText {...labelAt(0, HEIGHT - space.xs)} fill={colours.muted}>
               {first.xLabel}
             </SvgText>
           )}
           <SvgText
-            {...type}
-            x={first.x === last.x ? width / 2 : width}
-            y={HEIGHT - space.xs}
+            {...labelAt(first.x === last.x ? width / 2 : width, HEIGHT - space.xs)}
             textAnchor={first.x === last.x ? 'middle' : 'end'}
             fill={colours.muted}
           >

@@ -2,7 +2,7 @@ import { FINDING_NAMES, FOLLICLE_KINDS, QUANTITY_KINDS } from '@ivf/domain/monit
 import { unitOf, type UnitSystem } from '@ivf/domain/monitoring/units';
 import type { ReactNode } from 'react';
 import { TextField } from '../../ui/forms/fields';
-import type { Form } from '../../ui/forms/useForm';
+import type { Bound, Form } from '../../ui/forms/useForm';
 import { Row, Stack } from '../../ui/layout';
 import type { TypedValues } from './typed-values';
 
@@ -11,7 +11,10 @@ type Props = Pick<Form<TypedValues>, 'field'> & { system: UnitSystem };
 /** The keypad is the full one, since a value can start with `<`. */
 export function ValueFields({ field, system }: Props): ReactNode {
   // Enter must not publish an update that is half typed.
-  const bound = (kind: keyof TypedValues) => ({ ...field(kind), onSubmit: undefined });
+  const bound = (kind: keyof TypedValues): Bound<string> => ({
+    ...field(kind),
+    onSubmit: undefined,
+  });
   return (
     <Stack>
       <Row wrap gap="m">

@@ -80,7 +80,7 @@ function UpdateLine({ update }: { update: TrackedUpdate }): ReactNode {
         {isClinician(role) && isWaiting(update, now) && (
           <Button
             kind="quiet"
-            label="Confirmed by phone"
+            label="Confirm by phone"
             busy={record.isPending}
             onPress={recordCall}
           />

@@ -19,7 +19,7 @@ export async function readRound(
     startOfDay(addDays(today, 1), timezone),
   ];
   const { nurseId, testAt, measured, updated } = await db
-    .selectNoFrom(({ exists }) => [
+    .selectNoFrom((query) => [
       db.selectFrom('assignedNurses').select('nurseId').where('patientId', '=', id).as('nurseId'),
       db
         .selectFrom('events')
@@ -31,20 +31,24 @@ export async function readRound(
         .orderBy('at')
         .limit(1)
         .as('testAt'),
-      exists(
-        db
-          .selectFrom('measurements')
-          .select('id')
-          .where((row) => row.and({ patientId: id, date: today }).and('replacedAt', 'is', null)),
-      ).as('measured'),
-      exists(
-        db
-          .selectFrom('updates')
-          .select('id')
-          .where((row) =>
-            row.and({ patientId: id, afternoon: true }).and('publishedAt', '>=', morning),
-          ),
-      ).as('updated'),
+      query
+        .exists(
+          db
+            .selectFrom('measurements')
+            .select('id')
+            .where((row) => row.and({ patientId: id, date: today }).and('replacedAt', 'is', null)),
+        )
+        .as('measured'),
+      query
+        .exists(
+          db
+            .selectFrom('updates')
+            .select('id')
+            .where((row) =>
+              row.and({ patientId: id, afternoon: true }).and('publishedAt', '>=', morning),
+            ),
+        )
+        .as('updated'),
     ])
     .executeTakeFirstOrThrow();
   const seenAt = measured ? morning : testAt;
