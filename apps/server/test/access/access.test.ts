@@ -7,18 +7,20 @@ import { callerOf } from '../../src/platform/http/local-call';
 import { publish } from '../../src/platform/realtime/signals';
 import { PASSWORD, startTestServer } from '../harness';
 import { connect, connectAs } from '../sockets';
-import { fingerprint, rowsOf } from './rows';
+import { placesOf } from './mutations';
+import { fingerprint, pointersTo, rowsOf } from './rows';
 import { ACCESS, ANYONE, FRAMES, UNAUDITED, WHILE_LOCKED } from './table';
 import { undoing } from './undo';
 import { newWorld } from './world';
 
-let server, world, otherPatient, otherClinic;
+let server, world, otherPatient, otherWorld, otherClinic;
 /** Sessions of each role in her clinic that must get nothing, by the refusal that they get. */
 const barred = { unauthenticated: {}, session_locked: {}, authenticator_needed: {} };
 
 beforeAll(async () => {
   server = await startTestServer();
-  otherClinic = (await newWorld(server, 'Other Clinic')).people;
+  otherWorld = await newWorld(server, 'Other Clinic');
+  otherClinic = otherWorld.people;
   world = await newWorld(server);
   otherPatient = await world.clinic.join('patient', 'Other Patient');
   const states = {
@@ -99,6 +101,32 @@ async function expectKeptOut(key, outsider, insider, whose) {
   expect(await fingerprint(world.db(), world.tables, whose), as).toEqual(before);
 }
 
+/** The outsider sends a call of her own, with one of the insider's ids in its body. */
+async function expectIdsChecked(key, role, again) {
+  const { route, body } = world.operations[key];
+  const [own, foreign] = [
+    await otherWorld.inputOf(key, otherClinic[role]),
+    await world.inputOf(key, world.people[role]),
+  ];
+  for (const { path, put } of placesOf(body, own.input.body, own.known)) {
+    const field = path.findLast((part) => part !== '0') ?? '';
+    const id = /Ids?$/.test(field) && foreign.known(field.replace(/s$/, ''));
+    if (!id || field.endsWith('s') !== (path.at(-1) === '0')) continue;
+    await again(async () => {
+      const says = `${path.join('.')} of another clinic`;
+      const state = async () => [
+        await fingerprint(world.db(), world.tables, 'herClinics'),
+        await pointersTo(world.db(), world.tables, id),
+      ];
+      const before = await state();
+      const reply = await server.send(otherClinic[role], route, { ...own.input, body: put(id) });
+      expect(reply.statusCode, says).toBeLessThan(500);
+      expect(reply.body, says).not.toContain(world.name);
+      expect(await state(), says).toEqual(before);
+    });
+  }
+}
+
 test.each(Object.entries(ACCESS))('%s', async (key, who) => {
   const [{ route }, { people }] = [world.operations[key], world];
   if (who === ANYONE) return undoing(server, () => expectServed(key, null));
@@ -118,6 +146,7 @@ test.each(Object.entries(ACCESS))('%s', async (key, who) => {
     await undoing(server, () => expectServed(key, people[role]));
     await undoing(server, () => expectKeptOut(key, otherClinic[role], people[role], 'herClinics'));
   }
+  if (route.body) await undoing(server, (again) => expectIdsChecked(key, who[0], again));
   if (who.includes('patient')) {
     await undoing(server, () => expectKeptOut(key, otherPatient, people.patient, 'hers'));
   }

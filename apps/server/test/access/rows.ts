@@ -31,6 +31,16 @@ export async function fingerprint(db, tables, whose: 'hers' | 'herClinics') {
   return rowsOf(db, `${parts.join(' union all ')} order by name`);
 }
 
+/** How many rows, in any table, hold this id in a column of ids. */
+export async function pointersTo(db, tables, id) {
+  const rows = tables.flatMap(({ name, columns }) =>
+    columns
+      .filter(({ type }) => type === 'uuid')
+      .map((column) => `select from ${name} where "${column.name}" = '${id}'`),
+  );
+  return (await rowsOf(db, rows.join(' union all '))).length;
+}
+
 const BY_TYPE: [RegExp, string][] = [
   [/\[\]$|^json/, "'{}'"],
   [/^uuid/, 'gen_random_uuid()'],

@@ -15,6 +15,7 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { codeAt } from '../../../test/authenticator';
 import { at, PASSWORD, startTestServer } from '../../../test/harness';
 import { connectAs } from '../../../test/sockets';
+import { restoreAccount } from '../../cli/demo/accounts';
 import { createApi } from '../../platform/http/app';
 import { callerOf, localClient } from '../../platform/http/local-call';
 import { readSettings, refusePlainHttp } from '../../platform/settings';
@@ -376,6 +377,24 @@ describe('the manager', () => {
     ]);
     expect(both.filter((one) => one === 'ok')).toHaveLength(1);
   });
+});
+
+test('a demo account opens with its printed password again, whatever a visitor did to it', async () => {
+  const clinic = await server.newClinic();
+  const { manager, nurse } = clinic;
+  await enrol(nurse);
+  await server.call(nurse, security.changePassword, {
+    body: { currentPassword: PASSWORD, password: NEW_PASSWORD },
+  });
+  await server.call(manager, updateStaff, {
+    params: { id: nurse.userId },
+    body: { role: 'doctor', active: false },
+  });
+  await setPolicy(clinic, { staffMfa: true });
+  for (let tries = 0; tries < 10; tries++) await signIn(nurse.email);
+  await restoreAccount(server.services, { ...nurse, password: PASSWORD });
+  const again = await session(nurse.email);
+  expect([again.role, await looks(again)]).toEqual(['nurse', 'ok']);
 });
 
 describe('the audit trail', () => {

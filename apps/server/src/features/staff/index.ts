@@ -62,6 +62,7 @@ async function update(
   // A token names the role that it was signed for.
   await endSessionsOf(work, before.id);
   await dropResetCodes(work, before.id);
+  await work.announce({ staffOf: caller.clinicId }, { type: 'on-call.changed' });
   const action = active ? `made an active ${role}` : 'deactivated';
   await audit(work, { action, subjectId: before.id }, caller);
   return { ...before, ...changes };
