@@ -1,6 +1,6 @@
 import type { ReplyOf } from '@ivf/contract/route';
 import { getSignInPolicy, setSignInPolicy } from '@ivf/contract/security';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { PasswordField } from '../../account/security/PasswordField';
 import { useAction, useRoute } from '../../data/queries';
 import { useBack } from '../../navigation/routes';
@@ -12,13 +12,22 @@ import { Hint } from '../../ui/Text';
 
 const IDLE = { 5: '5 min', 15: '15 min', 30: '30 min', 60: '1 hour', never: 'Never' };
 
-function PolicyForm({ policy }: { policy: ReplyOf<typeof getSignInPolicy> }): ReactNode {
+type Policy = ReplyOf<typeof getSignInPolicy>;
+
+function PolicyForm({
+  policy,
+  onSaved,
+}: {
+  policy: Policy;
+  onSaved: (saved: Policy) => void;
+}): ReactNode {
   const save = useAction(setSignInPolicy);
   const initial = { ...policy, idleLockMin: String(policy.idleLockMin ?? 'never'), password: '' };
   const form = useForm(initial, async (values) => {
     const idleLockMin = values.idleLockMin === 'never' ? null : Number(values.idleLockMin);
-    await save.mutateAsync({ body: setSignInPolicy.body.parse({ ...values, idleLockMin }) });
-    form.field('password').onChange('');
+    onSaved(
+      await save.mutateAsync({ body: setSignInPolicy.body.parse({ ...values, idleLockMin }) }),
+    );
   });
   return (
     <>
@@ -31,7 +40,6 @@ function PolicyForm({ policy }: { policy: ReplyOf<typeof getSignInPolicy> }): Re
         {...form.field('idleLockMin')}
       />
       <PasswordField label="Your password" {...form.field('password')} />
-      {save.isSuccess && <Banner tone="green" text="Saved" />}
       {form.footer('Save')}
     </>
   );
@@ -39,10 +47,19 @@ function PolicyForm({ policy }: { policy: ReplyOf<typeof getSignInPolicy> }): Re
 
 export function SignInPolicyScreen(): ReactNode {
   const policy = useRoute(getSignInPolicy, {});
+  // Each save starts a new form, so that her password does not stay in it.
+  const [saves, setSaves] = useState<Policy[]>([]);
   return (
     <Screen title="Sign-in rules" onBack={useBack()}>
       <LoadState query={policy} />
-      {policy.data && <PolicyForm policy={policy.data} />}
+      {saves.length > 0 && <Banner tone="green" text="Saved" />}
+      {policy.data && (
+        <PolicyForm
+          key={saves.length}
+          policy={saves.at(-1) ?? policy.data}
+          onSaved={(saved) => setSaves([...saves, saved])}
+        />
+      )}
     </Screen>
   );
 }

@@ -63,7 +63,10 @@ export async function openSockets(services: Services): Promise<(socket: WebSocke
     socket.on('message', (data: Buffer) => {
       if (performance.now() - minute.from > MINUTE_MS)
         minute = { from: performance.now(), frames: 0 };
-      if (++minute.frames > FRAMES_A_MINUTE) return socket.close(SOCKET_CLOSE.badFrame);
+      if (++minute.frames > FRAMES_A_MINUTE) {
+        socket.close(SOCKET_CLOSE.badFrame);
+        return;
+      }
       try {
         const frame = clientFrame.parse(JSON.parse(data.toString()));
         if (frame.type === 'ping') send({ type: 'pong' });
