@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { login } from '@ivf/contract/auth';
+import { getMe, login } from '@ivf/contract/auth';
 import { listThreads, sendMessage } from '@ivf/contract/chat';
 import { createCycle } from '@ivf/contract/cycles';
 import { listPatients } from '@ivf/contract/patients';
 import { getStatus } from '@ivf/contract/status';
+import { listTriggers } from '@ivf/contract/triggers';
+import { addDays } from '@ivf/domain/time/dates';
+import { dateAt } from '@ivf/domain/time/zones';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { at, startTestServer } from '../../../test/harness';
@@ -30,6 +33,13 @@ afterAll(() => server.close());
 test("a real patient's missed dose is noticed while the demo is being built", async () => {
   const status = await server.call(real.nurse, getStatus, { params: { id: real.patient.userId } });
   expect(status.reasons).toContain('1 missed dose');
+});
+
+test('the demo has a dual trigger tonight, and one that was missed last night', async () => {
+  const today = dateAt(now, (await server.call(nurse, getMe, {})).clinic.timezone);
+  const night = async (date) => (await server.call(nurse, listTriggers, { query: { date } })).items;
+  expect(await night(today)).toMatchObject([{ doses: { length: 2 } }]);
+  expect(await night(addDays(today, -1))).toMatchObject([{ doses: [{ logState: 'due' }] }]);
 });
 
 test('a start keeps the stories for an hour, and then rebuilds those that nobody has touched', async () => {
