@@ -1,3 +1,4 @@
+import { isStaff } from '@ivf/domain/people';
 import { LANGUAGES } from '@ivf/domain/wording';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { getLocales } from 'expo-localization';
@@ -24,26 +25,6 @@ const ENTRANCE_PATHS: Paths = {
   Setup: 'setup',
   ResetPassword: 'reset',
 };
-const PATIENT_PATHS: Paths = {
-  Tabs: {
-    screens: {
-      Today: 'today',
-      Timeline: 'timeline',
-      Chat: 'chat',
-      Resources: 'resources',
-      Profile: 'profile',
-    },
-  },
-  Reminders: 'reminders',
-  Notifications: 'notifications',
-  Security: 'security',
-  YourData: 'your-data',
-  Dose: 'doses/:id',
-  Event: 'events/:id',
-  Questionnaires: 'questionnaires',
-  Questionnaire: 'questionnaires/:id',
-  Article: 'articles/:id',
-};
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -65,19 +46,11 @@ export function SignedOut(): ReactNode {
 export function SignedIn(): ReactNode {
   const { role, language, clinic } = useUser();
   return (
-    <LanguageContext value={role === 'patient' ? language : 'en'}>
+    <LanguageContext value={isStaff(role) ? 'en' : language}>
       <ClinicZoneContext value={clinic.timezone}>
         <UnlockGate>
           <NewVersion />
-          <Suspense>
-            {role === 'patient' ? (
-              <Addressed paths={PATIENT_PATHS}>
-                <PatientMode />
-              </Addressed>
-            ) : (
-              <ClinicMode />
-            )}
-          </Suspense>
+          <Suspense>{isStaff(role) ? <ClinicMode /> : <PatientMode />}</Suspense>
         </UnlockGate>
       </ClinicZoneContext>
     </LanguageContext>

@@ -22,6 +22,7 @@ import { TimelineScreen } from '../patient/TimelineScreen';
 import { TodayScreen } from '../patient/TodayScreen';
 import { patientWording } from '../patient/wording';
 import { useWording } from '../ui/language';
+import { Addressed, type Paths } from './Addressed';
 import type { RootParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -48,21 +49,44 @@ function PatientTabs(): ReactNode {
   );
 }
 
+const PATHS: Paths = {
+  Tabs: {
+    screens: {
+      Today: 'today',
+      Timeline: 'timeline',
+      Chat: 'chat',
+      Resources: 'resources',
+      Profile: 'profile',
+    },
+  },
+  Reminders: 'reminders',
+  Notifications: 'notifications',
+  Security: 'security',
+  YourData: 'your-data',
+  Dose: 'doses/:id',
+  Event: 'events/:id',
+  Questionnaires: 'questionnaires',
+  Questionnaire: 'questionnaires/:id',
+  Article: 'articles/:id',
+};
+
 const Stack = createNativeStackNavigator<RootParams>();
 
 export function PatientMode(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={PatientTabs} />
-      <Stack.Screen name="Dose" component={DoseScreen} />
-      <Stack.Screen name="Event" component={EventScreen} />
-      <Stack.Screen name="Questionnaires" component={QuestionnairesScreen} />
-      <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
-      <Stack.Screen name="Article" component={ArticleScreen} />
-      <Stack.Screen name="Reminders" component={RemindersScreen} />
-      <Stack.Screen name="Notifications" component={NotificationsScreen} />
-      <Stack.Screen name="Security" component={SecurityScreen} />
-      <Stack.Screen name="YourData" component={YourDataScreen} />
-    </Stack.Navigator>
+    <Addressed paths={PATHS}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={PatientTabs} />
+        <Stack.Screen name="Dose" component={DoseScreen} />
+        <Stack.Screen name="Event" component={EventScreen} />
+        <Stack.Screen name="Questionnaires" component={QuestionnairesScreen} />
+        <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="Security" component={SecurityScreen} />
+        <Stack.Screen name="YourData" component={YourDataScreen} />
+      </Stack.Navigator>
+    </Addressed>
   );
 }

@@ -3,6 +3,7 @@ import {
   type NavigatorScreenParams,
   useNavigation,
 } from '@react-navigation/native';
+import type { ClinicParams } from './clinic-routes';
 
 export type TabParams = Record<
   | 'Today'
@@ -18,41 +19,21 @@ export type TabParams = Record<
   undefined
 >;
 
-export type RootParams = {
+export type RootParams = ClinicParams & {
   SignIn: undefined;
   AcceptInvite: { code?: string; server?: string } | undefined;
   Setup: { token?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Dose: { id: string };
   Event: { id: string };
-  Patient: { id: string };
-  Thread: { id: string };
   Reminders: undefined;
   Notifications: undefined;
-  Invite: undefined;
-  ClinicSettings: undefined;
   Questionnaires: undefined;
   Questionnaire: { id: string };
-  NewQuestionnaire: undefined;
-  Library: undefined;
   Article: { id: string };
-  NewArticle: undefined;
   ResetPassword: { code?: string } | undefined;
   Security: undefined;
   YourData: undefined;
-  Staff: undefined;
-  SignInPolicy: undefined;
-  DataRequests: undefined;
-  Audit: { patientId?: string; actorId?: string } | undefined;
-  OnCall: undefined;
-  ImportPatients: undefined;
-  ImportResults: undefined;
-  Report: undefined;
-  ApiKeys: undefined;
-  Update: { id: string };
-  Triggers: undefined;
-  Protocols: undefined;
-  Protocol: { id: string };
 };
 
 export function useGo(): NavigationProp<RootParams> {
