@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { isStaff } from '@ivf/domain/people';
+import { expect, type Locator, type Page, test as base } from '@playwright/test';
 import { PASSWORD, startTestServer } from '../apps/server/test/harness';
 
 export { expect, PASSWORD };
@@ -30,7 +31,17 @@ export async function fill(page: Page, fields: Record<string, string>) {
   }
 }
 
+let pictures = 0;
+
+/** With SCREENS set to a directory, it also keeps a picture of each screen that it checks. */
 export async function expectAccessible(page) {
+  if (process.env.SCREENS) {
+    const name = `${test.info().title.slice(0, 40)}-${String(++pictures).padStart(3, '0')}`.replace(
+      /\W+/g,
+      '-',
+    );
+    await page.screenshot({ path: resolve(process.env.SCREENS, `${name}.png`) });
+  }
   // react-native-web takes the role off a sheet that another covers, but leaves its aria-modal.
   const { violations } = await new AxeBuilder({ page })
     .exclude('[aria-modal]:not([role])')
@@ -38,16 +49,18 @@ export async function expectAccessible(page) {
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 
+export const serverFixture = () => [
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies
+  async ({}, provide) => {
+    const server = await startTestServer({ webRoot: resolve('dist/web') });
+    await provide(server);
+    await server.close();
+  },
+  { scope: 'worker', timeout: 120_000 },
+];
+
 export const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies
-    async ({}, provide) => {
-      const server = await startTestServer({ webRoot: resolve('dist/web') });
-      await provide(server);
-      await server.close();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  server: serverFixture(),
 
   /** One browser whose tabs share the server's clock. An uncaught error in any tab fails the test. */
   desk: async ({ server, context }, provide) => {
@@ -62,11 +75,14 @@ export const test = base.extend({
       return page;
     }
 
-    async function signIn({ email, role }, viewport = role === 'patient' ? PHONE : DESKTOP) {
+    async function signIn(
+      { email, role, password = PASSWORD },
+      viewport = isStaff(role) ? DESKTOP : PHONE,
+    ) {
       const page = await open('/sign-in', viewport);
-      await fill(page, { Email: email, Password: PASSWORD });
+      await fill(page, { Email: email, Password: password });
       await press(page, 'Sign in');
-      await page.waitForURL(role === 'patient' ? /today/ : /dashboard/);
+      await page.waitForURL(isStaff(role) ? /dashboard/ : /today/);
       return page;
     }
 

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { listAlerts } from '@ivf/contract/alerts';
 import { register } from '@ivf/contract/auth';
 import { createCycle } from '@ivf/contract/cycles';
 import { logDose } from '@ivf/contract/doses';
 import { createMedication } from '@ivf/contract/medications';
+import { invitePartner } from '@ivf/contract/partners';
 import { createInvite } from '@ivf/contract/patients';
 import { getPlan } from '@ivf/contract/plan';
 import { confirmUpdate } from '@ivf/contract/updates';
@@ -123,6 +125,16 @@ export async function startTestServer({
       join,
       usual,
       confirm,
+      async addPartner(sharing = {}) {
+        const body = {
+          displayName: 'Sam',
+          doseReminders: 'all',
+          visitReminders: true,
+          seesResults: false,
+          ...sharing,
+        };
+        return accept((await call(patient, invitePartner, { body })).code, 'Samuel');
+      },
       /** Orders a medication, which she confirms. */
       async order(fields = {}) {
         const medication = await call(nurse, createMedication, {
@@ -133,8 +145,9 @@ export async function startTestServer({
         return medication;
       },
       doses: async () => (await call(patient, getPlan, {})).doses,
-      log: (dose, fields = {}) =>
-        send(patient, logDose, {
+      alerts: async () => (await call(nurse, listAlerts, { query: {} })).items,
+      log: (dose, fields = {}, by = patient) =>
+        send(by, logDose, {
           params: { id: dose.id },
           body: { clientId: randomUUID(), state: 'taken', ...fields },
         }),

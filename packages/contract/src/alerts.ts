@@ -7,6 +7,11 @@ import { problem } from './problems';
 import { route } from './route';
 import { id, idParams, instant, text } from './values';
 
+export const releaseNeeded = problem(
+  'release_needed',
+  409,
+  'This closes when you release her result.',
+);
 export const alertClosed = problem('alert_closed', 409, 'This alert has already been closed.');
 export const alertChanged = problem(
   'alert_changed',
@@ -87,5 +92,5 @@ export const resolveAlert = route({
   params: idParams,
   body: resolution,
   reply: alert,
-  problems: [alertClosed, alertChanged],
+  problems: [alertClosed, alertChanged, releaseNeeded],
 });

@@ -1,4 +1,4 @@
-import type { Article } from '@ivf/domain/library/records';
+import { type Article, ARTICLE_TOPICS } from '@ivf/domain/library/records';
 import { ROLES } from '@ivf/domain/people';
 import { z } from 'zod';
 import { pageOf, pageQuery } from './lists';
@@ -25,6 +25,8 @@ const article = z.object({
   category: z.string(),
   title: z.string(),
   bodyMarkdown: z.string(),
+  topic: z.enum(ARTICLE_TOPICS),
+  guideFor: z.array(z.string()),
   published: z.boolean(),
   sample: z.boolean(),
   version: z.int(),
@@ -37,6 +39,8 @@ const draft = z.object({
   category: text(60),
   title: text(200),
   bodyMarkdown: text(20_000),
+  topic: z.enum(ARTICLE_TOPICS).optional(),
+  guideFor: z.array(text(200)).max(50).optional().describe('The drugs whose doses open it'),
   published: z.boolean(),
 });
 const baseVersion = z.int32().min(1);

@@ -1,3 +1,4 @@
+import { UNIT_SYSTEMS } from '@ivf/domain/monitoring/units';
 import { ROLES } from '@ivf/domain/people';
 import { LANGUAGES } from '@ivf/domain/wording';
 import { z } from 'zod';
@@ -31,6 +32,14 @@ export const setupClosed = problem(
 
 export const email = text(254).toLowerCase().regex(z.regexes.unicodeEmail, 'Give an email address');
 
+/** A partner signs in with a name such as `sam-482193`. */
+const emailOrName = text(254)
+  .toLowerCase()
+  .refine(
+    (given) => /^[a-z]+-\d+$/.test(given) || z.regexes.unicodeEmail.test(given),
+    'Give an email address',
+  );
+
 export const MIN_PASSWORD_LENGTH = 15;
 export const newPassword = z
   .string()
@@ -55,6 +64,8 @@ export const user = preferences.extend({
   id,
   role: z.enum(ROLES),
   clinicId: id,
+  /** For a partner, the patient whom they help. */
+  partnerOf: id.nullable(),
   displayName: z.string(),
   email: z.string(),
 });
@@ -70,6 +81,7 @@ export const clinic = z.object({
   timezone: z.string(),
   urgentPhone: z.string().nullable(),
   hours: openingHours.nullable(),
+  labUnits: z.enum(UNIT_SYSTEMS),
 });
 
 export const signedIn = z.object({
@@ -92,7 +104,7 @@ export const login = route({
   summary: 'Sign in',
   who: 'anyone',
   body: z.object({
-    email,
+    email: emailOrName,
     password: givenPassword,
     /** From an authenticator app, or a recovery code. */
     code: freeText(40).optional(),
@@ -166,7 +178,10 @@ export const getMe = route({
   summary: 'Who is signed in, and at which clinic',
   who: ROLES,
   evenIfLocked: true,
-  reply: user.extend({ clinic }),
+  reply: user.extend({
+    clinic,
+    patientName: z.string().nullable().describe('For a partner, her name'),
+  }),
   refreshOn: ['clinic.changed'],
   offline: true,
 });

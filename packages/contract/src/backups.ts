@@ -1,3 +1,4 @@
+import { AT_HOME } from '@ivf/domain/people';
 import { z } from 'zod';
 import { route } from './route';
 import { id } from './values';
@@ -6,7 +7,7 @@ export const reportHeldPlan = route({
   method: 'POST',
   path: '/plan/held',
   summary: 'Say which plan this phone held before the server was restored from a backup',
-  who: ['patient'],
+  who: AT_HOME,
   body: z.object({ epoch: id, clinicRevision: z.int32().min(0) }),
   repeatable: true,
 });

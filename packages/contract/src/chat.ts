@@ -1,4 +1,4 @@
-import { ROLES } from '@ivf/domain/people';
+import { PATIENT_AND_STAFF } from '@ivf/domain/people';
 import { z } from 'zod';
 import { fileTooLarge } from './files';
 import { pageOf, pageQuery } from './lists';
@@ -14,7 +14,7 @@ export const unreadablePhoto = problem(
 );
 
 export const MAX_MESSAGE_LENGTH = 4000;
-const MEMBERS = ROLES;
+const MEMBERS = PATIENT_AND_STAFF;
 const CHANGES = ['message.new', 'message.delivered', 'message.read'] as const;
 
 const seq = z.int32().min(0);

@@ -2,6 +2,7 @@ import { CLINICIANS } from '@ivf/domain/people';
 import { CYCLE_STATUSES, EVENT_KINDS, EVENT_STATUSES } from '@ivf/domain/plans/records';
 import { z } from 'zod';
 import { anchors } from './anchors';
+import { resultHeld, whileHeld } from './held-results';
 import { problem } from './problems';
 import { route } from './route';
 import { id, idParams, instant, optionalText, plainDate, text } from './values';
@@ -67,9 +68,10 @@ export const closeCycle = route({
     status: closedAs,
     /** Medications that go on unchanged in another open cycle of hers. */
     carryOn: z.object({ cycleId: id, medicationIds: z.array(id).max(100) }).optional(),
+    ...whileHeld,
   }),
   reply: cycleReply,
-  problems: [cycleClosed],
+  problems: [cycleClosed, resultHeld],
 });
 
 const eventFields = z.object({
@@ -99,10 +101,10 @@ export const updateEvent = route({
   summary: 'Move or change an event, cancel it or mark it done',
   who: CLINICIANS,
   params: idParams,
-  body: eventFields.extend({ status: z.enum(EVENT_STATUSES) }).partial(),
+  body: eventFields.extend({ status: z.enum(EVENT_STATUSES), ...whileHeld }).partial(),
   reply: clinicEvent,
   repeatable: true,
-  problems: [cycleClosed],
+  problems: [cycleClosed, resultHeld],
 });
 
 export const createNote = route({

@@ -1,7 +1,7 @@
 import { SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
 import { DOSE_STATES, LOG_FLAGS, LOG_STATES } from '@ivf/domain/doses/records';
 import { DRAW_UNITS, METHODS, ROUTES } from '@ivf/domain/orders/records';
-import { CLINICIANS } from '@ivf/domain/people';
+import { AT_HOME, CLINICIANS } from '@ivf/domain/people';
 import { z } from 'zod';
 import { medicationStopped } from './medications';
 import { problem } from './problems';
@@ -9,6 +9,9 @@ import { route } from './route';
 import { clientId, id, idParams, instant, optionalText, plainDate } from './values';
 
 export const cannotSnooze = problem('cannot_snooze', 409, 'A critical dose cannot be snoozed.');
+
+/** Not a 403, which tells the app that its user has to sign in again. */
+export const hersAlone = problem('hers_alone', 409, 'Only the patient can do this.');
 
 const terms = z.object({
   version: z.int(),
@@ -30,6 +33,7 @@ const doseLog = z.object({
   clientId: z.string(),
   doseId: id,
   authorId: id,
+  authorName: z.string().nullable(),
   state: z.enum(LOG_STATES),
   loggedAt: instant,
   receivedAt: instant,
@@ -78,7 +82,7 @@ export const logDose = route({
   method: 'POST',
   path: '/doses/:id/log',
   summary: 'Log a dose as taken, skipped or snoozed; `due` undoes a log',
-  who: ['patient'],
+  who: AT_HOME,
   params: idParams,
   body: entry
     .extend({ state: z.enum(LOG_STATES), snoozeMin: z.literal(SNOOZE_MINUTES).optional() })
@@ -89,7 +93,7 @@ export const logDose = route({
     }),
   reply: dose,
   repeatable: true,
-  problems: [medicationStopped, cannotSnooze],
+  problems: [medicationStopped, cannotSnooze, hersAlone],
 });
 
 export const reportDose = route({

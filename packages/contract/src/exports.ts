@@ -1,5 +1,5 @@
 import { PAPERS } from '@ivf/domain/exports/paper-calendar';
-import { ROLES } from '@ivf/domain/people';
+import { PATIENT_AND_STAFF } from '@ivf/domain/people';
 import { z } from 'zod';
 import { route } from './route';
 import { idParams } from './values';
@@ -8,7 +8,7 @@ export const getPaperCalendar = route({
   method: 'GET',
   path: '/cycles/:id/calendar.pdf',
   summary: "A cycle's calendar to print, in the patient's language",
-  who: ROLES,
+  who: PATIENT_AND_STAFF,
   params: idParams,
   query: z.object({
     paper: z.enum(PAPERS).optional().describe("By default, the paper of the clinic's time zone"),
@@ -25,7 +25,7 @@ export const getCalendarFile = route({
   method: 'GET',
   path: '/cycles/:id/calendar.ics',
   summary: "A cycle's visits and trigger for a calendar app; importing it again updates them",
-  who: ROLES,
+  who: PATIENT_AND_STAFF,
   params: idParams,
   query: z.object({ titles: z.enum(['discreet', 'full']).default('discreet') }),
   download: ['text/calendar'],
@@ -35,7 +35,7 @@ export const getDoseLogFile = route({
   method: 'GET',
   path: '/patients/:id/doses.csv',
   summary: "A patient's dose log, for a spreadsheet",
-  who: ROLES,
+  who: PATIENT_AND_STAFF,
   params: idParams,
   download: ['text/csv'],
 });
@@ -44,7 +44,7 @@ export const getFhirRecord = route({
   method: 'GET',
   path: '/patients/:id/fhir',
   summary: "A patient's record as a FHIR R4 Bundle",
-  who: ROLES,
+  who: PATIENT_AND_STAFF,
   params: idParams,
   download: ['application/fhir+json'],
 });

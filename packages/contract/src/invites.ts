@@ -1,4 +1,4 @@
-import { ROLES } from '@ivf/domain/people';
+import { PATIENT_AND_STAFF } from '@ivf/domain/people';
 import { z } from 'zod';
 import { email, emailTaken } from './auth';
 import { pageOf, pageQuery } from './lists';
@@ -14,7 +14,7 @@ const openInvite = z.object({
   id,
   email: z.string(),
   displayName: z.string(),
-  role: z.enum(ROLES),
+  role: z.enum(PATIENT_AND_STAFF),
   state: z.enum(['waiting', 'expired', 'revoked']),
   expiresAt: instant,
 });

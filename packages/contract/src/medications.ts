@@ -3,6 +3,7 @@ import { DRAW_UNITS, METHODS, ROUTES } from '@ivf/domain/orders/records';
 import { CLINICIANS } from '@ivf/domain/people';
 import { z } from 'zod';
 import { cycleClosed } from './cycles';
+import { resultHeld, whileHeld } from './held-results';
 import { problem } from './problems';
 import { route } from './route';
 import { id, idParams, instant, optionalText, plainDate, text, wallTime } from './values';
@@ -147,7 +148,8 @@ export const stopMedication = route({
   summary: 'Stop a medication and tell the patient',
   who: CLINICIANS,
   params: idParams,
-  body: z.object({ reason: text(500) }),
+  body: z.object({ reason: text(500), ...whileHeld }),
   reply: medicationReply,
   repeatable: true,
+  problems: [resultHeld],
 });

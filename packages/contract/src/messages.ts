@@ -1,6 +1,7 @@
 import type { Language } from '@ivf/domain/wording';
 import { SPANISH } from './spanish';
 
+const NUMBER = /\d+(?:[.,]\d+)*/g;
 const TRANSLATIONS = { en: new Map<string, string>(), es: new Map(Object.entries(SPANISH)) };
 
 /**
@@ -9,8 +10,9 @@ const TRANSLATIONS = { en: new Map<string, string>(), es: new Map(Object.entries
  */
 export function inLanguage(message: string, language: Language): string {
   const known = TRANSLATIONS[language];
-  const number = /\d+/.exec(message)?.[0] ?? '#';
-  return (
-    known.get(message) ?? known.get(message.replace(number, '#'))?.replace('#', number) ?? message
-  );
+  const numbers = message.match(NUMBER) ?? [];
+  const filled = known
+    .get(message.replace(NUMBER, '#'))
+    ?.replace(/#/g, () => numbers.shift() ?? '');
+  return known.get(message) ?? filled ?? message;
 }

@@ -51,12 +51,13 @@ export const dayValues = z.object({
 });
 export type DayValues = z.output<typeof dayValues>;
 
-const measurement = z.object({
+export const measurement = z.object({
   id,
   cycleId: id,
   date: plainDate,
   finding,
   recordedAt: instant,
+  held: z.boolean(),
 }) satisfies z.ZodType<Measurement>;
 
 const monitoring = z.object({ labUnits: z.enum(UNIT_SYSTEMS), measurements: z.array(measurement) });
@@ -75,7 +76,7 @@ export const getMonitoring = route({
 export const recordMonitoring = route({
   method: 'POST',
   path: '/cycles/:id/monitoring',
-  summary: "Record or correct one day's values, without telling the patient",
+  summary: "Record or correct one day's values. She gets no notice, and a pregnancy test is held",
   who: CLINICIANS,
   params: idParams,
   body: dayValues,

@@ -1,4 +1,4 @@
-import { ROLES, STAFF } from '@ivf/domain/people';
+import { PATIENT_AND_STAFF, STAFF } from '@ivf/domain/people';
 import { z } from 'zod';
 import { email, emailTaken } from './auth';
 import { pageOf, pageQuery } from './lists';
@@ -27,7 +27,7 @@ export const createInvite = route({
   path: '/invites',
   summary: 'Invite a patient or a member of staff; inviting again replaces the code',
   who: ['manager'],
-  body: identity.extend({ email, role: z.enum(ROLES), displayName: optionalText(100) }),
+  body: identity.extend({ email, role: z.enum(PATIENT_AND_STAFF), displayName: optionalText(100) }),
   reply: z.object({
     id,
     code: z.string(),

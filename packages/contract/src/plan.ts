@@ -1,11 +1,16 @@
-import { ROLES, STAFF } from '@ivf/domain/people';
+import { AT_HOME, PATIENT_AND_STAFF, STAFF } from '@ivf/domain/people';
 import type { Plan } from '@ivf/domain/plans/records';
 import { z } from 'zod';
 import { suggestion } from './articles';
 import { assignment } from './assignments';
+import { quickReport, siteChoice, stock } from './at-home';
 import { clinicEvent, cycle, nurseNote } from './cycles';
 import { dose, planDose } from './doses';
+import { heldResult, resultChoice } from './held-results';
 import { medication } from './medications';
+import { measurement } from './monitoring';
+import { partner } from './partners';
+import { cycleOutcome, embryoReport } from './results';
 import { route } from './route';
 import { trigger } from './triggers';
 import { update } from './updates';
@@ -26,13 +31,22 @@ const plan = z.object({
   assignments: z.array(assignment),
   suggestions: z.array(suggestion),
   updates: z.array(update),
+  measurements: z.array(measurement),
+  embryoReports: z.array(embryoReport),
+  outcomes: z.array(cycleOutcome),
+  heldResults: z.array(heldResult),
+  resultChoice: resultChoice.nullable(),
+  partners: z.array(partner),
+  sites: z.array(siteChoice),
+  stocks: z.array(stock),
+  quickReports: z.array(quickReport),
 }) satisfies z.ZodType<Plan>;
 
 export const getPlan = route({
   method: 'GET',
   path: '/plan',
   summary: "The caller's whole plan, from which the app derives Today and the Timeline",
-  who: ['patient'],
+  who: AT_HOME,
   reply: plan,
   tagOf: ({ patientId, epoch, revision }: Pick<Plan, 'patientId' | 'epoch' | 'revision'>) =>
     `"${patientId}.${epoch}.${revision}"`,
@@ -57,7 +71,7 @@ export const getToday = route({
   who: ['patient'],
   reply: z.object({
     date: plainDate,
-    doses: z.array(dose),
+    doses: z.array(dose.omit({ logs: true, history: true })),
     events: z.array(clinicEvent),
     /** Unread chat messages. */
     unreadCount: z.int(),
@@ -68,7 +82,7 @@ export const getTimeline = route({
   method: 'GET',
   path: '/cycles/:id/timeline',
   summary: 'A cycle day by day',
-  who: ROLES,
+  who: PATIENT_AND_STAFF,
   params: idParams,
   reply: z.object({
     days: z.array(

@@ -38,6 +38,17 @@ export const SPANISH: Record<string, string> = {
   'Give a reason for skipping': 'Indica por qué la omites',
   'A critical dose cannot be snoozed.': 'Una dosis crítica no se puede posponer.',
   'The clinic has stopped this medication.': 'La clínica ha suspendido este medicamento.',
+  'Only the patient can do this.': 'Solo la paciente puede hacer esto.',
+  'You can have three helpers. Remove one first.':
+    'Puedes tener tres acompañantes. Quita uno primero.',
+  'Give today or an earlier day': 'Indica hoy o un día anterior',
+  'Give an amount of zero or more': 'Indica una cantidad de cero o más',
+  'Give at most 10,000,000': 'Indica como máximo 10.000.000',
+  'Choose a drug of your plan, in its unit': 'Elige un medicamento de tu plan, en su unidad',
+  'Give a number alone, such as 150 or 37.5': 'Escribe solo un número, como 150 o 37,5',
+  'Give an amount above zero': 'Indica una cantidad mayor que cero',
+  '# could mean # or #. Type the one that you mean.':
+    '# puede ser # o #. Escribe el que quieres decir.',
   'Answer at least one question': 'Responde al menos una pregunta',
   'Write a message or attach a file': 'Escribe un mensaje o adjunta un archivo',
   'File too large': 'Archivo demasiado grande',

@@ -8,6 +8,7 @@ import {
 } from '@ivf/domain/updates/records';
 import { z } from 'zod';
 import { createEvent, cycleClosed } from './cycles';
+import { resultHeld, whileHeld } from './held-results';
 import { pageOf, pageQuery } from './lists';
 import {
   createMedication,
@@ -72,15 +73,16 @@ export const publishUpdate = route({
   body: z.object({
     clientId: clientId.optional().describe('The same one twice publishes once'),
     values: dayValues.optional(),
-    stops: some(stopMedication.body.extend(ofMedication)),
+    stops: some(stopMedication.body.pick({ reason: true }).extend(ofMedication)),
     edits: some(updateMedication.body.extend(ofMedication)),
     orders: some(createMedication.body),
     visit: createEvent.body.optional(),
     message: optionalText(2000),
+    ...whileHeld,
   }),
   reply: z.object({ id }),
   creates: true,
-  problems: [cycleClosed, staleVersion, medicationStopped, pastDosesNeeded],
+  problems: [cycleClosed, staleVersion, medicationStopped, pastDosesNeeded, resultHeld],
 });
 
 export const listUpdates = route({

@@ -1,9 +1,13 @@
-import type { Zone, WallTime } from './time/zones';
+import type { UnitSystem } from './monitoring/units';
+import type { WallTime, Zone } from './time/zones';
 import type { Language } from './wording';
 
 export const CLINICIANS = ['nurse', 'doctor'] as const;
 export const STAFF = [...CLINICIANS, 'manager'] as const;
-export const ROLES = ['patient', ...STAFF] as const;
+/** A partner is anyone whom a patient has asked to help. */
+export const AT_HOME = ['patient', 'partner'] as const;
+export const PATIENT_AND_STAFF = ['patient', ...STAFF] as const;
+export const ROLES = [...AT_HOME, ...STAFF] as const;
 export type Role = (typeof ROLES)[number];
 
 export function isStaff(role: Role): boolean {
@@ -35,4 +39,5 @@ export interface Clinic {
   urgentPhone: string | null;
   /** Null until the manager gives them. */
   hours: OpeningHours | null;
+  labUnits: UnitSystem;
 }

@@ -1,4 +1,5 @@
 import { updateMe } from '@ivf/contract/auth';
+import { isStaff } from '@ivf/domain/people';
 import { currentCycle } from '@ivf/domain/plans/cycles';
 import { dateAt } from '@ivf/domain/time/zones';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { useAction } from '../data/queries';
 import { useConnection, useUser } from '../data/session';
 import { useNow } from '../data/useNow';
 import { isUnsent } from '../data/writes';
+import { partnerWording } from '../patient/partners/wording';
 import { Button } from '../ui/Button';
 import { Fact } from '../ui/Fact';
 import { ChoiceField } from '../ui/forms/fields';
@@ -29,7 +31,7 @@ function CycleName(): ReactNode {
 }
 
 export function ProfileScreen(): ReactNode {
-  const say = useMessages();
+  const [say, { signInName, helping }] = [useMessages(), useWording(partnerWording)];
   const [words, user, connection] = [useWording(accountWording), useUser(), useConnection()];
   const unsent = useQueued().some(isUnsent);
   const update = useAction(updateMe);
@@ -48,12 +50,13 @@ export function ProfileScreen(): ReactNode {
     <Screen title={words.profile}>
       <Section>
         <Fact label={words.name} value={user.displayName} />
-        <Fact label={words.email} value={user.email} />
+        <Fact label={user.partnerOf ? signInName : words.email} value={user.email} />
+        <Fact label={helping} value={user.patientName} />
         <Fact label={words.clinic} value={user.clinic.name} />
-        {user.role === 'patient' && <CycleName />}
+        {!isStaff(user.role) && <CycleName />}
         <Fact label={words.urgentPhone} value={user.clinic.urgentPhone} />
       </Section>
-      {user.role === 'patient' && (
+      {!isStaff(user.role) && (
         <ChoiceField
           label={words.language}
           options={{ en: 'English', es: 'Español' }}

@@ -1,7 +1,8 @@
 import { logDose } from '@ivf/contract/doses';
 import { getPlan } from '@ivf/contract/plan';
 import type { LogEntry } from '@ivf/domain/doses/logging';
-import type { Dose } from '@ivf/domain/doses/records';
+import type { PlanDose } from '@ivf/domain/doses/records';
+import { logThatStands } from '@ivf/domain/doses/standing';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -17,11 +18,11 @@ export function useQueued(): OutboxItem[] {
 
 /** Her plan, with what is in her outbox laid over it. */
 export function usePlan(): { plan: Plan | undefined; query: UseQueryResult<Plan> } {
-  const [query, queued, { device }] = [useRoute(getPlan, {}), useQueued(), useConnection()];
+  const [query, queued, { device, me }] = [useRoute(getPlan, {}), useQueued(), useConnection()];
   const { data } = query;
   const plan = useMemo(
-    () => data && withQueued(data, queued, device.now()),
-    [data, queued, device],
+    () => data && withQueued(data, queued, device.now(), me.id),
+    [data, queued, device, me],
   );
   return { plan, query };
 }
@@ -29,15 +30,18 @@ export function usePlan(): { plan: Plan | undefined; query: UseQueryResult<Plan>
 export type Logging = Pick<LogEntry, 'state' | 'loggedAt' | 'skipReason' | 'snoozeMin'>;
 
 /** Resolves once the log is stored on the device. It replaces the log that she was looking at. */
-export function useLogDose(): (dose: Dose, logging: Logging) => Promise<void> {
-  const { write, device } = useConnection();
+export function useLogDose(): (dose: PlanDose, logging: Logging) => Promise<void> {
+  const { write, device, me } = useConnection();
   return async (dose, logging) => {
+    const standing = logThatStands(dose);
+    // A partner's log stands beside hers, and outranks a skip or a snooze by itself.
+    const replaced = me.role === 'partner' && standing?.authorId !== me.id ? undefined : standing;
     const body = logDose.body.parse({
       ...logging,
       clientId: device.randomId(),
       loggedAt: logging.loggedAt ?? device.now(),
       shownVersion: dose.version,
-      supersedes: dose.logClientId ?? undefined,
+      supersedes: replaced?.clientId,
     });
     await write('log', { params: { id: dose.id }, body });
   };

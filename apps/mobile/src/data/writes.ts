@@ -1,27 +1,24 @@
 import { submitResponse } from '@ivf/contract/assignments';
+import { chooseSite, countStock, sendQuickReport } from '@ivf/contract/at-home';
 import { reportHeldPlan } from '@ivf/contract/backups';
 import { sendMessage, sendReceipts, uploadAttachment } from '@ivf/contract/chat';
-import type { FileData } from '@ivf/contract/files';
 import { logDose } from '@ivf/contract/doses';
+import type { FileData } from '@ivf/contract/files';
+import { chooseCallFirst } from '@ivf/contract/held-results';
 import { dismissNotification } from '@ivf/contract/notifications';
 import type { ParsedOf, Route } from '@ivf/contract/route';
 import { confirmUpdate } from '@ivf/contract/updates';
-import { withLog } from '@ivf/domain/doses/logging';
 import type { Plan } from '@ivf/domain/plans/records';
 import { withSubmission } from '@ivf/domain/questionnaires/responses';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Api } from './client';
-import { afterLog } from '@ivf/domain/updates/confirming';
 import type { OutboxItem, Write } from './outbox';
+import { overCallFirst, type Overlay, overLog, overReport, overSite, overStock } from './overlays';
 
 interface Kind<R extends Route> {
   route: R;
   lane: Write['lane'];
-  /**
-   * Her plan as it will be once the server has the write. It must change nothing in a plan that
-   * already holds it, so that a refresh never undoes or doubles what she did.
-   */
-  over?: (plan: Plan, input: ParsedOf<R>, now: Instant) => Plan;
+  over?: Overlay<R>;
   /** Uploads the write's file, and gives the input that names it. */
   attach?: (api: Api, input: ParsedOf<R>, file: FileData) => Promise<ParsedOf<R>>;
 }
@@ -33,20 +30,13 @@ export const WRITES = {
   log: kind({
     route: logDose,
     lane: 'doses',
-    over(plan, { params, body }, now) {
-      const doses = plan.doses.map((dose) => {
-        if (dose.id !== params.id) return dose;
-        const stoppedAt =
-          plan.medications.find(({ id }) => id === dose.medicationId)?.stoppedAt ?? null;
-        return withLog(dose, body, { authorId: plan.patientId, now, stoppedAt, doses: plan.doses });
-      });
-      const logged = doses.find(({ id }) => id === params.id);
-      const updates = plan.updates.map((update) =>
-        logged ? afterLog(update, logged, now) : update,
-      );
-      return { ...plan, doses, updates };
-    },
+    over: overLog,
   }),
+  // In the lane of the logs, since an answer about a log has to follow it.
+  report: kind({ route: sendQuickReport, lane: 'doses', over: overReport }),
+  site: kind({ route: chooseSite, lane: 'answers', over: overSite }),
+  stock: kind({ route: countStock, lane: 'answers', over: overStock }),
+  callFirst: kind({ route: chooseCallFirst, lane: 'answers', over: overCallFirst }),
   heldPlan: kind({ route: reportHeldPlan, lane: 'doses' }),
   message: kind({
     route: sendMessage,
@@ -68,7 +58,7 @@ export const WRITES = {
   answer: kind({
     route: submitResponse,
     lane: 'answers',
-    over: (plan, { params, body }, now) => withSubmission(plan, params.id, body, now),
+    over: (plan, { params, body }, { now }) => withSubmission(plan, params.id, body, now),
   }),
   dismiss: kind({ route: dismissNotification, lane: 'answers' }),
 };
@@ -88,11 +78,18 @@ export function ofKind<Name extends WriteKind>(
   return items.filter((item): item is Queued<Name> => item.kind === name);
 }
 
-export function withQueued(plan: Plan, items: readonly OutboxItem[], now: Instant): Plan {
+export function withQueued(
+  plan: Plan,
+  items: readonly OutboxItem[],
+  now: Instant,
+  authorId: string,
+): Plan {
+  const authorName = plan.partners.find(({ id }) => id === authorId)?.displayName ?? null;
+  const writing = { now, authorId, authorName };
   return items
     .filter(({ outcome }) => outcome.state !== 'failed')
     .reduce(
-      (sofar, item) => kindOf(item).over?.(sofar, item.input as ParsedOf<Route>, now) ?? sofar,
+      (sofar, item) => kindOf(item).over?.(sofar, item.input as ParsedOf<Route>, writing) ?? sofar,
       plan,
     );
 }

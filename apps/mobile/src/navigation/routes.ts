@@ -34,6 +34,9 @@ export type RootParams = ClinicParams & {
   ResetPassword: { code?: string } | undefined;
   Security: undefined;
   YourData: undefined;
+  Results: undefined;
+  Supplies: undefined;
+  Partners: undefined;
 };
 
 export function useGo(): NavigationProp<RootParams> {

@@ -1,22 +1,30 @@
 import { SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
 import { isLogged, isOnPlan, isOver } from '@ivf/domain/doses/standing';
 import { stateAt } from '@ivf/domain/doses/state';
+import { guideOf } from '@ivf/domain/library/browse';
 import { orderWording } from '@ivf/domain/orders/wording';
+import { loggedByOther } from '@ivf/domain/partners/sharing';
 import { addMinutes } from '@ivf/domain/time/instants';
 import { type ReactNode, useState } from 'react';
+import { useArticles } from '../data/articles';
 import { type Logging, usePlan } from '../data/plan';
+import { useUser } from '../data/session';
 import { useNow } from '../data/useNow';
-import { type RootParams, useBack } from '../navigation/routes';
+import { type RootParams, useBack, useGo } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { Fact } from '../ui/Fact';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
 import { Row, Section } from '../ui/layout';
+import { LinkLine } from '../ui/LinkLine';
 import { Banner } from '../ui/notices';
 import { LoadState, Screen } from '../ui/Screen';
 import type { Confirm } from '../ui/useConfirm';
 import { DoseCard } from './DoseCard';
+import { SitePicker } from './injecting/SitePicker';
+import { injectingWording } from './injecting/wording';
 import { EarlierSheet, SkipSheet } from './LogSheets';
+import { partnerWording } from './partners/wording';
 import { useDoseActions } from './useDoseActions';
 import { patientWording } from './wording';
 
@@ -27,12 +35,17 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
     useBack(),
     useNow(),
   ];
-  const { plan, query } = usePlan();
-  const { ifMissed } = useWording(orderWording);
+  const [{ plan, query }, go] = [usePlan(), useGo()];
+  const [{ ifMissed }, { loggedBy }, injecting] = [
+    useWording(orderWording),
+    useWording(partnerWording),
+    useWording(injectingWording),
+  ];
+  const [user, articles] = [useUser(), useArticles().data?.items ?? []];
   const actions = useDoseActions(plan?.doses ?? []);
   const [sheet, setSheet] = useState<'skip' | 'earlier' | null>(null);
   const dose = plan?.doses.find((one) => one.id === route.params.id && isOnPlan(one));
-  if (!dose) {
+  if (!plan || !dose) {
     return (
       <Screen title={words.filters.doses} onBack={back}>
         <LoadState query={query} />
@@ -41,7 +54,11 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
     );
   }
 
-  const medication = plan?.medications.find(({ id }) => id === dose.medicationId);
+  const [guide, mayPutOff] = [
+    guideOf(articles, dose.name),
+    user.role === 'patient' && !isLogged(dose),
+  ];
+  const medication = plan.medications.find(({ id }) => id === dose.medicationId);
   const close = (): void => setSheet(null);
   const log = async (logging: Logging, ask?: Confirm): Promise<void> => {
     if (await actions.log(dose, logging, ask)) close();
@@ -68,12 +85,14 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
         )}
       </DoseCard>
       <Row wrap>
-        {dose.logState !== 'due' && (
+        {actions.mayUndo(dose) && (
           <Button label={words.undo} onPress={() => log({ state: 'due' })} />
         )}
-        <Button label={words.takenEarlier} onPress={() => setSheet('earlier')} />
-        {!isLogged(dose) && <Button label={words.skip} onPress={() => setSheet('skip')} />}
-        {!isLogged(dose) &&
+        {(state !== 'taken' || actions.mayUndo(dose)) && (
+          <Button label={words.takenEarlier} onPress={() => setSheet('earlier')} />
+        )}
+        {mayPutOff && <Button label={words.skip} onPress={() => setSheet('skip')} />}
+        {mayPutOff &&
           !dose.critical &&
           !isOver(dose, now) &&
           SNOOZE_MINUTES.map((snoozeMin) => (
@@ -85,7 +104,15 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
           ))}
       </Row>
       <Section>
+        {guide && (
+          <LinkLine
+            title={injecting.guide}
+            about={guide.title}
+            onPress={() => go.navigate('Article', { id: guide.id })}
+          />
+        )}
         <Fact label={words.states[dose.logState]} value={since} />
+        <Fact label={loggedBy} value={loggedByOther(dose, user)} />
         <Fact label={words.reason} value={dose.skipReason} />
         <Fact
           label={words.window}
@@ -94,6 +121,7 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
         <Fact label={words.instructions} value={medication?.instructions} />
         {state !== 'missed' && <Fact label={ifMissed} value={medication?.ifMissed} />}
       </Section>
+      {dose.route === 'injection' && <SitePicker plan={plan} dose={dose} />}
       {sheet === 'skip' && <SkipSheet log={log} onClose={close} />}
       {sheet === 'earlier' && <EarlierSheet log={log} onClose={close} />}
     </Screen>

@@ -6,14 +6,30 @@ import { chatWording } from '../chat/wording';
 import { useLive } from '../data/live';
 import { useQueued } from '../data/plan';
 import { useList } from '../data/queries';
-import { useConnection } from '../data/session';
-import { isUnsent, ofKind } from '../data/writes';
+import { useConnection, useUser } from '../data/session';
+import { isUnsent, ofKind, type WriteKind } from '../data/writes';
 import { useGo } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { useMessages, useWording } from '../ui/language';
 import { Banner } from '../ui/notices';
 import { ReminderBanner } from './ReminderBanner';
 import { patientWording } from './wording';
+
+/** Chat and questionnaires show their own refusals. */
+const SHOWN_HERE: string[] = ['log', 'report', 'stock', 'site', 'callFirst'] satisfies WriteKind[];
+
+function Unread(): ReactNode {
+  const [chat, go, { unread }] = [useWording(chatWording), useGo(), useThread(useUser().id)];
+  const open = (
+    <Button
+      kind="quiet"
+      label={chat.chat}
+      spoken={chat.unread(unread)}
+      onPress={() => go.navigate('Tabs', { screen: 'Chat' })}
+    />
+  );
+  return unread > 0 && <Banner text={chat.unread(unread)} action={open} />;
+}
 
 /** What her clinic has told her, and logs that have not arrived. Each stays until it is dealt with. */
 export function Notices({ offline }: { offline: boolean }): ReactNode {
@@ -26,7 +42,7 @@ export function Notices({ offline }: { offline: boolean }): ReactNode {
   ];
   const notices = useList(listNotifications, { query: { pinned: 'true' } }).data ?? [];
   const dismissed = ofKind(queued, 'dismiss').map(({ input }) => input.params.id);
-  const [chat, go, { unread }] = [useWording(chatWording), useGo(), useThread(me.id)];
+
   const closer = (onPress: () => unknown): ReactNode => (
     <Button kind="quiet" icon="close" iconOnly label={words.dismiss} onPress={onPress} />
   );
@@ -41,8 +57,9 @@ export function Notices({ offline }: { offline: boolean }): ReactNode {
             action={closer(() => write('dismiss', { params: { id } }))}
           />
         ))}
-      {ofKind(queued, 'log').map(
-        ({ clientId, outcome }) =>
+      {queued.map(
+        ({ clientId, kind, outcome }) =>
+          SHOWN_HERE.includes(kind) &&
           outcome.state === 'failed' && (
             <Banner
               key={clientId}
@@ -50,26 +67,14 @@ export function Notices({ offline }: { offline: boolean }): ReactNode {
               text={
                 outcome.problem.code === medicationStopped.code
                   ? words.afterStop
-                  : words.refused(say(outcome.problem.detail))
+                  : words[kind === 'log' ? 'refused' : 'entryRefused'](say(outcome.problem.detail))
               }
               action={closer(() => outbox.discard(clientId))}
             />
           ),
       )}
       <ReminderBanner />
-      {unread > 0 && (
-        <Banner
-          text={chat.unread(unread)}
-          action={
-            <Button
-              kind="quiet"
-              label={chat.chat}
-              spoken={chat.unread(unread)}
-              onPress={() => go.navigate('Tabs', { screen: 'Chat' })}
-            />
-          }
-        />
-      )}
+      {me.role === 'patient' && <Unread />}
       {(offline || !live) && queued.some(isUnsent) && <Banner tone="amber" text={words.unsent} />}
     </>
   );

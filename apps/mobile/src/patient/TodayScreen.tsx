@@ -1,102 +1,79 @@
-import type { Dose } from '@ivf/domain/doses/records';
 import { needsReview } from '@ivf/domain/doses/review';
-import { isLogged, isOver } from '@ivf/domain/doses/standing';
+import { currentCycle } from '@ivf/domain/plans/cycles';
 import type { Plan } from '@ivf/domain/plans/records';
 import { todayOf } from '@ivf/domain/plans/today';
+import { type Phase, phaseOf } from '@ivf/domain/protocols/phases';
+import { isBadNews, presentOutcome } from '@ivf/domain/results/outcomes';
 import { addDays } from '@ivf/domain/time/dates';
-import { latest, toInstant } from '@ivf/domain/time/instants';
-import { type ReactNode, useState } from 'react';
+import { toInstant } from '@ivf/domain/time/instants';
+import type { ReactNode } from 'react';
+import { useArticles } from '../data/articles';
 import { usePlan } from '../data/plan';
 import { useUser } from '../data/session';
 import { useNow } from '../data/useNow';
-import { useGo } from '../navigation/routes';
-import { Button } from '../ui/Button';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
-import { Section, Stack } from '../ui/layout';
+import { Section } from '../ui/layout';
 import { Banner } from '../ui/notices';
 import { Empty, LoadState, Screen } from '../ui/Screen';
 import { Hint } from '../ui/Text';
 import { CycleStrip } from './CycleStrip';
-import { DoseCard } from './DoseCard';
 import { DayLines } from './lines';
+import { NextDose } from './NextDose';
+import { NextUpSection } from './NextUp';
 import { Notices } from './Notices';
+import { partnerWording } from './partners/wording';
 import { TodaysQuestionnaires } from './questionnaires/lists';
+import { DoseQuestions } from './reports/DoseQuestions';
+import { Shelf } from './resources/Shelf';
+import { AskCallFirst } from './results/CallFirst';
+import { OutcomeCard } from './results/OutcomeCard';
+import { herResultWording } from './results/wording';
+import { LowSupplies } from './supplies/LowSupplies';
+import { TodayLinks } from './TodayLinks';
 import { TriggerCountdown } from './trigger/TriggerCountdown';
 import { UpdateCard } from './UpdateCard';
-import { useDoseActions } from './useDoseActions';
 import { patientWording } from './wording';
 
-/** The next drug takes the card's place, where a double tap must not log it too. */
-const SETTLE_MS = 1000;
+/** From these on, news can come that she may want to hear from a person. */
+const BEFORE_NEWS: (Phase | null)[] = ['retrieval', 'insemination', 'progesterone', 'transfer'];
 
 function Day({ plan }: { plan: Plan }): ReactNode {
-  const [words, formats, go, now] = [
+  const [words, { support }, formats] = [
     useWording(patientWording),
+    useWording(herResultWording),
     useFormats('own'),
-    useGo(),
-    useNow(),
   ];
-  const { clinic } = useUser();
-  const { log, prompts } = useDoseActions(plan.doses);
+  const [{ clinic, role }, articles, now] = [useUser(), useArticles().data?.items ?? [], useNow()];
   const { date, doses, tonight, events, tomorrow } = todayOf(plan, now);
-  const all = [...doses, ...tonight];
-  const next = all.find((dose) => !isLogged(dose) && !isOver(dose, now));
-  const taken = all.filter(({ logState }) => logState === 'taken');
-  const lastAt = latest(taken.map(({ loggedAt }) => loggedAt));
-  const last = taken.findLast(({ loggedAt }) => loggedAt === lastAt);
-
-  const [settling, setSettling] = useState(false);
-  async function take(dose: Dose): Promise<void> {
-    setSettling(true);
-    await log(dose, { state: 'taken' });
-    setTimeout(() => setSettling(false), SETTLE_MS);
-  }
+  const [outcome, cycle] = [presentOutcome(plan, date), currentCycle(plan.cycles, date)];
+  const [quiet, isEmpty] = [isBadNews(outcome), doses.length + events.length === 0];
+  const asks =
+    role === 'patient' &&
+    !plan.resultChoice &&
+    !outcome &&
+    cycle &&
+    BEFORE_NEWS.includes(phaseOf(cycle, date));
 
   return (
     <>
-      <CycleStrip plan={plan} date={date} />
+      {outcome ? (
+        <OutcomeCard outcome={outcome} today={date} />
+      ) : (
+        <CycleStrip plan={plan} date={date} />
+      )}
       {doses
         .filter((dose) => needsReview(dose, now))
         .map(({ id, name }) => (
           <Banner key={id} tone="red" text={words.callClinic(name, clinic.urgentPhone)} />
         ))}
       <TriggerCountdown plan={plan} now={now} />
-      {last?.timingWarning && <Banner tone="amber" text={words.outside(last.minutesOutside)} />}
-      {last && lastAt && (
-        <Banner
-          tone="green"
-          text={words.takenAt(last.name, formats.time(lastAt))}
-          action={
-            <Button kind="quiet" label={words.undo} onPress={() => log(last, { state: 'due' })} />
-          }
-        />
-      )}
-      {prompts}
-      {next && (
-        <DoseCard
-          dose={next}
-          lead={`${now < next.scheduledAt ? words.next : words.dueNow} · ${formats.time(next.scheduledAt)}`}
-        >
-          <Stack gap="xs">
-            <Button
-              kind="inverse"
-              icon="done"
-              label={words.markTaken}
-              busy={settling}
-              onPress={() => take(next)}
-            />
-            <Button
-              kind="inverseQuiet"
-              label={words.otherOptions}
-              onPress={() => go.navigate('Dose', { id: next.id })}
-            />
-          </Stack>
-        </DoseCard>
-      )}
-      {(doses.length + events.length > 0 || tonight.length === 0) && (
+      <DoseQuestions plan={plan} now={now} />
+      <NextDose plan={plan} doses={[...doses, ...tonight]} now={now} />
+      <LowSupplies plan={plan} now={now} />
+      {(!isEmpty || (tonight.length === 0 && !quiet)) && (
         <Section title={formats.date(date)}>
-          {doses.length + events.length === 0 && <Empty text={words.nothingToday} />}
+          {isEmpty && <Empty text={words.nothingToday} />}
           <DayLines {...{ doses, events, date, now }} />
         </Section>
       )}
@@ -111,18 +88,29 @@ function Day({ plan }: { plan: Plan }): ReactNode {
           <DayLines events={[tomorrow]} date={addDays(date, 1)} now={now} />
         </Section>
       )}
+      {isEmpty && tonight.length === 0 && !tomorrow && <NextUpSection {...{ plan, date, now }} />}
+      {asks && <AskCallFirst />}
+      {quiet && (
+        <Shelf title={support} articles={articles.filter(({ topic }) => topic === 'support')} />
+      )}
+      <TodayLinks plan={plan} quiet={quiet} />
     </>
   );
 }
 
 export function TodayScreen(): ReactNode {
-  const [words, formats, { plan, query }] = [
+  const [words, { planOf }, formats] = [
     useWording(patientWording),
+    useWording(partnerWording),
     useFormats('own'),
-    usePlan(),
   ];
+  const [{ plan, query }, { patientName }] = [usePlan(), useUser()];
   return (
-    <Screen title={words.today} onRefresh={query.refetch}>
+    <Screen
+      title={words.today}
+      onRefresh={query.refetch}
+      action={patientName !== null && <Hint>{planOf(patientName)}</Hint>}
+    >
       {plan && <UpdateCard plan={plan} />}
       <LoadState query={query} />
       <Notices offline={query.isError} />

@@ -1,8 +1,10 @@
 import { isEarly, snoozeOutlastsWindow, takenTooClose } from '@ivf/domain/doses/questions';
-import type { Dose } from '@ivf/domain/doses/records';
+import type { Dose, PlanDose } from '@ivf/domain/doses/records';
+import { partnerMayLog } from '@ivf/domain/partners/sharing';
 import { type Instant, toInstant } from '@ivf/domain/time/instants';
 import { type ReactNode, useState } from 'react';
 import { type Logging, useLogDose } from '../data/plan';
+import { useUser } from '../data/session';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
 import { Banner } from '../ui/notices';
@@ -11,14 +13,15 @@ import { patientWording } from './wording';
 
 interface DoseActions {
   /** Asks whatever must be asked first. False if she backed out, or it could not be stored. */
-  log: (dose: Dose, logging: Logging, ask?: Confirm) => Promise<boolean>;
+  log: (dose: PlanDose, logging: Logging, ask?: Confirm) => Promise<boolean>;
+  mayUndo: (dose: PlanDose) => boolean;
   /** The questions and any failure, for the screen to render. */
   prompts: ReactNode;
 }
 
 export function useDoseActions(doses: readonly Dose[]): DoseActions {
   const [words, formats, store] = [useWording(patientWording), useFormats('own'), useLogDose()];
-  const [confirm, dialog] = useConfirm();
+  const [[confirm, dialog], { id: authorId, role }] = [useConfirm(), useUser()];
   const [failed, setFailed] = useState(false);
 
   function questions(
@@ -58,6 +61,10 @@ export function useDoseActions(doses: readonly Dose[]): DoseActions {
       setFailed(!stored);
       return stored;
     },
+    mayUndo: (dose) =>
+      role === 'patient'
+        ? dose.logState !== 'due'
+        : partnerMayLog(dose, { state: 'due', authorId, supersedes: dose.logClientId }),
     prompts: (
       <>
         {failed && <Banner tone="red" text={words.notStored} />}

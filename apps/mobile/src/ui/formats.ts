@@ -13,6 +13,8 @@ export interface Formats {
   /** The zone in which `time` and `moment` read. */
   zone: Zone;
   date: (date: PlainDate) => string;
+  /** With its year. */
+  fullDate: (date: PlainDate) => string;
   wallTime: (time: WallTime) => string;
   time: (at: Instant) => string;
   /** Date and time. */
@@ -43,6 +45,8 @@ export function useFormats(clock: 'clinic' | 'own' = 'clinic'): Formats {
     return {
       zone,
       date,
+      fullDate: (day) =>
+        new Date(day).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' }),
       wallTime,
       time: (at) => time(at),
       moment: (at) => `${date(wallClock(at, zone).date)}, ${time(at)}`,

@@ -1,7 +1,7 @@
 import { issueResetCode } from '../features/security/reset-codes';
+import { audit } from '../platform/audit';
 import { publicUrl } from '../platform/settings';
 import { StartError } from '../platform/start-error';
-import { audit } from '../platform/work';
 import { asOperator } from './as-operator';
 
 /** For a manager who is shut out and has no other manager to ask. */

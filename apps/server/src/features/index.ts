@@ -2,6 +2,7 @@ import type { Feature } from '../platform/feature';
 import { accounts } from './accounts';
 import { alerts } from './alerts';
 import { apiKeys } from './api-keys';
+import { atHome } from './at-home';
 import { auditTrail } from './audit';
 import { backups } from './backups';
 import { chat } from './chat';
@@ -9,22 +10,24 @@ import { clinic } from './clinic';
 import { devices } from './devices';
 import { doses } from './doses';
 import { exported } from './exports';
+import { health } from './health';
 import { imported } from './imports';
 import { library } from './library';
-import { health } from './health';
 import { mail } from './mail';
 import { medications } from './medications';
 import { monitoring } from './monitoring';
 import { notifications } from './notifications';
+import { partners } from './partners';
 import { patients } from './patients';
 import { plans } from './plans';
 import { privacy } from './privacy';
 import { protocols } from './protocols';
 import { questionnaires } from './questionnaires';
+import { reminders } from './reminders';
 import { reports } from './reports';
+import { results } from './results';
 import { security } from './security';
 import { staff } from './staff';
-import { reminders } from './reminders';
 import { status } from './status';
 import { triggers } from './triggers';
 import { updates } from './updates';
@@ -42,6 +45,9 @@ export const features: Feature[] = [
   medications,
   doses,
   monitoring,
+  results,
+  partners,
+  atHome,
   questionnaires,
   library,
   clinic,

@@ -4,13 +4,14 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { MailRelay } from './mail';
+import type { PatientRow } from './patient-row';
 import type { ExpoSender } from './push/expo';
 import type { WebSender } from './push/web';
 import { Refusal } from './refusal';
 import type { Settings } from './settings';
 import type { SweepRecord } from './sweeps';
 import type { Caller, Tokens } from './tokens';
-import { asCaller, type CallerWork, type PatientRow, type Work } from './work';
+import { asCaller, type CallerWork, type Work } from './work';
 
 export interface Migration {
   /** Migrations run in the order of their names. */

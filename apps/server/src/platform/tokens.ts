@@ -12,6 +12,12 @@ export interface Caller {
   clinicId: string;
   role: Role;
   sessionId: string;
+  partnerOf?: string | null;
+}
+
+/** Whose plan a patient or a partner holds. */
+export function patientOf({ userId, partnerOf }: Caller): string {
+  return partnerOf ?? userId;
 }
 
 export interface Tokens {
@@ -24,6 +30,12 @@ export interface Tokens {
 
 export function createTokens(secret: string): Tokens {
   const key = createSecretKey(secret, 'utf8');
+  // Given any other kind of key, jose imports it anew for each token.
+  const hmac = { name: 'HMAC', hash: 'SHA-256' };
+  const signingKey = crypto.subtle.importKey('raw', Buffer.from(secret), hmac, false, [
+    'sign',
+    'verify',
+  ]);
   const seal = (text: string): string =>
     createHmac('sha256', key).update(`seal:${text}`).digest('base64url');
   return {
@@ -31,18 +43,18 @@ export function createTokens(secret: string): Tokens {
     // Sealing both sides makes them the same length.
     isSeal: (given, text) =>
       timingSafeEqual(Buffer.from(seal(given)), Buffer.from(seal(seal(text)))),
-    sign: (caller, now) =>
+    sign: async (caller, now) =>
       new SignJWT({ ...caller })
         .setProtectedHeader({ alg: 'HS256' })
         .setSubject(caller.userId)
         .setExpirationTime(Math.floor(Date.parse(now) / 1000) + ACCESS_SECONDS)
-        .sign(key),
+        .sign(await signingKey),
     async verify(token, now) {
       try {
         const options = { algorithms: ['HS256'], currentDate: new Date(now) };
-        const { userId, clinicId, role, sessionId } = (await jwtVerify<Caller>(token, key, options))
-          .payload;
-        return { userId, clinicId, role, sessionId };
+        const { payload } = await jwtVerify<Caller>(token, await signingKey, options);
+        const { userId, clinicId, role, sessionId, partnerOf } = payload;
+        return { userId, clinicId, role, sessionId, partnerOf };
       } catch {
         throw new Refusal(unauthenticated);
       }

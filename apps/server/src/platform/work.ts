@@ -1,18 +1,15 @@
 import type { Frame } from '@ivf/contract/frames';
-import { authenticatorNeeded, sessionLocked, unauthenticated } from '@ivf/contract/problems';
 import { isStaff } from '@ivf/domain/people';
 import type { Instant } from '@ivf/domain/time/instants';
-import type { Zone } from '@ivf/domain/time/zones';
-import { type Selectable, sql } from 'kysely';
+import { audit } from './audit';
+import { becomeCaller, becomeRole } from './caller';
 import type { Db } from './database/database';
 import { REQUEST_ROLE } from './database/row-security';
-import type { Tables } from './database/tables';
 import type { Services } from './feature';
-import { type Audience, publish } from './realtime/signals';
-import { missing, Refusal } from './refusal';
+import { lockPatient, moveRevision, type PatientRow, readPatient } from './patient-row';
+import { type Audience, homeOf, publish, type Signal } from './realtime/signals';
+import { missing } from './refusal';
 import type { Caller } from './tokens';
-
-export type PatientRow = Selectable<Tables['patients']> & { timezone: Zone };
 
 /** One transaction: a change, with its audit entry, her revision and status, and its announcements. */
 export interface Work {
@@ -22,10 +19,12 @@ export interface Work {
   patient: (id: string) => Promise<PatientRow>;
   /** Locks her row for a change that only staff may see. */
   changeRecord: (id: string) => Promise<PatientRow>;
+  /** Like `changePlan`, for news that orders nothing: a phone that lacks it is not behind. */
+  changeResults: (id: string) => Promise<PatientRow>;
   /** Locks her row for a change that she may see, which moves her revision. */
   changePlan: (id: string) => Promise<PatientRow>;
   /** Goes out only if the transaction commits. */
-  announce: (to: Audience, frame: Frame) => Promise<void>;
+  announce: (to: Audience, frame: Frame) => void;
   /** Runs `task` as the system before the commit, once her revision and status are up to date. */
   beforeCommit: (task: () => Promise<void>) => void;
 }
@@ -43,106 +42,68 @@ export interface Deed {
   evenIfLocked?: boolean;
 }
 
-type Touch = 'read' | 'record' | 'plan';
-type Touched = Map<string, Touch>;
-type LastTasks = (() => Promise<void>)[];
+/** Each includes those before it. */
+const TOUCHES = ['read', 'record', 'results', 'plan'] as const;
+type Touch = (typeof TOUCHES)[number];
 
-function readPatient(db: Db, id: string, lock: boolean): Promise<PatientRow> {
-  return db
-    .selectFrom('patients')
-    .innerJoin('clinics', 'clinics.id', 'patients.clinicId')
-    .selectAll('patients')
-    .select('clinics.timezone')
-    .where('patients.id', '=', id)
-    .$if(lock, (query) => query.forNoKeyUpdate('patients'))
-    .executeTakeFirstOrThrow(missing);
+/** What a transaction has still to do before it commits. */
+interface Pending {
+  touched: Map<string, Touch>;
+  tasks: (() => Promise<void>)[];
+  signals: Signal[];
 }
 
-function begin(db: Db, now: Instant, touched: Touched, last: LastTasks): Work {
+function begin(db: Db, now: Instant): [Work, Pending] {
+  const pending: Pending = { touched: new Map(), tasks: [], signals: [] };
   const touch = (how: Touch) => async (id: string) => {
-    const patient = await readPatient(db, id, how !== 'read');
-    const before = touched.get(patient.id) ?? 'read';
-    touched.set(patient.id, before === 'plan' || how === 'read' ? before : how);
+    const [patient] = await (how === 'read' ? readPatient : lockPatient)(db, { id });
+    if (!patient) throw missing();
+    const before = pending.touched.get(patient.id) ?? 'read';
+    pending.touched.set(patient.id, TOUCHES.indexOf(how) > TOUCHES.indexOf(before) ? how : before);
     return patient;
   };
-  return {
+  const work: Work = {
     db,
     now,
     patient: touch('read'),
     changeRecord: touch('record'),
+    changeResults: touch('results'),
     changePlan: touch('plan'),
-    announce: (to, frame) => publish(db, { to, frame }),
-    beforeCommit: (task) => void last.push(task),
+    announce: (to, frame) => void pending.signals.push({ to, frame }),
+    beforeCommit: (task) => void pending.tasks.push(task),
   };
+  return [work, pending];
 }
 
 async function settle(
   { features }: Services,
   work: Work,
-  touched: Touched,
-  last: LastTasks,
+  { touched, tasks, signals }: Pending,
   byStaff = false,
 ): Promise<void> {
-  for (const [patientId, how] of [...touched]) {
+  for (const [id, how] of [...touched]) {
     if (how === 'read') continue;
-    const patient = await readPatient(work.db, patientId, false);
-    const staffOf = patient.clinicId;
-    if (how === 'plan') {
-      const revision = ++patient.revision;
-      if (byStaff) patient.clinicRevision = revision;
-      await work.db
-        .updateTable('patients')
-        .set({ revision, clinicRevision: patient.clinicRevision })
-        .where('id', '=', patientId)
-        .execute();
-      await work.announce({ staffOf, userId: patientId }, { type: 'plan.changed', patientId });
-    } else await work.announce({ staffOf }, { type: 'record.changed', patientId });
+    const [patient] = await (how === 'record'
+      ? readPatient(work.db, { id })
+      : moveRevision(work.db, { id, isOrder: byStaff && how === 'plan' }));
+    if (!patient) throw missing();
+    const [staff, about] = [{ staffOf: patient.clinicId }, { patientId: id }];
+    if (how === 'record') work.announce(staff, { type: 'record.changed', ...about });
+    else work.announce({ ...staff, ...homeOf(id) }, { type: 'plan.changed', ...about });
     for (const feature of features) await feature.onPatientChange?.(work, patient);
   }
-  for (const task of last) await task();
-}
-
-export async function audit(
-  { db, now }: Work,
-  { action, subjectId }: Omit<Deed, 'writes'>,
-  actor: { clinicId: string; userId: string | null },
-  patientIds: string[] = [],
-): Promise<void> {
-  const entry = { clinicId: actor.clinicId, actorId: actor.userId, action, subjectId, at: now };
-  const entries = (patientIds.length > 0 ? patientIds : [null]).map((patientId) => ({
-    ...entry,
-    patientId,
-  }));
-  await db.insertInto('auditEntries').values(entries).execute();
+  for (const task of tasks) await task();
+  await publish(work.db, ...signals);
 }
 
 /** For signing in, sweeps and the command line, where there is no caller to limit it to. */
 export function asSystem<T>(services: Services, task: (work: Work) => Promise<T>): Promise<T> {
   return services.database.root.transaction().execute(async (db) => {
-    const touched: Touched = new Map();
-    const last: LastTasks = [];
-    const work = begin(db, services.clock(), touched, last);
+    const [work, pending] = begin(db, services.clock());
     const result = await task(work);
-    await settle(services, work, touched, last);
+    await settle(services, work, pending);
     return result;
   });
-}
-
-/** One statement checks that the session lives and puts the transaction under row security. */
-async function becomeCaller({ db, now }: Work, caller: Caller, deed: Deed): Promise<void> {
-  const {
-    rows: [session],
-  } = await sql<{ locksAt: Instant | null; mustEnrol: boolean }>`
-    select locks_at, must_enrol,
-           set_config('app.user_id', ${caller.userId}, true),
-           set_config('app.clinic_id', ${caller.clinicId}, true),
-           set_config('app.role', ${caller.role}, true),
-           set_config('role', ${REQUEST_ROLE}, true)
-    from sessions where id = ${caller.sessionId}`.execute(db);
-  if (!session) throw new Refusal(unauthenticated);
-  if (deed.evenIfLocked) return;
-  if (session.locksAt !== null && session.locksAt <= now) throw new Refusal(sessionLocked);
-  if (session.mustEnrol) throw new Refusal(authenticatorNeeded);
 }
 
 export function asCaller<T>(
@@ -155,22 +116,21 @@ export function asCaller<T>(
   const isolation = deed.writes ? 'read committed' : 'repeatable read';
   const transaction = services.database.root.transaction().setIsolationLevel(isolation);
   return transaction.execute(async (db) => {
-    const touched: Touched = new Map();
-    const last: LastTasks = [];
-    const work = begin(db, services.clock(), touched, last);
-    await becomeCaller(work, caller, deed);
+    const [work, pending] = begin(db, services.clock());
+    await becomeCaller(work, caller, deed.evenIfLocked);
     async function privileged<Result>(step: () => Promise<Result>): Promise<Result> {
-      await sql`set local role none`.execute(db);
+      await becomeRole(db, { role: 'none' });
       const done = await step();
-      await sql`set local role ${sql.id(REQUEST_ROLE)}`.execute(db);
+      await becomeRole(db, { role: REQUEST_ROLE });
       return done;
     }
     const result = await task({ ...work, caller, privileged });
-    if (deed.writes || (isStaff(caller.role) && touched.size > 0)) {
-      await privileged(async () => {
-        await audit(work, deed, caller, [...touched.keys()]);
-        await settle(services, work, touched, last, isStaff(caller.role));
-      });
+    if (deed.writes || (isStaff(caller.role) && pending.touched.size > 0)) {
+      await becomeRole(db, { role: 'none' });
+      await Promise.all([
+        audit(work, deed, caller, [...pending.touched.keys()]),
+        settle(services, work, pending, isStaff(caller.role)),
+      ]);
     }
     return result;
   });

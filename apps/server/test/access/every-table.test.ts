@@ -13,7 +13,7 @@ import { asCaller } from '../../src/platform/work';
 import { PASSWORD, startTestServer } from '../harness';
 import { HIDDEN_NOTE } from './inputs';
 import { fillEveryTable, fingerprint, rowsOf } from './rows';
-import { NOT_FOR_HER, PUBLIC_TABLES } from './table';
+import { FOR_HER_PARTNER, NOT_FOR_HER, PUBLIC_TABLES, SHARED_RESULTS } from './table';
 import { undoing } from './undo';
 import { newWorld } from './world';
 
@@ -78,6 +78,26 @@ describe('row security alone', () => {
     filled(async () => {
       for (const table of world.tables.filter(({ hers }) => hers))
         await expectShutOut(otherPatient, table, 'hers');
+    }));
+
+  test('gives her partner her schedule alone, and her results once she shares them', () =>
+    filled(async () => {
+      const { partner, patient } = world.people;
+      async function readable() {
+        const names = [];
+        for (const { name, hers } of world.tables.filter((table) => table.hers)) {
+          const rows = await attempt(partner, sql.raw(`select from ${name} where ${hers}`));
+          if (rows !== NOT_ALLOWED && rows.length > 0) names.push(name);
+        }
+        return names.sort();
+      }
+      expect(await readable()).toEqual(FOR_HER_PARTNER);
+      await world.call('PUT /partners/:id', patient, {
+        doseReminders: 'all',
+        visitReminders: true,
+        seesResults: true,
+      });
+      expect(await readable()).toEqual([...FOR_HER_PARTNER, ...SHARED_RESULTS].sort());
     }));
 
   test('is on for every table, and binds the role of a request', async () => {

@@ -75,6 +75,13 @@ export const INPUTS = {
     return { params: { id }, body: { anchor: Object.keys(anchors).at(-1), date: '2027-06-10' } };
   },
   'POST /doses/:id/log': () => ({ body: { state: 'taken' } }),
+  'POST /cycles/:id/embryos': () => ({ body: { called: true } }),
+  'PUT /cycles/:id/outcome': () => ({
+    body: { called: true, transfer: { date: '2027-05-01', embryoDays: 5 } },
+  }),
+  'POST /cycles/:id/close': () => ({ body: { heldResult: 'keep' } }),
+  'PUT /supplies': () => ({ body: { name: 'Sample', unit: 'Sample' } }),
+  'POST /quick-reports': () => ({ body: { kind: 'mistake', text: 'Some of it spilled' } }),
   'POST /cycles/:id/monitoring': () => ({
     body: { findings: [{ kind: 'estradiol', value: 400, unit: 'pg/mL' }] },
   }),
@@ -99,6 +106,8 @@ export const FURNISHING = [
   'POST /cycles/:id/events',
   'POST /cycles/:id/notes',
   'POST /cycles/:id/monitoring',
+  'POST /cycles/:id/embryos',
+  'POST /quick-reports',
   'POST /doses/:id/log',
   'POST /questionnaires',
   'POST /cycles/:id/questionnaires',

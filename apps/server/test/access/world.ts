@@ -37,7 +37,13 @@ export async function operationsOf(server) {
 export async function newWorld(server, name = HER_NAME) {
   const clinic = await server.newClinic('2027-05-10 07:00', name);
   const { patient, nurse, manager } = clinic;
-  const people = { patient, nurse, manager, doctor: await clinic.join('doctor', 'Dana Doctor') };
+  const people = {
+    patient,
+    nurse,
+    manager,
+    doctor: await clinic.join('doctor', 'Dana Doctor'),
+    partner: await clinic.addPartner(),
+  };
   const operations = await operationsOf(server);
   const db = () => server.services.database.root;
   const tables = await catalogueOf(db(), patient);

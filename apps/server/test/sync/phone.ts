@@ -135,6 +135,7 @@ export function newPhone(server) {
         phone.app.queries.getQueryData([getPlan.path, {}]),
         phone.app.outbox.items.getState(),
         now(),
+        phone.app.me.id,
       ),
     messages: () => phone.app.queries.getQueryData(thread().queryKey).messages,
     async log(dose, entry = {}) {

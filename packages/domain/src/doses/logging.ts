@@ -1,7 +1,8 @@
-import type { Instant } from '../time/instants';
+import { type Instant, noLaterThan } from '../time/instants';
+import { doubledLog } from './doubled';
 import { currentTerms, minutesOutside, settled, termsShown } from './outcome';
-import { isEarly, takenTooClose } from './questions';
-import type { Dose, DoseLog, LogFlag, LogState, PlanDose } from './records';
+import { isEarly, takenTooClose, type Taking } from './questions';
+import type { DoseLog, LogFlag, LogState, PlanDose } from './records';
 
 /** What she says happened. */
 export interface LogEntry {
@@ -14,13 +15,14 @@ export interface LogEntry {
   supersedes?: string;
 }
 
-export interface LogContext {
-  authorId: string;
+export type Author = Pick<DoseLog, 'authorId' | 'authorName'>;
+
+export interface LogContext extends Author {
   now: Instant;
   /** When the dose's medication was stopped, if it was. */
   stoppedAt: Instant | null;
   /** Her other doses, to tell a second one that comes too soon. */
-  doses: readonly Dose[];
+  doses: readonly Taking[];
   /** She told it to the clinic, and `authorId` took the call. */
   byPhone?: boolean;
 }
@@ -53,8 +55,9 @@ export function withLog(dose: PlanDose, entry: LogEntry, context: LogContext): P
     clientId: entry.clientId,
     doseId: dose.id,
     authorId: context.authorId,
+    authorName: context.authorName,
     state: entry.state,
-    loggedAt: entry.loggedAt !== undefined && entry.loggedAt < now ? entry.loggedAt : now,
+    loggedAt: noLaterThan(now, entry.loggedAt),
     receivedAt: now,
     shownVersion: entry.shownVersion ?? currentTerms(dose).version,
     supersedes: entry.supersedes ?? (entry.state === 'due' ? dose.logClientId : null),
@@ -62,6 +65,8 @@ export function withLog(dose: PlanDose, entry: LogEntry, context: LogContext): P
     snoozeMin: entry.state === 'snoozed' ? (entry.snoozeMin ?? null) : null,
     flags: [],
   };
-  const flags = flagsOf(dose, log, context).concat(context.byPhone ? 'by_phone' : []);
-  return settled({ ...dose, logs: [...dose.logs, { ...log, flags }] });
+  log.flags = flagsOf(dose, log, context).concat(context.byPhone ? 'by_phone' : []);
+  const logs = [...dose.logs, log];
+  if (doubledLog(logs) === log) log.flags.push('doubled');
+  return settled({ ...dose, logs });
 }

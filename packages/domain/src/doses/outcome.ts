@@ -1,4 +1,5 @@
 import { addMinutes, type Instant, minutesBetween } from '../time/instants';
+import { unsuperseded } from './doubled';
 import type { DoseLog, Outcome, PlanDose, Terms } from './records';
 
 export const UNLOGGED: Outcome = {
@@ -11,24 +12,17 @@ export const UNLOGGED: Outcome = {
   minutesOutside: 0,
 };
 
+const TERMS = [
+  ...(['version', 'name', 'dose', 'unit', 'draw', 'drawUnit', 'route', 'method'] as const),
+  ...(['scheduledAt', 'windowMin', 'dueUntil', 'critical', 'callToday'] as const),
+];
+
+/** All of a dose that `settled` can change. */
+export const SETTLED_FIELDS = [...TERMS, ...(Object.keys(UNLOGGED) as (keyof Outcome)[])];
+
 export function termsOf(terms: Terms): Terms {
-  const { version, name, dose, unit, route, scheduledAt, windowMin, dueUntil } = terms;
-  const { method, draw, drawUnit, critical, callToday } = terms;
-  return {
-    version,
-    name,
-    dose,
-    unit,
-    draw,
-    drawUnit,
-    route,
-    method,
-    scheduledAt,
-    windowMin,
-    dueUntil,
-    critical,
-    callToday,
-  };
+  const entries = TERMS.map((field) => [field, terms[field]]);
+  return Object.fromEntries(entries) as Pick<Terms, (typeof TERMS)[number]>;
 }
 
 export function currentTerms(dose: PlanDose): Terms {
@@ -69,8 +63,7 @@ function outcomeOf(dose: PlanDose, log: DoseLog): Outcome {
 
 /** Taken outranks skipped and skipped snoozed, unless a log names the one that it replaces. */
 function standingLog(dose: PlanDose): DoseLog | undefined {
-  const counted = dose.logs.filter((log) => !log.flags.includes('after_stop'));
-  const live = counted.filter((log) => !counted.some((later) => later.supersedes === log.clientId));
+  const live = unsuperseded(dose.logs.filter((log) => !log.flags.includes('after_stop')));
   const taken = live.filter((log) => log.state === 'taken');
   return (
     taken.find((log) => !outcomeOf(dose, log).timingWarning) ??

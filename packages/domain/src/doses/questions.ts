@@ -13,8 +13,15 @@ export function isEarly(dose: Dose, at: Instant): boolean {
   return minutesEarly(dose, at) > 0;
 }
 
+/** When a dose was planned, and when it was taken. */
+export type Taking = Pick<Dose, 'id' | 'medicationId' | 'scheduledAt' | 'logState' | 'loggedAt'>;
+
 /** The dose of the same medication that she took within half their scheduled gap of `at`. */
-export function takenTooClose(dose: Dose, doses: readonly Dose[], at: Instant): Dose | undefined {
+export function takenTooClose(
+  dose: Dose,
+  doses: readonly Taking[],
+  at: Instant,
+): Taking | undefined {
   return doses.find(
     (other) =>
       other.medicationId === dose.medicationId &&

@@ -65,6 +65,7 @@ export const LOG_FLAGS = [
   'withdrawn',
   'after_stop',
   'by_phone',
+  'doubled',
 ] as const;
 export type LogFlag = (typeof LOG_FLAGS)[number];
 
@@ -73,6 +74,8 @@ export interface DoseLog {
   clientId: string;
   doseId: string;
   authorId: string;
+  /** Of a partner, or of whoever took her call. Null for her own. */
+  authorName: string | null;
   state: LogState;
   /** When she says it happened. */
   loggedAt: Instant;

@@ -1,5 +1,5 @@
 import type { Instant } from '../time/instants';
-import type { Dose } from './records';
+import type { Dose, DoseLog, PlanDose } from './records';
 import { missedAt } from './state';
 
 export function isLogged(dose: Pick<Dose, 'logState'>): boolean {
@@ -13,4 +13,16 @@ export function isOnPlan(dose: Pick<Dose, 'logState' | 'withdrawnAt'>): boolean 
 
 export function isOver(dose: Pick<Dose, 'dueUntil'>, now: Instant): boolean {
   return now >= missedAt(dose);
+}
+
+/** She has yet to take it, and still can. */
+export function isAhead(
+  dose: Pick<Dose, 'logState' | 'withdrawnAt' | 'dueUntil'>,
+  now: Instant,
+): boolean {
+  return dose.withdrawnAt === null && !isLogged(dose) && !isOver(dose, now);
+}
+
+export function logThatStands({ logs, logClientId }: PlanDose): DoseLog | undefined {
+  return logs.find(({ clientId }) => clientId === logClientId);
 }

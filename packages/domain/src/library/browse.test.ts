@@ -31,7 +31,8 @@ test('a suggestion shows from its date, while its cycle is open and its article 
     { cycleId: 'open', articleId: 'a', date: '2027-05-09' },
     { cycleId: 'open', articleId: 'b', date: '2027-05-10' },
   ];
-  const on = (date) => ids(suggestedArticles(articles, { cycles, suggestions }, date));
+  const on = (date) =>
+    ids(suggestedArticles(articles, { cycles, suggestions, outcomes: [] }, date));
   expect([on('2027-05-09'), on('2027-05-10')]).toEqual(['a', 'ba']);
 });
 

@@ -21,6 +21,33 @@ export const SAMPLE_ARTICLES = {
 
 > If you missed a dose, or are unsure how much went in, phone your clinic before you take any more.`,
   },
+  pen: {
+    category: 'Medications',
+    title: 'Using an injection pen, step by step',
+    guideFor: ['Gonal-f', 'Follistim', 'Puregon'],
+    bodyMarkdown: `Your nurse will show you how, and the leaflet in the box comes first.
+
+1. Check the **name and the amount** on this dose, and the name and expiry date on the pen.
+2. Wash your hands, and fit a new needle.
+3. Turn the dial to your amount. The number printed on the box is the size of the pen, not your dose.
+4. Clean the skin where you were shown, and let it dry.
+5. Put the needle in, press the button all the way, and hold it for as long as the leaflet says.
+6. Check that the dial is back at zero. If it is not, the pen ran out: note the number, and phone your clinic if you are unsure what to do.
+7. Put the needle in your sharps bin, and mark the dose as taken.`,
+  },
+  oil: {
+    category: 'Medications',
+    title: 'Progesterone in oil, step by step',
+    guideFor: ['Progesterone in oil'],
+    bodyMarkdown: `Your nurse will show you and your helper how, and the leaflet in the box comes first.
+
+1. Check the **amount to draw** on this dose, and the name and expiry date on the vial.
+2. Wash your hands, and clean the top of the vial.
+3. Draw up the amount with the drawing needle, then change to the injecting needle.
+4. Clean the spot that your nurse marked, and let it dry.
+5. Inject slowly, as you were shown.
+6. Put the needles in your sharps bin, and mark the dose as taken.`,
+  },
   trigger: {
     category: 'Medications',
     title: 'The trigger injection',
@@ -81,4 +108,25 @@ Many people find this wait the hardest part. Tell your team if you would like to
 
 > Do not wait for a reply in the chat.`,
   },
-} satisfies Record<string, Pick<Article, 'category' | 'title' | 'bodyMarkdown'>>;
+  pregnancy: {
+    category: 'After the test',
+    title: 'The first weeks',
+    topic: 'pregnancy',
+    bodyMarkdown: `- **Keep taking every medication on Today.** Your clinic will tell you when each one ends.
+- Your next blood test and first scan appear in the Timeline once they are booked.
+
+**Phone your clinic at once** if you have bleeding, strong or one-sided pain, or pain at the tip of your shoulder, or if you faint.`,
+  },
+  support: {
+    category: 'After the test',
+    title: 'When the news is not what you hoped for',
+    topic: 'support',
+    bodyMarkdown: `There is no right way to feel, and nothing that you have to decide today.
+
+- Your team will go through this cycle with you at a follow-up visit. It can help to write down questions as they come.
+- Ask us if you would like to talk to a counsellor, alone or with someone close to you.
+- You can write to us in the chat at any time.
+
+**Phone your clinic at once** if you have heavy bleeding, a fever or strong pain.`,
+  },
+} satisfies Record<string, Pick<Article, 'category' | 'title' | 'bodyMarkdown'> & Partial<Article>>;

@@ -48,6 +48,8 @@ export interface Measurement {
   date: PlainDate;
   finding: Finding;
   recordedAt: Instant;
+  /** A pregnancy test that waits for a call. */
+  held: boolean;
 }
 
 export function isFollicleKind(kind: FindingKind): kind is FollicleKind {

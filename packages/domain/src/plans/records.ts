@@ -1,8 +1,16 @@
 import type { PlanDose } from '../doses/records';
+import type { SiteChoice } from '../injections/sites';
 import type { Suggestion } from '../library/records';
+import type { Measurement } from '../monitoring/records';
 import type { Medication } from '../orders/records';
+import type { Partner } from '../partners/records';
 import type { Anchors } from '../protocols/anchors';
 import type { Assignment } from '../questionnaires/records';
+import type { QuickReport } from '../quick-reports/records';
+import type { EmbryoReport } from '../results/embryos';
+import type { HeldResult, ResultChoice } from '../results/holding';
+import type { CycleOutcome } from '../results/outcomes';
+import type { Stock } from '../supplies/records';
 import type { PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import type { Zone } from '../time/zones';
@@ -61,7 +69,7 @@ export interface Plan {
   /** A restore from a backup renews it, since revisions then start again from an earlier one. */
   epoch: string;
   revision: number;
-  /** The last revision that staff caused. */
+  /** The last revision in which staff ordered something. */
   clinicRevision: number;
   /** The clinic's. */
   timezone: Zone;
@@ -78,4 +86,18 @@ export interface Plan {
   suggestions: Suggestion[];
   /** Those that she has not confirmed, oldest first. */
   updates: Update[];
+  /** By date. Only staff get those that are held, here and in `embryoReports`. */
+  measurements: Measurement[];
+  /** Oldest first, as are `outcomes` and `quickReports`. */
+  embryoReports: EmbryoReport[];
+  outcomes: CycleOutcome[];
+  /** Empty for all but staff. */
+  heldResults: HeldResult[];
+  /** Null until she has been asked. */
+  resultChoice: ResultChoice | null;
+  /** A partner gets only their own. */
+  partners: Partner[];
+  sites: SiteChoice[];
+  stocks: Stock[];
+  quickReports: QuickReport[];
 }

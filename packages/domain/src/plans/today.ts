@@ -1,4 +1,4 @@
-import type { PlanDose } from '../doses/records';
+import type { Dose, PlanDose } from '../doses/records';
 import { needsReview } from '../doses/review';
 import { isLogged, isOnPlan, isOver } from '../doses/standing';
 import { addDays, type PlainDate } from '../time/dates';
@@ -9,21 +9,21 @@ import type { ClinicEvent, Plan } from './records';
 const MISSED_STAYS_MIN = 12 * HOUR_MIN;
 const NIGHT_ENDS = '06:00';
 
-export interface Today {
+export interface Today<D = PlanDose> {
   date: PlainDate;
   /** Today's, after any from before that still need her. */
-  doses: PlanDose[];
+  doses: D[];
   /** Tomorrow's before 06:00. */
-  tonight: PlanDose[];
+  tonight: D[];
   events: ClinicEvent[];
   /** Tomorrow's first test or appointment. */
   tomorrow: ClinicEvent | null;
 }
 
-export function todayOf(
-  plan: Pick<Plan, 'timezone' | 'cycles' | 'doses' | 'events'>,
+export function todayOf<D extends Dose>(
+  plan: Pick<Plan, 'timezone' | 'cycles' | 'events'> & { doses: D[] },
   now: Instant,
-): Today {
+): Today<D> {
   const zone = plan.timezone;
   const date = dateAt(now, zone);
   const [yesterday, nextDate] = [addDays(date, -1), addDays(date, 1)];
@@ -35,10 +35,9 @@ export function todayOf(
       (event) =>
         open.has(event.cycleId) && event.status !== 'cancelled' && dateAt(event.at, zone) === day,
     );
-  const isTonight = (dose: PlanDose): boolean =>
-    dose.date === nextDate && dose.scheduledAt < morning;
+  const isTonight = (dose: Dose): boolean => dose.date === nextDate && dose.scheduledAt < morning;
   // One that she logs after midnight stays in sight, so that she can undo it.
-  const lingers = (dose: PlanDose): boolean =>
+  const lingers = (dose: Dose): boolean =>
     isLogged(dose)
       ? dose.loggedAt !== null && dose.loggedAt >= midnight
       : !isOver(dose, addMinutes(now, -MISSED_STAYS_MIN));

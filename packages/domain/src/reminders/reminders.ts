@@ -1,5 +1,5 @@
 import type { Dose } from '../doses/records';
-import { isLogged } from '../doses/standing';
+import { isAhead } from '../doses/standing';
 import { missedAt } from '../doses/state';
 import type { Preferences } from '../people';
 import type { ClinicEvent, Cycle } from '../plans/records';
@@ -163,9 +163,7 @@ function granted(
 export function remindersOf(plan: Reminded, settings: ReminderSettings, now: Instant): Reminder[] {
   const open = new Set(plan.cycles.filter(({ closedAs }) => !closedAs).map(({ id }) => id));
   const wishes = [
-    ...plan.doses
-      .filter((dose) => !dose.withdrawnAt && !isLogged(dose) && now < missedAt(dose))
-      .map((dose) => doseWish(dose, settings)),
+    ...plan.doses.filter((dose) => isAhead(dose, now)).map((dose) => doseWish(dose, settings)),
     ...plan.events
       .filter(({ status, estimated }) => status === 'scheduled' && !estimated)
       .map((event) => eventWish(event, settings)),

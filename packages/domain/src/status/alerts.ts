@@ -6,9 +6,10 @@ interface AlertRule {
   /**
    * What resolving does to the concern behind it: marks its record reviewed, ends it, or leaves
    * it on the light until the facts change. An alert that reviews never closes by itself.
+   * One that is `refused` cannot be resolved: it closes when its task is done.
    */
-  resolving: 'reviews' | 'ends' | 'leaves';
-  /** It is about her phone and not her treatment, so her light stays as it is. */
+  resolving: 'reviews' | 'ends' | 'leaves' | 'refused';
+  /** Nothing is wrong with her treatment, so her light stays as it is. */
   unlit?: true;
 }
 
@@ -21,6 +22,12 @@ export const ALERT_RULES: Record<AlertKind, AlertRule> = {
   taken_outdated: { title: 'Taken by an old order', resolving: 'ends' },
   unconfirmed_change: { title: 'Phone her', resolving: 'leaves' },
   support_lapsing: { title: 'Support ending', resolving: 'ends' },
+  held_result: { title: 'Call her', resolving: 'refused', unlit: true },
+  double_dose: { title: 'Logged twice', resolving: 'ends' },
+  dose_mistake: { title: 'Mistake with a dose', resolving: 'ends' },
+  period_started: { title: 'Period started', resolving: 'ends', unlit: true },
+  trigger_not_at_home: { title: 'Trigger not at home', resolving: 'ends' },
+  running_out: { title: 'Running out', resolving: 'ends' },
   unreachable: { title: 'Cannot be reminded', resolving: 'leaves', unlit: true },
   lost_change: { title: 'Change lost in a restore', resolving: 'ends' },
   red_under_override: { title: 'Red under an override', resolving: 'leaves' },

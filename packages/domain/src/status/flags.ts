@@ -1,14 +1,9 @@
-import type { LogFlag } from '../doses/records';
-import type { Instant } from '../time/instants';
+import { unsuperseded } from '../doses/doubled';
+import type { DoseLog } from '../doses/records';
 import type { Concern } from './concern';
 
-/** A log of "taken" that stands, with what the server noticed about it. */
-export interface FlaggedLog {
-  clientId: string;
-  name: string;
-  receivedAt: Instant;
-  flags: LogFlag[];
-}
+/** A log, with the name of its drug. */
+export type NamedLog = DoseLog & { name: string };
 
 /** The gravest first: a log gets one reason. */
 const OFF_PLAN = [
@@ -18,10 +13,10 @@ const OFF_PLAN = [
 ] as const;
 
 /** She took something that her plan no longer held. Time does not cure that; a person must look. */
-export function offPlanConcerns(logs: readonly FlaggedLog[]): Concern[] {
-  return logs.flatMap(({ clientId, name, receivedAt, flags }) => {
+export function offPlanConcerns(logs: readonly NamedLog[]): Concern[] {
+  return unsuperseded(logs).flatMap(({ clientId, state, name, receivedAt, flags }) => {
     const fault = OFF_PLAN.find(({ flag }) => flags.includes(flag));
-    if (!fault) return [];
+    if (!fault || state !== 'taken') return [];
     return {
       level: 'amber',
       reason: `Took ${name} ${fault.what}`,

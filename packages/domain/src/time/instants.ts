@@ -27,3 +27,8 @@ export function earliest(moments: readonly (string | null)[]): string | null {
 export function latest(moments: readonly (string | null)[]): string | null {
   return moments.reduce((best, one) => (one !== null && (!best || one > best) ? one : best), null);
 }
+
+/** When someone says that a thing happened. A time in the future becomes the time of receipt. */
+export function noLaterThan(now: Instant, said: Instant | undefined): Instant {
+  return said !== undefined && said < now ? said : now;
+}

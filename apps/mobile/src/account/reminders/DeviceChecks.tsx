@@ -1,5 +1,6 @@
 import { sendTestNotice } from '@ivf/contract/devices';
 import { discreetText } from '@ivf/domain/notices/records';
+import { isStaff } from '@ivf/domain/people';
 import { toInstant } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import { useMutation } from '@tanstack/react-query';
@@ -37,7 +38,7 @@ export function DeviceChecks(): ReactNode {
     async mutationFn() {
       // Staff are paged by the server, and a phone reminds its patient by itself.
       const fireAt = toInstant(Date.now() + TEST_DELAY_MS);
-      if (!notifier.scheduler || role !== 'patient') await api(sendTestNotice, {});
+      if (!notifier.scheduler || isStaff(role)) await api(sendTestNotice, {});
       else
         await notifier.scheduler.schedule({
           id: TEST_ALARM,
@@ -80,7 +81,7 @@ export function DeviceChecks(): ReactNode {
       </Section>
       {!granted && !askable && <Banner tone="amber" text={words.browserSteps} />}
       {armedUntil && <Hint>{words.armed(formats.date(dateAt(armedUntil, formats.zone)))}</Hint>}
-      {platform === 'web' && role === 'patient' && <Hint>{words.browserLimit}</Hint>}
+      {platform === 'web' && !isStaff(role) && <Hint>{words.browserLimit}</Hint>}
       {granted && <Button label={words.test} busy={test.isPending} onPress={() => test.mutate()} />}
       {test.isSuccess && <Banner tone="green" text={words.testing} />}
       {test.error && <Banner tone="red" text={test.error.message} />}

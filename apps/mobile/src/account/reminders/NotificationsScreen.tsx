@@ -1,4 +1,5 @@
 import { listNotifications } from '@ivf/contract/notifications';
+import { isStaff } from '@ivf/domain/people';
 import { useLinkTo } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useList } from '../../data/queries';
@@ -18,7 +19,7 @@ export function NotificationsScreen(): ReactNode {
     useList(listNotifications, { query: {} }),
     useLinkTo(),
   ];
-  const formats = useFormats(useUser().role === 'patient' ? 'own' : 'clinic');
+  const formats = useFormats(isStaff(useUser().role) ? 'clinic' : 'own');
   return (
     <Screen title={words.notifications} onBack={useBack()} onRefresh={list.refetch}>
       <LoadState query={list} />

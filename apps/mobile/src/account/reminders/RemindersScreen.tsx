@@ -1,4 +1,5 @@
 import { updateMe } from '@ivf/contract/auth';
+import { isStaff } from '@ivf/domain/people';
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/queries';
 import { useUser } from '../../data/session';
@@ -41,21 +42,21 @@ export function RemindersScreen(): ReactNode {
       return update.mutateAsync({ body });
     },
   );
-  const isPatient = user.role === 'patient';
+  const atHome = !isStaff(user.role);
   return (
     <Screen
-      title={isPatient ? words.reminders : 'Pages and pushes'}
+      title={atHome ? words.reminders : 'Pages and pushes'}
       onBack={() => (update.isSuccess ? back() : form.leave(back))}
     >
       <DeviceChecks />
       <Text role="heading" aria-level={2} size="heading">
-        {isPatient ? words.preferences : 'Notices of new messages'}
+        {atHome ? words.preferences : 'Notices of new messages'}
       </Text>
       <CheckField
-        label={isPatient ? words.enabled : 'Push them to my devices'}
+        label={atHome ? words.enabled : 'Push them to my devices'}
         {...form.field('pushEnabled')}
       />
-      {isPatient && (
+      {atHome && (
         <TextField
           label={words.lead}
           hint={words.leadHint}
@@ -70,8 +71,8 @@ export function RemindersScreen(): ReactNode {
           <PickerField grow mode="time" label={words.quietEnd} {...form.field('quietEnd')} />
         </Row>
       )}
-      <Hint>{isPatient ? words.always : 'A page always comes through.'}</Hint>
-      {isPatient && <CheckField label={words.hideNames} {...form.field('hideNames')} />}
+      <Hint>{atHome ? words.always : 'A page always comes through.'}</Hint>
+      {atHome && <CheckField label={words.hideNames} {...form.field('hideNames')} />}
       {update.isSuccess && <Banner tone="green" text={words.saved} />}
       {form.footer(words.save)}
     </Screen>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useAction } from '../../data/queries';
 import { useUser } from '../../data/session';
 import { useGo } from '../../navigation/routes';
+import { partnerWording } from '../../patient/partners/wording';
 import { useWording } from '../../ui/language';
 import { Section } from '../../ui/layout';
 import { LinkLine } from '../../ui/LinkLine';
@@ -12,7 +13,7 @@ import { securityWording } from './wording';
 
 export function AccountLinks(): ReactNode {
   const [words, go, { role }] = [useWording(securityWording), useGo(), useUser()];
-  const reminding = useWording(remindersWording);
+  const [reminding, helpers] = [useWording(remindersWording), useWording(partnerWording)];
   const lock = useAction(lockSession);
   return (
     <Section>
@@ -26,6 +27,13 @@ export function AccountLinks(): ReactNode {
         about={reminding.aboutNotifications}
         onPress={() => go.navigate('Notifications')}
       />
+      {role === 'patient' && (
+        <LinkLine
+          title={helpers.partners}
+          about={helpers.about}
+          onPress={() => go.navigate('Partners')}
+        />
+      )}
       <LinkLine title={words.title} onPress={() => go.navigate('Security')} />
       {role === 'patient' && (
         <LinkLine title={words.yourData} onPress={() => go.navigate('YourData')} />

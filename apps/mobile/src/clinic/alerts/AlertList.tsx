@@ -7,6 +7,7 @@ import { useFormats } from '../../ui/formats';
 import { Line, Row, Section, Stack } from '../../ui/layout';
 import { Badge } from '../../ui/notices';
 import { Hint, Text } from '../../ui/Text';
+import { AlertTask } from './AlertTask';
 import { ClaimButton } from './ClaimButton';
 import { ResolveSheet } from './ResolveSheet';
 
@@ -39,13 +40,16 @@ export function AlertList({ alerts, onOpenPatient }: Props): ReactNode {
                     />
                   )}
                   {mayResolve && alert.closedAt === null && <ClaimButton alert={alert} />}
-                  {mayResolve && alert.closedAt === null && (
-                    <Button
-                      label="Resolve"
-                      spoken={`Resolve: ${ALERT_RULES[alert.kind].title}, ${alert.displayName}`}
-                      onPress={() => choose(alert)}
-                    />
-                  )}
+                  {mayResolve && alert.closedAt === null && <AlertTask alert={alert} />}
+                  {mayResolve &&
+                    alert.closedAt === null &&
+                    ALERT_RULES[alert.kind].resolving !== 'refused' && (
+                      <Button
+                        label="Resolve"
+                        spoken={`Resolve: ${ALERT_RULES[alert.kind].title}, ${alert.displayName}`}
+                        onPress={() => choose(alert)}
+                      />
+                    )}
                 </Row>
               </Row>
             </Line>

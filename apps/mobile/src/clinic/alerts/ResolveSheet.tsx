@@ -1,4 +1,4 @@
-import { resolution, resolveAlert } from '@ivf/contract/alerts';
+import { releaseNeeded, resolution, resolveAlert } from '@ivf/contract/alerts';
 import { type Alert, ALERT_RULES } from '@ivf/domain/status/alerts';
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/queries';
@@ -10,6 +10,7 @@ import { Hint, Text } from '../../ui/Text';
 const EFFECTS = {
   reviews: 'Resolving marks the dose or answer as reviewed, which ends this red.',
   ends: 'Resolving takes this reason off her status.',
+  refused: releaseNeeded.detail,
   leaves: 'Her status stays as it is. The alert opens again only for a new cause.',
 };
 

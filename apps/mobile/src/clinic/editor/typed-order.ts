@@ -6,9 +6,9 @@ import type { Dosing } from '@ivf/domain/orders/schedule';
 import { isNear } from '@ivf/domain/plans/span';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import { amountText, readAmount } from '@ivf/domain/typing/amounts';
-import type { Reading } from '@ivf/domain/typing/reading';
 import { readTimes } from '@ivf/domain/typing/times';
 import { z } from 'zod';
+import { read, typedNumber } from '../../ui/forms/typed';
 
 export interface TypedDosing {
   dose: string;
@@ -38,24 +38,6 @@ export type TypedDrug = TypedProduct &
 export type TypedOrder = TypedDrug & { startDate: string; endDate: string; untilStopped: boolean };
 
 export type OrderBody = z.output<typeof createMedication.body>;
-
-export function read<Value>(
-  reader: (typed: string) => Reading<Value>,
-): z.ZodType<Value | null, string> {
-  return z.string().transform((typed, context) => {
-    const reading = reader(typed);
-    if ('value' in reading) return reading.value;
-    context.addIssue(reading.problem);
-    return null;
-  });
-}
-
-/** A number that is no amount of a drug, such as days or hours. */
-export function typedNumber(rule: z.ZodNumber): z.ZodType<number, string> {
-  const asNumber = (typed: string): number =>
-    typed.trim() ? Number(typed.replace(',', '.').replace('−', '-')) : NaN;
-  return z.string().transform(asNumber).pipe(rule);
-}
 
 const typedAmount = read(readAmount).pipe(amount);
 

@@ -7,7 +7,7 @@ import { useAction } from '../../data/queries';
 import { useBack } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
-import { CheckField, TextField } from '../../ui/forms/fields';
+import { CheckField, ChoiceField, TextField } from '../../ui/forms/fields';
 import { useForm } from '../../ui/forms/useForm';
 import { Line, Row, Section, Stack } from '../../ui/layout';
 import { Markdown } from '../../ui/markdown/Markdown';
@@ -18,7 +18,19 @@ import { COLUMN, useWidth } from '../../ui/theme';
 import { useConfirm } from '../../ui/useConfirm';
 import { SampleNotice } from '../SampleNotice';
 
-const BLANK = { title: '', category: '', bodyMarkdown: '', published: false };
+const BLANK = {
+  title: '',
+  category: '',
+  bodyMarkdown: '',
+  topic: 'general',
+  guideFor: '',
+  published: false,
+};
+const TOPICS = {
+  general: 'To everyone',
+  pregnancy: 'Only during a pregnancy',
+  support: 'Also on Today after bad news',
+};
 const MARKDOWN = '## Heading, **bold**, - list, > note, [words](https://…). Pictures become links.';
 const BODY_LINES = 16;
 
@@ -44,8 +56,10 @@ export function ArticleEditor({ article }: { article?: Article }): ReactNode {
   const [beside, library] = [useWidth() !== 'phone', useArticles().data?.items ?? []];
   // The version on screen, whatever a later fetch brings.
   const [opened] = useState(article);
-  const form = useForm<typeof BLANK>(opened ?? BLANK, async (values) => {
-    const body = createArticle.body.parse(values);
+  const initial = opened ? { ...opened, guideFor: opened.guideFor.join('\n') } : BLANK;
+  const form = useForm<typeof BLANK>(initial, async (values) => {
+    const guideFor = values.guideFor.split(/[\n;]|, /).filter((name) => name.trim() !== '');
+    const body = createArticle.body.parse({ ...values, guideFor });
     await (opened
       ? update.mutateAsync({
           params: { id: opened.id },
@@ -74,6 +88,14 @@ export function ArticleEditor({ article }: { article?: Article }): ReactNode {
             lines={BODY_LINES}
             {...form.field('bodyMarkdown')}
           />
+          <TextField
+            label="Step-by-step guide for (optional)"
+            hint="One drug on each line, named as in its orders. Its doses then open this article."
+            multiline
+            lines={2}
+            {...form.field('guideFor')}
+          />
+          <ChoiceField label="Shown" options={TOPICS} {...form.field('topic')} />
           <CheckField label="Published: patients can read it" {...form.field('published')} />
           {form.footer('Save article')}
           {opened && <Delete article={opened} onDeleted={back} />}

@@ -40,7 +40,10 @@ export function ValuesSheet({ cycleId, monitoring, today, onClose }: Props): Rea
     <FormSheet title="Enter values" form={form} submit="Save values" onClose={onClose}>
       <PickerField mode="date" label="Date" {...form.field('date')} onChange={changeDate} />
       <ValueFields field={form.field} system={monitoring.labUnits} />
-      <Hint>She is not told. Emptying a field withdraws its value.</Hint>
+      <Hint>
+        She sees these under Results, with no notice. A pregnancy test is held for your call, unless
+        she chose otherwise. Emptying a field withdraws its value.
+      </Hint>
     </FormSheet>
   );
 }

@@ -1,37 +1,19 @@
 import { type DayValues, dayValues, type Monitoring } from '@ivf/contract/monitoring';
 import {
   type Finding,
-  type FindingKind,
   FINDING_KINDS,
+  type FindingKind,
   isFollicleKind,
 } from '@ivf/domain/monitoring/records';
+import { seriesOf } from '@ivf/domain/monitoring/series';
 import { findingText, readFollicles, readQuantity } from '@ivf/domain/monitoring/typing';
-import { converted, unitOf, type UnitSystem } from '@ivf/domain/monitoring/units';
+import { unitOf, type UnitSystem } from '@ivf/domain/monitoring/units';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import type { Reading } from '@ivf/domain/typing/reading';
 import { z } from 'zod';
-import { read } from '../editor/typed-order';
+import { read } from '../../ui/forms/typed';
 
 export type TypedValues = Record<FindingKind, string>;
-
-export function unitFor(kind: FindingKind, system: UnitSystem): string {
-  return isFollicleKind(kind) ? 'mm' : unitOf(kind, system);
-}
-
-/** The findings of one kind, by day, in the clinic's units. */
-export function seriesOf(
-  { measurements, labUnits }: Monitoring,
-  kind: FindingKind,
-): Map<PlainDate, Finding> {
-  return new Map(
-    measurements
-      .filter(({ finding }) => finding.kind === kind)
-      .map(({ date, finding }) => [
-        date,
-        'sizes' in finding ? finding : converted(finding, labUnits),
-      ]),
-  );
-}
 
 export function typedValues(monitoring: Monitoring, date: PlainDate): TypedValues {
   const texts = FINDING_KINDS.map((kind) => {

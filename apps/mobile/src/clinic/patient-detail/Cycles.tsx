@@ -12,6 +12,7 @@ import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Line, Section, Stack } from '../../ui/layout';
 import { Empty } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
+import { HeldChoice, UNDECIDED } from '../results/held';
 import { type Chart, inCycle } from './chart';
 
 interface Props {
@@ -42,10 +43,10 @@ function EndCycle({ chart, cycle, onClose }: Props & { cycle: Cycle }): ReactNod
   );
   const next = plan.cycles.findLast(({ id, closedAs }) => id !== cycle.id && !closedAs);
   const form = useForm(
-    { status: 'completed', carried: [] as string[] },
-    async ({ status, carried }) => {
+    { status: 'completed', carried: [] as string[], ...UNDECIDED },
+    async ({ carried, ...values }) => {
       const body = closeCycle.body.parse({
-        status,
+        ...values,
         carryOn: next && { cycleId: next.id, medicationIds: carried },
       });
       await close.mutateAsync({ params: { id: cycle.id }, body });
@@ -82,6 +83,7 @@ function EndCycle({ chart, cycle, onClose }: Props & { cycle: Cycle }): ReactNod
       {!next && medications.length > 0 && (
         <Hint>To carry a medication on, start her next cycle first.</Hint>
       )}
+      <HeldChoice plan={plan} refusal={close.error} {...form.field('heldResult')} />
     </FormSheet>
   );
 }

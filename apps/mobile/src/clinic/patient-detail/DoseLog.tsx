@@ -26,9 +26,13 @@ const FLAGS: Record<LogFlag, string> = {
   withdrawn: 'the dose had been withdrawn',
   after_stop: 'after the stop',
   by_phone: 'reported by phone',
+  doubled: 'somebody else had logged it too',
 };
 
-function told({ state, loggedAt, receivedAt, skipReason, flags }: Log, formats: Formats): string {
+function told(
+  { state, loggedAt, receivedAt, skipReason, flags, authorName }: Log,
+  formats: Formats,
+): string {
   const [logged, received] = [formats.moment(loggedAt), formats.moment(receivedAt)];
   const what = `${state === 'due' ? 'Undone' : STATES[state].word} ${logged}`;
   return [
@@ -36,6 +40,7 @@ function told({ state, loggedAt, receivedAt, skipReason, flags }: Log, formats: 
     skipReason,
     logged !== received && `received ${received}`,
     ...flags.map((flag) => FLAGS[flag]),
+    authorName && `logged by ${authorName}`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -66,7 +71,6 @@ export function DoseLog(chart: Chart): ReactNode {
               ))}
             </Stack>
             <Stack gap="none" style={{ alignItems: 'flex-end' }}>
-              {' '}
               {isOnPlan(dose) ? (
                 <Badge {...STATES[stateAt(dose, chart.now)]} />
               ) : (

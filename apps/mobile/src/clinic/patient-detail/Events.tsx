@@ -12,6 +12,7 @@ import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Line, Row, Section, Stack } from '../../ui/layout';
 import { Empty } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
+import { HeldChoice, UNDECIDED } from '../results/held';
 import { type Chart, inCycle, useCycleId } from './chart';
 
 export const EVENT_KIND_NAMES = {
@@ -45,6 +46,7 @@ function EventSheet({
     location: event?.location ?? '',
     preparation: event?.preparation ?? '',
     instructions: event?.instructions ?? '',
+    ...UNDECIDED,
     ...(event ? wallClock(event.at, zone) : { date: chart.today, time: '' }),
   };
   const isRetrieval = chart.plan.triggers.some(({ eventId }) => eventId === event?.id);
@@ -54,7 +56,7 @@ function EventSheet({
     if (event)
       await update.mutateAsync({
         params: { id: event.id },
-        body: { ...body, status: values.status },
+        body: { ...body, status: values.status, heldResult: values.heldResult },
       });
     else await create.mutateAsync({ params: { id: await cycleId(date) }, body });
     onClose();
@@ -84,6 +86,9 @@ function EventSheet({
         {...form.field('preparation')}
       />
       <TextField label="Instructions (optional)" multiline {...form.field('instructions')} />
+      {form.values.status === 'cancelled' && (
+        <HeldChoice plan={chart.plan} refusal={update.error} {...form.field('heldResult')} />
+      )}
     </FormSheet>
   );
 }

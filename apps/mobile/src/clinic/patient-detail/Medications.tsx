@@ -1,5 +1,6 @@
 import { stopMedication } from '@ivf/contract/medications';
 import type { Medication } from '@ivf/domain/orders/records';
+import type { Plan } from '@ivf/domain/plans/records';
 import { type ReactNode, useState } from 'react';
 import { useAction } from '../../data/queries';
 import { Button } from '../../ui/Button';
@@ -13,6 +14,7 @@ import { scheduleLines } from '../editor/describe';
 import { EditOrder } from '../editor/EditOrder';
 import { HoldSheet } from '../editor/HoldSheet';
 import { NewOrder } from '../editor/NewOrder';
+import { HeldChoice, UNDECIDED } from '../results/held';
 import { type Chart, inCycle } from './chart';
 import { PlanGrid } from './PlanGrid';
 
@@ -20,14 +22,16 @@ const ACTIONS = ['Edit', 'Hold', 'Stop'] as const;
 const LEAST_TEXT_WIDTH = 200;
 
 function StopSheet({
+  plan,
   medication,
   onClose,
 }: {
+  plan: Plan;
   medication: Medication;
   onClose: () => void;
 }): ReactNode {
   const stop = useAction(stopMedication);
-  const form = useForm({ reason: '' }, (body) =>
+  const form = useForm({ reason: '', ...UNDECIDED }, (body) =>
     stop.mutateAsync({ params: { id: medication.id }, body }).then(onClose),
   );
   return (
@@ -46,6 +50,7 @@ function StopSheet({
         autoFocus
         {...form.field('reason')}
       />
+      <HeldChoice plan={plan} refusal={stop.error} {...form.field('heldResult')} />
     </FormSheet>
   );
 }
@@ -100,7 +105,7 @@ export function Medications(chart: Chart): ReactNode {
       {adding && <NewOrder chart={chart} onClose={() => setAdding(false)} />}
       {sheet && open.action === 'Edit' && <EditOrder chart={chart} {...sheet} />}
       {sheet && open.action === 'Hold' && <HoldSheet today={chart.today} {...sheet} />}
-      {sheet && open.action === 'Stop' && <StopSheet {...sheet} />}
+      {sheet && open.action === 'Stop' && <StopSheet plan={chart.plan} {...sheet} />}
     </>
   );
 }

@@ -8,8 +8,8 @@ import { type ReactNode, useState } from 'react';
 import { useAction, useRoute } from '../../data/queries';
 import { useUser } from '../../data/session';
 import { useNow } from '../../data/useNow';
-import { useGo } from '../../navigation/routes';
 import { Downloads } from '../../downloads/Downloads';
+import { useGo } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
@@ -21,7 +21,9 @@ import { IdentityFields, identityOf } from '../patients/identity';
 import { DataRequestBanner, PatientAccount } from '../privacy/PatientAccount';
 import { KeyDays } from '../protocols/KeyDays';
 import { Answers } from '../questionnaires/Answers';
+import { ResultsPart } from '../results/ResultsPart';
 import { PatientStatus } from '../status/PatientStatus';
+import { AtHome } from './AtHome';
 import { Cycles } from './Cycles';
 import { DoseLog } from './DoseLog';
 import { Events } from './Events';
@@ -31,8 +33,10 @@ import { Notes } from './Notes';
 const PARTS = {
   plan: 'Plan',
   monitoring: 'Monitoring',
+  results: 'Results',
   log: 'Dose log',
   answers: 'Answers',
+  home: 'At home',
   notes: 'Notes',
   cycles: 'Cycles',
 };
@@ -69,6 +73,8 @@ function Treatment({ plan }: { plan: Plan }): ReactNode {
         </>
       )}
       {part === 'monitoring' && <MonitoringPart {...chart} />}
+      {part === 'results' && <ResultsPart {...chart} editable={isClinician(role)} />}
+      {part === 'home' && <AtHome {...chart} />}
       {part === 'log' && <DoseLog {...chart} />}
       {part === 'answers' && <Answers {...chart} />}
       {part === 'notes' && <Notes {...chart} />}

@@ -1,13 +1,14 @@
 import { protocolDrug } from '@ivf/contract/protocols';
+import { drawFor } from '@ivf/domain/orders/draw';
 import type { Anchor, Point } from '@ivf/domain/protocols/anchors';
 import type { ProtocolDrug } from '@ivf/domain/protocols/records';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useFormats } from '../../ui/formats';
 import { CheckField } from '../../ui/forms/fields';
+import { typedNumber } from '../../ui/forms/typed';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { useDrawText } from '../../ui/useDrawText';
-import { drawFor } from '@ivf/domain/orders/draw';
 import { dosingText, smallPrint } from '../editor/describe';
 import { StepFields, TimesFields, WatchFields } from '../editor/DosingFields';
 import { AdviceFields, ProductFields } from '../editor/ProductFields';
@@ -17,7 +18,6 @@ import {
   shownDrug,
   typedDosing,
   typedDrug,
-  typedNumber,
 } from '../editor/typed-order';
 import { ItemList, type ItemSheetProps } from './ItemList';
 import { pointAsTyped, PointField, typedPoint } from './points';

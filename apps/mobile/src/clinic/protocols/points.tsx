@@ -4,8 +4,8 @@ import { phaseWording } from '@ivf/domain/protocols/phases';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { ChoiceField, TextField } from '../../ui/forms/fields';
+import { typedNumber } from '../../ui/forms/typed';
 import type { Bound } from '../../ui/forms/useForm';
-import { typedNumber } from '../editor/typed-order';
 
 export const ANCHOR_NAMES = phaseWording.en.anchors;
 

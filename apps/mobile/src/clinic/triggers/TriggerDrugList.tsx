@@ -5,11 +5,12 @@ import type { TriggerDrug } from '@ivf/domain/triggers/records';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../ui/formats';
 import { TextField } from '../../ui/forms/fields';
+import { typedNumber } from '../../ui/forms/typed';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { useDrawText } from '../../ui/useDrawText';
 import { adviceLines } from '../editor/describe';
 import { AdviceFields, ProductFields } from '../editor/ProductFields';
-import { productAsTyped, typedNumber, typedProduct } from '../editor/typed-order';
+import { productAsTyped, typedProduct } from '../editor/typed-order';
 import { ItemList, type ItemSheetProps } from '../protocols/ItemList';
 
 const typedTriggerDrug = typedProduct.omit({ route: true }).extend({

@@ -1,3 +1,4 @@
+import type { WhileHeld } from '@ivf/contract/held-results';
 import type { Monitoring } from '@ivf/contract/monitoring';
 import { publishUpdate } from '@ivf/contract/updates';
 import { usePreventRemove } from '@react-navigation/native';
@@ -18,12 +19,15 @@ import type { OrderBody } from '../editor/typed-order';
 import { changedValues, type TypedValues, typedValues } from '../monitoring/typed-values';
 import { ValueFields } from '../monitoring/ValueFields';
 import { type Chart, inCycle } from '../patient-detail/chart';
+import { HeldChoice, UNDECIDED } from '../results/held';
 import { DecisionLine } from './DecisionLine';
 import { choiceField, type Decisions, editOf, needsDecision, undecided } from './decisions';
 import { orderText, reviewOf } from './review';
 import { blankVisit, type TypedVisit, VisitFields, visitOf } from './VisitFields';
 
-type Typed = TypedValues & TypedVisit & Decisions & { message: string; orders: OrderBody[] };
+type Typed = TypedValues &
+  TypedVisit &
+  Decisions & { message: string; orders: OrderBody[]; heldResult: WhileHeld };
 
 interface Props {
   chart: Chart;
@@ -58,6 +62,7 @@ export function UpdateForm({
       ...blankVisit(chart),
       message: '',
       orders: [],
+      ...UNDECIDED,
     } satisfies Typed,
   }));
   const versions = (orders: typeof current): string =>
@@ -77,6 +82,7 @@ export function UpdateForm({
       orders: typed.orders,
       visit: visitOf(typed, chart),
       message: typed.message,
+      heldResult: typed.heldResult,
     });
     const lines = reviewOf(body, medications, chart, formats);
     if (
@@ -139,6 +145,7 @@ export function UpdateForm({
         {...form.field('message')}
         onSubmit={undefined}
       />
+      <HeldChoice plan={chart.plan} refusal={publish.error} {...form.field('heldResult')} />
       {form.footer('Publish update')}
       {adding && (
         <OrderSheet

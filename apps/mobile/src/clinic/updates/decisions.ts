@@ -7,7 +7,7 @@ import { regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import { amountText, readAmount } from '@ivf/domain/typing/amounts';
 import { z } from 'zod';
-import { read } from '../editor/typed-order';
+import { read } from '../../ui/forms/typed';
 
 export type Edit = ParsedOf<typeof publishUpdate>['body']['edits'][number];
 

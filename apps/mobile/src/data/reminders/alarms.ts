@@ -1,5 +1,6 @@
 import { discreetText } from '@ivf/domain/notices/records';
-import type { Preferences } from '@ivf/domain/people';
+import { remindedFor } from '@ivf/domain/partners/sharing';
+import type { Preferences, Role } from '@ivf/domain/people';
 import type { Plan } from '@ivf/domain/plans/records';
 import { arming } from '@ivf/domain/reminders/arming';
 import type { Gathering } from '@ivf/domain/reminders/records';
@@ -9,7 +10,7 @@ import type { Instant } from '@ivf/domain/time/instants';
 import { v5 as uuidFromName } from 'uuid';
 import type { Alarm } from './notifier';
 
-type Settings = Preferences & Reader & { exact: boolean };
+type Settings = Preferences & Reader & { id: string; role: Role; exact: boolean };
 
 export interface Wanted {
   alarms: Alarm[];
@@ -18,12 +19,12 @@ export interface Wanted {
   armedUntil: Instant;
 }
 
-/** One tap must not log several drugs, and a critical dose cannot be snoozed. */
-function buttonsOf(gathering: Gathering): Alarm['buttons'] {
+/** One tap must not log several drugs, and only she can snooze a dose, if it is not critical. */
+function buttonsOf(gathering: Gathering, role: Role): Alarm['buttons'] {
   if (gathering[0].refType !== 'dose') return null;
-  const critical = gathering.some((reminder) => reminder.critical);
-  if (gathering.length > 1) return critical ? null : 'snooze';
-  return critical ? 'taken' : 'takenOrSnooze';
+  const maySnooze = role === 'patient' && !gathering.some(({ critical }) => critical);
+  if (gathering.length > 1) return maySnooze ? 'snooze' : null;
+  return maySnooze ? 'takenOrSnooze' : 'taken';
 }
 
 function alarmOf(gathering: Gathering, settings: Settings): Omit<Alarm, 'id'> {
@@ -37,13 +38,15 @@ function alarmOf(gathering: Gathering, settings: Settings): Omit<Alarm, 'id'> {
     fireAt: gathering[0].fireAt,
     carried: { link: linkOf(gathering), doses },
     // With no name on it, she could not know what she was logging.
-    buttons: settings.hideNames ? null : buttonsOf(gathering),
+    buttons: settings.hideNames ? null : buttonsOf(gathering, settings.role),
     clock: gathering.some(({ alarm }) => alarm),
   };
 }
 
 export function wantedAlarms(plan: Plan, settings: Settings, now: Instant): Wanted {
-  const { gatherings, armedUntil, topUpAt } = arming(remindersOf(plan, settings, now), now);
+  const partner = plan.partners.find(({ id }) => id === settings.id);
+  const reminded = partner ? remindedFor(plan, partner) : plan;
+  const { gatherings, armedUntil, topUpAt } = arming(remindersOf(reminded, settings, now), now);
   const alarms = gatherings.map((gathering) => alarmOf(gathering, settings));
   if (topUpAt) {
     const { runningOut } = reminderWording[settings.language];

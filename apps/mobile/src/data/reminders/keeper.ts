@@ -55,7 +55,7 @@ export function keepReminders({ me, device, api, queries, outbox }: Parts): Remi
       locale: localeOf(locales, user.language),
       zone: state.zone ?? user.clinic.timezone,
     };
-    const seen = plan && withQueued(plan, outbox.items.getState(), now());
+    const seen = plan && withQueued(plan, outbox.items.getState(), now(), me.id);
     const wanted =
       notifier.scheduler && seen && wantedAlarms(seen, { ...user, ...state, ...reader }, now());
     if (notifier.scheduler)

@@ -1,6 +1,6 @@
-import { byCategory, searchArticles, suggestedArticles } from '@ivf/domain/library/browse';
-import type { Article } from '@ivf/domain/library/records';
+import { byCategory, fitFor, searchArticles, suggestedArticles } from '@ivf/domain/library/browse';
 import { liveAssignments } from '@ivf/domain/questionnaires/asking';
+import { presentOutcome } from '@ivf/domain/results/outcomes';
 import { toInstant } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import { type ReactNode, useState } from 'react';
@@ -17,25 +17,8 @@ import { LoadState, Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { questionnaireWording } from '../questionnaires/wording';
 import { patientWording } from '../wording';
+import { Shelf } from './Shelf';
 import { resourceWording } from './wording';
-
-function Shelf({ title, articles }: { title: string; articles: Article[] }): ReactNode {
-  const [words, go] = [useWording(resourceWording), useGo()];
-  return (
-    articles.length > 0 && (
-      <Section title={title}>
-        {articles.map(({ id, title, sample }) => (
-          <LinkLine
-            key={id}
-            title={title}
-            about={sample ? words.sample : null}
-            onPress={() => go.navigate('Article', { id })}
-          />
-        ))}
-      </Section>
-    )
-  );
-}
 
 export function ResourcesScreen(): ReactNode {
   const [words, { lastUpdated }] = [useWording(resourceWording), useWording(patientWording)];
@@ -48,7 +31,8 @@ export function ResourcesScreen(): ReactNode {
     useGo(),
   ];
   const [typed, setTyped] = useState('');
-  const articles = query.data?.items ?? [];
+  const outcome = plan ? presentOutcome(plan, dateAt(now, plan.timezone)) : null;
+  const articles = fitFor(query.data?.items ?? [], outcome);
   const found = searchArticles(articles, typed);
   return (
     <Screen title={words.resources} onRefresh={query.refetch}>

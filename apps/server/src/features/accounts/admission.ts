@@ -1,9 +1,10 @@
 import { codeNeeded, type login, wrongCode, wrongCredentials } from '@ivf/contract/auth';
 import type { ParsedOf } from '@ivf/contract/route';
+import { audit } from '../../platform/audit';
 import type { Db } from '../../platform/database/database';
 import type { Services } from '../../platform/feature';
 import { Refusal } from '../../platform/refusal';
-import { asSystem, audit } from '../../platform/work';
+import { asSystem } from '../../platform/work';
 import { forgetOldAttempts } from './attempts';
 import { spendCode } from './authenticators';
 import { takeTurn } from './guesses';

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Clinic } from '@ivf/domain/people';
+import { audit } from '../../platform/audit';
 import type { Db } from '../../platform/database/database';
 import type { Tokens } from '../../platform/tokens';
-import { audit, type Work } from '../../platform/work';
+import type { Work } from '../../platform/work';
 import { invite } from './invites';
 import { addSamples } from './samples';
 
@@ -15,7 +16,7 @@ export async function createClinic(
   {
     managerEmail: email,
     ...clinic
-  }: Omit<Clinic, 'id' | 'hours'> & {
+  }: Omit<Clinic, 'id' | 'hours' | 'labUnits'> & {
     managerEmail: string;
     demo: boolean;
     staffMfa?: boolean;

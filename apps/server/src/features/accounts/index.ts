@@ -1,5 +1,7 @@
 import { getMe, updateMe } from '@ivf/contract/auth';
+import { isStaff } from '@ivf/domain/people';
 import { type Feature, handle } from '../../platform/feature';
+import { patientOf } from '../../platform/tokens';
 import { joiningRoutes } from './joining';
 import { signInRoutes } from './sign-in';
 import { accountSchema } from './tables';
@@ -13,8 +15,10 @@ export const accounts: Feature = {
     handle(getMe, async ({ db, caller }) => ({
       ...(await db
         .selectFrom('users')
-        .selectAll()
-        .where('id', '=', caller.userId)
+        .leftJoin('patients', 'patients.id', 'users.partnerOf')
+        .selectAll('users')
+        .select('patients.displayName as patientName')
+        .where('users.id', '=', caller.userId)
         .executeTakeFirstOrThrow()),
       clinic: await db
         .selectFrom('clinics')
@@ -25,7 +29,7 @@ export const accounts: Feature = {
 
     handle(updateMe, async ({ db, caller, changeRecord }, { body }) => {
       // Her reminders, and what her clinic sees of them, follow from these.
-      if (caller.role === 'patient') await changeRecord(caller.userId);
+      if (!isStaff(caller.role)) await changeRecord(patientOf(caller));
       return (
         db
           .updateTable('users')

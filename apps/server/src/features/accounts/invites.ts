@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { emailTaken, inviteExpired, inviteUnknown } from '@ivf/contract/auth';
-import type { Role } from '@ivf/domain/people';
+import { isStaff, type Role } from '@ivf/domain/people';
 import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
+import { audit } from '../../platform/audit';
 import { Refusal } from '../../platform/refusal';
 import type { Tokens } from '../../platform/tokens';
-import { audit, type Work } from '../../platform/work';
+import type { Work } from '../../platform/work';
 import { cancelMail } from '../mail/queue';
+import { welcomePartner } from '../partners/store';
 import { markJoined } from '../patients/identity';
 import { newCode, plainCode } from './codes';
 import { INVITE_MAIL } from './mailer';
@@ -20,6 +22,7 @@ interface Invitee {
   clinicId: string;
   email: string;
   role: Role;
+  partnerOf?: string | null;
   displayName: string | null;
 }
 
@@ -27,7 +30,7 @@ interface Invitee {
 export async function invite(
   { db, now }: Work,
   tokens: Tokens,
-  { clinicId, email, role, displayName }: Invitee,
+  { clinicId, email, role, partnerOf, displayName }: Invitee,
 ): Promise<{ userId: string; code: string; expiresAt: Instant }> {
   await db
     .insertInto('users')
@@ -36,6 +39,7 @@ export async function invite(
       clinicId,
       email,
       role,
+      partnerOf,
       displayName: displayName ?? email,
       createdAt: now,
     })
@@ -76,14 +80,15 @@ export async function acceptInvite(
   if (now >= expiresAt) throw new Refusal(inviteExpired);
   await cancelMail(work, userId, INVITE_MAIL);
   await db.insertInto('credentials').values({ userId, passwordHash, consentedAt: now }).execute();
-  const { role } = await db
+  const { role, partnerOf } = await db
     .updateTable('users')
     .set({ displayName })
     .where('id', '=', userId)
-    .returning('role')
+    .returning(['role', 'partnerOf'])
     .executeTakeFirstOrThrow();
-  const isPatient = role === 'patient';
-  if (isPatient) await markJoined(work, userId, displayName);
-  await audit(work, { action: 'invite accepted' }, { clinicId, userId }, isPatient ? [userId] : []);
+  if (role === 'patient') await markJoined(work, userId, displayName);
+  if (partnerOf) await welcomePartner(work, userId, partnerOf);
+  const about = isStaff(role) ? [] : [partnerOf ?? userId];
+  await audit(work, { action: 'invite accepted' }, { clinicId, userId }, about);
   return openSession(work, tokens, userId, visitor);
 }

@@ -25,7 +25,7 @@ async function issue({ db, now }: Work, tokens: Tokens, session: Session): Promi
   const claim = `${sessionId}.${session.generation}`;
   return {
     accessToken: await tokens.sign(
-      { userId, clinicId: user.clinicId, role: user.role, sessionId },
+      { userId, clinicId: user.clinicId, role: user.role, sessionId, partnerOf: user.partnerOf },
       now,
     ),
     refreshToken: `${claim}.${tokens.seal(claim)}`,

@@ -36,7 +36,7 @@ async function setClaim(
     .where('id', '=', id)
     .execute();
   await work.privileged(() => recallPages(work, alert));
-  await announceStatus(work, { clinicId, patientId });
+  announceStatus(work, { clinicId, patientId });
   return { ...alert, ...claim };
 }
 

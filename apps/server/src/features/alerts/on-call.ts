@@ -45,7 +45,7 @@ async function storeOnCall(work: CallerWork, userIds: string[]): Promise<void> {
   await db.deleteFrom('onCall').where('clinicId', '=', clinicId).execute();
   const list = userIds.map((userId, position) => ({ clinicId, userId, position }));
   if (list.length > 0) await db.insertInto('onCall').values(list).execute();
-  await work.announce({ staffOf: clinicId }, { type: 'on-call.changed' });
+  work.announce({ staffOf: clinicId }, { type: 'on-call.changed' });
 }
 
 // Whether a colleague can sign in and has a device is hidden by row security.

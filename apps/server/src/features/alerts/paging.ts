@@ -58,7 +58,7 @@ export function sendPages(services: Services): Promise<boolean> {
     const userIds = to.map(({ id }) => id);
     notify(work, userIds, { kind: 'page', text: { title: TITLE, body: BODY }, link: '/worklist' });
     await Promise.all(userIds.map((userId) => queueMail(work, { ...mail, userId })));
-    await announceStatus(work, alert);
+    announceStatus(work, alert);
     return true;
   });
 }

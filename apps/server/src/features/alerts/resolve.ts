@@ -1,4 +1,4 @@
-import { alertChanged, alertClosed, resolveAlert } from '@ivf/contract/alerts';
+import { alertChanged, alertClosed, releaseNeeded, resolveAlert } from '@ivf/contract/alerts';
 import { ALERT_RULES } from '@ivf/domain/status/alerts';
 import { type AlertKind, causeOf } from '@ivf/domain/status/concern';
 import { handle } from '../../platform/feature';
@@ -23,6 +23,7 @@ export const resolve = handle(resolveAlert, async (work, { params, body }) => {
   const { db, now, caller } = work;
   const read = selectAlerts(work).select(['causes', 'paged']).where('alerts.id', '=', params.id);
   const { patientId, kind } = await read.executeTakeFirstOrThrow(missing);
+  if (ALERT_RULES[kind].resolving === 'refused') throw new Refusal(releaseNeeded);
   // A dose that has been reviewed leaves her Today, so she has to hear of it.
   const reviews = ALERT_RULES[kind].resolving === 'reviews';
   const patient = await (reviews ? work.changePlan : work.changeRecord)(patientId);
@@ -45,6 +46,6 @@ export const resolve = handle(resolveAlert, async (work, { params, body }) => {
   await work.privileged(() =>
     Promise.all([markResolved(db, patientId, causes), recallPages(work, alert)]),
   );
-  await announceStatus(work, { clinicId: patient.clinicId, patientId });
+  announceStatus(work, { clinicId: patient.clinicId, patientId });
   return { ...alert, ...closing };
 });

@@ -2,17 +2,18 @@ import { type AlertStep, type Grounds, isPaged } from '@ivf/domain/status/alerts
 import type { Instant } from '@ivf/domain/time/instants';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
+import type { Rows } from '../../platform/database/gather';
+import type { Given } from '../../platform/database/statements';
 import type { OfPatient } from '../../platform/database/tables';
 
 type OpenAlert = Grounds & { id: string };
 
-export function openAlertsOf(db: Db, patientId: string): Promise<OpenAlert[]> {
+export function selectOpenAlerts(db: Db, patientId: Given<string>): Rows<OpenAlert> {
   return db
     .selectFrom('alerts')
     .select(['id', 'kind', 'level', 'reasons', 'causes'])
     .where('patientId', '=', patientId)
-    .where('closedAt', 'is', null)
-    .execute();
+    .where('closedAt', 'is', null);
 }
 
 function rankOf({ kind, level }: Grounds): number {

@@ -1,7 +1,8 @@
 import type { Grounds } from '@ivf/domain/status/alerts';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Generated } from 'kysely';
-import { IS_CLINICIAN, IS_STAFF, protect } from '../../platform/database/row-security';
+import { IS_CLINICIAN, IS_STAFF, OF_PATIENT, protect } from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 
 declare module '../../platform/database/tables' {
@@ -35,8 +36,7 @@ export const alertSchema: Migration = {
   sql: `
     create table alerts (
       id uuid primary key default gen_random_uuid(),
-      clinic_id uuid not null,
-      patient_id uuid not null references patients on delete cascade,
+      ${OF_PATIENT},
       kind text not null,
       level text not null,
       reasons text[] not null,

@@ -15,9 +15,6 @@ export const KEY_ROLE = 'api_key';
 export const apiKeySchema: Migration = {
   name: '111-api-keys',
   sql: `
-    alter table users drop constraint users_role_check,
-      add check (role in ('patient', 'nurse', 'doctor', 'manager', '${KEY_ROLE}'));
-
     create table api_keys (
       id uuid primary key references users,
       clinic_id uuid not null,

@@ -7,11 +7,11 @@ import {
 import { instant } from '@ivf/contract/values';
 import { dateAt, wallClock } from '@ivf/domain/time/zones';
 import { z } from 'zod';
+import { audit } from '../../platform/audit';
 import { csvFile } from '../../platform/csv';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { type Feature, handle } from '../../platform/feature';
 import { Refusal } from '../../platform/refusal';
-import { audit } from '../../platform/work';
 import { findEntries } from './entries';
 
 export const auditTrail: Feature = {

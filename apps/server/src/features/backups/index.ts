@@ -1,5 +1,6 @@
 import type { Instant } from '@ivf/domain/time/instants';
-import { IS_HERS, protect } from '../../platform/database/row-security';
+import { IS_AT_HOME, OF_PATIENT, protect } from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Feature } from '../../platform/feature';
 import { heldPlan } from './restored';
 
@@ -23,8 +24,7 @@ export const backups: Feature = {
       name: '100-restores',
       sql: `
         create table restored_plans (
-          clinic_id uuid not null,
-          patient_id uuid not null references patients on delete cascade,
+          ${OF_PATIENT},
           epoch uuid not null,
           revision integer not null,
           restored_at timestamptz not null,
@@ -32,7 +32,7 @@ export const backups: Feature = {
           reported_at timestamptz,
           primary key (patient_id, epoch)
         );
-        ${protect('restored_plans', { select: IS_HERS, update: IS_HERS })}`,
+        ${protect('restored_plans', { select: IS_AT_HOME, update: IS_AT_HOME })}`,
     },
   ],
   routes: [heldPlan],

@@ -3,10 +3,12 @@ import { reportHeldPlan } from '@ivf/contract/backups';
 import type { Concern } from '@ivf/domain/status/concern';
 import type { Instant } from '@ivf/domain/time/instants';
 import { catalogue } from '@ivf/domain/wording';
-import { sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import { readEpoch } from '../../platform/database/epoch';
+import type { Tables } from '../../platform/database/tables';
 import { handle } from '../../platform/feature';
+import { patientOf } from '../../platform/tokens';
 import { notify } from '../notifications/notify';
 
 const outOfDate = catalogue({
@@ -32,7 +34,7 @@ export async function markRestored(db: Db, now: Instant): Promise<void> {
 export const heldPlan = handle(reportHeldPlan, async (work, { body }) => {
   const { db, now, caller } = work;
   if (body.epoch === (await readEpoch(db))) return;
-  const patient = await work.changeRecord(caller.userId);
+  const patient = await work.changeRecord(patientOf(caller));
   // An epoch that is not on record began after the backup was made.
   const restored = await db
     .selectFrom('restoredPlans')
@@ -52,12 +54,7 @@ export const heldPlan = handle(reportHeldPlan, async (work, { body }) => {
 });
 
 /** Red, because what was lost may be a stop or a new amount. */
-export async function lostChangeConcerns(db: Db, patientId: string): Promise<Concern[]> {
-  const plans = await db
-    .selectFrom('restoredPlans')
-    .select(['epoch', 'heldRevision', 'reportedAt'])
-    .where('patientId', '=', patientId)
-    .execute();
+export function lostChangeConcerns(plans: Selectable<Tables['restoredPlans']>[]): Concern[] {
   return plans.flatMap(({ epoch, heldRevision, reportedAt }) =>
     reportedAt
       ? {

@@ -8,8 +8,9 @@ import { z } from 'zod';
 import { readEpoch } from '../../platform/database/epoch';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { handle } from '../../platform/feature';
+import { markActive, type PatientRow } from '../../platform/patient-row';
 import { invalidField, missing } from '../../platform/refusal';
-import type { CallerWork, PatientRow } from '../../platform/work';
+import type { CallerWork } from '../../platform/work';
 import { notify } from '../notifications/notify';
 import { ofPatient } from '../plans/owner';
 import { callerName } from '../status/caller-name';
@@ -151,17 +152,13 @@ export const send = handle(
       .set(unread, thread[unread] + 1)
       .where('patientId', '=', patientId)
       .execute();
-    await work.announce(
+    work.announce(
       { staffOf: patient.clinicId, userId: patientId },
       { type: 'message.new', threadId: patientId, seq },
     );
 
     if (side === 'patient') {
-      await db
-        .updateTable('patients')
-        .set({ lastActivityAt: now })
-        .where('id', '=', patientId)
-        .execute();
+      await markActive(db, { id: patientId, now });
       tellTeam(work, patient);
     } else {
       const text = { en: discreetText.en.message, es: discreetText.es.message };

@@ -6,9 +6,11 @@ import {
   CALLER_ID,
   IS_HERS,
   IS_STAFF,
+  OF_PATIENT,
   protect,
   REQUEST_ROLE,
 } from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 
 type Counter = `${Message['side']}${'DeliveredSeq' | 'ReadSeq' | 'Unread'}` | 'lastSeq';
@@ -39,9 +41,6 @@ declare module '../../platform/database/tables' {
   }
 }
 
-const OF_PATIENT = `
-  clinic_id uuid not null,
-  patient_id uuid not null references patients on delete cascade`;
 const MEMBER = `${IS_STAFF} or ${IS_HERS}`;
 const SENDER = `(${MEMBER}) and sender_id = ${CALLER_ID}`;
 

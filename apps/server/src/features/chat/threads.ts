@@ -3,7 +3,6 @@ import { id, instant } from '@ivf/contract/values';
 import { sideOf } from '@ivf/domain/chat/conversation';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import type { Db } from '../../platform/database/database';
 import { readCursor, toPage } from '../../platform/database/pages';
 import type { OfPatient } from '../../platform/database/tables';
 import { handle } from '../../platform/feature';
@@ -16,15 +15,6 @@ export async function openThread({ db, now }: Work, whose: OfPatient): Promise<v
     .values({ ...whose, activeAt: now })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-}
-
-export async function unreadByPatient(db: Db, patientId: string): Promise<number> {
-  const thread = await db
-    .selectFrom('threads')
-    .select('patientUnread')
-    .where('patientId', '=', patientId)
-    .executeTakeFirst();
-  return thread?.patientUnread ?? 0;
 }
 
 export const inbox = handle(listThreads, async ({ db, caller }, { query: { limit, cursor } }) => {
@@ -94,7 +84,7 @@ export const receipts = handle(sendReceipts, async (work, { body }) => {
       .set(`${side}Unread`, was[`${side}Unread`] - Number(newlyRead))
       .where('patientId', '=', patientId)
       .execute();
-    await work.announce(
+    work.announce(
       { staffOf: clinicId, userId: patientId },
       { type: hasRead ? 'message.read' : 'message.delivered', threadId: patientId },
     );

@@ -1,4 +1,5 @@
-import type { PatientRow, Work } from '../../platform/work';
+import type { PatientRow } from '../../platform/patient-row';
+import type { Work } from '../../platform/work';
 
 /** As she joins. From then on the settings are hers, and the clinic's defaults leave them alone. */
 export async function giveReminderDefaults({ db }: Work, patient: PatientRow): Promise<void> {

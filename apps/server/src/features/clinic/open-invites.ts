@@ -1,5 +1,11 @@
 import { emailTaken } from '@ivf/contract/auth';
-import { inviteAccepted, listInvites, resendInvite, revokeInvite } from '@ivf/contract/invites';
+import {
+  inviteAccepted,
+  listInvites,
+  type OpenInvite,
+  resendInvite,
+  revokeInvite,
+} from '@ivf/contract/invites';
 import { id, instant } from '@ivf/contract/values';
 import { type Selectable, sql } from 'kysely';
 import { z } from 'zod';
@@ -25,6 +31,7 @@ async function changeInvite(work: CallerWork, userId: string): Promise<Invitee> 
     .select('usedAt')
     .where('userId', '=', userId)
     .where('invites.clinicId', '=', work.caller.clinicId)
+    .where('partnerOf', 'is', null)
     .forUpdate('invites')
     .executeTakeFirstOrThrow(missing);
   if (usedAt) throw new Refusal(inviteAccepted);
@@ -62,6 +69,8 @@ export const openInviteRoutes = [
       ])
       .where('invites.clinicId', '=', caller.clinicId)
       .where('usedAt', 'is', null)
+      .where('partnerOf', 'is', null)
+      .$narrowType<{ role: OpenInvite['role'] }>()
       .orderBy('expiresAt', 'desc')
       .orderBy('userId', 'desc')
       .limit(limit + 1);

@@ -41,7 +41,7 @@ export const settingsRoutes = [
         .where('id', '=', caller.clinicId)
         .execute(),
     );
-    await work.announce(everyoneAt(caller.clinicId), { type: 'clinic.changed' });
+    work.announce(everyoneAt(caller.clinicId), { type: 'clinic.changed' });
     return body;
   }),
 ];

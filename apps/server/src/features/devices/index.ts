@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { type Feature, handle } from '../../platform/feature';
 import { isPublicHttps } from '../../platform/push/web';
 import { invalidField } from '../../platform/refusal';
+import { patientOf } from '../../platform/tokens';
 import { deviceSchema } from './tables';
 
 export const devices: Feature = {
@@ -20,7 +21,7 @@ export const devices: Feature = {
       if (push?.service === 'web' && !isPublicHttps(push.to)) {
         throw invalidField('push.to', 'Give the public https address of a push service');
       }
-      if (role === 'patient') await work.changeRecord(userId);
+      if (!isStaff(role)) await work.changeRecord(patientOf(work.caller));
       const row = { ...report, push: push && JSON.stringify(push), seenAt: now };
       await work.privileged(async () => {
         // A push address belongs to one session, so whoever had this phone before hears no more on it.
@@ -38,7 +39,7 @@ export const devices: Feature = {
           .onConflict((conflict) => conflict.column('sessionId').doUpdateSet(row))
           .execute();
       });
-      if (isStaff(role)) await work.announce({ staffOf: clinicId }, { type: 'on-call.changed' });
+      if (isStaff(role)) work.announce({ staffOf: clinicId }, { type: 'on-call.changed' });
       return undefined;
     }),
   ],

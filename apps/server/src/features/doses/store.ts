@@ -1,11 +1,13 @@
-import { termsOf, UNLOGGED } from '@ivf/domain/doses/outcome';
-import type { DoseLog, DoseState, PlanDose } from '@ivf/domain/doses/records';
+import { SETTLED_FIELDS } from '@ivf/domain/doses/outcome';
+import type { Dose, DoseLog, DoseState, PlanDose } from '@ivf/domain/doses/records';
 import { stateAt } from '@ivf/domain/doses/state';
 import type { Instant } from '@ivf/domain/time/instants';
 import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
 import type { Db } from '../../platform/database/database';
+import type { Rows } from '../../platform/database/gather';
+import type { Given } from '../../platform/database/statements';
 import type { Tables } from '../../platform/database/tables';
-import type { PatientRow } from '../../platform/work';
+import type { PatientRow } from '../../platform/patient-row';
 import { ofPatient } from '../plans/owner';
 
 /** Postgres takes a limited number of parameters in one statement. */
@@ -13,38 +15,44 @@ const BATCH = 500;
 
 export type DoseFilter = (row: ExpressionBuilder<Tables, 'doses'>) => Expression<SqlBool>;
 
-export async function readDoses(
+const ALL: DoseFilter = (row) => row.lit(true);
+
+export function selectDoses(
   db: Db,
-  patientId: string,
-  only: DoseFilter = (row) => row.lit(true),
-): Promise<PlanDose[]> {
-  const [doses, logs] = await Promise.all([
-    db
-      .selectFrom('doses')
-      .selectAll()
-      .where('patientId', '=', patientId)
-      .where(only)
-      .orderBy('scheduledAt')
-      .orderBy('name')
-      .execute(),
-    db
-      .selectFrom('doseLogs')
-      .selectAll()
-      .where('patientId', '=', patientId)
-      .where(
-        'doseId',
-        'in',
-        db.selectFrom('doses').select('id').where('patientId', '=', patientId).where(only),
-      )
-      .orderBy('seq')
-      .execute(),
-  ]);
+  patientId: Given<string>,
+  only = ALL,
+): Rows<Omit<PlanDose, 'logs'>> {
+  return db
+    .selectFrom('doses')
+    .selectAll()
+    .where('patientId', '=', patientId)
+    .where(only)
+    .orderBy('scheduledAt')
+    .orderBy('name');
+}
+
+export function withLogs(doses: Omit<PlanDose, 'logs'>[], logs: DoseLog[]): PlanDose[] {
   const logsOf = new Map<string, DoseLog[]>(doses.map(({ id }) => [id, []]));
   for (const log of logs) logsOf.get(log.doseId)?.push(log);
   return doses.map((dose) => ({ ...dose, logs: logsOf.get(dose.id) ?? [] }));
 }
 
-export function doseRow({
+export async function readDoses(db: Db, patientId: string, only: DoseFilter): Promise<PlanDose[]> {
+  const ids = db.selectFrom('doses').select('id').where('patientId', '=', patientId).where(only);
+  const [doses, logs] = await Promise.all([
+    selectDoses(db, patientId, only).execute(),
+    db
+      .selectFrom('doseLogs')
+      .selectAll()
+      .where('patientId', '=', patientId)
+      .where('doseId', 'in', ids)
+      .orderBy('seq')
+      .execute(),
+  ]);
+  return withLogs(doses, logs);
+}
+
+function doseRow({
   logs,
   history,
   ...dose
@@ -53,13 +61,7 @@ export function doseRow({
 }
 
 export async function saveDoses(db: Db, patient: PatientRow, doses: PlanDose[]): Promise<void> {
-  if (!doses[0]) return;
-  const changing = [
-    ...Object.keys({ ...termsOf(doses[0]), ...UNLOGGED }),
-    'date',
-    'history',
-    'withdrawnAt',
-  ];
+  const changing = [...SETTLED_FIELDS, 'date', 'history', 'withdrawnAt'];
   const incoming = Object.fromEntries(
     changing.map((column) => [column, sql.ref(`excluded.${column}`)]),
   );
@@ -76,6 +78,6 @@ export async function saveDoses(db: Db, patient: PatientRow, doses: PlanDose[]):
   }
 }
 
-export function withState(now: Instant): (dose: PlanDose) => PlanDose & { state: DoseState } {
+export function withState(now: Instant): <D extends Dose>(dose: D) => D & { state: DoseState } {
   return (dose) => ({ ...dose, state: stateAt(dose, now) });
 }

@@ -1,6 +1,6 @@
 import type { FileData } from '@ivf/contract/files';
 import type { PlanDose } from '@ivf/domain/doses/records';
-import { isLogged, isOnPlan } from '@ivf/domain/doses/standing';
+import { isLogged, isOnPlan, logThatStands } from '@ivf/domain/doses/standing';
 import { stateAt } from '@ivf/domain/doses/state';
 import type { Instant } from '@ivf/domain/time/instants';
 import { wallClock } from '@ivf/domain/time/zones';
@@ -12,6 +12,9 @@ export interface Happening {
   dose: PlanDose;
   state: ReturnType<typeof stateAt> | 'taken after stop';
   loggedAt: Instant | null;
+  /** Null where she logged it herself. */
+  loggedBy: string | null;
+  site: string | null;
 }
 
 /** Every dose so far, with any that she took although the clinic had stopped it. */
@@ -23,11 +26,25 @@ export function happeningsOf({ plan, now }: Subject): Happening[] {
         flags.includes('after_stop') &&
         !dose.logs.some(({ supersedes }) => supersedes === clientId),
     );
+    const site =
+      plan.sites.find(({ doseId }) => doseId === dose.id)?.site.replaceAll('_', ' ') ?? null;
     if (afterStop && dose.logState !== 'taken') {
-      return { dose, state: 'taken after stop', loggedAt: afterStop.loggedAt };
+      return {
+        dose,
+        state: 'taken after stop',
+        loggedAt: afterStop.loggedAt,
+        loggedBy: afterStop.authorName,
+        site,
+      };
     }
     if (!isOnPlan(dose) || !(isLogged(dose) || dose.scheduledAt <= now)) return [];
-    return { dose, state: stateAt(dose, now), loggedAt: isLogged(dose) ? dose.loggedAt : null };
+    return {
+      dose,
+      state: stateAt(dose, now),
+      loggedAt: isLogged(dose) ? dose.loggedAt : null,
+      loggedBy: logThatStands(dose)?.authorName ?? null,
+      site: dose.logState === 'taken' ? site : null,
+    };
   });
 }
 
@@ -43,6 +60,8 @@ const COLUMNS = [
   'Minutes outside window',
   'Skip reason',
   'Time zone',
+  'Logged by',
+  'Site',
 ];
 
 export function doseLogFile(subject: Subject): FileData {
@@ -51,7 +70,7 @@ export function doseLogFile(subject: Subject): FileData {
     const { date, time } = wallClock(at, timezone);
     return `${date} ${time}`;
   };
-  const rows = happeningsOf(subject).map(({ dose, state, loggedAt }) => [
+  const rows = happeningsOf(subject).map(({ dose, state, loggedAt, loggedBy, site }) => [
     cycles.find(({ id }) => id === dose.cycleId)?.name ?? null,
     dose.name,
     dose.dose,
@@ -63,6 +82,8 @@ export function doseLogFile(subject: Subject): FileData {
     state === 'taken' ? dose.minutesOutside : null,
     dose.skipReason,
     timezone,
+    loggedBy,
+    site,
   ]);
   return csvFile('log.csv', COLUMNS, rows);
 }

@@ -6,7 +6,6 @@ import {
 } from '@ivf/contract/exports';
 import type { FileData } from '@ivf/contract/files';
 import { type Feature, handle } from '../../platform/feature';
-import { readMeasurements } from '../monitoring/store';
 import { calendarFile } from './calendar-file';
 import { doseLogFile } from './dose-log';
 import { bundleOf } from './fhir/bundle';
@@ -36,9 +35,7 @@ export const exported: Feature = {
     ),
 
     handle(getFhirRecord, async (work, { params }) => {
-      const subject = await readSubject(work, params.id);
-      const measurements = await readMeasurements(work.db, { patientId: subject.patient.id });
-      const bundle = JSON.stringify(bundleOf(subject, measurements));
+      const bundle = JSON.stringify(bundleOf(await readSubject(work, params.id)));
       return textFile('record.fhir.json', 'application/fhir+json', bundle);
     }),
   ],

@@ -2,8 +2,9 @@ import type { Clinic } from '@ivf/domain/people';
 import type { Cycle, Plan } from '@ivf/domain/plans/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Language } from '@ivf/domain/wording';
+import type { PatientRow } from '../../platform/patient-row';
 import { missing } from '../../platform/refusal';
-import type { PatientRow, Work } from '../../platform/work';
+import type { Work } from '../../platform/work';
 import { ownerOf } from '../plans/owner';
 import { readPlan } from '../plans/reading';
 
@@ -21,7 +22,7 @@ export interface Subject {
 
 export type CycleSubject = Subject & { cycle: Cycle };
 
-/** Staff hand these files to the patient, so a hidden note is left out whoever asks. */
+/** Staff hand these files to the patient, so hidden notes and held results are left out whoever asks. */
 export async function readSubject(work: Work, patientId: string): Promise<Subject> {
   const patient = await work.patient(patientId);
   const plan = await readPlan(work, patient.id);
@@ -32,7 +33,10 @@ export async function readSubject(work: Work, patientId: string): Promise<Subjec
     .where('users.id', '=', patient.id)
     .executeTakeFirstOrThrow();
   const notes = plan.notes.filter(({ visibleToPatient }) => visibleToPatient);
-  return { patient, language, clinic, plan: { ...plan, notes }, now: work.now };
+  const measurements = plan.measurements.filter(({ held }) => !held);
+  const embryoReports = plan.embryoReports.filter(({ held }) => !held);
+  const hers = { ...plan, notes, measurements, embryoReports, heldResults: [] };
+  return { patient, language, clinic, plan: hers, now: work.now };
 }
 
 export async function readCycleSubject(work: Work, cycleId: string): Promise<CycleSubject> {

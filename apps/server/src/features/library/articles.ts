@@ -17,8 +17,8 @@ import { everyoneAt } from '../../platform/realtime/signals';
 import { missing, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 
-function announceChange({ announce, caller }: CallerWork): Promise<void> {
-  return announce(everyoneAt(caller.clinicId), { type: 'library.changed' });
+function announceChange({ announce, caller }: CallerWork): void {
+  announce(everyoneAt(caller.clinicId), { type: 'library.changed' });
 }
 
 async function change(
@@ -36,7 +36,7 @@ async function change(
     .executeTakeFirstOrThrow(missing);
   if (before.version !== baseVersion) throw new Refusal(staleArticle);
   await db.updateTable('articles').set(changes).where('id', '=', id).execute();
-  await announceChange(work);
+  announceChange(work);
   return { ...before, ...changes };
 }
 
@@ -63,12 +63,12 @@ export const articleRoutes = [
       .execute();
     if (held.length >= MAX_ARTICLES) throw new Refusal(libraryFull);
     const article = { ...body, id: randomUUID(), sample: false, version: 1, updatedAt: now };
-    await db
+    announceChange(work);
+    return db
       .insertInto('articles')
       .values({ ...article, clinicId })
-      .execute();
-    await announceChange(work);
-    return article;
+      .returningAll()
+      .executeTakeFirstOrThrow();
   }),
 
   handle(updateArticle, (work, { params, body: { baseVersion, ...changes } }) =>
@@ -89,7 +89,7 @@ export const articleRoutes = [
       .where('id', '=', params.id)
       .returning('id')
       .executeTakeFirstOrThrow(missing);
-    await announceChange(work);
+    announceChange(work);
     return undefined;
   }),
 ];

@@ -42,7 +42,7 @@ test('a patient reads an article only while it is published, and only at her own
 test('samples start as drafts, and stay marked through an edit until a doctor approves it', async () => {
   const { manager, patient, join } = await server.newClinic();
   const samples = await shelf(manager);
-  expect(samples).toMatchObject(Array(5).fill({ sample: true, published: false }));
+  expect(samples).toMatchObject(Array(9).fill({ sample: true, published: false }));
   const [params, doctor] = [{ id: samples[0].id }, await join('doctor', 'Dee')];
   const approve = async (who, baseVersion) =>
     (await server.send(who, approveArticle, { params, body: { baseVersion } })).statusCode;

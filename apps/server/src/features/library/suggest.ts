@@ -1,6 +1,6 @@
 import type { Suggestion } from '@ivf/domain/library/records';
-import type { Db } from '../../platform/database/database';
-import type { PatientRow, Work } from '../../platform/work';
+import type { PatientRow } from '../../platform/patient-row';
+import type { Work } from '../../platform/work';
 import { ofPatient } from '../plans/owner';
 
 /** Suggesting it again in the same cycle moves its date. */
@@ -15,14 +15,5 @@ export async function suggest(
     .onConflict((conflict) =>
       conflict.columns(['patientId', 'cycleId', 'articleId']).doUpdateSet({ date }),
     )
-    .execute();
-}
-
-export function readSuggestions(db: Db, patientId: string): Promise<Suggestion[]> {
-  return db
-    .selectFrom('suggestions')
-    .select(['cycleId', 'articleId', 'date'])
-    .where('patientId', '=', patientId)
-    .orderBy('date')
     .execute();
 }

@@ -1,16 +1,23 @@
 import type { Article, Suggestion } from '@ivf/domain/library/records';
+import type { Generated } from 'kysely';
 import {
   IS_CLINICIAN,
   IS_HERS,
   IS_MANAGER,
   IS_STAFF,
+  OF_PATIENT,
   protect,
 } from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    articles: Article & { clinicId: string };
+    articles: Omit<Article, 'topic' | 'guideFor'> & {
+      clinicId: string;
+      topic: Generated<Article['topic']>;
+      guideFor: Generated<string[]>;
+    };
     suggestions: Suggestion & OfPatient;
   }
 }
@@ -24,6 +31,8 @@ export const librarySchema: Migration = {
       category text not null,
       title text not null,
       body_markdown text not null,
+      topic text not null default 'general',
+      guide_for text[] not null default '{}',
       published boolean not null,
       sample boolean not null,
       version integer not null,
@@ -34,8 +43,7 @@ export const librarySchema: Migration = {
 
     -- The article may be deleted while a protocol still names it, so it is no foreign key.
     create table suggestions (
-      clinic_id uuid not null,
-      patient_id uuid not null references patients on delete cascade,
+      ${OF_PATIENT},
       cycle_id uuid not null references cycles on delete cascade,
       article_id uuid not null,
       date date not null,

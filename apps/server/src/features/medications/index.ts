@@ -3,6 +3,7 @@ import type { Medication } from '@ivf/domain/orders/records';
 import { type Regimen, regimenOf } from '@ivf/domain/orders/schedule';
 import { type Feature, handle, type Services } from '../../platform/feature';
 import { asSystem } from '../../platform/work';
+import { guardHeld } from '../results/holding';
 import { edit } from './edit';
 import { order } from './order';
 import { stop } from './stop';
@@ -38,6 +39,7 @@ export const medications: Feature = {
     handle(updateMedication, async (work, input) => described(await edit(work, input))),
     handle(stopMedication, async (work, { params, body }) => {
       const { patient, medication } = await changeMedication(work, params.id);
+      if (medication.status === 'active') await guardHeld(work, patient, body.heldResult);
       return described(await stop(work, patient, medication, body.reason));
     }),
   ],

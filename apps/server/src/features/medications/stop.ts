@@ -1,5 +1,7 @@
 import type { Medication } from '@ivf/domain/orders/records';
-import type { PatientRow, Work } from '../../platform/work';
+import type { PatientRow } from '../../platform/patient-row';
+import { homeOf } from '../../platform/realtime/signals';
+import type { Work } from '../../platform/work';
 import { applyMedication } from './store';
 
 export async function stop(
@@ -16,8 +18,8 @@ export async function stop(
     stopReason: reason,
   };
   await applyMedication(work, patient, stopped);
-  await work.announce(
-    { staffOf: patient.clinicId, userId: patient.id },
+  work.announce(
+    { staffOf: patient.clinicId, ...homeOf(patient.id) },
     { type: 'medication.stopped', patientId: patient.id, medicationId: medication.id },
   );
   return stopped;

@@ -2,17 +2,21 @@ import { getMonitoring, type Monitoring, recordMonitoring } from '@ivf/contract/
 import { type Feature, handle } from '../../platform/feature';
 import type { CallerWork } from '../../platform/work';
 import { ownerOf } from '../plans/owner';
-import { readMeasurements, recordValues } from './store';
+import { recordValues, selectMeasurements } from './store';
 import { monitoringSchema } from './tables';
 
-async function monitoringOf({ db, caller }: CallerWork, cycleId: string): Promise<Monitoring> {
+async function monitoringOf(
+  { db, caller }: CallerWork,
+  patientId: string,
+  cycleId: string,
+): Promise<Monitoring> {
   const [{ labUnits }, measurements] = await Promise.all([
     db
       .selectFrom('clinics')
       .select('labUnits')
       .where('id', '=', caller.clinicId)
       .executeTakeFirstOrThrow(),
-    readMeasurements(db, { cycleId }),
+    selectMeasurements(db, patientId, { cycleId }).execute(),
   ]);
   return { labUnits, measurements };
 }
@@ -21,13 +25,13 @@ export const monitoring: Feature = {
   migrations: [monitoringSchema],
   routes: [
     handle(getMonitoring, async (work, { params }) => {
-      await work.patient(await ownerOf(work, 'cycles', params.id));
-      return monitoringOf(work, params.id);
+      const patient = await work.patient(await ownerOf(work, 'cycles', params.id));
+      return monitoringOf(work, patient.id, params.id);
     }),
 
     handle(recordMonitoring, async (work, { params, body }) => {
       await recordValues(work, params.id, body);
-      return monitoringOf(work, params.id);
+      return monitoringOf(work, await ownerOf(work, 'cycles', params.id), params.id);
     }),
   ],
 };

@@ -1,57 +1,69 @@
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import type { DayValues } from '@ivf/contract/monitoring';
 import type { Measurement } from '@ivf/domain/monitoring/records';
+import { isPregnancyTest } from '@ivf/domain/results/holding';
 import { dateAt } from '@ivf/domain/time/zones';
 import type { Db } from '../../platform/database/database';
-import { invalidField } from '../../platform/refusal';
+import type { Rows } from '../../platform/database/gather';
+import { anyOf, type Given } from '../../platform/database/statements';
+import { invalidField, missing } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 import { checkNear } from '../plans/diary';
-import { ofPatient, ownerOf } from '../plans/owner';
+import { ofPatient } from '../plans/owner';
+import { holdResult, waitsForCall } from '../results/holding';
 
-/** The standing values of a patient or of one cycle, oldest first. */
-export function readMeasurements(
+/** Her standing values, oldest first. */
+export function selectMeasurements(
   db: Db,
-  of: { patientId: string } | { cycleId: string; date?: string },
-): Promise<Measurement[]> {
+  patientId: Given<string>,
+  only: { cycleId?: string; date?: string } = {},
+): Rows<Measurement> {
   return db
     .selectFrom('measurements')
-    .select(['id', 'cycleId', 'date', 'finding', 'recordedAt'])
-    .where((row) => row.and(of))
+    .select(['id', 'cycleId', 'date', 'finding', 'recordedAt', 'held'])
+    .where((row) => row.and({ patientId, ...only }))
     .where('replacedAt', 'is', null)
     .orderBy('date')
-    .orderBy('kind')
-    .execute();
+    .orderBy('kind');
 }
 
-/**
- * Records one day's values and says how many were new or different. A closed cycle takes them too,
- * since results come late.
- */
+/** Records one day's values. A closed cycle takes them too, since results come late. */
 export async function recordValues(
   work: CallerWork,
   cycleId: string,
   { date, findings, withdrawn }: DayValues,
-): Promise<number> {
+): Promise<void> {
   const { db, now, caller } = work;
-  const patient = await work.changeRecord(await ownerOf(work, 'cycles', cycleId));
+  const { patientId, anchors } = await db
+    .selectFrom('cycles')
+    .select(['patientId', 'anchors'])
+    .where('id', '=', cycleId)
+    .executeTakeFirstOrThrow(missing);
+  const patient = await work.changeRecord(patientId);
   checkNear(work, 'date', date);
   if (date > dateAt(now, patient.timezone))
     throw invalidField('date', 'Give today or an earlier day');
 
-  const standing = await readMeasurements(db, { cycleId, date });
-  const fresh = findings.filter(
-    (one) => !standing.some((old) => isDeepStrictEqual(old.finding, one)),
-  );
+  const [standing, waits] = await Promise.all([
+    selectMeasurements(db, patientId, { cycleId, date }).execute(),
+    waitsForCall(db, patientId),
+  ]);
+  const fresh = findings
+    .filter((one) => !standing.some((old) => isDeepStrictEqual(old.finding, one)))
+    .map((finding) => ({
+      id: randomUUID(),
+      kind: finding.kind,
+      finding: JSON.stringify(finding),
+      held: waits && isPregnancyTest({ finding, date }, anchors),
+    }));
   const kinds = [...withdrawn, ...fresh.map(({ kind }) => kind)];
-  const replaced = standing
-    .filter(({ finding }) => kinds.includes(finding.kind))
-    .map(({ id }) => id);
+  const replaced = standing.filter(({ finding }) => kinds.includes(finding.kind));
+
   if (replaced.length > 0) {
-    await db
-      .updateTable('measurements')
-      .set({ replacedAt: now })
-      .where('id', 'in', replaced)
-      .execute();
+    const ids = anyOf(replaced.map(({ id }) => id));
+    await db.updateTable('measurements').set({ replacedAt: now }).where('id', '=', ids).execute();
+    await db.deleteFrom('heldResults').where('id', '=', ids).execute();
   }
   if (fresh.length > 0) {
     const entry = {
@@ -63,8 +75,11 @@ export async function recordValues(
     };
     await db
       .insertInto('measurements')
-      .values(fresh.map((one) => ({ ...entry, kind: one.kind, finding: JSON.stringify(one) })))
+      .values(fresh.map((one) => ({ ...entry, ...one })))
       .execute();
   }
-  return fresh.length;
+  for (const { id } of fresh.filter(({ held }) => held))
+    await holdResult(work, patient, id, 'pregnancy_test');
+  // A held value must not even move her revision.
+  if ([...fresh, ...replaced].some(({ held }) => !held)) await work.changeResults(patientId);
 }

@@ -1,8 +1,10 @@
 import type { Finding, FindingKind, Measurement } from '@ivf/domain/monitoring/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Generated, JSONColumnType } from 'kysely';
-import { IS_HERS, IS_STAFF, protect } from '../../platform/database/row-security';
+import { IS_STAFF, OF_PATIENT, protect } from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
+import { SEES_RESULTS } from '../partners/tables';
 
 declare module '../../platform/database/tables' {
   interface Tables {
@@ -18,28 +20,23 @@ declare module '../../platform/database/tables' {
   }
 }
 
-// A pregnancy test is news that a person gives, so her own session cannot read it.
-const READERS = `${IS_STAFF} or (${IS_HERS} and kind <> 'hcg')`;
-
 export const monitoringSchema: Migration = {
   name: '080-monitoring',
   sql: `
-    alter table clinics add column lab_units text not null default 'conventional';
-
     create table measurements (
       id uuid primary key default gen_random_uuid(),
-      clinic_id uuid not null,
-      patient_id uuid not null references patients on delete cascade,
+      ${OF_PATIENT},
       cycle_id uuid not null references cycles on delete cascade,
       date date not null,
       kind text not null,
       finding jsonb not null,
       author_id uuid not null references users,
       recorded_at timestamptz not null,
+      held boolean not null,
       replaced_at timestamptz
     );
     create index on measurements (patient_id, date);
     create unique index on measurements (cycle_id, date, kind) where replaced_at is null;
-    ${protect('measurements', { select: READERS, insert: IS_STAFF, update: IS_STAFF })}
+    ${protect('measurements', { select: `${IS_STAFF} or (${SEES_RESULTS} and not held)`, insert: IS_STAFF, update: IS_STAFF })}
   `,
 };

@@ -1,7 +1,6 @@
 import type { Notification } from '@ivf/contract/notifications';
 import { discreetText } from '@ivf/domain/notices/records';
 import type { Instant } from '@ivf/domain/time/instants';
-import { publishAll } from '../../platform/realtime/signals';
 import type { Work } from '../../platform/work';
 import type { Recipient } from './recipients';
 
@@ -14,8 +13,8 @@ export interface Posting {
   expiresAt: Instant;
 }
 
-/** Stores notifications, tells their sockets and queues their pushes, in three statements however many. */
-export async function post({ db, now }: Work, postings: Posting[]): Promise<void> {
+/** Stores notifications, tells their sockets and queues their pushes, in two statements however many. */
+export async function post({ db, now, announce }: Work, postings: Posting[]): Promise<void> {
   if (postings.length === 0) return;
   await db
     .insertInto('notifications')
@@ -28,13 +27,9 @@ export async function post({ db, now }: Work, postings: Posting[]): Promise<void
       })),
     )
     .execute();
-  await publishAll(
-    db,
-    postings.map(({ to, notification }) => ({
-      to: { userId: to.id },
-      frame: { type: 'notification', notificationId: notification.id },
-    })),
-  );
+  for (const { to, notification } of postings) {
+    announce({ userId: to.id }, { type: 'notification', notificationId: notification.id });
+  }
 
   const pushes = postings.flatMap(
     ({ to, notification: { id, kind, link, title, body }, devices, dueAt, expiresAt }) =>

@@ -1,5 +1,6 @@
 import { fold } from '@ivf/domain/fold';
-import type { PatientRow, Work } from '../../platform/work';
+import type { PatientRow } from '../../platform/patient-row';
+import type { Work } from '../../platform/work';
 import { openThread } from '../chat/threads';
 import { giveReminderDefaults } from '../clinic/defaults';
 

@@ -4,9 +4,11 @@ import { cycleStatus } from '@ivf/domain/plans/cycles';
 import type { Cycle, CycleStatus } from '@ivf/domain/plans/records';
 import { dateAt } from '@ivf/domain/time/zones';
 import { handle } from '../../platform/feature';
+import type { PatientRow } from '../../platform/patient-row';
 import { invalidField } from '../../platform/refusal';
-import type { PatientRow, Work } from '../../platform/work';
+import type { Work } from '../../platform/work';
 import { stop } from '../medications/stop';
+import { guardHeld } from '../results/holding';
 import { changeOpenCycle, ofPatient } from './owner';
 
 /** The medication keeps its id and its doses theirs, so that nothing is given twice or lost. */
@@ -52,13 +54,14 @@ export const cycleRoutes = [
     return withStatus(work, patient, await openCycle(work, patient, body));
   }),
 
-  handle(closeCycle, async (work, { params, body: { status, carryOn: carried } }) => {
+  handle(closeCycle, async (work, { params, body: { status, carryOn: carried, heldResult } }) => {
     const { db, now } = work;
     const { patient, cycle } = await changeOpenCycle(work, params.id);
     const next = carried && (await changeOpenCycle(work, carried.cycleId)).cycle;
     if (next && (next.patientId !== patient.id || next.id === cycle.id)) {
       throw invalidField('carryOn.cycleId', 'Choose another open cycle of the same patient');
     }
+    await guardHeld(work, patient, heldResult);
     const ofCycle = { patientId: patient.id, cycleId: cycle.id };
     const active = await db
       .selectFrom('medications')

@@ -8,6 +8,7 @@ import { dateAt } from '@ivf/domain/time/zones';
 import { handle } from '../../platform/feature';
 import { invalidField, missing } from '../../platform/refusal';
 import type { CallerWork, Work } from '../../platform/work';
+import { guardHeld } from '../results/holding';
 import { followRetrieval } from '../triggers/order';
 import { changeOpenCycle, ofPatient, ownerOf } from './owner';
 
@@ -57,13 +58,14 @@ export async function addNote(
 export const diaryRoutes = [
   handle(createEvent, addEvent),
 
-  handle(updateEvent, async (work, { params, body }) => {
+  handle(updateEvent, async (work, { params, body: { heldResult, ...body } }) => {
     const { cycleId } = await work.db
       .selectFrom('events')
       .select('cycleId')
       .where('id', '=', params.id)
       .executeTakeFirstOrThrow(missing);
     const { patient, cycle } = await changeOpenCycle(work, cycleId);
+    if (body.status === 'cancelled') await guardHeld(work, patient, heldResult);
     if (body.at) {
       checkNear(work, 'at', dateAt(body.at, patient.timezone));
       await followRetrieval(work, cycle, params.id, body.at);

@@ -1,8 +1,9 @@
 import { cycleClosed } from '@ivf/contract/cycles';
 import type { Cycle } from '@ivf/domain/plans/records';
 import type { OfPatient } from '../../platform/database/tables';
+import type { PatientRow } from '../../platform/patient-row';
 import { missing, Refusal } from '../../platform/refusal';
-import type { PatientRow, Work } from '../../platform/work';
+import type { Work } from '../../platform/work';
 
 type PartOfPlan = 'cycles' | 'events' | 'medications' | 'doses';
 

@@ -1,93 +1,81 @@
-import { getPatientPlan, getPlan, getTimeline, getToday } from '@ivf/contract/plan';
+import { getPatientPlan, getPlan, getTimeline } from '@ivf/contract/plan';
+import { planForPartner } from '@ivf/domain/partners/sharing';
 import type { Plan } from '@ivf/domain/plans/records';
 import { timelineOf } from '@ivf/domain/plans/timeline';
-import { todayOf } from '@ivf/domain/plans/today';
-import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
-import { readEpoch } from '../../platform/database/epoch';
+import { gather, herRows } from '../../platform/database/gather';
+import { type Blanks, statement } from '../../platform/database/statements';
 import { handle, handleTagged } from '../../platform/feature';
+import { missing } from '../../platform/refusal';
+import { patientOf } from '../../platform/tokens';
 import type { Work } from '../../platform/work';
-import { unreadByPatient } from '../chat/threads';
-import { type DoseFilter, readDoses, withState } from '../doses/store';
-import { waitingUpdates } from '../updates/store';
-import { readSuggestions } from '../library/suggest';
-import { readAssignments } from '../questionnaires/reading';
+import { selectDoses, withLogs, withState } from '../doses/store';
+import { selectMeasurements } from '../monitoring/store';
+import { selectAssignments, withRevisions } from '../questionnaires/reading';
+import { selectWaiting } from '../updates/store';
 import { ownerOf } from './owner';
 
-/** Row security leaves out the notes that the caller may not see. */
-export async function readPlan(work: Work, id: string, only?: DoseFilter): Promise<Plan> {
-  const { db } = work;
-  const { id: patientId, revision, clinicRevision, timezone } = await work.patient(id);
-  const epoch = await readEpoch(db);
-  const [cycles, medications, doses, events, notes, updates, assignments, suggestions, triggers] =
-    await Promise.all([
-      db
-        .selectFrom('cycles')
-        .selectAll()
-        .where('patientId', '=', id)
-        .orderBy('startDate')
-        .execute(),
-      db
-        .selectFrom('medications')
-        .selectAll()
-        .where('patientId', '=', id)
-        .orderBy('name')
-        .execute(),
-      readDoses(db, id, only),
-      db.selectFrom('events').selectAll().where('patientId', '=', id).orderBy('at').execute(),
-      db.selectFrom('notes').selectAll().where('patientId', '=', id).orderBy('createdAt').execute(),
-      waitingUpdates(db, [patientId]),
-      readAssignments(db, id),
-      readSuggestions(db, id),
-      db.selectFrom('triggers').selectAll().where('patientId', '=', id).execute(),
-    ]);
+const readParts = gather((db, { id, ids }: Blanks<{ id: string; ids: string[] }>) => ({
+  epochs: db.selectFrom('epoch').select('id'),
+  cycles: herRows('cycles', id, 'startDate'),
+  medications: herRows('medications', id, 'name'),
+  triggers: herRows('triggers', id, 'scheduledAt'),
+  doses: selectDoses(db, id),
+  logs: herRows('doseLogs', id, 'seq'),
+  events: herRows('events', id, 'at'),
+  notes: herRows('notes', id, 'createdAt'),
+  updates: selectWaiting(db, ids),
+  assignments: selectAssignments(db, id),
+  revisions: herRows('responseRevisions', id, 'seq'),
+  suggestions: herRows('suggestions', id, 'date'),
+  measurements: selectMeasurements(db, id),
+  embryoReports: herRows('embryoReports', id, 'seq'),
+  outcomes: herRows('outcomes', id, 'recordedAt'),
+  heldResults: herRows('heldResults', id, 'heldAt'),
+  choices: herRows('resultChoices', id, 'chosenAt'),
+  partners: herRows('partners', id, 'displayName'),
+  sites: herRows('sites', id, 'chosenAt'),
+  stocks: herRows('stocks', id, 'key'),
+  quickReports: herRows('quickReports', id, 'seq'),
+}));
+
+/** Row security leaves out what the caller may not see. */
+export async function readPlan(work: Work, id: string): Promise<Plan> {
+  const [patient, { epochs, logs, revisions, choices, ...parts }] = await Promise.all([
+    work.patient(id),
+    readParts(work.db, { id, ids: [id] }),
+  ]);
+  const { id: patientId, revision, clinicRevision, timezone } = patient;
   return {
-    patientId,
-    epoch,
-    revision,
-    clinicRevision,
-    timezone,
-    cycles,
-    medications,
-    triggers,
-    doses,
-    events,
-    notes,
-    updates,
-    assignments,
-    suggestions,
+    ...parts,
+    ...{ patientId, epoch: epochs[0]?.id ?? '', revision, clinicRevision, timezone },
+    doses: withLogs(parts.doses, logs),
+    assignments: withRevisions(parts.assignments, revisions),
+    resultChoice: choices[0] ?? null,
   };
 }
 
-/** More than Today can list in any zone; the domain picks from these. */
-function nearToday(now: Instant): DoseFilter {
-  const [from, to] = [addMinutes(now, -3 * DAY_MIN), addMinutes(now, 2 * DAY_MIN)];
-  return (row) => row.or([row.between('scheduledAt', from, to), row('critical', '=', true)]);
-}
+const readRevision = statement((db, { id }: Blanks<{ id: string }>) =>
+  db
+    .selectFrom(['patients', 'epoch'])
+    .select(['patients.id as patientId', 'epoch.id as epoch', 'revision'])
+    .where('patients.id', '=', id),
+);
 
 export const readingRoutes = [
   handleTagged(
     getPlan,
-    async ({ db, caller: { userId: patientId }, patient }) => {
-      const [{ revision }, epoch] = await Promise.all([patient(patientId), readEpoch(db)]);
-      return getPlan.tagOf({ patientId, epoch, revision });
+    async ({ db, caller }) => {
+      const [held] = await readRevision(db, { id: patientOf(caller) });
+      if (!held) throw missing();
+      return getPlan.tagOf(held);
     },
-    (work) => readPlan(work, work.caller.userId),
+    async (work) => {
+      const plan = await readPlan(work, patientOf(work.caller));
+      return work.caller.role === 'partner' ? planForPartner(plan) : plan;
+    },
   ),
 
   handle(getPatientPlan, (work, { params }) => readPlan(work, params.id)),
-
-  handle(getToday, async (work) => {
-    const { date, doses, tonight, events } = todayOf(
-      await readPlan(work, work.caller.userId, nearToday(work.now)),
-      work.now,
-    );
-    return {
-      date,
-      doses: [...doses, ...tonight].map(withState(work.now)),
-      events,
-      unreadCount: await unreadByPatient(work.db, work.caller.userId),
-    };
-  }),
 
   handle(getTimeline, async (work, { params }) => {
     const plan = await readPlan(work, await ownerOf(work, 'cycles', params.id));

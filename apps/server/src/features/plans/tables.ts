@@ -6,11 +6,14 @@ import type { Instant } from '@ivf/domain/time/instants';
 import type { Generated, JSONColumnType } from 'kysely';
 import {
   CALLER_ID,
+  IS_AT_HOME,
   IS_CLINICIAN,
   IS_HERS,
   IS_STAFF,
+  OF_PATIENT,
   protect,
 } from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 
 declare module '../../platform/database/tables' {
@@ -41,13 +44,10 @@ declare module '../../platform/database/tables' {
   }
 }
 
-const OF_PATIENT = `
-  clinic_id uuid not null,
-  patient_id uuid not null references patients on delete cascade`;
 const OF_CYCLE = `
   id uuid primary key, ${OF_PATIENT},
   cycle_id uuid not null references cycles on delete cascade`;
-const READERS = `${IS_STAFF} or ${IS_HERS}`;
+const READERS = `${IS_STAFF} or ${IS_AT_HOME}`;
 const PLAN_ACCESS = { select: READERS, insert: IS_CLINICIAN, update: IS_CLINICIAN };
 
 export const planSchema: Migration = {
@@ -153,13 +153,14 @@ export const planSchema: Migration = {
     );
     create index on doses (patient_id, scheduled_at);
     create index on doses (patient_id) where critical;
-    ${protect('doses', { ...PLAN_ACCESS, update: `${IS_CLINICIAN} or ${IS_HERS}` })}
+    ${protect('doses', { ...PLAN_ACCESS, update: `${IS_CLINICIAN} or ${IS_AT_HOME}` })}
 
     create table dose_logs (${OF_PATIENT},
       seq bigint generated always as identity,
       client_id uuid not null,
       dose_id uuid not null references doses on delete cascade,
       author_id uuid not null,
+      author_name text,
       state text not null,
       logged_at timestamptz not null,
       received_at timestamptz not null,
@@ -171,6 +172,6 @@ export const planSchema: Migration = {
       primary key (patient_id, client_id)
     );
     create index on dose_logs (dose_id);
-    ${protect('dose_logs', { select: READERS, insert: `${IS_HERS} and author_id = ${CALLER_ID}` })}
+    ${protect('dose_logs', { select: READERS, insert: `${IS_AT_HOME} and author_id = ${CALLER_ID}` })}
   `,
 };

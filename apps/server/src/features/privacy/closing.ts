@@ -1,9 +1,11 @@
 import { closeAccount, erasePatient, noDataRequest, stillInTreatment } from '@ivf/contract/privacy';
 import { fold } from '@ivf/domain/fold';
 import { handle } from '../../platform/feature';
+import type { PatientRow } from '../../platform/patient-row';
 import { invalidField, Refusal } from '../../platform/refusal';
-import type { CallerWork, PatientRow } from '../../platform/work';
+import type { CallerWork } from '../../platform/work';
 import { endSessionsOf } from '../accounts/sessions';
+import { removePartners } from '../partners/removal';
 import { changeIdentity } from '../patients/identity';
 
 /** As the system. Ends her request and her sessions, once nothing of her treatment depends on them. */
@@ -24,6 +26,7 @@ async function takeUpRequest(work: CallerWork, { id }: PatientRow): Promise<void
     .executeTakeFirst();
   if (open) throw new Refusal(stillInTreatment);
   await endSessionsOf(work, id);
+  await removePartners(work, { patientId: id });
 }
 
 export const closingRoutes = [
@@ -51,8 +54,8 @@ export const closingRoutes = [
       await takeUpRequest(work, patient);
       await work.db.deleteFrom('users').where('id', '=', patientId).execute();
     });
-    await work.announce({ staffOf }, { type: 'record.changed', patientId });
-    await work.announce({ staffOf }, { type: 'status.changed', patientId });
+    work.announce({ staffOf }, { type: 'record.changed', patientId });
+    work.announce({ staffOf }, { type: 'status.changed', patientId });
     return undefined;
   }),
 ];

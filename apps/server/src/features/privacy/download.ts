@@ -2,8 +2,9 @@ import type { FileData } from '@ivf/contract/files';
 import { zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import { sql } from 'kysely';
+import { audit } from '../../platform/audit';
 import type { Db } from '../../platform/database/database';
-import { audit, type CallerWork } from '../../platform/work';
+import type { CallerWork } from '../../platform/work';
 
 /** From the catalogue, so that a new table is in her download as soon as she may read it. */
 async function tablesOfHers(db: Db): Promise<{ name: string; owner: string }[]> {

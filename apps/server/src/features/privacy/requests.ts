@@ -11,10 +11,11 @@ import { id, instant } from '@ivf/contract/values';
 import { addMinutes, DAY_MIN } from '@ivf/domain/time/instants';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { audit } from '../../platform/audit';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { handle } from '../../platform/feature';
 import { publicUrl, type Settings } from '../../platform/settings';
-import { audit, type CallerWork, type Work } from '../../platform/work';
+import type { CallerWork, Work } from '../../platform/work';
 import { queueMail } from '../mail/queue';
 import { notify } from '../notifications/notify';
 

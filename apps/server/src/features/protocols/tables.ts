@@ -1,7 +1,8 @@
 import type { AppliedProtocol, Protocol, Template } from '@ivf/domain/protocols/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { JSONColumnType } from 'kysely';
-import { IS_CLINICIAN, IS_STAFF, protect } from '../../platform/database/row-security';
+import { IS_CLINICIAN, IS_STAFF, OF_PATIENT, protect } from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 
 declare module '../../platform/database/tables' {
@@ -36,8 +37,7 @@ export const protocolSchema: Migration = {
 
     create table applied_protocols (
       cycle_id uuid primary key references cycles on delete cascade,
-      clinic_id uuid not null,
-      patient_id uuid not null references patients on delete cascade,
+      ${OF_PATIENT},
       protocol jsonb not null
     );
     create index on applied_protocols (patient_id);

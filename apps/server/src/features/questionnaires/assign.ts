@@ -3,8 +3,9 @@ import { assignQuestionnaire, withdrawAssignment } from '@ivf/contract/assignmen
 import type { Assignment } from '@ivf/domain/questionnaires/records';
 import { daysBetween, type PlainDate } from '@ivf/domain/time/dates';
 import { handle } from '../../platform/feature';
+import type { PatientRow } from '../../platform/patient-row';
 import { invalidField, missing } from '../../platform/refusal';
-import type { PatientRow, Work } from '../../platform/work';
+import type { Work } from '../../platform/work';
 import { checkNear } from '../plans/diary';
 import { changeOpenCycle, ofPatient } from '../plans/owner';
 import { selectQuestionnaires } from './forms';

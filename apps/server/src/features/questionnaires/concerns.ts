@@ -1,16 +1,16 @@
 import type { Reminded } from '@ivf/domain/reminders/reminders';
-import { overdueConcerns, revisionIn, urgentConcerns } from '@ivf/domain/status/answers';
-import type { Concern } from '@ivf/domain/status/concern';
+import { revisionIn } from '@ivf/domain/status/answers';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
-import type { PatientRow, Work } from '../../platform/work';
-import { selectRevisions } from './reading';
+import type { Rows } from '../../platform/database/gather';
+import { anyOf, type Given } from '../../platform/database/statements';
+import type { Work } from '../../platform/work';
 
 /** What these patients are still asked, and for which days they have answered. */
-export function readAsked(
+export function selectAsked(
   db: Db,
-  patientIds: string[],
-): Promise<(Reminded['assignments'][number] & { patientId: string })[]> {
+  patientIds: Given<string[]>,
+): Rows<Reminded['assignments'][number] & { patientId: string }> {
   return db
     .selectFrom('assignments')
     .innerJoin('cycles', 'cycles.id', 'assignments.cycleId')
@@ -33,22 +33,10 @@ export function readAsked(
           select coalesce(jsonb_agg(jsonb_build_object('date', date)), '[]')
           from response_revisions where assignment_id = assignments.id)`.as('revisions'),
     )
-    .where('assignments.patientId', 'in', patientIds)
+    .where('assignments.patientId', '=', anyOf(patientIds))
     .where('withdrawnAt', 'is', null)
     .where('closedAs', 'is', null)
-    .orderBy('title')
-    .execute();
-}
-
-/** What her answers, and those that she still owes, mean for her status. */
-export async function answerConcerns(db: Db, patient: PatientRow): Promise<Concern[]> {
-  const [urgent, asked] = await Promise.all([
-    selectRevisions(db, patient.id)
-      .where(sql<boolean>`urgent and reviewed_at is null`)
-      .execute(),
-    readAsked(db, [patient.id]),
-  ]);
-  return [...urgentConcerns(urgent), ...overdueConcerns(asked, patient.timezone)];
+    .orderBy('title');
 }
 
 export async function reviewAnswers(

@@ -6,8 +6,9 @@ import { z } from 'zod';
 import type { Db } from '../../platform/database/database';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { handle } from '../../platform/feature';
+import { markActive, type PatientRow } from '../../platform/patient-row';
 import { invalidField, missing } from '../../platform/refusal';
-import type { PatientRow, Work } from '../../platform/work';
+import type { Work } from '../../platform/work';
 import { checkNear } from '../plans/diary';
 import { ofPatient } from '../plans/owner';
 import { readAssignments, selectRevisions } from './reading';
@@ -72,11 +73,7 @@ async function append(
     .onConflict((conflict) => conflict.doNothing())
     .returning('seq')
     .executeTakeFirstOrThrow(() => invalidField('clientId', 'Already used for another response'));
-  await db
-    .updateTable('patients')
-    .set({ lastActivityAt: now })
-    .where('id', '=', patient.id)
-    .execute();
+  await markActive(db, { id: patient.id, now });
 }
 
 export const responseRoutes = [

@@ -1,7 +1,14 @@
 import type { Answers, Assignment, Question, Revision } from '@ivf/domain/questionnaires/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { Generated, JSONColumnType } from 'kysely';
-import { IS_CLINICIAN, IS_HERS, IS_STAFF, protect } from '../../platform/database/row-security';
+import {
+  IS_CLINICIAN,
+  IS_HERS,
+  IS_STAFF,
+  OF_PATIENT,
+  protect,
+} from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 
 declare module '../../platform/database/tables' {
@@ -34,9 +41,6 @@ declare module '../../platform/database/tables' {
   }
 }
 
-const OF_PATIENT = `
-  clinic_id uuid not null,
-  patient_id uuid not null references patients on delete cascade`;
 const OF_VERSION = `
   questionnaire_id uuid not null,
   version integer not null,

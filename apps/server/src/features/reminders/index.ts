@@ -15,7 +15,9 @@ export const reminders: Feature = {
   migrations: [reminderSchema],
   sweeps: [fireReminders],
   // The sweep works out what changed, in a batch with others, so that her request does not wait for it.
-  onPatientChange: (work, { id: patientId }) => setClocks(work, [{ patientId, dueAt: work.now }]),
+  onPatientChange: async ({ db, now }, { id }) => {
+    await setClocks(db, { patientIds: [id], dueAts: [now] });
+  },
   routes: [
     handle(listReminders, async ({ db, now, caller: { userId } }, { query: { limit, cursor } }) => {
       const [recipients, planOf] = await Promise.all([

@@ -1,7 +1,7 @@
 import type { Reminded } from '@ivf/domain/reminders/reminders';
 import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
 import type { Db } from '../../platform/database/database';
-import { readAsked } from '../questionnaires/concerns';
+import { selectAsked } from '../questionnaires/concerns';
 
 /** What the reminders of these patients follow from, for the next `days` days, in one batch of reads. */
 export async function readReminded(
@@ -33,7 +33,7 @@ export async function readReminded(
       .where('patientId', 'in', patientIds)
       .where((row) => row.between('at', from, to))
       .execute(),
-    readAsked(db, patientIds),
+    selectAsked(db, patientIds).execute(),
   ]);
   return (patientId) => {
     const hers = <Row extends { patientId: string }>(rows: Row[]): Row[] =>

@@ -7,7 +7,7 @@ declare module '../../platform/database/tables' {
     /** When her reminders next need a look. What they are follows from her plan. */
     reminderClocks: { patientId: string; dueAt: Instant | null };
     /** Those that have fired and are still of use, so that none fires twice. */
-    firedReminders: { patientId: string; key: string; notificationId: string; until: Instant };
+    firedReminders: { userId: string; key: string; notificationId: string; until: Instant };
   }
 }
 
@@ -22,11 +22,11 @@ export const reminderSchema: Migration = {
     ${protect('reminder_clocks', {})}
 
     create table fired_reminders (
-      patient_id uuid not null references patients on delete cascade,
+      user_id uuid not null references users on delete cascade,
       key text not null,
       notification_id uuid not null,
       until timestamptz not null,
-      primary key (patient_id, key)
+      primary key (user_id, key)
     );
     ${protect('fired_reminders', {})}`,
 };

@@ -1,8 +1,9 @@
 import { tooManyRequests } from '@ivf/contract/problems';
 import type { Route } from '@ivf/contract/route';
+import { audit } from '../../platform/audit';
 import { actionOf, type Exchange } from '../../platform/feature';
 import { invalidField, Refusal } from '../../platform/refusal';
-import { asCaller, asSystem, audit, type CallerWork } from '../../platform/work';
+import { asCaller, asSystem, type CallerWork } from '../../platform/work';
 import { takeTurn } from '../accounts/guesses';
 import { isPassword } from '../accounts/passwords';
 

@@ -1,10 +1,11 @@
 import { changePassword, forgotPassword, resetPassword } from '@ivf/contract/security';
 import { addMinutes, DAY_MIN } from '@ivf/domain/time/instants';
 import type { Selectable } from 'kysely';
+import { audit } from '../../platform/audit';
 import type { Tables } from '../../platform/database/tables';
 import { handleRaw, type Services } from '../../platform/feature';
 import { publicUrl } from '../../platform/settings';
-import { asSystem, audit, type Work } from '../../platform/work';
+import { asSystem, type Work } from '../../platform/work';
 import { limitFailures } from '../accounts/attempts';
 import { hashNewPassword } from '../accounts/passwords';
 import { endSessionsOf } from '../accounts/sessions';
@@ -33,6 +34,8 @@ async function setPassword(
     .selectAll()
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
+  // A partner has no email address.
+  if (user.role === 'partner') return user;
   const { changedSubject: subject, changed: text } = mailWording[user.language];
   const expiresAt = addMinutes(now, 3 * DAY_MIN);
   await queueMail(work, { userId, topic: MAIL_TOPIC, subject, text, expiresAt });

@@ -1,3 +1,4 @@
+import type { ParsedOf } from '@ivf/contract/route';
 import {
   issuePatientResetCode,
   issueStaffResetCode,
@@ -7,16 +8,16 @@ import {
   type StaffMember,
   updateStaff,
 } from '@ivf/contract/staff';
-import type { ParsedOf } from '@ivf/contract/route';
 import { freeText, id } from '@ivf/contract/values';
 import { STAFF } from '@ivf/domain/people';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
+import { audit } from '../../platform/audit';
 import { readCursor, toPage } from '../../platform/database/pages';
 import type { Tables } from '../../platform/database/tables';
 import { type Feature, handle } from '../../platform/feature';
 import { missing, Refusal } from '../../platform/refusal';
-import { audit, type CallerWork } from '../../platform/work';
+import type { CallerWork } from '../../platform/work';
 import { endSessionsOf } from '../accounts/sessions';
 import { dropResetCodes, issueResetCode } from '../security/reset-codes';
 
@@ -62,7 +63,7 @@ async function update(
   // A token names the role that it was signed for.
   await endSessionsOf(work, before.id);
   await dropResetCodes(work, before.id);
-  await work.announce({ staffOf: caller.clinicId }, { type: 'on-call.changed' });
+  work.announce({ staffOf: caller.clinicId }, { type: 'on-call.changed' });
   const action = active ? `made an active ${role}` : 'deactivated';
   await audit(work, { action, subjectId: before.id }, caller);
   return { ...before, ...changes };

@@ -1,41 +1,42 @@
 import { isOnPlan } from '@ivf/domain/doses/standing';
 import { currentCycle, cycleDay } from '@ivf/domain/plans/cycles';
 import { phaseOf, unsetAnchorConcerns } from '@ivf/domain/protocols/phases';
+import {
+  doubledConcerns,
+  missingTriggerConcerns,
+  reportedConcerns,
+} from '@ivf/domain/quick-reports/concerns';
 import { reachOf, unreachableConcerns } from '@ivf/domain/reminders/reach';
-import { type WatchedDose, watchedSpan } from '@ivf/domain/status/doses';
-import { type FlaggedLog, offPlanConcerns } from '@ivf/domain/status/flags';
+import { callConcerns } from '@ivf/domain/results/holding';
+import { overdueConcerns, urgentConcerns } from '@ivf/domain/status/answers';
+import { offPlanConcerns } from '@ivf/domain/status/flags';
 import type { Facts } from '@ivf/domain/status/status';
-import { type Instant, latest } from '@ivf/domain/time/instants';
+import { latest } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import { unconfirmedConcerns } from '@ivf/domain/updates/confirming';
-import { sql } from 'kysely';
-import type { Db } from '../../platform/database/database';
-import type { PatientRow, Work } from '../../platform/work';
+import type { PatientRow } from '../../platform/patient-row';
+import type { Work } from '../../platform/work';
+import { runningOut } from '../at-home/supplies';
 import { lostChangeConcerns } from '../backups/restored';
-import { readDeviceStates } from '../devices/reach';
-import { answerConcerns } from '../questionnaires/concerns';
-import { waitingUpdates } from '../updates/store';
-import { readRound } from './round';
+import type { StatusRecords } from './records';
 import { lapsingSupport } from './support';
 
-/** All that her status follows from, in one batch of reads. */
-export async function readFacts(work: Work, patient: PatientRow): Promise<Facts> {
-  const { db, now } = work;
+/** What each topic makes of her records. */
+export async function factsOf(
+  work: Work,
+  patient: PatientRow,
+  records: StatusRecords,
+): Promise<Facts> {
+  const { now } = work;
   const { id: patientId, displayName, phone, lastActivityAt, joinedAt, timezone } = patient;
-  const [devices, doses, flagged, answers, lost, updates, round, cycles] = await Promise.all([
-    readDeviceStates(db, patient),
-    watchedDoses(db, patientId, now),
-    flaggedLogs(db, patientId),
-    answerConcerns(db, patient),
-    lostChangeConcerns(db, patientId),
-    waitingUpdates(db, [patientId]),
-    readRound(work, patient),
-    db
-      .selectFrom('cycles')
-      .select(['startDate', 'closedAs', 'anchors'])
-      .where('patientId', '=', patientId)
-      .execute(),
-  ]);
+  const {
+    cycles,
+    devices,
+    flaggedLogs,
+    quickReports,
+    rounds: [round],
+  } = records;
+  const doses = records.doses.filter(isOnPlan);
   const today = dateAt(now, timezone);
   const cycle = currentCycle(cycles, today);
   return {
@@ -45,62 +46,29 @@ export async function readFacts(work: Work, patient: PatientRow): Promise<Facts>
       phone,
       lastActivityAt,
       reach: reachOf(devices, now),
-      nurseId: round.nurseId,
+      nurseId: round?.nurseId ?? null,
       phase: cycle && phaseOf(cycle, today),
       cycleDay: cycle && cycleDay(cycle, today),
     },
     zone: timezone,
     joinedAt,
     hasOpenCycle: cycle !== null,
-    updateDueFrom: cycle && round.updateDueFrom,
+    updateDueFrom: cycle && round && !round.updated ? round.seenAt : null,
     doses,
     concerns: [
-      ...offPlanConcerns(flagged),
+      ...offPlanConcerns(flaggedLogs),
+      ...doubledConcerns(flaggedLogs, quickReports),
+      ...reportedConcerns(quickReports),
+      ...missingTriggerConcerns(quickReports, doses),
       ...unsetAnchorConcerns(cycles, timezone),
-      ...answers,
+      ...urgentConcerns(records.urgent),
+      ...overdueConcerns(records.asked, timezone),
       ...unreachableConcerns(doses, devices, joinedAt && latest([joinedAt, lastActivityAt])),
-      ...lost,
-      ...unconfirmedConcerns(updates, now),
-      ...(await lapsingSupport(db, patient, cycles)),
+      ...lostChangeConcerns(records.restoredPlans),
+      ...unconfirmedConcerns(records.updates, now),
+      ...callConcerns(records.heldResults),
+      ...(await lapsingSupport(work.db, patient, cycles)),
+      ...(await runningOut(work, patient, records.stocks)),
     ],
   };
-}
-
-async function watchedDoses(db: Db, patientId: string, now: Instant): Promise<WatchedDose[]> {
-  const { after, until } = watchedSpan(now);
-  const doses = await db
-    .selectFrom('doses')
-    .select(['id', 'name', 'scheduledAt', 'dueUntil', 'critical', 'callToday', 'withdrawnAt'])
-    .select(['logState', 'loggedAt', 'skipReason', 'timingWarning', 'minutesOutside', 'reviewedAt'])
-    .where('patientId', '=', patientId)
-    .where(
-      sql<boolean>`(critical or (scheduled_at > ${after} and (scheduled_at <= ${until} or log_state = 'skipped')))`,
-    )
-    .orderBy('scheduledAt')
-    .orderBy('id')
-    .execute();
-  return doses.filter(isOnPlan);
-}
-
-function flaggedLogs(db: Db, patientId: string): Promise<FlaggedLog[]> {
-  return db
-    .selectFrom('doseLogs as log')
-    .innerJoin('doses', 'doses.id', 'log.doseId')
-    .select(['log.clientId', 'doses.name', 'log.receivedAt', 'log.flags'])
-    .where('log.patientId', '=', patientId)
-    .where('log.state', '=', 'taken')
-    .where(sql<boolean>`log.flags <> '{}'`)
-    .where((row) =>
-      row.not(
-        row.exists(
-          row
-            .selectFrom('doseLogs as later')
-            .select('later.seq')
-            .whereRef('later.doseId', '=', 'log.doseId')
-            .whereRef('later.supersedes', '=', 'log.clientId'),
-        ),
-      ),
-    )
-    .orderBy('log.seq')
-    .execute();
 }

@@ -6,9 +6,11 @@ import { type PatientStatus, statusOf, type Verdict } from '@ivf/domain/status/s
 import type { Db } from '../../platform/database/database';
 import type { OfPatient } from '../../platform/database/tables';
 import type { Services } from '../../platform/feature';
-import { asSystem, type PatientRow, type Work } from '../../platform/work';
-import { applyStep, openAlertsOf } from '../alerts/steps';
-import { readFacts } from './facts';
+import type { PatientRow } from '../../platform/patient-row';
+import { asSystem, type Work } from '../../platform/work';
+import { applyStep } from '../alerts/steps';
+import { factsOf } from './facts';
+import { readStatusRecords } from './records';
 
 const SWEEP_BATCH = 50;
 
@@ -23,25 +25,18 @@ export async function refreshStatus(
 ): Promise<PatientStatus> {
   const { db, now } = work;
   const whose = { clinicId: patient.clinicId, patientId: patient.id };
-  const [facts, alerts, before] = await Promise.all([
-    readFacts(work, patient),
-    openAlertsOf(db, patient.id),
-    db
-      .selectFrom('statuses')
-      .select(['status', 'decisions', 'checkAt'])
-      .where('patientId', '=', patient.id)
-      .executeTakeFirst(),
-  ]);
+  const records = await readStatusRecords(work, patient);
+  const [facts, [before]] = [await factsOf(work, patient, records), records.stored];
 
   const asItStands = statusOf(facts, before?.decisions ?? NO_DECISIONS, now);
   const { current, ...after } = decide ? statusOf(facts, decide(asItStands), now) : asItStands;
-  const steps = alertSteps(alerts, current, after.decisions.resolved);
-  const shows = steps.length > 0 || !isDeepStrictEqual(before?.status, after.status);
+  const steps = alertSteps(records.alerts, current, after.decisions.resolved);
+  if (steps.length > 0 || !isDeepStrictEqual(before?.status, after.status))
+    announceStatus(work, whose);
 
   await Promise.all([
     ...steps.map((step) => applyStep(db, whose, step, now)),
     ...(isDeepStrictEqual(before, after) ? [] : [storeStatus(db, whose, after)]),
-    ...(shows ? [announceStatus(work, whose)] : []),
   ]);
   return after.status;
 }
@@ -60,8 +55,8 @@ export async function markResolved(db: Db, patientId: string, causes: string[]):
     .execute();
 }
 
-export function announceStatus(work: Work, { clinicId, patientId }: OfPatient): Promise<void> {
-  return work.announce({ staffOf: clinicId }, { type: 'status.changed', patientId });
+export function announceStatus(work: Work, { clinicId, patientId }: OfPatient): void {
+  work.announce({ staffOf: clinicId }, { type: 'status.changed', patientId });
 }
 
 async function storeStatus(

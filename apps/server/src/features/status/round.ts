@@ -1,58 +1,61 @@
 import { assignNurse } from '@ivf/contract/status';
-import { addDays } from '@ivf/domain/time/dates';
+import { addDays, type PlainDate } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
-import { dateAt, startOfDay } from '@ivf/domain/time/zones';
+import { dateAt, startOfDay, type Zone } from '@ivf/domain/time/zones';
+import type { SqlBool } from 'kysely';
+import type { Db } from '../../platform/database/database';
+import type { Rows } from '../../platform/database/gather';
+import type { Blanks, Given } from '../../platform/database/statements';
 import { handle } from '../../platform/feature';
 import { invalidField } from '../../platform/refusal';
-import type { PatientRow, Work } from '../../platform/work';
 import { cliniciansOf } from '../alerts/on-call';
 import { ofPatient } from '../plans/owner';
 
-/** Whose patient she is, and from when today she waits for an update: a test's time, or a value. */
-export async function readRound(
-  { db, now }: Work,
-  { id, timezone }: PatientRow,
-): Promise<{ nurseId: string | null; updateDueFrom: Instant | null }> {
-  const today = dateAt(now, timezone);
-  const [morning, midnight] = [
-    startOfDay(today, timezone),
-    startOfDay(addDays(today, 1), timezone),
-  ];
-  const { nurseId, testAt, measured, updated } = await db
-    .selectNoFrom((query) => [
-      db.selectFrom('assignedNurses').select('nurseId').where('patientId', '=', id).as('nurseId'),
-      db
-        .selectFrom('events')
-        .select('at')
-        .where((row) => row.and({ patientId: id, kind: 'test', estimated: false }))
-        .where((row) =>
-          row('at', '>=', morning).and('at', '<', midnight).and('status', '<>', 'cancelled'),
-        )
-        .orderBy('at')
-        .limit(1)
-        .as('testAt'),
-      query
-        .exists(
-          db
-            .selectFrom('measurements')
-            .select('id')
-            .where((row) => row.and({ patientId: id, date: today }).and('replacedAt', 'is', null)),
-        )
-        .as('measured'),
-      query
-        .exists(
-          db
-            .selectFrom('updates')
-            .select('id')
-            .where((row) =>
-              row.and({ patientId: id, afternoon: true }).and('publishedAt', '>=', morning),
-            ),
-        )
-        .as('updated'),
-    ])
-    .executeTakeFirstOrThrow();
-  const seenAt = measured ? morning : testAt;
-  return { nurseId, updateDueFrom: updated ? null : seenAt };
+export interface Day {
+  today: PlainDate;
+  morning: Instant;
+  midnight: Instant;
+}
+
+export function dayOf(now: Instant, zone: Zone): Day {
+  const today = dateAt(now, zone);
+  return { today, morning: startOfDay(today, zone), midnight: startOfDay(addDays(today, 1), zone) };
+}
+
+/** Whose patient she is, from when she counts as seen today, and whether she has had her update. */
+export function selectRound(
+  db: Db,
+  id: Given<string>,
+  { today, morning, midnight }: Blanks<Day>,
+): Rows<{ nurseId: string | null; seenAt: Instant | null; updated: SqlBool }> {
+  const testAt = db
+    .selectFrom('events')
+    .select('at')
+    .where((row) => row.and({ patientId: id, kind: 'test', estimated: false }))
+    .where((row) =>
+      row('at', '>=', morning).and('at', '<', midnight).and('status', '<>', 'cancelled'),
+    )
+    .orderBy('at')
+    .limit(1);
+  const values = db
+    .selectFrom('measurements')
+    .select('id')
+    .where((row) => row.and({ patientId: id, date: today }).and('replacedAt', 'is', null));
+  const updates = db
+    .selectFrom('updates')
+    .select('id')
+    .where((row) => row.and({ patientId: id, afternoon: true }).and('publishedAt', '>=', morning));
+  return db.selectNoFrom((query) => [
+    db.selectFrom('assignedNurses').select('nurseId').where('patientId', '=', id).as('nurseId'),
+    query
+      .case()
+      .when(query.exists(values))
+      .then(morning)
+      .else(testAt.$asScalar())
+      .end()
+      .as('seenAt'),
+    query.exists(updates).as('updated'),
+  ]);
 }
 
 export const assign = handle(assignNurse, async (work, { params, body: { nurseId } }) => {

@@ -1,21 +1,28 @@
 import type { Cycle } from '@ivf/domain/plans/records';
+import { isBadNews } from '@ivf/domain/results/outcomes';
 import type { Concern } from '@ivf/domain/status/concern';
 import { supportConcerns } from '@ivf/domain/status/support';
 import { latest } from '@ivf/domain/time/instants';
 import type { Db } from '../../platform/database/database';
-import type { PatientRow } from '../../platform/work';
+import type { PatientRow } from '../../platform/patient-row';
 
 /** Her orders are read only once an open cycle has a transfer day that is set. */
 export async function lapsingSupport(
   db: Db,
   patient: PatientRow,
-  cycles: readonly Pick<Cycle, 'anchors' | 'closedAs'>[],
+  cycles: readonly Pick<Cycle, 'id' | 'anchors' | 'closedAs'>[],
 ): Promise<Concern[]> {
-  const transfer = latest(
-    cycles.map(({ anchors, closedAs }) =>
-      !closedAs && anchors.transfer?.estimated === false ? anchors.transfer.date : null,
-    ),
+  const transfers = cycles.flatMap(({ id, closedAs, anchors: { transfer } }) =>
+    !closedAs && transfer?.estimated === false ? { id, date: transfer.date } : [],
   );
+  if (transfers.length === 0) return [];
+  const outcomes = await db
+    .selectFrom('outcomes')
+    .select(['cycleId', 'kind'])
+    .where('patientId', '=', patient.id)
+    .execute();
+  const ended = outcomes.filter(isBadNews).map(({ cycleId }) => cycleId);
+  const transfer = latest(transfers.map(({ id, date }) => (ended.includes(id) ? null : date)));
   if (transfer === null) return [];
   const orders = await db
     .selectFrom('medications')

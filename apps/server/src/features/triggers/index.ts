@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { type Feature, handle } from '../../platform/feature';
 import { withState } from '../doses/store';
-import { waitingUpdates } from '../updates/store';
+import { selectWaiting } from '../updates/store';
 import { placeTrigger } from './order';
 import { triggerSchema } from './tables';
 
@@ -48,7 +48,7 @@ const triggersOfNight = handle(listTriggers, async ({ db, now, caller }, { query
     .orderBy('scheduledAt')
     .execute();
   const doses = critical.map((dose) => ({ ...dose, logs: [] }));
-  const unconfirmed = (await waitingUpdates(db, patientIds))
+  const unconfirmed = (await selectWaiting(db, patientIds).execute())
     .flatMap(({ changes }) => changes)
     .filter(({ kind, settled }) => kind === 'trigger' && settled === null);
   return {

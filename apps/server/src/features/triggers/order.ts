@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { type orderTrigger, triggerMissed, triggerTaken } from '@ivf/contract/triggers';
 import type { ParsedOf } from '@ivf/contract/route';
+import { type orderTrigger, triggerMissed, triggerTaken } from '@ivf/contract/triggers';
 import type { Medication } from '@ivf/domain/orders/records';
 import type { Cycle } from '@ivf/domain/plans/records';
 import { movedAnchors } from '@ivf/domain/protocols/anchors';
@@ -19,8 +19,9 @@ import {
   procedureOf,
   triggerState,
 } from '@ivf/domain/triggers/state';
+import type { PatientRow } from '../../platform/patient-row';
 import { invalidField, Refusal } from '../../platform/refusal';
-import type { CallerWork, PatientRow } from '../../platform/work';
+import type { CallerWork } from '../../platform/work';
 import { readDoses } from '../doses/store';
 import { applyMedication } from '../medications/store';
 import { checkNear } from '../plans/diary';

@@ -1,6 +1,13 @@
 import type { Ending, Trigger } from '@ivf/domain/triggers/records';
 import type { JSONColumnType } from 'kysely';
-import { IS_CLINICIAN, IS_HERS, IS_STAFF, protect } from '../../platform/database/row-security';
+import {
+  IS_AT_HOME,
+  IS_CLINICIAN,
+  IS_STAFF,
+  OF_PATIENT,
+  protect,
+} from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 
 declare module '../../platform/database/tables' {
@@ -14,8 +21,7 @@ export const triggerSchema: Migration = {
   sql: `
     create table triggers (
       cycle_id uuid primary key references cycles on delete cascade,
-      clinic_id uuid not null,
-      patient_id uuid not null references patients on delete cascade,
+      ${OF_PATIENT},
       scheduled_at timestamptz not null,
       retrieval_at timestamptz not null,
       medication_ids text[] not null,
@@ -24,6 +30,6 @@ export const triggerSchema: Migration = {
     );
     create index on triggers (patient_id);
     create index on triggers (clinic_id, scheduled_at, cycle_id);
-    ${protect('triggers', { select: `${IS_STAFF} or ${IS_HERS}`, insert: IS_CLINICIAN, update: IS_CLINICIAN })}
+    ${protect('triggers', { select: `${IS_STAFF} or ${IS_AT_HOME}`, insert: IS_CLINICIAN, update: IS_CLINICIAN })}
   `,
 };

@@ -9,6 +9,7 @@ import { stop } from '../medications/stop';
 import { recordValues } from '../monitoring/store';
 import { addEvent, addNote } from '../plans/diary';
 import { changeOpenCycle } from '../plans/owner';
+import { guardHeld } from '../results/holding';
 import { openDraft } from './draft';
 
 /** Makes a refusal say which part of the update it is about. */
@@ -53,6 +54,7 @@ export const publish = handle(publishUpdate, async (work, { params, body }) => {
   }
 
   if (values) await part('values', 'Values', recordValues(work, cycle.id, values));
+  await guardHeld(work, patient, body.heldResult);
   for (const [index, { medicationId, reason }] of stops.entries()) {
     await stop(work, patient, hers(`stops.${index}`, medicationId), reason);
   }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { type Feature, handle } from '../../platform/feature';
+import { markActive } from '../../platform/patient-row';
 import { missing } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 import { callerName } from '../status/caller-name';
@@ -38,13 +39,7 @@ async function confirm(
     .where('id', '=', id)
     .where('closedAs', 'is', null)
     .execute();
-  if (closedAs === 'app') {
-    await db
-      .updateTable('patients')
-      .set({ lastActivityAt: now })
-      .where('id', '=', patientId)
-      .execute();
-  }
+  if (closedAs === 'app') await markActive(db, { id: patientId, now });
   return undefined;
 }
 

@@ -1,8 +1,10 @@
 import { changesBetween } from '@ivf/domain/updates/changes';
 import { afterLater, asSent } from '@ivf/domain/updates/confirming';
 import { noticeOf } from '@ivf/domain/updates/notice';
-import type { PatientRow, Work } from '../../platform/work';
+import type { PatientRow } from '../../platform/patient-row';
+import type { Work } from '../../platform/work';
 import { notify } from '../notifications/notify';
+import { tellPartners } from '../partners/store';
 import { ofPatient } from '../plans/owner';
 import { draftOf, readOrders } from './draft';
 import { reviseWaiting } from './store';
@@ -44,4 +46,5 @@ export async function sendDraft(work: Work, patient: PatientRow): Promise<void> 
     .execute();
   const text = { en: noticeOf(changes, 'en'), es: noticeOf(changes, 'es') };
   notify(work, [patient.id], { kind: 'plan', text, link: '/today' });
+  if (changes.length > 0) await tellPartners(work, patient.id);
 }

@@ -1,20 +1,21 @@
 import type { Update } from '@ivf/domain/updates/records';
 import type { Db } from '../../platform/database/database';
+import { gather, type Rows } from '../../platform/database/gather';
+import { anyOf, type Blanks, type Given } from '../../platform/database/statements';
 
 /** The updates that these patients have not confirmed, oldest first. */
-export function waitingUpdates(
-  db: Db,
-  patientIds: readonly string[],
-): Promise<(Update & { patientId: string })[]> {
-  if (patientIds.length === 0) return Promise.resolve([]);
+export function selectWaiting(db: Db, patientIds: Given<string[]>): Rows<Update> {
   return db
     .selectFrom('updates')
     .selectAll()
-    .where('patientId', 'in', patientIds)
+    .where('patientId', '=', anyOf(patientIds))
     .where('closedAs', 'is', null)
-    .orderBy('revision')
-    .execute();
+    .orderBy('revision');
 }
+
+const readWaiting = gather((db, { ids }: Blanks<{ ids: string[] }>) => ({
+  waiting: selectWaiting(db, ids),
+}));
 
 /** Stores what `revise` makes of each update that waits for her. Her row must be locked. */
 export async function reviseWaiting(
@@ -22,7 +23,7 @@ export async function reviseWaiting(
   patientId: string,
   revise: (update: Update) => Update,
 ): Promise<void> {
-  const waiting: Update[] = await waitingUpdates(db, [patientId]);
+  const { waiting } = await readWaiting(db, { ids: [patientId] });
   const revised = waiting.map(revise).filter((update) => !waiting.includes(update));
   await Promise.all(
     revised.map(({ id, changes, closedAs, closedAt }) =>

@@ -6,8 +6,10 @@ import {
   IS_CLINICIAN,
   IS_HERS,
   IS_STAFF,
+  OF_PATIENT,
   protect,
 } from '../../platform/database/row-security';
+import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 
 declare module '../../platform/database/tables' {
@@ -29,8 +31,7 @@ export const updateSchema: Migration = {
   sql: `
     create table updates (
       id uuid primary key,
-      clinic_id uuid not null,
-      patient_id uuid not null references patients on delete cascade,
+      ${OF_PATIENT},
       revision integer not null,
       afternoon boolean not null,
       published_at timestamptz not null,

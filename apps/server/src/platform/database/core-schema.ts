@@ -1,7 +1,15 @@
 import type { Migration } from '../feature';
-import { CALLER_ID, IS_MANAGER, IS_STAFF, protect, REQUEST_ROLE } from './row-security';
+import {
+  CALLER_ID,
+  CALLERS_PATIENT,
+  IS_MANAGER,
+  IS_STAFF,
+  protect,
+  REQUEST_ROLE,
+} from './row-security';
 
 const STAFF_OR_SELF = `${IS_STAFF} or id = ${CALLER_ID}`;
+const STAFF_OR_HOME = `${IS_STAFF} or id = ${CALLERS_PATIENT}`;
 
 export const coreSchema: Migration = {
   name: '001-core',
@@ -21,6 +29,7 @@ export const coreSchema: Migration = {
       default_lead_min integer not null default 0,
       default_quiet_start text,
       default_quiet_end text,
+      lab_units text not null default 'conventional',
       staff_mfa boolean not null default true,
       idle_lock_min integer default 15,
       demo boolean not null,
@@ -31,7 +40,9 @@ export const coreSchema: Migration = {
     create table users (
       id uuid primary key,
       clinic_id uuid not null references clinics,
-      role text not null check (role in ('patient', 'nurse', 'doctor', 'manager')),
+      role text not null check (role in ('patient', 'partner', 'nurse', 'doctor', 'manager', 'api_key')),
+      partner_of uuid references users on delete cascade
+        check ((partner_of is not null) = (role = 'partner')),
       email text not null unique,
       display_name text not null,
       push_enabled boolean not null default true,
@@ -43,6 +54,7 @@ export const coreSchema: Migration = {
       deactivated_at timestamptz,
       created_at timestamptz not null
     );
+    create index on users (partner_of) where partner_of is not null;
     ${protect('users', { select: STAFF_OR_SELF, update: `id = ${CALLER_ID}` })}
 
     create table sessions (
@@ -75,7 +87,7 @@ export const coreSchema: Migration = {
       clinic_revision integer not null default 0
     );
     create index on patients (clinic_id, search_text, id);
-    ${protect('patients', { select: STAFF_OR_SELF, update: STAFF_OR_SELF })}
+    ${protect('patients', { select: STAFF_OR_HOME, update: STAFF_OR_HOME })}
 
     create table audit_entries (
       id bigint generated always as identity primary key,

@@ -3,6 +3,7 @@ import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { StartError } from '../start-error';
 import { type Database, DatabaseLost, PARSERS, queryBuilder } from './database';
+import { preparedName } from './statements';
 
 const HEARTBEAT_MS = 1000;
 const PATIENCE_MS = 5000;
@@ -24,7 +25,7 @@ function reportingLoss(pool: pg.Pool, lent: Set<pg.PoolClient>): PostgresPool {
     });
     lent.add(client);
     const query = (text: string, values: unknown[]): Promise<object> =>
-      client.query(text, values).catch((cause: unknown) => {
+      client.query({ text, values, name: preparedName(text) }).catch((cause: unknown) => {
         throw isLoss(cause) ? new DatabaseLost({ cause }) : cause;
       });
     function release(): void {
@@ -47,7 +48,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     // A node that loses power must not keep a patient's row locked.
     idle_in_transaction_session_timeout: 60_000,
   };
-  const pool = new pg.Pool(options);
+  const pool = new pg.Pool({ ...options, pipeline: true });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   await pool.query('select').catch((cause: unknown) => {
     const why = cause instanceof Error ? cause.message : '';

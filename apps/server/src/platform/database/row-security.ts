@@ -10,6 +10,15 @@ export const IS_CLINICIAN = `${setting('role')} in ('nurse', 'doctor')`;
 export const IS_MANAGER = `${setting('role')} = 'manager'`;
 export const IS_HERS = `patient_id = ${CALLER_ID}`;
 
+/** The patient herself or, for a partner, the patient who invited them. */
+export const CALLERS_PATIENT = `${setting('patient_id')}::uuid`;
+export const IS_AT_HOME = `patient_id = ${CALLERS_PATIENT}`;
+
+/** The columns of a table whose rows are about one patient, and are erased with her. */
+export const OF_PATIENT = `
+  clinic_id uuid not null,
+  patient_id uuid not null references patients on delete cascade`;
+
 type Access = Partial<Record<'select' | 'insert' | 'update' | 'delete', string>>;
 
 /** SQL that lets requests do only what is listed, to rows of their own clinic that meet its condition. */

@@ -14,7 +14,7 @@ export interface OfPatient {
 export interface Tables {
   /** One row. */
   epoch: { id: string };
-  clinics: Omit<Clinic, 'hours'> & {
+  clinics: Omit<Clinic, 'hours' | 'labUnits'> & {
     hours: JSONColumnType<OpeningHours | null, string | undefined, string | null>;
     /** What a newly invited patient's reminder settings start as. */
     defaultLeadMin: Generated<number>;
@@ -31,6 +31,8 @@ export interface Tables {
     id: string;
     clinicId: string;
     role: Role;
+    partnerOf: string | null;
+    /** For a partner, a sign-in name with no `@`. */
     email: string;
     displayName: string;
     deactivatedAt: Instant | null;

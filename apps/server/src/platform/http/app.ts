@@ -6,11 +6,8 @@ import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { MAX_FILE_BYTES } from '@ivf/contract/files';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import manifest from '../../../../../package.json' with { type: 'json' };
 import type { Services } from '../feature';
 import { openSockets } from '../realtime/socket';
@@ -20,6 +17,12 @@ import { sendProblem } from './errors';
 import { mount } from './mount';
 import { addProtections, trustedHops } from './protections';
 import { drainOnClose, logRequests } from './requests';
+
+/** A reply holds what its contract names and no more, whatever else its rows held. */
+function replyWriter({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+}
 
 /** The API's routes, with no socket and no web app. */
 export async function createApi(services: Services): Promise<FastifyInstance> {
@@ -31,7 +34,7 @@ export async function createApi(services: Services): Promise<FastifyInstance> {
     forceCloseConnections: true,
     trustProxy: trustedHops(services.settings),
   });
-  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(replyWriter);
   app.setErrorHandler(sendProblem);
   logRequests(app);
   drainOnClose(app);

@@ -66,5 +66,6 @@ export function localClient(app: FastifyInstance, { tokens, clock }: Services): 
 }
 
 export function callerOf({ user, sessionId }: SignedIn): Caller {
-  return { userId: user.id, clinicId: user.clinicId, role: user.role, sessionId };
+  const { id: userId, clinicId, role, partnerOf } = user;
+  return { userId, clinicId, role, sessionId, partnerOf };
 }

@@ -1,6 +1,7 @@
 import type { Frame } from '@ivf/contract/frames';
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
+import { type Blanks, statement } from '../database/statements';
 
 export const CHANNEL = 'ivf_signals';
 
@@ -8,7 +9,7 @@ export interface Audience {
   /** A clinic's id. */
   staffOf?: string;
   userId?: string;
-  /** From `everyoneAt`. */
+  /** From `everyoneAt` or `homeOf`. */
   topic?: string;
 }
 
@@ -17,16 +18,19 @@ export function everyoneAt(clinicId: string): { topic: string } {
   return { topic: `everyone at ${clinicId}` };
 }
 
+/** A patient and her partners. */
+export function homeOf(patientId: string): { topic: string } {
+  return { topic: `home of ${patientId}` };
+}
+
 /** What nodes tell each other. Any database user can read it, so it holds ids only. */
 export type Signal = { to: Audience; frame: Frame } | { endedSession: string };
 
-export async function publish(db: Db, signal: Signal): Promise<void> {
-  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify(signal)})`.execute(db);
-}
+const notifyAll = statement((db, { payloads }: Blanks<{ payloads: string[] }>) =>
+  db.selectNoFrom(sql`pg_notify(${CHANNEL}, unnest(${payloads}::text[]))`.as('sent')),
+);
 
-export async function publishAll(db: Db, signals: Signal[]): Promise<void> {
-  const payloads = signals.map((signal) => JSON.stringify(signal));
-  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
-    db,
-  );
+export async function publish(db: Db, ...signals: Signal[]): Promise<void> {
+  if (signals.length === 0) return;
+  await notifyAll(db, { payloads: signals.map((signal) => JSON.stringify(signal)) });
 }

@@ -5,8 +5,9 @@ import { MINUTE_MS } from '@ivf/domain/time/instants';
 import type { WebSocket } from 'ws';
 import type { Services } from '../feature';
 import { Refusal } from '../refusal';
+import { patientOf } from '../tokens';
 import { asCaller } from '../work';
-import { CHANNEL, everyoneAt, type Signal } from './signals';
+import { CHANNEL, everyoneAt, homeOf, type Signal } from './signals';
 
 const AUTH_WAIT_MS = 10_000;
 /** The app sends four. */
@@ -54,7 +55,7 @@ export async function openSockets(services: Services): Promise<(socket: WebSocke
       clearTimeout(deadline);
       follow(caller.userId, send);
       follow(everyoneAt(caller.clinicId).topic, send);
-      if (isStaff(caller.role)) follow(caller.clinicId, send);
+      follow(isStaff(caller.role) ? caller.clinicId : homeOf(patientOf(caller)).topic, send);
       follow(GAP, resync);
       send({ type: 'ready' });
     }

@@ -1,4 +1,3 @@
-import type { Measurement } from '@ivf/domain/monitoring/records';
 import { cycleStatus } from '@ivf/domain/plans/cycles';
 import { addMinutes } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
@@ -6,6 +5,7 @@ import type { Appointment, Bundle, CarePlan, Patient, Resource } from '@medplum/
 import { type Subject, VISIT_MIN } from '../subject';
 import { coded, to, unlessEmpty, urlOf } from './codes';
 import { observationOf, responsesOf } from './findings';
+import { journeyObservations } from './journey';
 import { administrations, medicationRequests } from './medications';
 
 const PLAN_STATUSES = {
@@ -16,7 +16,7 @@ const PLAN_STATUSES = {
 } as const;
 const VISIT_STATUSES = { scheduled: 'booked', done: 'fulfilled', cancelled: 'cancelled' } as const;
 
-function patientOf({ patient, clinic, language }: Subject): Patient {
+function demographics({ patient, clinic, language, plan }: Subject): Patient {
   const { id, displayName, recordNumber, dateOfBirth, email, phone } = patient;
   const type = coded('http://terminology.hl7.org/CodeSystem/v2-0203', 'MR');
   return {
@@ -32,6 +32,7 @@ function patientOf({ patient, clinic, language }: Subject): Patient {
     ],
     birthDate: dateOfBirth ?? undefined,
     communication: [{ language: coded('urn:ietf:bcp:47', language) }],
+    contact: unlessEmpty(plan.partners.map((partner) => ({ name: { text: partner.displayName } }))),
     managingOrganization: { display: clinic.name },
   };
 }
@@ -84,15 +85,16 @@ function appointments({ plan }: Subject): Appointment[] {
   );
 }
 
-export function bundleOf(subject: Subject, measurements: Measurement[]): Bundle {
-  const { patientId, assignments } = subject.plan;
+export function bundleOf(subject: Subject): Bundle {
+  const { patientId, assignments, measurements } = subject.plan;
   const resources: Resource[] = [
-    patientOf(subject),
+    demographics(subject),
     ...carePlans(subject),
     ...medicationRequests(subject),
     ...administrations(subject),
     ...appointments(subject),
     ...measurements.map((measurement) => observationOf(patientId, measurement)),
+    ...journeyObservations(subject),
     ...assignments.flatMap((assignment) => responsesOf(patientId, assignment)),
   ];
   return {

@@ -92,7 +92,7 @@ const STATUSES = {
 
 export function administrations(subject: Subject): MedicationAdministration[] {
   const { medications, patientId } = subject.plan;
-  return happeningsOf(subject).flatMap(({ dose, state, loggedAt }) => {
+  return happeningsOf(subject).flatMap(({ dose, state, loggedAt, loggedBy, site }) => {
     if (state === 'due' || state === 'snoozed') return [];
     const status = STATUSES[state];
     // The code is the order's present one, which is not this dose's if the drug was changed since.
@@ -109,7 +109,14 @@ export function administrations(subject: Subject): MedicationAdministration[] {
       effectiveDateTime: status === 'completed' && loggedAt ? loggedAt : dose.scheduledAt,
       request: to(dose.medicationId),
       note: state === 'taken after stop' ? [{ text: 'Taken after it was stopped' }] : undefined,
-      dosage: { route: { text: dose.method ?? dose.route }, dose: quantity(dose.dose, dose.unit) },
+      performer: loggedBy
+        ? [{ function: { text: 'Logged it' }, actor: { display: loggedBy } }]
+        : undefined,
+      dosage: {
+        site: site ? { text: site } : undefined,
+        route: { text: dose.method ?? dose.route },
+        dose: quantity(dose.dose, dose.unit),
+      },
     };
   });
 }

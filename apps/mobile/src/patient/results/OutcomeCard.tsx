@@ -1,0 +1,37 @@
+import { type CycleOutcome, pregnancyOn } from '@ivf/domain/results/outcomes';
+import type { PlainDate } from '@ivf/domain/time/dates';
+import type { ReactNode } from 'react';
+import { Fact } from '../../ui/Fact';
+import { useFormats } from '../../ui/formats';
+import { useWording } from '../../ui/language';
+import { Line, Section, Stack } from '../../ui/layout';
+import { Hint, Text } from '../../ui/Text';
+import { herResultWording } from './wording';
+
+/** A pregnancy's age and due date, or a few kind words. */
+export function OutcomeCard({
+  outcome: { transfer, comment },
+  today,
+}: {
+  outcome: CycleOutcome;
+  today: PlainDate;
+}): ReactNode {
+  const [words, formats] = [useWording(herResultWording), useFormats()];
+  const pregnancy = transfer && pregnancyOn(today, transfer);
+  return (
+    <Section>
+      <Line>
+        <Stack gap="xs" grow>
+          {pregnancy && <Hint>{words.pregnant}</Hint>}
+          <Text size={pregnancy ? 'title' : 'heading'}>
+            {pregnancy ? words.age(pregnancy.weeks, pregnancy.days) : words.sorry}
+          </Text>
+          <Text>
+            {pregnancy ? words.due(formats.fullDate(pregnancy.dueDate)) : words.sorryAbout}
+          </Text>
+        </Stack>
+      </Line>
+      <Fact label={words.comment} value={comment} />
+    </Section>
+  );
+}

@@ -1,0 +1,58 @@
+import { catalogue } from '@ivf/domain/wording';
+import type { Db } from '../../platform/database/database';
+import { anyOf } from '../../platform/database/statements';
+import type { Tables } from '../../platform/database/tables';
+import type { Work } from '../../platform/work';
+import { notify } from '../notifications/notify';
+
+export function joinedPartners(db: Db, patientIds: string[]): Promise<Tables['partners'][]> {
+  return db
+    .selectFrom('partners')
+    .selectAll()
+    .where('patientId', '=', anyOf(patientIds))
+    .where('joinedAt', 'is not', null)
+    .execute();
+}
+
+const wording = catalogue({
+  en: {
+    changed: { title: 'The plan has changed', body: 'Open the app before you give the next dose.' },
+    welcome: (name: string) => ({
+      title: 'Your sign-in name',
+      body: `Next time, sign in as ${name} in place of an email address.`,
+    }),
+  },
+  es: {
+    changed: { title: 'El plan ha cambiado', body: 'Abre la app antes de poner la próxima dosis.' },
+    welcome: (name) => ({
+      title: 'Tu nombre de acceso',
+      body: `La próxima vez, inicia sesión como ${name} en lugar de con un correo.`,
+    }),
+  },
+});
+
+/** Whoever is reminded of her doses may be the one who gives the next. */
+export async function tellPartners(work: Work, patientId: string): Promise<void> {
+  const reminded = (await joinedPartners(work.db, [patientId])).filter(
+    ({ doseReminders }) => doseReminders !== 'none',
+  );
+  const text = { en: wording.en.changed, es: wording.es.changed };
+  notify(
+    work,
+    reminded.map(({ id }) => id),
+    { kind: 'plan', text, link: '/today' },
+  );
+}
+
+/** As the system. */
+export async function welcomePartner(work: Work, id: string, patientId: string): Promise<void> {
+  await work.changePlan(patientId);
+  const { signInName } = await work.db
+    .updateTable('partners')
+    .set({ joinedAt: work.now })
+    .where('id', '=', id)
+    .returning('signInName')
+    .executeTakeFirstOrThrow();
+  const text = { en: wording.en.welcome(signInName), es: wording.es.welcome(signInName) };
+  notify(work, [id], { kind: 'news', text, link: '/today', pinned: true });
+}

@@ -1,0 +1,32 @@
+import type { Dose } from '../doses/records';
+import { isLogged, isOnPlan } from '../doses/standing';
+import { standingReport } from '../results/embryos';
+import type { PlainDate } from '../time/dates';
+import { earliest } from '../time/instants';
+import { dateAt } from '../time/zones';
+import type { ClinicEvent, Plan } from './records';
+
+/** The next thing that she is waiting for. */
+export type NextUp = { date: PlainDate } & (
+  { kind: 'visit'; event: ClinicEvent } | { kind: 'embryos' } | { kind: 'dose'; dose: Dose }
+);
+
+/** What comes first after today, for a day with nothing on it. News of her embryos may still come today. */
+export function nextUp(
+  plan: Pick<Plan, 'timezone' | 'cycles' | 'doses' | 'events' | 'embryoReports'>,
+  today: PlainDate,
+): NextUp | undefined {
+  const visits = plan.events
+    .filter(({ status }) => status === 'scheduled')
+    .map((event): NextUp => ({ kind: 'visit', event, date: dateAt(event.at, plan.timezone) }));
+  const doses = plan.doses
+    .filter((dose) => isOnPlan(dose) && !isLogged(dose))
+    .map((dose): NextUp => ({ kind: 'dose', dose, date: dose.date }));
+  const news = plan.cycles.flatMap(({ id }): NextUp | [] => {
+    const date = standingReport(plan, id)?.nextUpdateOn;
+    return date && date >= today ? { kind: 'embryos', date } : [];
+  });
+  const ahead = [...news, ...[...visits, ...doses].filter(({ date }) => date > today)];
+  const soonest = earliest(ahead.map(({ date }) => date));
+  return ahead.find(({ date }) => date === soonest);
+}
