@@ -217,6 +217,7 @@ test('offline, she counts her supplies, logs a dose that he logged too, and repo
   await expectAccessible(patient);
   await press(patient, 'Back');
   await press(patient, 'I made a mistake with a dose');
+  await choose(patient, /^Gonal-f, Mon/);
   await fill(patient, { 'What happened?': 'Some leaked out' });
   await expectAccessible(patient);
   await press(patient, 'Tell my clinic');

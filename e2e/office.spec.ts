@@ -68,7 +68,7 @@ test('a key is made, used and revoked, and the API reference needs no other host
 
   const asked = [];
   context.on('request', (request) => asked.push(request.url()));
-  await expect(shown(await desk.open('/api/docs'), 'Order a medication')).toBeVisible();
+  await expect(shown(await desk.open('/api/docs'), "List the clinic's API keys")).toBeVisible();
   expect(asked.filter((url) => !url.startsWith(server.url))).toEqual([]);
 });
 
@@ -106,6 +106,7 @@ test.describe('in a browser far to the west', () => {
       await press(nurse, 'Edit Gonal-f');
       await nurse.getByLabel(/^Instructions/).fill(Instructions);
       await press(nurse, /^Save/);
+      await press(nurse, 'Confirm change');
       await expect(nurse.getByRole('dialog')).toHaveCount(0);
     }
     await expect(shown(nurse, /Tue,? 1 Jun/)).toBeVisible();

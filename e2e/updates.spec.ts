@@ -99,6 +99,10 @@ test('a nurse works through the afternoon, and the patient confirms offline', as
   await press(page, 'Publish update');
   await expect(shown(page, 'Gonal-f: 225 IU → 150 IU, from her next dose')).toBeVisible();
   await press(page, 'Send to her');
+  // The hCG that she typed is held, so the update has to say what becomes of it.
+  await choose(page, 'Go ahead, and keep it held');
+  await press(page, 'Publish update');
+  await press(page, 'Send to her');
   await expect(shown(page, 'Sent, not on her phone yet')).toBeVisible();
   await expect(
     page.getByRole('img', { name: /^Estradiol \(pg\/mL\): .*200; .*1,250$/ }),

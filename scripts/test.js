@@ -16,6 +16,7 @@ if (!(await findBrowser())) {
   );
 }
 run('npx vitest run', '.', 1);
+run('npx jest', 'apps/mobile', 1);
 run('npx playwright test', '.', 1);
 run(
   'npx expo export --platform ios --platform android --no-bytecode --output-dir .expo/native',

@@ -41,6 +41,7 @@ export type DeviceReport = z.infer<typeof deviceReport>;
 export const reportDevice = route({
   method: 'PUT',
   path: '/device',
+  unaudited: true,
   summary: "Say how this session's device can be reminded and pushed to",
   who: ROLES,
   body: deviceReport,

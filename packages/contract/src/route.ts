@@ -13,6 +13,8 @@ export interface Route {
   who: 'anyone' | readonly Role[];
   /** Also open to a session that is locked, or that has yet to set up its authenticator. */
   evenIfLocked?: true;
+  /** A sign of life that the app sends by itself, which would only bury the audit trail. */
+  unaudited?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

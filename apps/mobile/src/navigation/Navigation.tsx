@@ -2,7 +2,7 @@ import { isStaff } from '@ivf/domain/people';
 import { LANGUAGES } from '@ivf/domain/wording';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { getLocales } from 'expo-localization';
-import { lazy, type ReactNode, Suspense } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { AcceptInviteScreen } from '../account/AcceptInviteScreen';
 import { NewVersion } from '../account/NewVersion';
 import { ResetPasswordScreen } from '../account/security/ResetPasswordScreen';
@@ -13,6 +13,7 @@ import { useUser } from '../data/session';
 import { ClinicZoneContext } from '../ui/formats';
 import { LanguageContext } from '../ui/language';
 import { Addressed, type Paths } from './Addressed';
+import { Contained } from './Contained';
 import { PatientMode } from './PatientMode';
 import type { RootParams } from './routes';
 
@@ -50,7 +51,7 @@ export function SignedIn(): ReactNode {
       <ClinicZoneContext value={clinic.timezone}>
         <UnlockGate>
           <NewVersion />
-          <Suspense>{isStaff(role) ? <ClinicMode /> : <PatientMode />}</Suspense>
+          <Contained>{isStaff(role) ? <ClinicMode /> : <PatientMode />}</Contained>
         </UnlockGate>
       </ClinicZoneContext>
     </LanguageContext>

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../ui/Icon';
 import { FONT, space, TARGET, useColours, useWidth } from '../ui/theme';
+import { Contained } from './Contained';
 import type { TabParams } from './routes';
 
 export interface Tab {
@@ -24,6 +25,7 @@ export function Tabs({
   const [colours, insets, phone] = [useColours(), useSafeAreaInsets(), useWidth() === 'phone'];
   return (
     <Bar.Navigator
+      screenLayout={({ children }) => <Contained>{children}</Contained>}
       screenOptions={{
         headerShown: false,
         tabBarPosition: phone ? 'bottom' : 'left',
@@ -31,6 +33,8 @@ export function Tabs({
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colours.muted,
         tabBarLabelStyle: { fontFamily: FONT.strong, fontSize: 11, lineHeight: 16 },
+        // Each takes the room that its word needs, so that six fit a small phone.
+        tabBarItemStyle: phone && { flexGrow: 1, flexBasis: 'auto' },
         tabBarBadgeStyle: {
           fontFamily: FONT.strong,
           backgroundColor: colours.accent,

@@ -24,7 +24,6 @@ export function DoseCard({
   const details = [
     dose.method ? methods[dose.method] : words.routes[dose.route],
     words.until(formats.time(dose.dueUntil)),
-    formats.atClinic(dose.scheduledAt),
   ];
   return (
     <Stack
@@ -33,7 +32,7 @@ export function DoseCard({
     >
       <Stack gap="xs">
         <Text strong colour="onAccent">
-          {lead}
+          {[lead, formats.atClinic(dose.scheduledAt)].filter(Boolean).join(' · ')}
         </Text>
         <Text size="amount" colour="onAccent">
           {formats.amount(dose)}
@@ -46,7 +45,7 @@ export function DoseCard({
             {draw}
           </Text>
         )}
-        <Text colour="onAccent">{details.filter(Boolean).join(' · ')}</Text>
+        <Text colour="onAccent">{details.join(' · ')}</Text>
         {dose.critical && (
           <Text strong colour="onAccent">
             {words.critical}

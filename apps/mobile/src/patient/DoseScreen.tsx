@@ -1,4 +1,4 @@
-import { SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
+import { isEarly, SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
 import { isLogged, isOnPlan, isOver } from '@ivf/domain/doses/standing';
 import { stateAt } from '@ivf/domain/doses/state';
 import { guideOf } from '@ivf/domain/library/browse';
@@ -94,6 +94,7 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
         {mayPutOff && <Button label={words.skip} onPress={() => setSheet('skip')} />}
         {mayPutOff &&
           !dose.critical &&
+          !isEarly(dose, now) &&
           !isOver(dose, now) &&
           SNOOZE_MINUTES.map((snoozeMin) => (
             <Button

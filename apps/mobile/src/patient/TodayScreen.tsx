@@ -14,7 +14,6 @@ import { useNow } from '../data/useNow';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
 import { Section } from '../ui/layout';
-import { Banner } from '../ui/notices';
 import { Empty, LoadState, Screen } from '../ui/Screen';
 import { Hint } from '../ui/Text';
 import { CycleStrip } from './CycleStrip';
@@ -23,6 +22,7 @@ import { NextDose } from './NextDose';
 import { NextUpSection } from './NextUp';
 import { Notices } from './Notices';
 import { partnerWording } from './partners/wording';
+import { PhoneClinic } from './PhoneClinic';
 import { TodaysQuestionnaires } from './questionnaires/lists';
 import { DoseQuestions } from './reports/DoseQuestions';
 import { Shelf } from './resources/Shelf';
@@ -44,7 +44,7 @@ function Day({ plan }: { plan: Plan }): ReactNode {
     useWording(herResultWording),
     useFormats('own'),
   ];
-  const [{ clinic, role }, articles, now] = [useUser(), useArticles().data?.items ?? [], useNow()];
+  const [{ role }, articles, now] = [useUser(), useArticles().data?.items ?? [], useNow()];
   const { date, doses, tonight, events, tomorrow } = todayOf(plan, now);
   const [outcome, cycle] = [presentOutcome(plan, date), currentCycle(plan.cycles, date)];
   const [quiet, isEmpty] = [isBadNews(outcome), doses.length + events.length === 0];
@@ -65,7 +65,7 @@ function Day({ plan }: { plan: Plan }): ReactNode {
       {doses
         .filter((dose) => needsReview(dose, now))
         .map(({ id, name }) => (
-          <Banner key={id} tone="red" text={words.callClinic(name, clinic.urgentPhone)} />
+          <PhoneClinic key={id} text={(phone) => words.callClinic(name, phone)} />
         ))}
       <TriggerCountdown plan={plan} now={now} />
       <DoseQuestions plan={plan} now={now} />

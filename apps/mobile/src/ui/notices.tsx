@@ -4,6 +4,8 @@ import { Row } from './layout';
 import { Text } from './Text';
 import { radius, space, TARGET, type Tone, useColours } from './theme';
 
+const LEAST_TEXT_WIDTH = 140;
+
 export function Banner({
   tone = 'accent',
   text,
@@ -26,8 +28,12 @@ export function Banner({
       }}
     >
       <Icon name={tone} colour={tone} />
-      <Text style={{ flex: 1, paddingVertical: space.m }}>{text}</Text>
-      {action}
+      <Row grow wrap gap="none">
+        <Text style={{ flexGrow: 1, flexBasis: LEAST_TEXT_WIDTH, paddingVertical: space.m }}>
+          {text}
+        </Text>
+        {action}
+      </Row>
     </Row>
   );
 }

@@ -99,9 +99,15 @@ export function handle<R extends Route>(
   run: (work: CallerWork, input: ParsedOf<R>, services: Services) => Promise<ReplyOf<R> | Refusal>,
 ): Handler {
   return handleRaw(route, async ({ services, caller }, input) => {
-    const { method, evenIfLocked } = route;
+    const { method, evenIfLocked, unaudited } = route;
     const subjectId = (input as { params?: { id?: string } }).params?.id;
-    const deed = { action: actionOf(route), writes: method !== 'GET', subjectId, evenIfLocked };
+    const deed = {
+      action: actionOf(route),
+      writes: method !== 'GET',
+      subjectId,
+      evenIfLocked,
+      unaudited,
+    };
     const result = await asCaller(services, caller(), deed, (work) => run(work, input, services));
     if (result instanceof Refusal) throw result;
     return result;

@@ -40,6 +40,7 @@ export interface Deed {
   writes: boolean;
   subjectId?: string;
   evenIfLocked?: boolean;
+  unaudited?: boolean;
 }
 
 /** Each includes those before it. */
@@ -128,7 +129,7 @@ export function asCaller<T>(
     if (deed.writes || (isStaff(caller.role) && pending.touched.size > 0)) {
       await becomeRole(db, { role: 'none' });
       await Promise.all([
-        audit(work, deed, caller, [...pending.touched.keys()]),
+        !deed.unaudited && audit(work, deed, caller, [...pending.touched.keys()]),
         settle(services, work, pending, isStaff(caller.role)),
       ]);
     }

@@ -64,7 +64,7 @@ export async function cuttableLink(port: number) {
 }
 
 /** A PostgreSQL of the test's own, which it may stop. */
-export async function startCluster() {
+export async function startCluster(options = '') {
   const directory = mkdtempSync(join(tmpdir(), 'ivf-cluster-'));
   const user = owner();
   chownSync(directory, user.uid, user.gid);
@@ -78,7 +78,14 @@ export async function startCluster() {
       cwd: directory,
     });
   const start = () =>
-    tool('pg_ctl', '-l', 'log', '-o', `-p ${port} -k ${directory} -h 127.0.0.1`, 'start');
+    tool(
+      'pg_ctl',
+      '-l',
+      'log',
+      '-o',
+      `-p ${port} -k ${directory} -h 127.0.0.1 ${options}`,
+      'start',
+    );
   /** `immediate` is a crash: the next start replays the log. */
   const stop = (mode: 'fast' | 'immediate') => tool('pg_ctl', '-m', mode, 'stop');
   await tool(

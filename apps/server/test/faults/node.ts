@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
@@ -10,6 +10,7 @@ import { createCycle } from '@ivf/contract/cycles';
 import { createInvite } from '@ivf/contract/patients';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
+import { serve } from '../../src/cli/serve';
 
 // The built server as a process of its own, on the real clock. Each test's are ended with it.
 
@@ -31,22 +32,9 @@ export const cli = (env, ...args) =>
   );
 
 export async function startNode(env) {
-  const child = spawn(process.execPath, [SERVER, 'serve'], {
-    env: { PORT: '0', DEMO: '0', ...env },
-  });
-  const exited = once(child, 'exit');
-  const kill = (signal = 'SIGKILL') => (child.kill(signal), exited);
+  const { ready, kill, printed } = serve({ DEMO: '0', ...env });
   onTestFinished(() => kill().then(() => {}));
-  let printed = '';
-  const url = await new Promise((ready, failed) => {
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.on('data', (text) => {
-        const address = /Ready at (\S+)\n/.exec((printed += text));
-        if (address) ready(address[1]);
-      });
-    }
-    void exited.then(() => failed(new Error(`The server ended:\n${printed}`)));
-  });
+  const url = await ready;
 
   async function send(user, route, { params = {}, query = {}, body } = {}) {
     const path = route.path.replace(/:(\w+)/g, (_, name) => params[name]);
@@ -93,7 +81,7 @@ export async function startNode(env) {
     return { types, heard, closed };
   }
 
-  return { url, kill, send, call, all, openSocket, printed: () => printed };
+  return { url, kill, send, call, all, openSocket, printed };
 }
 
 export const today = () => new Date().toISOString().slice(0, 10);

@@ -109,7 +109,7 @@ Many people find this wait the hardest part. Tell your team if you would like to
 > Do not wait for a reply in the chat.`,
   },
   pregnancy: {
-    category: 'After the test',
+    category: 'Pregnancy',
     title: 'The first weeks',
     topic: 'pregnancy',
     bodyMarkdown: `- **Keep taking every medication on Today.** Your clinic will tell you when each one ends.
@@ -118,7 +118,7 @@ Many people find this wait the hardest part. Tell your team if you would like to
 **Phone your clinic at once** if you have bleeding, strong or one-sided pain, or pain at the tip of your shoulder, or if you faint.`,
   },
   support: {
-    category: 'After the test',
+    category: 'Support',
     title: 'When the news is not what you hoped for',
     topic: 'support',
     bodyMarkdown: `There is no right way to feel, and nothing that you have to decide today.

@@ -1,16 +1,22 @@
 import { reportEmbryos } from '@ivf/contract/results';
 import type { Plan } from '@ivf/domain/plans/records';
-import { EGG_COUNTS, type Embryo, standingReport } from '@ivf/domain/results/embryos';
+import {
+  EGG_COUNTS,
+  type EggCounts,
+  type Embryo,
+  standingReport,
+} from '@ivf/domain/results/embryos';
 import { wantsCall } from '@ivf/domain/results/holding';
 import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
 import { useAction } from '../../data/queries';
 import { useEmbryoText } from '../../results/Funnel';
 import { resultWording } from '../../results/wording';
-import { Field } from '../../ui/forms/Field';
 import { CheckField, ChoiceField, TextField } from '../../ui/forms/fields';
 import { PickerField } from '../../ui/forms/PickerField';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Row } from '../../ui/layout';
+import { Hint } from '../../ui/Text';
 import { ItemList, type ItemSheetProps } from '../protocols/ItemList';
 
 const WORDS = resultWording.en;
@@ -75,26 +81,30 @@ export function EmbryoSheet({
 }): ReactNode {
   const [report, describe] = [useAction(reportEmbryos), useEmbryoText()];
   const [before] = useState(standingReport(plan, cycleId));
+  const typedCounts = EGG_COUNTS.map((step) => [step, textOf(before?.counts[step])]);
   const initial = {
-    counts: EGG_COUNTS.map((step) => textOf(before?.counts[step])),
+    ...(Object.fromEntries(typedCounts) as Record<keyof EggCounts, string>),
     embryos: before?.embryos ?? [],
     comment: '',
     nextUpdateOn: '',
     called: false,
   };
-  const form = useForm(initial, async ({ counts, nextUpdateOn, ...rest }) => {
-    const body = reportEmbryos.body.parse({
-      ...rest,
-      counts: Object.fromEntries(
-        EGG_COUNTS.map((step, index) => [step, numberIn(counts[index] ?? '')]),
-      ),
-      nextUpdateOn: nextUpdateOn || null,
+  const form = useForm(initial, async (values) => {
+    const { data: body, error } = reportEmbryos.body.safeParse({
+      ...values,
+      counts: Object.fromEntries(EGG_COUNTS.map((step) => [step, numberIn(values[step])])),
+      nextUpdateOn: values.nextUpdateOn || null,
       basedOn: before?.id ?? null,
     });
+    // Each count is a field of its own here.
+    if (error)
+      throw new z.ZodError(
+        error.issues.map((one) => ({ ...one, path: one.path.filter((part) => part !== 'counts') })),
+      );
     await report.mutateAsync({ params: { id: cycleId }, body });
     onClose();
   });
-  const [counts, embryos] = [form.field('counts'), form.field('embryos')];
+  const embryos = form.field('embryos');
   const [waits, next] = [
     wantsCall(plan.resultChoice),
     Math.max(0, ...embryos.value.map(({ number }) => number)) + 1,
@@ -107,22 +117,18 @@ export function EmbryoSheet({
       submit={waits && !form.values.called ? 'Save and hold for a call' : 'Save and show her'}
       onClose={onClose}
     >
-      <Field label="Counts so far" hint="Leave blank what is not known yet." error={counts.error}>
-        <Row wrap gap="m">
-          {EGG_COUNTS.map((step, index) => (
-            <TextField
-              key={step}
-              grow
-              label={WORDS.steps[step]}
-              inputMode="numeric"
-              value={counts.value[index] ?? ''}
-              onChange={(typed) =>
-                counts.onChange(counts.value.map((old, place) => (place === index ? typed : old)))
-              }
-            />
-          ))}
-        </Row>
-      </Field>
+      <Hint>Leave blank what is not known yet.</Hint>
+      <Row wrap gap="m">
+        {EGG_COUNTS.map((step) => (
+          <TextField
+            key={step}
+            grow
+            label={WORDS.steps[step]}
+            inputMode="numeric"
+            {...form.field(step)}
+          />
+        ))}
+      </Row>
       <ItemList
         title="Embryos"
         noun="embryo"

@@ -6,7 +6,7 @@ import { ChoiceField, TextField } from '../../ui/forms/fields';
 import type { Bound } from '../../ui/forms/useForm';
 import { useWording } from '../../ui/language';
 import { Stack } from '../../ui/layout';
-import { UrgentNotice } from './UrgentNotice';
+import { PhoneClinic } from '../PhoneClinic';
 import { questionnaireWording } from './wording';
 
 const SCALE = Object.fromEntries(Array.from({ length: SCALE_TOP + 1 }, (_, at) => [at, `${at}`]));
@@ -30,7 +30,9 @@ export function QuestionField({
   return (
     <Stack gap="s">
       {controls[type]}
-      {isUrgent(question, readAnswer(question, field.value) ?? undefined) && <UrgentNotice />}
+      {isUrgent(question, readAnswer(question, field.value) ?? undefined) && (
+        <PhoneClinic text={words.urgent} />
+      )}
     </Stack>
   );
 }

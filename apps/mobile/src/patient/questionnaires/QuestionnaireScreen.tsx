@@ -12,9 +12,9 @@ import { useFormats } from '../../ui/formats';
 import { useWording } from '../../ui/language';
 import { Banner } from '../../ui/notices';
 import { LoadState, Screen } from '../../ui/Screen';
+import { PhoneClinic } from '../PhoneClinic';
 import { patientWording } from '../wording';
 import { AnswerForm } from './AnswerForm';
-import { UrgentNotice } from './UrgentNotice';
 import { questionnaireWording } from './wording';
 
 const DELIVERY = {
@@ -46,7 +46,7 @@ function Answering({ assignment, today }: { assignment: Assignment; today: Plain
   const { tone, says } = DELIVERY[item?.outcome.state ?? 'failed'];
   return (
     <Screen title={assignment.title} onBack={back}>
-      {sent.urgent && <UrgentNotice />}
+      {sent.urgent && <PhoneClinic text={words.urgent} />}
       <Banner tone={tone} text={words[says]} />
       <Button kind="main" label={words.done} onPress={back} />
       <Button kind="quiet" label={words.change} onPress={() => setSent(null)} />

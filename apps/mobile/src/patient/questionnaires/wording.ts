@@ -16,7 +16,7 @@ export const questionnaireWording = catalogue({
     unreadable: 'Give the number alone, such as 61.5',
     urgent: (phone: string | null) =>
       `Please phone your clinic now${phone ? ` on ${phone}` : ''}. Do not wait for a reply in the app.`,
-    call: 'Call',
+
     blankTitle: 'Send with questions left blank?',
     sendAnyway: 'Send anyway',
     send: 'Send answers',
@@ -48,7 +48,7 @@ export const questionnaireWording = catalogue({
     unreadable: 'Escribe solo el número, por ejemplo 61,5',
     urgent: (phone) =>
       `Llama ahora a tu clínica${phone ? ` al ${phone}` : ''}. No esperes una respuesta en la app.`,
-    call: 'Llamar',
+
     blankTitle: '¿Enviar con preguntas en blanco?',
     sendAnyway: 'Enviar igualmente',
     send: 'Enviar respuestas',

@@ -8,8 +8,8 @@ import { useConnection, useUser } from '../../data/session';
 import { Button } from '../../ui/Button';
 import { useFormats } from '../../ui/formats';
 import { useWording } from '../../ui/language';
-import { Banner } from '../../ui/notices';
 import { Prompt } from '../../ui/Prompt';
+import { PhoneClinic } from '../PhoneClinic';
 import { useWrite } from '../useWrite';
 import { reportWording } from './wording';
 
@@ -27,12 +27,11 @@ export function DoseQuestions({ plan, now }: { plan: Plan; now: Instant }): Reac
       });
       if (kind === 'given_twice') setSaidTwice(true);
     };
-  const phoneNow = words.phoneNow(clinic.urgentPhone);
 
   return (
     <>
       {failure}
-      {saidTwice && <Banner tone="red" text={phoneNow} />}
+      {saidTwice && <PhoneClinic text={words.phoneNow} />}
       {askedIfTwice(plan).map((dose) => (
         <Prompt
           key={dose.id}
@@ -49,7 +48,7 @@ export function DoseQuestions({ plan, now }: { plan: Plan; now: Instant }): Reac
             <Prompt
               key={dose.id}
               title={words.atHomeTitle(dose.name)}
-              text={atHome === null ? words.atHomeAbout : phoneNow}
+              text={atHome === null ? words.atHomeAbout : words.phoneNow(clinic.urgentPhone)}
             >
               <Button label={words.atHome} onPress={answer('trigger_at_home', dose)} />
               {atHome === null && (

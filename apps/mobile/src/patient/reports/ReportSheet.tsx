@@ -1,11 +1,13 @@
 import { sendQuickReport } from '@ivf/contract/at-home';
+import { text } from '@ivf/contract/values';
 import { isEarly } from '@ivf/domain/doses/questions';
 import { isLogged, isOnPlan } from '@ivf/domain/doses/standing';
 import type { Plan } from '@ivf/domain/plans/records';
 import { dateAt } from '@ivf/domain/time/zones';
 import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
 import { useQueued } from '../../data/plan';
-import { useConnection, useUser } from '../../data/session';
+import { useConnection } from '../../data/session';
 import { useNow } from '../../data/useNow';
 import { Button } from '../../ui/Button';
 import { useFormats } from '../../ui/formats';
@@ -15,9 +17,13 @@ import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { useMessages, useWording } from '../../ui/language';
 import { Banner } from '../../ui/notices';
 import { Sheet } from '../../ui/Sheet';
+import { PhoneClinic } from '../PhoneClinic';
 import { reportWording } from './wording';
 
 const RECENT_DOSES = 4;
+
+/** She has to choose, since a mistake with her trigger pages whoever is on call. */
+const chosenDose = z.object({ doseId: text(40).transform((id) => (id === 'other' ? null : id)) });
 
 interface Props {
   kind: 'period' | 'mistake';
@@ -32,12 +38,12 @@ export function ReportSheet({ kind, plan, onClose }: Props): ReactNode {
     useNow(),
     useMessages(),
   ];
-  const [{ write, device }, { clinic }, queued] = [useConnection(), useUser(), useQueued()];
+  const [{ write, device }, queued] = [useConnection(), useQueued()];
   const [clientId] = useState(device.randomId);
   const today = dateAt(now, formats.zone);
 
   const form = useForm({ date: today, doseId: '', text: '' }, async ({ date, doseId, text }) => {
-    const about = kind === 'period' ? { date } : { doseId: doseId || null };
+    const about = kind === 'period' ? { date } : chosenDose.parse({ doseId });
     const body = sendQuickReport.body.parse({ clientId, kind, text, ...about });
     if (body.date && body.date > today) throw new Error('Give today or an earlier day');
     await write('report', { body });
@@ -50,9 +56,7 @@ export function ReportSheet({ kind, plan, onClose }: Props): ReactNode {
   const doses = Object.fromEntries(
     recent.map((dose) => [dose.id, `${dose.name}, ${formats.moment(dose.scheduledAt)}`]),
   );
-  const urgent = kind === 'mistake' && (
-    <Banner tone="amber" text={words.cannotWait(clinic.urgentPhone)} />
-  );
+  const urgent = kind === 'mistake' && <PhoneClinic tone="amber" text={words.cannotWait} />;
 
   const outcome = queued.find((one) => one.clientId === clientId)?.outcome;
   if (outcome) {
@@ -74,7 +78,7 @@ export function ReportSheet({ kind, plan, onClose }: Props): ReactNode {
       ) : (
         <ChoiceField<string>
           label={words.whichDose}
-          options={{ ...doses, '': words.otherDose }}
+          options={{ ...doses, other: words.otherDose }}
           {...form.field('doseId')}
         />
       )}

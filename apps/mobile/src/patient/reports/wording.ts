@@ -10,7 +10,7 @@ export const reportWording = catalogue({
     otherDose: 'Another',
     whatHappened: 'What happened?',
     cannotWait: (phone: string | null) =>
-      `Nobody may read this straight away. If it cannot wait, or it is about your trigger, phone your clinic now${phone ? `: ${phone}` : '.'}`,
+      `This may not be read straight away. If it cannot wait, or it is about your trigger, phone your clinic now${phone ? `: ${phone}` : '.'}`,
     send: 'Tell my clinic',
     sent: 'Your clinic has your report.',
     waiting: 'Your report has not left this device yet.',

@@ -9,7 +9,9 @@ import { REQUEST_ROLE } from './row-security';
 
 // Roles belong to the whole cluster, so another database may be making this one at the same moment.
 const ENSURE_ROLE = `do $$ begin
-  if to_regrole('${REQUEST_ROLE}') is null then create role ${REQUEST_ROLE} nologin; end if;
+  begin
+    if to_regrole('${REQUEST_ROLE}') is null then create role ${REQUEST_ROLE} nologin; end if;
+  exception when duplicate_object or unique_violation then null; end;
   if not exists (select from pg_auth_members
                  where roleid = '${REQUEST_ROLE}'::regrole and pg_get_userbyid(member) = current_user
                    and coalesce((to_jsonb(pg_auth_members)->>'set_option')::boolean, true))
