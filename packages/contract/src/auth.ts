@@ -1,5 +1,5 @@
 import { UNIT_SYSTEMS } from '@ivf/domain/monitoring/units';
-import { ROLES } from '@ivf/domain/people';
+import { LONGEST_LEAD_MIN, ROLES } from '@ivf/domain/people';
 import { LANGUAGES } from '@ivf/domain/wording';
 import { z } from 'zod';
 import { problem, tooManyRequests, unauthenticated } from './problems';
@@ -55,7 +55,7 @@ const preferences = z.object({
   pushEnabled: z.boolean(),
   quietStart: wallTime.nullable(),
   quietEnd: wallTime.nullable(),
-  reminderLeadMin: z.int().min(0).max(120),
+  reminderLeadMin: z.int().min(0).max(LONGEST_LEAD_MIN),
   hideNames: z.boolean(),
   language: z.enum(LANGUAGES),
 });

@@ -18,6 +18,8 @@ export function isClinician(role: Role): boolean {
   return CLINICIANS.some((clinicianRole) => clinicianRole === role);
 }
 
+export const LONGEST_LEAD_MIN = 120;
+
 export interface Preferences {
   pushEnabled: boolean;
   quietStart: WallTime | null;

@@ -1,6 +1,6 @@
 import { isEarly, SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
-import { isLogged, isOnPlan, isOver } from '@ivf/domain/doses/standing';
-import { stateAt } from '@ivf/domain/doses/state';
+import { isLogged, isOnPlan } from '@ivf/domain/doses/standing';
+import { isOver, stateAt } from '@ivf/domain/doses/state';
 import { guideOf } from '@ivf/domain/library/browse';
 import { orderWording } from '@ivf/domain/orders/wording';
 import { loggedByOther } from '@ivf/domain/partners/sharing';

@@ -20,10 +20,11 @@ const enterSession = statement((db, claims: Blanks<Claims>) => {
   const set = Object.entries(settings).map(
     ([name, value]) => sql`set_config(${sql.lit(name)}, ${value}, true)`,
   );
+  // One row whatever the session, so that row security is on even for one that has ended.
   return db
-    .selectFrom('sessions')
-    .select(['locksAt', 'mustEnrol', sql`concat(${sql.join(set)})`.as('settings')])
-    .where('id', '=', claims.sessionId);
+    .selectFrom(sql`(select)`.as('one'))
+    .leftJoin('sessions', (join) => join.on('id', '=', claims.sessionId))
+    .select(['id', 'locksAt', 'mustEnrol', sql`concat(${sql.join(set)})`.as('settings')]);
 });
 
 /** One statement checks that the session lives and puts the transaction under row security. */
@@ -33,7 +34,7 @@ export async function becomeCaller(
   evenIfLocked = false,
 ): Promise<void> {
   const [session] = await enterSession(db, { ...caller, patientId: patientOf(caller) });
-  if (!session) throw new Refusal(unauthenticated);
+  if (!session?.id) throw new Refusal(unauthenticated);
   if (evenIfLocked) return;
   if (session.locksAt !== null && session.locksAt <= now) throw new Refusal(sessionLocked);
   if (session.mustEnrol) throw new Refusal(authenticatorNeeded);

@@ -118,17 +118,22 @@ export function asCaller<T>(
   const transaction = services.database.root.transaction().setIsolationLevel(isolation);
   return transaction.execute(async (db) => {
     const [work, pending] = begin(db, services.clock());
-    await becomeCaller(work, caller, deed.evenIfLocked);
+    const admitted = becomeCaller(work, caller, deed.evenIfLocked);
+    // A read goes out right behind the check, and is thrown away if that fails.
+    if (deed.writes) await admitted;
     async function privileged<Result>(step: () => Promise<Result>): Promise<Result> {
       await becomeRole(db, { role: 'none' });
       const done = await step();
       await becomeRole(db, { role: REQUEST_ROLE });
       return done;
     }
-    const result = await task({ ...work, caller, privileged });
+    const running = (async () => task({ ...work, caller, privileged }))();
+    await Promise.allSettled([admitted, running]);
+    await admitted;
+    const result = await running;
     if (deed.writes || (isStaff(caller.role) && pending.touched.size > 0)) {
-      await becomeRole(db, { role: 'none' });
       await Promise.all([
+        becomeRole(db, { role: 'none' }),
         !deed.unaudited && audit(work, deed, caller, [...pending.touched.keys()]),
         settle(services, work, pending, isStaff(caller.role)),
       ]);

@@ -1,7 +1,7 @@
 import { addMinutes, type Instant } from '../time/instants';
 import { minutesEarly } from './outcome';
 import type { Dose } from './records';
-import { isOver } from './standing';
+import { isOver } from './state';
 
 export const SNOOZE_MINUTES = [15, 30, 60] as const;
 

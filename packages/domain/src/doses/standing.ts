@@ -1,6 +1,6 @@
 import type { Instant } from '../time/instants';
 import type { Dose, DoseLog, PlanDose } from './records';
-import { missedAt } from './state';
+import { isOver } from './state';
 
 export function isLogged(dose: Pick<Dose, 'logState'>): boolean {
   return dose.logState === 'taken' || dose.logState === 'skipped';
@@ -9,10 +9,6 @@ export function isLogged(dose: Pick<Dose, 'logState'>): boolean {
 /** A withdrawn dose shows only if she logged it. */
 export function isOnPlan(dose: Pick<Dose, 'logState' | 'withdrawnAt'>): boolean {
   return dose.withdrawnAt === null || isLogged(dose);
-}
-
-export function isOver(dose: Pick<Dose, 'dueUntil'>, now: Instant): boolean {
-  return now >= missedAt(dose);
 }
 
 /** She has yet to take it, and still can. */

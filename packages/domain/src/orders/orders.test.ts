@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { at, course, medicationOf, ZONE } from '../../test/orders';
-import { isOnPlan, isOver } from '../doses/standing';
-import { stateAt } from '../doses/state';
+import { isOnPlan } from '../doses/standing';
+import { isOver, stateAt } from '../doses/state';
 import { addDays } from '../time/dates';
 import { addMinutes, minutesBetween } from '../time/instants';
 import { wallClock } from '../time/zones';

@@ -1,5 +1,5 @@
 import type { PlanDose } from '../doses/records';
-import { isOver } from '../doses/standing';
+import { isOver } from '../doses/state';
 import { addMinutes, type Instant, minutesBetween } from '../time/instants';
 import { dateAt } from '../time/zones';
 import { dosesOf, type Moment, occasionsOf } from './generate';

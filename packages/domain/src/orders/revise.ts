@@ -1,6 +1,6 @@
 import { currentTerms, settled, termsOf } from '../doses/outcome';
 import type { PlanDose, Terms } from '../doses/records';
-import { isOver } from '../doses/standing';
+import { isOver } from '../doses/state';
 import { addMinutes, type Instant } from '../time/instants';
 import { dateAt } from '../time/zones';
 import { dosesOf, type Moment } from './generate';

@@ -1,6 +1,7 @@
 import type { Dose, PlanDose } from '../doses/records';
 import { needsReview } from '../doses/review';
-import { isLogged, isOnPlan, isOver } from '../doses/standing';
+import { isLogged, isOnPlan } from '../doses/standing';
+import { isOver } from '../doses/state';
 import { addDays, type PlainDate } from '../time/dates';
 import { addMinutes, HOUR_MIN, type Instant } from '../time/instants';
 import { dateAt, instantAt, startOfDay } from '../time/zones';

@@ -1,4 +1,5 @@
-import { isLogged, isOnPlan, isOver } from '../doses/standing';
+import { isLogged, isOnPlan } from '../doses/standing';
+import { isOver } from '../doses/state';
 import type { Moment } from '../orders/generate';
 import type { Medication, Schedule } from '../orders/records';
 import { editedSchedule, type Regimen, regimenOf, scheduleOf } from '../orders/schedule';

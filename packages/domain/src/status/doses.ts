@@ -1,7 +1,7 @@
 import type { Dose } from '../doses/records';
 import { reviewDueAt, wentWrongAt } from '../doses/review';
 import { isLogged } from '../doses/standing';
-import { missedAt, stateAt } from '../doses/state';
+import { isOver, missedAt, stateAt } from '../doses/state';
 import { addMinutes, DAY_MIN, earliest, type Instant } from '../time/instants';
 import { ADHERENCE_GOAL, adherenceOf, isBelowGoal, percentOf } from './adherence';
 import type { Concern } from './concern';
@@ -58,11 +58,13 @@ export function doseStanding(
   const weekAgo = addMinutes(now, -ADHERENCE_SPAN_MIN);
   const twoDaysAgo = addMinutes(now, -MISSED_SPAN_MIN);
   // She answers only for a dose that she had the chance to log.
-  const hers = doses.filter((dose) => joinedAt !== null && joinedAt < missedAt(dose));
+  const hers = doses.filter((dose) => joinedAt !== null && !isOver(dose, joinedAt));
   const week = hers.filter(({ scheduledAt }) => weekAgo < scheduledAt && scheduledAt <= now);
   const recent = hers.filter(({ scheduledAt }) => twoDaysAgo < scheduledAt);
   const missed = recent.filter((dose) => stateAt(dose, now) === 'missed');
   const skipped = recent.filter(({ logState }) => logState === 'skipped');
+  const open = hers.filter((dose) => !isLogged(dose) && !isOver(dose, now));
+  const nextDueUntil = earliest(open.map(({ dueUntil }) => dueUntil));
   const adherence = adherenceOf(week.map((dose) => stateAt(dose, now)));
 
   return {
@@ -79,16 +81,28 @@ export function doseStanding(
       reason: skipReason ?? '',
       scheduledAt,
     })),
-    changesAt: earliest(hers.flatMap(turningPoints).filter((moment) => moment > now)),
+    changesAt: earliest([
+      firstOf(
+        hers.filter((dose) => isLogged(dose) && dose.scheduledAt > now),
+        0,
+      ),
+      nextDueUntil && missedAt({ dueUntil: nextDueUntil }),
+      firstOf(
+        recent.filter(({ logState }) => logState !== 'taken'),
+        MISSED_SPAN_MIN,
+      ),
+      firstOf(
+        hers.filter(({ scheduledAt }) => weekAgo < scheduledAt),
+        ADHERENCE_SPAN_MIN,
+      ),
+    ]),
   };
 }
 
-function turningPoints(dose: WatchedDose): Instant[] {
-  return [
-    isLogged(dose) ? dose.scheduledAt : missedAt(dose),
-    ...(dose.logState === 'taken' ? [] : [addMinutes(dose.scheduledAt, MISSED_SPAN_MIN)]),
-    addMinutes(dose.scheduledAt, ADHERENCE_SPAN_MIN),
-  ];
+/** So many minutes after the first of these doses. */
+function firstOf(doses: readonly WatchedDose[], minutes: number): Instant | null {
+  const first = earliest(doses.map(({ scheduledAt }) => scheduledAt));
+  return first && addMinutes(first, minutes);
 }
 
 function criticalConcern(dose: WatchedDose): Concern[] {

@@ -1,6 +1,7 @@
 import { currentTerms } from '../doses/outcome';
 import type { PlanDose } from '../doses/records';
-import { isLogged, isOver } from '../doses/standing';
+import { isLogged } from '../doses/standing';
+import { isOver } from '../doses/state';
 import type { Moment } from '../orders/generate';
 import type { Hold, Medication } from '../orders/records';
 import { isFinished, regimenOf } from '../orders/schedule';

@@ -5,9 +5,10 @@ import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/pages';
 import { type Feature, handle } from '../../platform/feature';
 import { changeIdentity } from './identity';
-import { matches } from './search';
+import { matches, searchSchema } from './search';
 
 export const patients: Feature = {
+  migrations: [searchSchema],
   routes: [
     handle(listPatients, async ({ db, caller }, { query: { q = '', limit, cursor } }) => {
       const after = readCursor(cursor, z.tuple([freeText(2000), id]));

@@ -1,6 +1,7 @@
 import { getToday } from '@ivf/contract/plan';
 import { todayOf } from '@ivf/domain/plans/today';
-import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
+import { addMinutes, HOUR_MIN, type Instant } from '@ivf/domain/time/instants';
+import { sql } from 'kysely';
 import { gather, herRows } from '../../platform/database/gather';
 import type { Blanks } from '../../platform/database/statements';
 import { handle } from '../../platform/feature';
@@ -9,11 +10,12 @@ import { selectDoses, withState } from '../doses/store';
 
 interface Span {
   id: string;
+  yesterday: Instant;
   from: Instant;
   to: Instant;
 }
 
-const readSpan = gather((db, { id, from, to }: Blanks<Span>) => ({
+const readSpan = gather((db, { id, yesterday, from, to }: Blanks<Span>) => ({
   heads: db
     .selectFrom('threads')
     .innerJoin('clinics', 'clinics.id', 'threads.clinicId')
@@ -21,7 +23,14 @@ const readSpan = gather((db, { id, from, to }: Blanks<Span>) => ({
     .where('patientId', '=', id),
   cycles: herRows('cycles', id, 'startDate'),
   doses: selectDoses(db, id, (row) =>
-    row.or([row.between('scheduledAt', from, to), row.ref('critical')]),
+    row.or([
+      row.ref('critical'),
+      row
+        .between('scheduledAt', yesterday, to)
+        .and(
+          sql<boolean>`(logged_at is null or log_state = 'snoozed' or greatest(scheduled_at, logged_at) >= ${from})`,
+        ),
+    ]),
   ),
   events: db
     .selectFrom('events')
@@ -33,11 +42,12 @@ const readSpan = gather((db, { id, from, to }: Blanks<Span>) => ({
 
 export const todayRoute = handle(getToday, async ({ db, now, caller }) => {
   // More than Today can list in any zone; the domain picks from these.
-  const [from, to] = [addMinutes(now, -2.1 * DAY_MIN), addMinutes(now, 1.3 * DAY_MIN)];
+  const hours = (count: number): Instant => addMinutes(now, count * HOUR_MIN);
+  const around = { yesterday: hours(-50), from: hours(-25), to: hours(31) };
   const {
     heads: [head],
     ...span
-  } = await readSpan(db, { id: caller.userId, from, to });
+  } = await readSpan(db, { id: caller.userId, ...around });
   if (!head) throw missing();
   const { date, doses, tonight, events } = todayOf({ ...span, timezone: head.timezone }, now);
   return {

@@ -1,3 +1,4 @@
+import { LONGEST_LEAD_MIN } from '@ivf/domain/people';
 import type { Reminded } from '@ivf/domain/reminders/reminders';
 import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
 import type { Db } from '../../platform/database/database';
@@ -23,7 +24,9 @@ export async function readReminded(
       .select(['patientId', 'id', 'version', 'name', 'dose', 'unit', 'route', 'critical'])
       .select(['scheduledAt', 'dueUntil', 'withdrawnAt', 'logState', 'loggedAt', 'snoozeUntil'])
       .where('patientId', 'in', patientIds)
-      .where((row) => row.between('scheduledAt', from, to))
+      .where((row) =>
+        row.between('scheduledAt', from, addMinutes(now, days * DAY_MIN + LONGEST_LEAD_MIN)),
+      )
       .where('dueUntil', '>', addMinutes(now, -1))
       .orderBy('name')
       .execute(),

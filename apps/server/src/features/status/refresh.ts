@@ -4,6 +4,7 @@ import { LEVELS } from '@ivf/domain/status/concern';
 import { type Decisions, NO_DECISIONS, withResolved } from '@ivf/domain/status/light';
 import { type PatientStatus, statusOf, type Verdict } from '@ivf/domain/status/status';
 import type { Db } from '../../platform/database/database';
+import { type Blanks, blanksFor, statement } from '../../platform/database/statements';
 import type { OfPatient } from '../../platform/database/tables';
 import type { Services } from '../../platform/feature';
 import type { PatientRow } from '../../platform/patient-row';
@@ -13,6 +14,8 @@ import { factsOf } from './facts';
 import { readStatusRecords } from './records';
 
 const SWEEP_BATCH = 50;
+const SWEEP_LANES = 3;
+const BATCHES_A_LANE = 20;
 
 /**
  * Brings her stored status and alerts up to date, writing only what differs. It runs as the
@@ -36,7 +39,9 @@ export async function refreshStatus(
 
   await Promise.all([
     ...steps.map((step) => applyStep(db, whose, step, now)),
-    ...(isDeepStrictEqual(before, after) ? [] : [storeStatus(db, whose, after)]),
+    ...(isDeepStrictEqual(before, after)
+      ? []
+      : [storeStatus(db, { ...whose, ...after, rank: LEVELS.indexOf(after.status.sortLevel) })]),
   ]);
   return after.status;
 }
@@ -59,29 +64,25 @@ export function announceStatus(work: Work, { clinicId, patientId }: OfPatient): 
   work.announce({ staffOf: clinicId }, { type: 'status.changed', patientId });
 }
 
-async function storeStatus(
-  db: Db,
-  whose: OfPatient,
-  { status, decisions, checkAt }: Omit<Verdict, 'current'>,
-): Promise<void> {
+type Stored = OfPatient & Omit<Verdict, 'current'> & { rank: number };
+
+const storeStatus = statement((db, row: Blanks<Stored>) => {
   const values = {
-    status: JSON.stringify(status),
-    decisions: JSON.stringify(decisions),
-    rank: LEVELS.indexOf(status.sortLevel),
-    checkAt,
+    status: row.status.$castTo<string>(),
+    decisions: row.decisions.$castTo<string>(),
+    ...blanksFor(row, ['rank', 'checkAt']),
   };
-  await db
+  return db
     .insertInto('statuses')
-    .values({ ...whose, ...values })
-    .onConflict((conflict) => conflict.column('patientId').doUpdateSet(values))
-    .execute();
-}
+    .values({ ...blanksFor(row, ['clinicId', 'patientId']), ...values })
+    .onConflict((conflict) => conflict.column('patientId').doUpdateSet(values));
+});
 
 /**
  * Refreshes those whose status may have changed with time. A patient who is being written to is
  * passed over: that write refreshes her, or leaves her for the next sweep.
  */
-export function sweepStatuses(services: Services): Promise<boolean> {
+function refreshDue(services: Services): Promise<boolean> {
   return asSystem(services, async (work) => {
     const due = await work.db
       .selectFrom('statuses')
@@ -99,4 +100,14 @@ export function sweepStatuses(services: Services): Promise<boolean> {
     await Promise.all(due.map((patient) => refreshStatus(work, patient)));
     return due.length === SWEEP_BATCH;
   });
+}
+
+/** A backlog gets several batches at once, so that this node and the database both keep working. */
+export async function sweepStatuses(services: Services): Promise<boolean> {
+  if (!(await refreshDue(services))) return false;
+  const lanes = Array.from({ length: SWEEP_LANES }, async () => {
+    for (let batch = 0; batch < BATCHES_A_LANE && (await refreshDue(services)); batch++);
+  });
+  await Promise.all(lanes);
+  return true;
 }

@@ -85,7 +85,8 @@ export const coreSchema: Migration = {
       last_activity_at timestamptz,
       revision integer not null default 0,
       clinic_revision integer not null default 0
-    );
+    -- Room on each page, so that moving her revision touches no index.
+    ) with (fillfactor = 80);
     create index on patients (clinic_id, search_text, id);
     ${protect('patients', { select: STAFF_OR_HOME, update: STAFF_OR_HOME })}
 

@@ -7,6 +7,7 @@ import { preparedName } from './statements';
 
 const HEARTBEAT_MS = 1000;
 const PATIENCE_MS = 5000;
+const BEGINS = /^(begin|start transaction)/;
 
 // A lost connection fails the query that uses it; unheard, the event would end the process.
 const ignore = (): undefined => undefined;
@@ -24,10 +25,24 @@ function reportingLoss(pool: pg.Pool, lent: Set<pg.PoolClient>): PostgresPool {
       throw new DatabaseLost({ cause });
     });
     lent.add(client);
-    const query = (text: string, values: unknown[]): Promise<object> =>
-      client.query({ text, values, name: preparedName(text) }).catch((cause: unknown) => {
-        throw isLoss(cause) ? new DatabaseLost({ cause }) : cause;
-      });
+    const { stream } = client.connection;
+    let begun: Promise<object> | undefined;
+
+    function query(text: string, values: unknown[]): Promise<object> {
+      // Statements that are given together leave in one packet.
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+      const answer = client
+        .query({ text, values, name: preparedName(text) })
+        .catch((cause: unknown) => {
+          throw isLoss(cause) ? new DatabaseLost({ cause }) : cause;
+        });
+      if (!BEGINS.test(text)) return Promise.all([answer, begun]).then(([result]) => result);
+
+      // The first statement need not wait for this one, and fails if this one does.
+      (begun = answer).catch(ignore);
+      return Promise.resolve({ rows: [] });
+    }
     function release(): void {
       lent.delete(client);
       client.release();

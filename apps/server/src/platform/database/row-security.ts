@@ -1,3 +1,5 @@
+import { CLINICIANS, type Role, STAFF } from '@ivf/domain/people';
+
 /** The role that requests run as. It owns nothing and bypasses nothing. */
 export const REQUEST_ROLE = 'ivf_request';
 
@@ -5,9 +7,17 @@ const setting = (name: string): string => `nullif(current_setting('app.${name}',
 
 export const CALLER_ID = `${setting('user_id')}::uuid`;
 export const CALLER_CLINIC = `${setting('clinic_id')}::uuid`;
-export const IS_STAFF = `${setting('role')} in ('nurse', 'doctor', 'manager')`;
-export const IS_CLINICIAN = `${setting('role')} in ('nurse', 'doctor')`;
-export const IS_MANAGER = `${setting('role')} = 'manager'`;
+
+/**
+ * Worked out once for each statement. The planner expects a plain `in` to leave almost no rows,
+ * and would then sort a whole clinic to find one page.
+ */
+const isAmong = (roles: readonly Role[]): string =>
+  `(select array_position('{${roles.join()}}', ${setting('role')})) is not null`;
+
+export const IS_STAFF = isAmong(STAFF);
+export const IS_CLINICIAN = isAmong(CLINICIANS);
+export const IS_MANAGER = isAmong(['manager']);
 export const IS_HERS = `patient_id = ${CALLER_ID}`;
 
 /** The patient herself or, for a partner, the patient who invited them. */

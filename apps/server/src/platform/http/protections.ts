@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import rateLimit from '@fastify/rate-limit';
 import { tooManyRequests } from '@ivf/contract/problems';
 import { MINUTE_MS } from '@ivf/domain/time/instants';
@@ -37,13 +37,13 @@ export async function addProtections(
   app: FastifyInstance,
   { RATE_LIMIT }: Settings,
 ): Promise<void> {
-  await app.register(helmet, {
+  const addHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onRequest', (_, reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     void reply.header('permissions-policy', 'camera=(self), geolocation=(), microphone=()');
-    done();
+    addHeaders(request.raw, reply.raw, () => done());
   });
   await app.register(rateLimit, {
     timeWindow: MINUTE_MS,
