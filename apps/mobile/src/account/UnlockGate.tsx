@@ -26,7 +26,7 @@ export function UnlockGate({ children }: { children: ReactNode }): ReactNode {
   if (gated === false && away) setAway(false);
   const locked = away && gated !== false;
 
-  const ask = async (): Promise<void> => setAway(!(await unlock.ask(words.unlock)));
+  const ask = (): Promise<void> => unlock.ask(words.unlock).then((opened) => setAway(!opened));
   const askIfLocked = useEffectEvent(() => void (locked && ask()));
   useEffect(() => {
     if (gated === undefined) return;

@@ -36,7 +36,10 @@ export function Composer({
 
   async function submit(): Promise<void> {
     const body = text.trim();
-    if (body.length > MAX_MESSAGE_LENGTH) return setProblem(words.tooLong(MAX_MESSAGE_LENGTH));
+    if (body.length > MAX_MESSAGE_LENGTH) {
+      setProblem(words.tooLong(MAX_MESSAGE_LENGTH));
+      return;
+    }
     if (body === '' && !file) return;
     // Cleared first, so that a second tap sends nothing.
     setText('');

@@ -38,7 +38,7 @@ export function routeQuery<R extends Route>(
   return queryOptions<ReplyOf<R>>({
     queryKey: [route.path, input],
     meta: freshnessOf(route),
-    queryFn: ({ client, queryKey }) => api(route, input, client.getQueryData(queryKey)),
+    queryFn: ({ client, queryKey }) => api(route, input, client.getQueryData<ReplyOf<R>>(queryKey)),
   });
 }
 
@@ -55,10 +55,10 @@ export async function keepOnDevice(
 
   return queries.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
-    const { queryKey, queryHash, meta, state } = event.query;
+    const { queryHash, meta, state } = event.query;
     if (!(meta as Freshness | undefined)?.offline) return;
     const value = {
-      queryKey: queryKey as QueryKey,
+      queryKey: event.query.queryKey as QueryKey,
       data: state.data as unknown,
       updatedAt: state.dataUpdatedAt,
     };

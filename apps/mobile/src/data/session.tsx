@@ -46,7 +46,7 @@ export async function syncUnseen(): Promise<void> {
   if (!connection || isStaff(connection.me.role)) return;
   const { api, queries, outbox, reminders } = connection;
   await outbox.drain();
-  await queries.prefetchQuery(routeQuery(api, getPlan, {}));
+  await queries.query(routeQuery(api, getPlan, {})).catch(() => undefined);
   await reminders.refresh();
 }
 

@@ -15,7 +15,10 @@ async function install(): Promise<void> {
     useNewVersion.setState({
       start() {
         // Another tab may have started it already.
-        if (waiting.state !== 'installed') return reload();
+        if (waiting.state !== 'installed') {
+          reload();
+          return;
+        }
         workers.addEventListener('controllerchange', reload);
         waiting.postMessage('start');
       },

@@ -19,7 +19,7 @@ import { useSession } from '../../src/data/session';
 import { system } from './notifications';
 
 export const PASSWORD = 'correct horse battery';
-export const { SERVER_URL } = process.env;
+export const SERVER_URL = process.env.SERVER_URL;
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -30,14 +30,14 @@ export function DeviceChecks(): ReactNode {
   const {
     api,
     reminders,
-    device: { notifier },
+    device: { notifier, now },
   } = useConnection();
   const standing = useStore(reminders.standing);
   const [, setChecked] = useDeviceFlag('reminders-checked');
   const test = useMutation({
     async mutationFn() {
       // Staff are paged by the server, and a phone reminds its patient by itself.
-      const fireAt = toInstant(Date.now() + TEST_DELAY_MS);
+      const fireAt = toInstant(Date.parse(now()) + TEST_DELAY_MS);
       if (!notifier.scheduler || isStaff(role)) await api(sendTestNotice, {});
       else
         await notifier.scheduler.schedule({

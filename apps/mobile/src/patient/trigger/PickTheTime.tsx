@@ -27,7 +27,10 @@ export function PickTheTime({
           <Line
             key={at}
             selected
-            onPress={() => void (at === scheduledAt ? onRight() : setWrong(true))}
+            onPress={() => {
+              if (at === scheduledAt) onRight();
+              else setWrong(true);
+            }}
           >
             <Text strong colour="accent">
               {say(at)}

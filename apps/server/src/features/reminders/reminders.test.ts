@@ -114,7 +114,7 @@ describe("Expo's service", () => {
         interruptionLevel: 'time-sensitive',
         data: { link: `/doses/${id}` },
       },
-      { title: 'Your plan has changed', _contentAvailable: true },
+      { title: 'Your plan has changed', contentAvailable: true },
     ]);
     expect(JSON.stringify(expo.batches)).not.toContain('Gonal');
   });

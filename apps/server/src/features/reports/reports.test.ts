@@ -41,6 +41,7 @@ test('each measure counts its own clinic, by the month on its clock', async () =
   await server.travel('2027-05-31 22:08');
   await server.call(nurse, claimAlert, {
     params: (await alerts()).find(({ level }) => level === 'red'),
+    body: {},
   });
   await server.travel('2027-06-01 07:00');
 

@@ -28,7 +28,7 @@ function messageOf({
     channelId: pressing ? 'reminders' : 'messages',
     interruptionLevel: pressing ? 'time-sensitive' : 'active',
     // Gives the app a chance to fetch the new plan and cancel what was stopped.
-    _contentAvailable: data.kind === 'plan',
+    contentAvailable: data.kind === 'plan',
   };
 }
 

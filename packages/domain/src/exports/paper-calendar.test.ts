@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { course, medicationOf } from '../../test/orders';
+import { may } from '../../test/records';
+import { paperCalendarOf, usualPaper } from './paper-calendar';
+
+const cycle = { id: 'cycle', startDate: '2027-05-10', closedAs: null };
+
+function printed(orders, { paper = 'a4', events = [] } = {}) {
+  const fields = orders.map((order) => ({ id: randomUUID(), ...order }));
+  const doses = fields.flatMap((order) => course(order, { now: may('10 00:00') }).doses());
+  const plan = {
+    timezone: 'UTC',
+    cycles: [cycle],
+    medications: fields.map(medicationOf),
+    doses,
+    events,
+    notes: [],
+  };
+  return paperCalendarOf(plan, cycle, { today: '2027-05-10', paper });
+}
+const starts = ({ weeks }) => weeks.map(([{ date }]) => date.slice(5));
+
+test('weeks start on Monday, or on Sunday where Letter paper is usual', () => {
+  expect(['America/Denver', 'Europe/London', 'x/America/'].map(usualPaper)).toEqual([
+    'letter',
+    'a4',
+    'a4',
+  ]);
+  expect([starts(printed([{}])), starts(printed([{}], { paper: 'letter' }))]).toEqual([
+    ['05-10'],
+    ['05-09'],
+  ]);
+  expect(printed([{}]).weeks[0].slice(5)).toMatchObject([
+    { cycleDay: 6, doses: [{ name: 'Gonal-f' }] },
+    { date: '2027-05-16', doses: [], events: [] },
+  ]);
+});
+
+test('an order with no end is printed for two weeks, or up to her last visit', () => {
+  const visit = { cycleId: 'cycle', status: 'scheduled', at: may('31 08:00') };
+  const open = (fields, ...events) => printed([{ endDate: null, ...fields }], { events });
+  expect(
+    starts(open({}, { ...visit, status: 'cancelled' }, { ...visit, cycleId: 'other' })),
+  ).toEqual(['05-10', '05-17']);
+  expect(starts(open({ startDate: '2027-05-24' }))).toEqual(['05-24', '05-31']);
+  expect(open({}, visit).weeks[3][0].events).toEqual([visit]);
+  expect(starts(printed([{}], { events: [visit] }))).toEqual(['05-10', '05-31']);
+});
+
+test('a trigger is a critical order of one dose, and a stopped or foreign drug is not listed', () => {
+  const once = { endDate: '2027-05-10' };
+  const { trigger, medications } = printed([
+    ...[
+      { ...once, name: 'Ovidrel', critical: true },
+      once,
+      { critical: true },
+      { ...once, critical: true, times: ['08:00', '20:00'] },
+    ],
+    ...[{ cycleId: 'other' }, { status: 'stopped' }],
+  ]);
+  expect([trigger.map(({ name }) => name), medications.length]).toEqual([['Ovidrel'], 4]);
+});

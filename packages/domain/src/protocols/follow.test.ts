@@ -1,0 +1,263 @@
+import { describe, expect, test } from 'vitest';
+import { doseOf, may, takenDose } from '../../test/records';
+import { regimenOf } from '../orders/schedule';
+import { templateFaults } from './faults';
+import { stepsToFollow, unapplied } from './follow';
+
+const date = (day) => `2027-05-${String(day).padStart(2, '0')}`;
+/** A negative day is an estimate. */
+const anchorsOf = (days) =>
+  Object.fromEntries(
+    Object.entries(days).map(([anchor, day]) => [
+      anchor,
+      { date: date(Math.abs(day)), estimated: day < 0 },
+    ]),
+  );
+const on = (anchor, days = 0) => ({ anchor, days });
+const templateOf = (parts) => ({
+  anchors: [],
+  drugs: [],
+  visits: [],
+  questionnaires: [],
+  articles: [],
+  ...parts,
+});
+const drugOf = (start, end, fields = {}) => ({
+  name: 'Drug',
+  dose: 1,
+  times: ['20:00'],
+  route: 'oral',
+  start,
+  end,
+  ...fields,
+});
+
+/** At noon on the 10th. With no `before`, the protocol is being applied. */
+function follow(parts, before, after, records = {}) {
+  const applied = {
+    ...unapplied('Sample', templateOf(parts)),
+    ...(before && { medicationIds: ['drug'], eventIds: ['visit'] }),
+  };
+  const [was, is] = [before && { start: 1, ...before }, { start: 1, ...after }].map((days) =>
+    anchorsOf(days ?? {}),
+  );
+  return stepsToFollow(
+    applied,
+    { medications: [], doses: [], events: [], ...records },
+    { before: was, after: is, now: may('10 12:00'), zone: 'UTC' },
+  );
+}
+
+function spanOf({ step, schedule }) {
+  if (!schedule) return step;
+  const { startDate, endDate } = regimenOf(schedule);
+  return `${step} ${[startDate, endDate, schedule.expectedEnd].map((one) => one?.slice(8) ?? '-').join(' ')}`;
+}
+
+describe('a drug', () => {
+  const TO_TRANSFER = drugOf(on('stimulation'), on('transfer'));
+
+  test.each([
+    [null, { stimulation: -12, transfer: -20 }, []],
+    [null, { stimulation: 12, transfer: -20 }, ['prescribe 12 - 20']],
+    [null, { stimulation: 12, transfer: 12 }, ['prescribe 12 12 -']],
+    [null, { stimulation: 12, transfer: 11 }, []],
+    [{ stimulation: -12, transfer: -20 }, { stimulation: 13, transfer: 20 }, ['prescribe 13 20 -']],
+    [{ stimulation: 12, transfer: 20 }, { stimulation: 13, transfer: 20 }, []],
+  ])(
+    'is prescribed when its start is set, and no estimate ends it: %j to %j',
+    (before, after, steps) => {
+      expect(follow({ drugs: [TO_TRANSFER] }, before, after).map(spanOf)).toEqual(steps);
+    },
+  );
+
+  function moved(drug, before, after, { doses = [], ...fields } = {}) {
+    const [{ schedule }] = follow({ drugs: [drug] }, null, before);
+    const medications = [{ id: 'other' }, { id: 'drug', status: 'active', schedule, ...fields }];
+    return follow({ drugs: [drug] }, before, { ...before, ...after }, { medications, doses });
+  }
+  const begun = { doses: [doseOf('11 20:00'), doseOf('09 20:00', { medicationId: 'drug' })] };
+  const notBegun = {
+    doses: [
+      takenDose('09 20:00'),
+      doseOf('11 20:00', { medicationId: 'drug' }),
+      doseOf('09 20:00', { medicationId: 'drug', withdrawnAt: may('09 08:00') }),
+    ],
+  };
+
+  test.each([
+    ['stays with its anchors', on('transfer'), 20, {}, {}, []],
+    ['with no end moves', null, 20, { stimulation: 11 }, notBegun, ['reschedule 11 - -']],
+    ['that has begun keeps its start', null, 20, { stimulation: 11 }, begun, []],
+    [
+      'that was taken early has begun',
+      null,
+      20,
+      { stimulation: 11 },
+      { doses: [takenDose('11 20:00', { medicationId: 'drug' })] },
+      [],
+    ],
+    ['that was stopped stays so', null, 20, { stimulation: 11 }, { status: 'stopped' }, []],
+    ['keeps its length', on('stimulation', 4), 20, { stimulation: 11 }, {}, ['reschedule 11 15 -']],
+    ['keeps its length once begun', on('stimulation', 4), 20, { stimulation: 11 }, begun, []],
+    ['follows its end', on('transfer'), 10, { transfer: 22 }, begun, ['reschedule 09 22 -']],
+    ['that is over is not revived', on('transfer'), 9, { transfer: 22 }, begun, []],
+    [
+      'expects an estimated end',
+      on('transfer'),
+      -20,
+      { transfer: -22 },
+      begun,
+      ['reschedule 09 - 22'],
+    ],
+    ['ends once that is set', on('transfer'), -20, { transfer: 9 }, begun, ['reschedule 09 09 -']],
+    ['stops if it would end before it starts', on('transfer'), 20, { transfer: 8 }, {}, ['stop']],
+    [
+      'leaves its end to the trigger order',
+      on('trigger', -1),
+      20,
+      { trigger: 19 },
+      begun,
+      ['reschedule 09 - 18'],
+    ],
+    [
+      'ends after the trigger by itself',
+      on('trigger', 1),
+      20,
+      { trigger: 19 },
+      begun,
+      ['reschedule 09 20 -'],
+    ],
+  ])('%s', (_, end, transfer, after, records, steps) => {
+    expect(
+      moved(
+        drugOf(on('stimulation'), end),
+        { stimulation: 9, trigger: -18, transfer },
+        after,
+        records,
+      ).map(spanOf),
+    ).toEqual(steps);
+  });
+
+  test('takes its rhythm and its later amounts with it', () => {
+    const drug = drugOf(on('stimulation'), null, {
+      everyDays: 3,
+      steps: [{ afterDays: 6, dose: 2, times: ['20:00'] }],
+    });
+    expect(
+      moved(drug, { stimulation: 11 }, { stimulation: 12 })[0].schedule.segments,
+    ).toMatchObject([
+      { from: date(12), to: date(17), every: { days: 3, countedFrom: date(12) } },
+      { from: date(18), to: null, amounts: [{ dose: 2 }] },
+    ]);
+  });
+});
+
+describe('a visit', () => {
+  const visits = [{ on: on('transfer'), time: '12:00' }];
+
+  test('is booked if it is ahead, or an estimate', () => {
+    expect([10, 11, -9].map((transfer) => follow({ visits }, null, { transfer }))).toMatchObject([
+      [],
+      [{ step: 'book', at: may('11 12:00'), estimated: false }],
+      [{ estimated: true }],
+    ]);
+  });
+
+  test.each([
+    [12, 14, {}, [{ step: 'move', at: may('14 09:30'), estimated: false }]],
+    [-9, 9, { estimated: true }, [{ at: may('09 09:30'), estimated: false }]],
+    [12, 12, {}, []],
+    [12, 14, { status: 'cancelled' }, []],
+    [12, 14, { at: may('10 12:00') }, []],
+    [12, 14, { id: 'other' }, []],
+  ])(
+    'moves from %i to %i with %j, keeping the time that staff gave it',
+    (from, to, fields, steps) => {
+      const events = [
+        {
+          id: 'visit',
+          status: 'scheduled',
+          estimated: false,
+          at: `${date(Math.abs(from))}T09:30:00.000Z`,
+          ...fields,
+        },
+      ];
+      expect(follow({ visits }, { transfer: from }, { transfer: to }, { events })).toMatchObject(
+        steps,
+      );
+    },
+  );
+});
+
+test.each([
+  [null, -12, 3, null],
+  [null, 12, null, [12]],
+  [-8, 8, 3, [10, 11]],
+  [-7, 7, 3, [10, 10]],
+  [-6, 6, 3, null],
+  [12, 12, 3, null],
+  [10, 13, null, [13]],
+  [9, 11, null, null],
+  [9, 11, 3, [9, 14]],
+  [-12, -13, 3, null],
+])(
+  'a questionnaire whose day goes from %j to %i, daily for %j more',
+  (from, retrieval, days, dates) => {
+    const questionnaires = [
+      { questionnaireId: 'q', on: on('retrieval'), until: days && on('retrieval', days) },
+    ];
+    const [dueAt, until] = dates?.map(date) ?? [];
+    expect(follow({ questionnaires }, from && { retrieval: from }, { retrieval })).toEqual(
+      dates ? [{ step: 'assign', questionnaireId: 'q', dueAt, until }] : [],
+    );
+  },
+);
+
+test('an article is suggested even on an estimate, and moves while it is ahead', () => {
+  const suggested = (before) =>
+    follow({ articles: [{ articleId: 'a', on: on('transfer', -1) }] }, before, { transfer: -14 });
+  const step = { step: 'suggest', articleId: 'a', date: date(13) };
+  expect([null, { transfer: -12 }, { transfer: -10 }].map(suggested)).toEqual([[step], [step], []]);
+});
+
+describe('a template', () => {
+  const rule = (anchor, after) => ({ anchor, after: on(after, 2), estimated: false });
+  const faults = (parts) =>
+    templateFaults(templateOf({ anchors: [rule('stimulation', 'start')], ...parts })).map(
+      ({ field, message }) => `${field}: ${message}`,
+    );
+
+  test('lists each key day once, after its parent, and hangs nothing on another', () => {
+    for (const anchors of [[rule('start', 'start')], [rule('trigger', 'surge')]])
+      expect(faults({ anchors })).toEqual([expect.stringMatching(/^anchors: List each/)]);
+    const lost = [{ on: on('start') }, { on: on('surge') }];
+    expect(
+      faults({
+        drugs: [drugOf(on('start'), on('surge'))],
+        visits: lost,
+        questionnaires: lost,
+        articles: lost,
+      }),
+    ).toEqual(
+      ['drugs', 'visits', 'questionnaires', 'articles'].map(
+        (field) => `${field}: One of these hangs on a day that the protocol lacks`,
+      ),
+    );
+  });
+
+  test('ends no drug before it starts, and asks daily for 1 to 60 days', () => {
+    expect(
+      faults({ drugs: [drugOf(on('start'), null), drugOf(on('stimulation'), on('start'))] }),
+    ).toEqual(['drugs: Drug: The end is before the start']);
+    const daily = (days) =>
+      faults({
+        questionnaires: [
+          { on: on('start'), until: null },
+          { on: on('start'), until: on('start', days) },
+        ],
+      });
+    const wrong = ['questionnaires: Ask daily for 1 to 60 days'];
+    expect([-1, 0, 59, 60].map(daily)).toEqual([wrong, [], [], wrong]);
+  });
+});
