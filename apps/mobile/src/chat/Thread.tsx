@@ -35,7 +35,7 @@ function Outgoing({ clientId, input, outcome, fileName }: Queued<'message'>): Re
       {failure && (
         <>
           <Hint role="alert" colour="red">
-            {words.notSent(words.refusals[failure.code] ?? say(failure.detail))}
+            {words.notSent(say(failure.detail))}
           </Hint>
           <Button kind="quiet" label={words.remove} onPress={() => outbox.discard(clientId)} />
         </>

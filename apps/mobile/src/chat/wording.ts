@@ -17,10 +17,7 @@ export const chatWording = catalogue({
     notSent: (why: string) => `Not sent. ${why}`,
     tooLarge: 'File too large',
     tooLong: (most: number) => `Use at most ${most} characters`,
-    refusals: {
-      not_image_or_pdf: 'Send a photo or a PDF.',
-      unreadable_photo: 'This photo could not be read.',
-    } as Record<string, string>,
+
     notStored: 'This could not be saved. Please try again.',
     noFile: 'That could not be opened. Check that the app may use the camera and your files.',
     photo: (name: string) => `Photo: ${name}`,
@@ -51,10 +48,7 @@ export const chatWording = catalogue({
     notSent: (why) => `No enviado. ${why}`,
     tooLarge: 'Archivo demasiado grande',
     tooLong: (most) => `Usa como máximo ${most} caracteres`,
-    refusals: {
-      not_image_or_pdf: 'Envía una foto o un PDF.',
-      unreadable_photo: 'No se pudo leer esta foto.',
-    },
+
     notStored: 'No se pudo guardar. Inténtalo de nuevo.',
     noFile: 'No se pudo abrir. Comprueba que la app puede usar la cámara y tus archivos.',
     photo: (name) => `Foto: ${name}`,

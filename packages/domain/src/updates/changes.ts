@@ -1,7 +1,6 @@
 import { currentTerms } from '../doses/outcome';
 import type { PlanDose } from '../doses/records';
-import { isLogged } from '../doses/standing';
-import { isOver } from '../doses/state';
+import { isAhead } from '../doses/standing';
 import type { Moment } from '../orders/generate';
 import type { Hold, Medication } from '../orders/records';
 import { isFinished, regimenOf } from '../orders/schedule';
@@ -22,11 +21,9 @@ interface Course {
 }
 
 function courseOf(medication: Medication, { doses }: Orders, { now }: Moment): Course {
-  const ahead = (dose: PlanDose): boolean =>
-    dose.withdrawnAt === null && !isLogged(dose) && !isOver(dose, now);
   return {
     medication,
-    doses: doses.filter((one) => one.medicationId === medication.id && ahead(one)),
+    doses: doses.filter((one) => one.medicationId === medication.id && isAhead(one, now)),
   };
 }
 

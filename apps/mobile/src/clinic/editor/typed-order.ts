@@ -121,7 +121,7 @@ const typedOrder = typedDrug
 
 export type ParsedOrder = z.output<typeof typedOrder>;
 
-export function readOrder(values: TypedOrder): z.ZodSafeParseResult<ParsedOrder> {
+function readOrder(values: TypedOrder): z.ZodSafeParseResult<ParsedOrder> {
   const { repeats, untilStopped, startDate, endDate } = values;
   const lastDay = untilStopped ? null : endDate;
   return typedOrder.safeParse({

@@ -9,7 +9,7 @@ import { type Bound, FormSheet, useForm } from '../../ui/forms/useForm';
 import { Banner } from '../../ui/notices';
 import { Text } from '../../ui/Text';
 
-export function heldNames(held: readonly HeldResult[]): string {
+function heldNames(held: readonly HeldResult[]): string {
   return [...new Set(held.map(({ kind }) => HELD_NAMES[kind]))].join(' and ');
 }
 

@@ -13,6 +13,7 @@ interface Entry {
   at: Instant;
   /** It stays in the file, so that importing it again takes it off her calendar. */
   cancelled: boolean;
+  estimated?: boolean;
   alarmsMin: number[];
   discreetTitle: string;
   full: { summary: string; location?: string | null; description?: string | null };
@@ -21,10 +22,11 @@ interface Entry {
 function visitsOf({ plan, cycle, language }: CycleSubject): Entry[] {
   return plan.events
     .filter(({ cycleId, kind }) => cycleId === cycle.id && kind !== 'milestone')
-    .map(({ id, at, status, title, location, preparation, instructions }) => ({
+    .map(({ id, at, status, estimated, title, location, preparation, instructions }) => ({
       id,
       at,
       cancelled: status === 'cancelled',
+      estimated,
       alarmsMin: [],
       discreetTitle: calendarWording[language].appointment,
       full: {
@@ -62,7 +64,7 @@ export function calendarFile(subject: CycleSubject, titles: 'discreet' | 'full')
   const entries = [...visitsOf(subject), ...triggersOf(subject)];
   return calendar({
     prodId: { company: 'Companion', product: 'Calendar' },
-    events: entries.map(({ id, at, cancelled, alarmsMin, discreetTitle, full }) => ({
+    events: entries.map(({ id, at, cancelled, estimated, alarmsMin, discreetTitle, full }) => ({
       id,
       // A calendar app takes an entry again only if this number has grown.
       sequence: subject.plan.revision,
@@ -71,7 +73,9 @@ export function calendarFile(subject: CycleSubject, titles: 'discreet' | 'full')
       start: at,
       end: addMinutes(at, VISIT_MIN),
       class: ICalEventClass.PRIVATE,
-      status: cancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+      status: cancelled
+        ? ICalEventStatus.CANCELLED
+        : ICalEventStatus[estimated ? 'TENTATIVE' : 'CONFIRMED'],
       alarms: (cancelled ? [] : alarmsMin).map((minutes) => ({
         type: ICalAlarmType.display,
         triggerBefore: minutes * 60,

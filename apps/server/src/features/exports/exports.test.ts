@@ -100,6 +100,24 @@ describe('the paper calendar', () => {
     expect(text).not.toContain('Jun');
   });
 
+  test('gives an estimated visit no time, as neither a calendar file nor FHIR books it', async () => {
+    const { nurse, params, her, scan } = await treated();
+    await server.services.database.root
+      .updateTable('events')
+      .set({ estimated: true })
+      .where('id', '=', scan.id)
+      .execute();
+    expect((await printed(nurse, params)).text).toContain(
+      `Estimate, may move ${scan.title.slice(0, 4)}`,
+    );
+    expect(textOf(await call(nurse, getCalendarFile, { params, query: {} }))).toContain(
+      'STATUS:TENTATIVE',
+    );
+    expect(textOf(await call(nurse, getFhirRecord, { params: her }))).toContain(
+      '"status":"proposed"',
+    );
+  });
+
   test('loses no dose of a week that is taller than a page', async () => {
     const { nurse, params, order } = await treated();
     const times = Array.from({ length: 12 }, (_, hour) => `${10 + hour}:00`);

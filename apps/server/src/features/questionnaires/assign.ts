@@ -48,7 +48,7 @@ export async function assign(
   return { ...form, ...row, revisions: await revisions.execute() };
 }
 
-export async function withdraw({ db, now }: Work, assignmentId: string): Promise<void> {
+async function withdraw({ db, now }: Work, assignmentId: string): Promise<void> {
   await db
     .updateTable('assignments')
     .set({ withdrawnAt: now })

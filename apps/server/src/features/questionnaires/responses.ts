@@ -29,7 +29,7 @@ function checkAnswers(questions: Question[], answers: Answers): void {
 }
 
 /** The newest first, by `seq`, which is that of the first submission. */
-export async function readResponses(
+async function readResponses(
   db: Db,
   patientId: string,
 ): Promise<(ResponseReply & { seq: number })[]> {

@@ -68,10 +68,10 @@ function carePlans({ plan, now }: Subject): CarePlan[] {
 
 function appointments({ plan }: Subject): Appointment[] {
   return plan.events.map(
-    ({ id, kind, title, at, status, location, preparation, instructions }) => ({
+    ({ id, kind, title, at, status, estimated, location, preparation, instructions }) => ({
       resourceType: 'Appointment',
       id,
-      status: VISIT_STATUSES[status],
+      status: estimated && status === 'scheduled' ? 'proposed' : VISIT_STATUSES[status],
       serviceCategory: [{ text: kind }],
       description: title,
       start: at,

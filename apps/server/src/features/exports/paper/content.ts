@@ -9,6 +9,7 @@ import type { ClinicEvent } from '@ivf/domain/plans/records';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
 import { wallClock } from '@ivf/domain/time/zones';
+import { nightOf } from '@ivf/domain/triggers/night';
 import { formatAmount } from '@ivf/domain/typing/amounts';
 import type { CycleSubject } from '../subject';
 import { calendarWording } from '../wording';
@@ -39,7 +40,8 @@ export function contentOf(subject: CycleSubject, calendar: PaperCalendar, locale
     const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     return (wall) => formatter.format(new Date(wall));
   };
-  const [day, longDate, clock] = [
+  const [weekday, day, longDate, clock] = [
+    format({ weekday: 'long' }),
     format({ weekday: 'short', day: 'numeric', month: 'short' }),
     format({ dateStyle: 'medium' }),
     format({ timeStyle: 'short' }),
@@ -54,6 +56,12 @@ export function contentOf(subject: CycleSubject, calendar: PaperCalendar, locale
     draw && drawUnit
       ? draws[drawUnit](draw.toLocaleString(locale, { maximumFractionDigits: 4 }), draw === 1)
       : null;
+
+  /** A trigger after midnight is easily taken a day late. */
+  function night(at: Instant): string | false {
+    const evening = nightOf(at, plan.timezone);
+    return evening < dateOf(at) && words.night(weekday(evening), weekday(dateOf(at)));
+  }
 
   function doseItem(dose: PlanDose): Item {
     const draw = drawn(dose);
@@ -77,9 +85,14 @@ export function contentOf(subject: CycleSubject, calendar: PaperCalendar, locale
       return [
         ...events
           .filter((event) => event.at === at)
-          .map(({ title }): Item => ({
-            look: 'shaded',
-            paragraphs: [...heading, { text: title, size: SMALL }],
+          .map(({ title, estimated }): Item => ({
+            look: estimated ? 'plain' : 'shaded',
+            paragraphs: [
+              ...(estimated
+                ? [{ text: words.estimate, size: SMALL, colour: 'muted' as const }]
+                : heading),
+              { text: title, size: SMALL },
+            ],
           })),
         ...(due.length > 0 ? [{ look: 'plain' as const, paragraphs: heading }, ...due] : []),
       ];
@@ -116,7 +129,12 @@ export function contentOf(subject: CycleSubject, calendar: PaperCalendar, locale
       { text: clinic.urgentPhone ? words.urgent(clinic.urgentPhone) : '', size: 11 },
     ],
     trigger: calendar.trigger.map((dose) => ({
-      text: listed(moment(dose.scheduledAt), `${dose.name} ${amount(dose)}`, drawn(dose)),
+      text: listed(
+        moment(dose.scheduledAt),
+        night(dose.scheduledAt),
+        `${dose.name} ${amount(dose)}`,
+        drawn(dose),
+      ),
       size: 13,
       strong: true,
     })),
@@ -136,8 +154,13 @@ export function contentOf(subject: CycleSubject, calendar: PaperCalendar, locale
       },
       {
         heading: words.visits,
-        entries: visits.flatMap(({ at, title, location, preparation, instructions }) =>
-          entry(listed(moment(at), title), location, preparation, instructions),
+        entries: visits.flatMap(({ at, estimated, title, location, preparation, instructions }) =>
+          entry(
+            listed(estimated ? listed(day(dateOf(at)), words.estimate) : moment(at), title),
+            location,
+            preparation,
+            instructions,
+          ),
         ),
       },
     ].filter(({ entries }) => entries.length > 0),

@@ -1,0 +1,138 @@
+import { expect, test } from 'vitest';
+import { may, takenDose } from '../../test/records';
+import { isPressing, NOTICE_KINDS } from '../notices/records';
+import { afterLater, afterLog, asSent, isWaiting, unconfirmedConcerns } from './confirming';
+import { noticeOf } from './notice';
+import { CHANGE_KINDS } from './records';
+
+const NOW = may('10 12:00');
+const from = (day) => ({ dose: 150, unit: 'IU', at: may(`${day} 20:00`) });
+const until = (day) => ({ until: may(`${day} 20:00`) });
+const change = (kind, fields = {}) => ({
+  ...{
+    kind,
+    medicationId: 'fsh',
+    name: 'Gonal-f',
+    formerName: null,
+    version: 2,
+    dose: from(11),
+    was: null,
+  },
+  ...{ until: null, onlyAt: [], deadline: NOW, settled: null, ...fields },
+});
+const update = (changes, fields = {}) => ({
+  id: 'u',
+  changes,
+  message: null,
+  visitId: null,
+  closedAs: null,
+  ...fields,
+});
+const replaces = (later, older) =>
+  afterLater(update([older]), [change('stop', { medicationId: 'other' }), later], false, NOW)
+    .closedAs === 'replaced';
+
+test('each kind of change replaces only the kinds that it undoes', () => {
+  const undone = (kind) =>
+    CHANGE_KINDS.filter((older) => replaces(change(kind, { was: from(11) }), change(older))).sort();
+  expect(Object.fromEntries(CHANGE_KINDS.map((kind) => [kind, undone(kind)]))).toEqual({
+    stop: [...CHANGE_KINDS].sort(),
+    trigger: ['trigger'],
+    start: ['start'],
+    time: ['time'],
+    details: ['details'],
+    amount: ['amount', 'start'],
+    extra: ['end', 'hold'],
+    hold: ['extra'],
+    end: ['amount', 'end', 'extra', 'hold', 'start', 'time'],
+  });
+});
+
+test.each([
+  ['amount', { dose: from(12) }, {}, false],
+  ['amount', until(13), {}, false],
+  ['amount', until(13), until(13), true],
+  ['amount', until(13), until(14), false],
+  ['amount', { onlyAt: [NOW] }, {}, false],
+  ['amount', { dose: null }, {}, false],
+  ['amount', {}, { dose: null }, false],
+  ['time', { was: from(12) }, {}, false],
+  ['time', {}, {}, false],
+  ['details', {}, { formerName: 'Puregon' }, false],
+  ['trigger', { medicationId: 'anew' }, {}, true],
+  ['trigger', { medicationId: 'anew', name: 'Lupron' }, {}, false],
+])('a later %s %j covers %j: %s', (kind, later, older, expected) => {
+  expect(replaces(change(kind, later), change(kind, older))).toBe(expected);
+});
+
+test('a taken dose confirms the very amount that it showed, and no words', () => {
+  const closed = (told, dose = {}, more = {}) =>
+    afterLog(update([told], more), takenDose('11 20:00', { version: 2, ...dose }), NOW).closedAs;
+  expect(CHANGE_KINDS.filter((kind) => closed(change(kind)) === 'log').sort()).toEqual([
+    'amount',
+    'extra',
+    'start',
+  ]);
+  for (const dose of [
+    { medicationId: 'other' },
+    { version: 1 },
+    { dose: 225 },
+    { unit: 'mg' },
+    { logState: 'skipped' },
+  ])
+    expect(closed(change('amount'), dose)).toBeNull();
+  for (const more of [{ message: 'Hello' }, { visitId: 'v' }])
+    expect(closed(change('amount'), {}, more)).toBeNull();
+  expect(closed(change('amount', { dose: null }))).toBeNull();
+});
+
+test('words alone wait until she confirms them, or the next afternoon update', () => {
+  expect([update([]), update([], { closedAs: 'app' })].map((one) => isWaiting(one, NOW))).toEqual([
+    true,
+    false,
+  ]);
+  const after = (one, isAfternoon = true) => afterLater(one, [], isAfternoon, NOW).closedAs;
+  expect([
+    after(update([])),
+    after(update([]), false),
+    after(update([change('stop')])),
+    after(update([], { closedAs: 'app' })),
+  ]).toEqual(['replaced', null, null, 'app']);
+});
+
+test('a change alerts from the deadline of its earlier time, until a day after its last dose', () => {
+  const sent = asSent(change('time', { dose: from(12), was: from(11), ...until(13) }), null, {
+    now: NOW,
+    zone: 'UTC',
+  });
+  const updates = [update([sent, change('stop', { deadline: null })])];
+  expect(unconfirmedConcerns(updates, NOW)).toEqual([
+    {
+      level: 'amber',
+      alert: 'unconfirmed_change',
+      reason: 'Not confirmed: Gonal-f new time',
+      cause: 'u fsh time',
+      since: may('11 19:00'),
+      until: may('14 20:00'),
+    },
+  ]);
+  expect(unconfirmedConcerns(updates, may('14 20:00'))).toEqual([]);
+});
+
+test('the notice always says a stop, and no setting holds it back', () => {
+  const stopped = 'Your clinic stopped Gonal-f';
+  expect(
+    [[], ['amount'], ['stop'], ['amount', 'stop']].map((kinds) =>
+      noticeOf(
+        kinds.map((kind) => change(kind)),
+        'en',
+      ),
+    ),
+  ).toMatchObject([
+    { title: 'Your clinic sent your update' },
+    { title: 'Your clinic changed your plan' },
+    { title: stopped, body: stopped },
+    { title: stopped, body: `${stopped}. Open the app to read and confirm the rest` },
+  ]);
+  expect(NOTICE_KINDS.filter(isPressing)).toEqual(['plan', 'page', 'test']);
+});
