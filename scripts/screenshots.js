@@ -1,45 +1,55 @@
 // Remakes the README's pictures from a new demo clinic: npm run screenshots [directory]
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { findBrowser } from './browser.js';
 import { buildServer, buildWeb } from './prepare.js';
+import { serve } from './serve.js';
 
 await buildServer();
 await buildWeb();
+
 const out = process.argv[2] ?? 'docs/images';
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'ivf-'));
-const server = spawn(process.execPath, ['dist/server.js', 'serve'], {
-  env: { DATA_DIR, PORT: '0' },
-});
-let printed = '';
-while (!printed.includes('Ready at')) printed += (await once(server.stdout, 'data')).join('');
-const [url, password] = [/Ready at (\S+)/.exec(printed)[1], /nurse@\S+ +(\S+)/.exec(printed)[1]];
+const server = serve({ DATA_DIR, TZ: 'UTC' });
+const url = await server.ready;
+const [, password] = /nurse@\S+ +(\S+)/.exec(server.printed());
 const browser = await chromium.launch({ executablePath: await findBrowser() });
 
-async function signIn(role, width, height) {
-  const page = await browser.newPage({ viewport: { width, height }, timezoneId: 'UTC' });
+async function signIn(mailbox, width) {
+  const page = await browser.newPage({
+    viewport: { width, height: 844 },
+    timezoneId: 'UTC',
+    permissions: ['notifications'],
+  });
   await page.goto(`${url}/sign-in`);
-  await page.getByLabel('Email').fill(`${role}@demo.example`);
+  await page.getByLabel('Email').fill(`${mailbox}@demo.example`);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.keyboard.press('Enter');
   return page;
 }
 
+async function picture(page, landmark, name) {
+  await page.getByText(landmark).last().waitFor();
+  await page.screenshot({ path: join(out, `${name}.png`) });
+}
+
+const press = (page, name) => page.getByRole('button', { name }).click();
+
 try {
-  const patient = await signIn('patient', 390, 844);
-  await patient.getByText('Last updated').waitFor();
-  await patient.screenshot({ path: join(out, 'today.png') });
-  const nurse = await signIn('nurse', 1440, 844);
-  await nurse.getByRole('button', { name: /Lucía/ }).click();
-  await nurse.getByText('By day').waitFor();
-  await nurse.screenshot({ path: join(out, 'dashboard.png') });
+  await picture(await signIn('patient', 390), 'Last updated', 'today');
+  const waiting = await signIn('ines', 390);
+  await press(waiting, 'Results');
+  await picture(waiting, 'Blastocysts', 'results');
+
+  const nurse = await signIn('nurse', 1440);
+  await press(nurse, 'Amara');
+  await picture(nurse, 'By day', 'dashboard');
+  await press(nurse, 'Afternoon update');
+  await picture(nurse, 'Today’s values', 'update');
 } finally {
   await browser.close();
-  server.kill();
-  await once(server, 'exit');
+  await server.kill('SIGTERM');
   rmSync(DATA_DIR, { recursive: true });
 }
