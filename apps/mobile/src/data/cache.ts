@@ -38,7 +38,8 @@ export function routeQuery<R extends Route>(
   return queryOptions<ReplyOf<R>>({
     queryKey: [route.path, input],
     meta: freshnessOf(route),
-    queryFn: ({ client, queryKey }) => api(route, input, client.getQueryData<ReplyOf<R>>(queryKey)),
+    queryFn: ({ client, queryKey }) =>
+      api(route, input, client.getQueryState<ReplyOf<R>>(queryKey)?.data),
   });
 }
 

@@ -10,7 +10,7 @@ import { createCycle } from '@ivf/contract/cycles';
 import { createInvite } from '@ivf/contract/patients';
 import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
-import { serve } from '../../src/cli/serve';
+import { serve } from '../../../../scripts/serve.js';
 
 // The built server as a process of its own, on the real clock. Each test's are ended with it.
 
