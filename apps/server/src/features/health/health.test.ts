@@ -28,7 +28,8 @@ test('a sweep that fails or hangs holds up no other, and health names it until i
   expect((await health()).json()).toEqual({ status: 'ok' });
 
   const now = performance.now.bind(performance);
-  vi.spyOn(performance, 'now').mockImplementation(() => now() + STALLED_AFTER_MS);
+  const later = vi.spyOn(performance, 'now').mockImplementation(() => now() + STALLED_AFTER_MS);
+  onTestFinished(() => later.mockRestore());
   await expect
     .poll(async () => (await health()).json(), { timeout: 30_000 })
     .toMatchObject({ status: 503, code: 'sweeps_stalled', sweeps: ['failing', 'hung'] });
