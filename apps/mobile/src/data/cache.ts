@@ -1,6 +1,7 @@
 import type { InputOf, ReplyOf, Route } from '@ivf/contract/route';
 import {
   QueryClient,
+  type QueryFilters,
   type QueryKey,
   queryOptions,
   type UseQueryOptions,
@@ -41,6 +42,17 @@ export function routeQuery<R extends Route>(
     queryFn: ({ client, queryKey }) =>
       api(route, input, client.getQueryState<ReplyOf<R>>(queryKey)?.data),
   });
+}
+
+/** Fetches again whatever the server may have changed. */
+export async function refresh(queries: QueryClient, filters: QueryFilters = {}): Promise<void> {
+  // A first fetch under way is waited for, not restarted, and may have been answered before the change.
+  const firsts = queries
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+  await queries.invalidateQueries(filters);
+  await queries.invalidateQueries({ predicate: (query) => firsts.includes(query) });
 }
 
 /** Fills the cache from the device, then stores each reply that is marked `offline`. Returns the stop. */

@@ -2,7 +2,7 @@ import type { Frame } from '@ivf/contract/frames';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import type { Freshness } from './cache';
+import { type Freshness, refresh } from './cache';
 import type { Connection } from './connection';
 import { announceNotices } from './reminders/announce';
 import { keepSocket } from './socket';
@@ -26,17 +26,15 @@ export function followServer(connection: Connection): () => void {
   function refetch(): void {
     const types = [...heard];
     heard.clear();
-    const stale = {
-      predicate: ({ meta }: { meta?: object }) =>
+    void refresh(queries, {
+      predicate: ({ meta }) =>
         types.some((type) => (meta as Freshness | undefined)?.refreshOn?.includes(type)),
-    };
-    // A first fetch that is still under way may have been answered before the change.
-    void queries.cancelQueries(stale).then(() => queries.invalidateQueries(stale));
+    });
   }
 
   function catchUp(): void {
     void outbox.drain();
-    void queries.invalidateQueries();
+    void refresh(queries);
     // Her zone or a permission may have changed while she was away.
     void reminders.refresh();
   }
