@@ -24,7 +24,7 @@ function Unread(): ReactNode {
     <Button
       kind="quiet"
       label={chat.chat}
-      spoken={chat.unread(unread)}
+      spoken={`${chat.chat}, ${chat.unread(unread)}`}
       onPress={() => go.navigate('Tabs', { screen: 'Chat' })}
     />
   );

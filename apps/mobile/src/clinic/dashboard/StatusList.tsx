@@ -1,13 +1,16 @@
 import type { PatientStatus } from '@ivf/domain/status/status';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Stack } from '../../ui/layout';
 import { Empty, LoadState } from '../../ui/Screen';
 import { radius, space, useColours, useWidth } from '../../ui/theme';
 import type { Filters } from './filters';
 import { ColumnHeadings, StatusRow } from './StatusRow';
 import { useSteadyRows } from './useSteadyRows';
+
+/** Text scaled beyond this would run from one column into the next. */
+const LARGEST_IN_COLUMNS = 1.15;
 
 interface Props {
   query: UseInfiniteQueryResult<PatientStatus[]>;
@@ -18,7 +21,8 @@ interface Props {
 
 export function StatusList({ query, filters, openId, onOpen }: Props): ReactNode {
   const [rows, pointing] = useSteadyRows(query.data);
-  const tabular = useWidth() !== 'phone' && openId === null;
+  const { fontScale } = useWindowDimensions();
+  const tabular = useWidth() !== 'phone' && openId === null && fontScale <= LARGEST_IN_COLUMNS;
   const { level, ...others } = filters;
   const unfiltered = level
     ? `Nobody is ${level}.`
