@@ -52,7 +52,7 @@ test('a message written with no network is pending through a reload, then reache
   await press(hub, 'Send');
   await expect(shown(hub, /Replied by Nora Nurse/)).toBeVisible();
   await expectAccessible(hub);
-  await press(page, '1 unread message');
+  await press(page, 'Chat, 1 unread message');
   await expect(shown(page, 'Yes, a little.')).toBeVisible();
   await expect(shown(hub, /Nora Nurse · .* · Read$/)).toBeVisible();
 

@@ -4,7 +4,10 @@ import { join } from 'node:path';
 import { getMe } from '@ivf/contract/auth';
 import { stopMedication } from '@ivf/contract/medications';
 import { startTestServer } from '../apps/server/test/harness';
+import { findBrowser } from '../scripts/browser.js';
 import { expect, expectAccessible, fill, openTab, PASSWORD, press, shown, test } from './support';
+
+test.use({ launchOptions: { executablePath: await findBrowser({ whole: true }) } });
 
 const notifications = (page) =>
   page.evaluate(async () =>

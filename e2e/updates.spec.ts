@@ -143,7 +143,10 @@ test('a nurse works through the afternoon, and the patient confirms offline', as
   await press(page, 'Save values');
   await expect(shown(page, /^6\.5$/)).toBeVisible();
 
-  await server.call(nurse, stopMedication, { params: gonal, body: { reason: 'Ready' } });
+  await server.call(nurse, stopMedication, {
+    params: gonal,
+    body: { reason: 'Ready', heldResult: 'keep' },
+  });
   await page.getByRole('button', { name: 'Confirm by phone' }).first().click();
   await press(page, 'Yes, she confirmed');
   await expect(shown(page, /taken by Nora Nurse$/)).toBeVisible();
