@@ -1,6 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { expect, test } from 'vitest';
-import { createCache, refresh } from './cache';
+import { createCache, refetch } from './cache';
 
 test('a change made while the first fetch is on its way back is fetched too', async () => {
   const [queries, shown] = [createCache(false), []];
@@ -14,7 +14,7 @@ test('a change made while the first fetch is on its way back is fetched too', as
   const close = screen.subscribe(({ data }) => shown.push(data));
 
   dose = 225;
-  await refresh(queries);
+  await refetch(queries);
   close();
   expect([...new Set(shown)]).toEqual([undefined, 150, 225]);
 });

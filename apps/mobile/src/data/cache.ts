@@ -45,7 +45,7 @@ export function routeQuery<R extends Route>(
 }
 
 /** Fetches again whatever the server may have changed. */
-export async function refresh(queries: QueryClient, filters: QueryFilters = {}): Promise<void> {
+export async function refetch(queries: QueryClient, filters: QueryFilters = {}): Promise<void> {
   // A first fetch under way is waited for, not restarted, and may have been answered before the change.
   const firsts = queries
     .getQueryCache()

@@ -7,7 +7,7 @@ import type { ParsedOf, Route } from '@ivf/contract/route';
 import { isStaff } from '@ivf/domain/people';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { QueryClient } from '@tanstack/react-query';
-import { createCache, keepOnDevice, refresh } from './cache';
+import { createCache, keepOnDevice, refetch } from './cache';
 import { type Api, apiAt } from './client';
 import type { Device } from './device';
 import { noteEpoch } from './epoch';
@@ -90,7 +90,7 @@ export async function connect(
       const [{ route, attach }, input] = [kindOf(write), write.input as ParsedOf<Route>];
       const file = attach && (await files.read(write.clientId));
       await api(route, file ? await attach(api, input, file) : input);
-      void refresh(queries, { queryKey: [attach ? getThread.path : getPlan.path] });
+      void refetch(queries, { queryKey: [attach ? getThread.path : getPlan.path] });
     },
   });
   await files.tidy(outbox);

@@ -2,7 +2,7 @@ import type { Frame } from '@ivf/contract/frames';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { type Freshness, refresh } from './cache';
+import { type Freshness, refetch } from './cache';
 import type { Connection } from './connection';
 import { announceNotices } from './reminders/announce';
 import { keepSocket } from './socket';
@@ -23,10 +23,10 @@ export function followServer(connection: Connection): () => void {
   const { serverUrl, queries, outbox, reminders, accessToken, renew } = connection;
   const heard = new Set<Frame['type']>();
 
-  function refetch(): void {
+  function fetchHeard(): void {
     const types = [...heard];
     heard.clear();
-    void refresh(queries, {
+    void refetch(queries, {
       predicate: ({ meta }) =>
         types.some((type) => (meta as Freshness | undefined)?.refreshOn?.includes(type)),
     });
@@ -34,7 +34,7 @@ export function followServer(connection: Connection): () => void {
 
   function catchUp(): void {
     void outbox.drain();
-    void refresh(queries);
+    void refetch(queries);
     // Her zone or a permission may have changed while she was away.
     void reminders.refresh();
   }
@@ -55,7 +55,7 @@ export function followServer(connection: Connection): () => void {
     onLive: (live) => useLive.setState(live, true),
     catchUp,
     onFrame({ type }) {
-      if (heard.size === 0) setTimeout(refetch, BURST_MS);
+      if (heard.size === 0) setTimeout(fetchHeard, BURST_MS);
       heard.add(type);
     },
   });

@@ -11,7 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import type { z } from 'zod';
-import { freshnessOf, refresh, routeQuery } from './cache';
+import { freshnessOf, refetch, routeQuery } from './cache';
 import type { Api } from './client';
 
 /** The signed-in user's client. */
@@ -52,7 +52,7 @@ export function useAction<R extends Route>(
   return useMutation({
     mutationFn: (input) => api(route, input),
     onSuccess: () => {
-      void refresh(queries);
+      void refetch(queries);
     },
   });
 }

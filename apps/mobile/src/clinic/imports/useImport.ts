@@ -3,7 +3,7 @@ import type { Preview } from '@ivf/contract/imports';
 import type { ResultOptions } from '@ivf/domain/imports/results';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { refresh } from '../../data/cache';
+import { refetch } from '../../data/cache';
 import { pickFile } from '../../device/files';
 
 // Browsers go by the ending, and phones by the media type.
@@ -81,7 +81,7 @@ export function useImport<Reply extends Preview>(send: Send<Reply>): Import<Repl
       withFile(async (chosen) => {
         const saved = await send({ file: chosen, query: { ...answers, dryRun: 'false' } });
         setState({ ...BLANK, saved });
-        await refresh(queries);
+        await refetch(queries);
       }),
   };
 }
