@@ -12,15 +12,18 @@ await buildWeb();
 
 const out = process.argv[2] ?? 'docs/images';
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'ivf-'));
-const server = serve({ DATA_DIR, TZ: 'UTC' });
+// A zone in which it is just after seven in the evening, with her injections next.
+const east = ((19 - new Date().getUTCHours() + 36) % 24) - 12;
+const TZ = `Etc/GMT${east > 0 ? '-' : '+'}${Math.abs(east)}`;
+const server = serve({ DATA_DIR, TZ });
 const url = await server.ready;
 const [, password] = /nurse@\S+ +(\S+)/.exec(server.printed());
-const browser = await chromium.launch({ executablePath: await findBrowser() });
+const browser = await chromium.launch({ executablePath: await findBrowser({ whole: true }) });
 
 async function signIn(mailbox, width) {
   const page = await browser.newPage({
     viewport: { width, height: 844 },
-    timezoneId: 'UTC',
+    timezoneId: TZ,
     permissions: ['notifications'],
   });
   await page.goto(`${url}/sign-in`);

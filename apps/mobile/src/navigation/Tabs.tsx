@@ -36,6 +36,8 @@ export function Tabs({
         // Each takes the room that its word needs, so that six fit a small phone.
         tabBarItemStyle: phone && { flexGrow: 1, flexBasis: 'auto' },
         tabBarBadgeStyle: {
+          // Clear of the icon, which it would otherwise half cover.
+          transform: [{ translateX: space.s }, { translateY: -2 }],
           fontFamily: FONT.strong,
           backgroundColor: colours.accent,
           color: colours.onAccent,

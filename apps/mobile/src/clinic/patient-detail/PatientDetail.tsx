@@ -13,7 +13,7 @@ import { useGo } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
-import { Row, Stack } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { LoadState, Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { MonitoringPart } from '../monitoring/MonitoringPart';
@@ -42,7 +42,7 @@ const PARTS = {
 };
 
 function Treatment({ plan }: { plan: Plan }): ReactNode {
-  const [{ role }, now, go] = [useUser(), useNow(), useGo()];
+  const [{ role }, now] = [useUser(), useNow()];
   const [part, setPart] = useState<keyof typeof PARTS>('plan');
   const [cycleId, setCycleId] = useState<string | null>(null);
   const today = dateAt(now, plan.timezone);
@@ -51,17 +51,7 @@ function Treatment({ plan }: { plan: Plan }): ReactNode {
   const cycles = Object.fromEntries(plan.cycles.map(({ id, name }) => [id, name]));
   return (
     <>
-      <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Stack style={{ flexShrink: 1 }}>
-          <Chips label="Part of the record" options={PARTS} value={part} onChange={setPart} />
-        </Stack>
-        {cycle && chart.editable && (
-          <Button
-            label="Afternoon update"
-            onPress={() => go.navigate('Update', { id: plan.patientId })}
-          />
-        )}
-      </Row>
+      <Chips label="Part of the record" options={PARTS} value={part} onChange={setPart} />
       {part !== 'cycles' && plan.cycles.some((one) => one !== cycle) && (
         <Chips label="Cycle" options={cycles} value={cycle?.id ?? null} onChange={setCycleId} />
       )}
@@ -80,6 +70,18 @@ function Treatment({ plan }: { plan: Plan }): ReactNode {
       {part === 'notes' && <Notes {...chart} />}
       {part === 'cycles' && <Cycles {...chart} editable={isClinician(role)} />}
     </>
+  );
+}
+
+function UpdateButton({ plan }: { plan: Plan }): ReactNode {
+  const [{ role }, now, go] = [useUser(), useNow(), useGo()];
+  const cycle = currentCycle(plan.cycles, dateAt(now, plan.timezone));
+  if (!isClinician(role) || !cycle || cycle.closedAs) return null;
+  return (
+    <Button
+      label="Afternoon update"
+      onPress={() => go.navigate('Update', { id: plan.patientId })}
+    />
   );
 }
 
@@ -131,7 +133,10 @@ export function PatientDetail({
         </>
       }
     >
-      {patient && <Hint selectable>{identityOf(patient)}</Hint>}
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Hint selectable>{patient && identityOf(patient)}</Hint>
+        {plan.data && <UpdateButton plan={plan.data} />}
+      </Row>
       <LoadState query={plan} />
       {patient && <DataRequestBanner patientId={patientId} />}
       {patient && <PatientStatus patientId={patientId} />}
