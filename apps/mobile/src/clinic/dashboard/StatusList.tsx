@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Stack } from '../../ui/layout';
 import { Empty, LoadState } from '../../ui/Screen';
-import { radius, space, useColours, useWidth } from '../../ui/theme';
+import { radius, space, useColours } from '../../ui/theme';
 import type { Filters } from './filters';
 import { ColumnHeadings, StatusRow } from './StatusRow';
 import { useSteadyRows } from './useSteadyRows';
 
-/** Text scaled beyond this would run from one column into the next. */
-const LARGEST_IN_COLUMNS = 1.15;
+/** Any narrower, the reasons wrap every few words; with larger text, the columns run together. */
+const COLUMNS_NEED = { width: 960, fontScale: 1.15 };
 
 interface Props {
   query: UseInfiniteQueryResult<PatientStatus[]>;
@@ -21,8 +21,9 @@ interface Props {
 
 export function StatusList({ query, filters, openId, onOpen }: Props): ReactNode {
   const [rows, pointing] = useSteadyRows(query.data);
-  const { fontScale } = useWindowDimensions();
-  const tabular = useWidth() !== 'phone' && openId === null && fontScale <= LARGEST_IN_COLUMNS;
+  const { width, fontScale } = useWindowDimensions();
+  const tabular =
+    openId === null && width >= COLUMNS_NEED.width && fontScale <= COLUMNS_NEED.fontScale;
   const { level, ...others } = filters;
   const unfiltered = level
     ? `Nobody is ${level}.`
