@@ -3,7 +3,7 @@ import { type TimelineDay, timelineOf } from '@ivf/domain/plans/timeline';
 import { expectedStage, phaseWording } from '@ivf/domain/protocols/phases';
 import { dateAt } from '@ivf/domain/time/zones';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { usePlan } from '../data/plan';
 import { useNow } from '../data/useNow';
 import { Downloads } from '../downloads/Downloads';
@@ -44,7 +44,7 @@ export function TimelineScreen(): ReactNode {
   const [filter, setFilter] = useState<Filter>('all');
   const [noted, setNoted] = useState<TimelineDay | null>(null);
   const today = dateAt(now, plan?.timezone ?? formats.zone);
-  const days = plan ? filtered(timelineOf(plan), filter) : [];
+  const days = useMemo(() => (plan ? filtered(timelineOf(plan), filter) : []), [plan, filter]);
   const past = days.filter(({ date }) => date < today).length;
 
   function renderDay({ item: day }: { item: TimelineDay }): ReactNode {

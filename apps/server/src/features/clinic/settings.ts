@@ -4,14 +4,7 @@ import { everyoneAt } from '../../platform/realtime/signals';
 import { Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 
-/** Puts right a slip made at set-up. Doses keep their instants, so a later change would misdate them. */
-async function leaveZone({ db, caller: { clinicId } }: CallerWork): Promise<void> {
-  // Every plan names the zone. Locking her row also holds back a cycle that is being made.
-  await db
-    .updateTable('patients')
-    .set((row) => ({ revision: row('revision', '+', 1) }))
-    .where('clinicId', '=', clinicId)
-    .execute();
+async function refuseOnceTreating({ db, caller: { clinicId } }: CallerWork): Promise<void> {
   const cycle = await db
     .selectFrom('patients')
     .innerJoin('cycles', 'cycles.patientId', 'patients.id')
@@ -22,6 +15,19 @@ async function leaveZone({ db, caller: { clinicId } }: CallerWork): Promise<void
   if (cycle) {
     throw new Refusal(zoneInUse, { errors: [{ field: 'timezone', message: zoneInUse.detail }] });
   }
+}
+
+/** Puts right a slip made at set-up. Doses keep their instants, so a later change would misdate them. */
+async function leaveZone(work: CallerWork): Promise<void> {
+  // Asked first too, so that a refusal locks no patient of a working clinic.
+  await refuseOnceTreating(work);
+  // Every plan names the zone. Locking her row also holds back a cycle that is being made.
+  await work.db
+    .updateTable('patients')
+    .set((row) => ({ revision: row('revision', '+', 1) }))
+    .where('clinicId', '=', work.caller.clinicId)
+    .execute();
+  await refuseOnceTreating(work);
 }
 
 export const settingsRoutes = [
