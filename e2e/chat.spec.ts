@@ -127,7 +127,17 @@ test('a long thread opens at its end, and earlier messages load on request', asy
     });
   }
   const hub = await desk.signIn(nurse);
+  // On a slow phone the screen is mounted some time before it is shown.
+  await hub.addInitScript(() => {
+    window.hiding = new CSSStyleSheet();
+    window.hiding.replaceSync('body { display: none }');
+    document.adoptedStyleSheets = [window.hiding];
+  });
+  const fetched = hub.waitForResponse(/api\/threads\/.*before=/);
   await hub.goto(`${server.url}/threads/${patient.userId}`);
+  await fetched;
+  await hub.waitForTimeout(500);
+  await hub.evaluate(() => window.hiding.replaceSync(''));
   await expect(shown(hub, 'Note 205.')).toBeInViewport();
   await press(hub, 'Earlier messages');
   await expect(hub.getByRole('button', { name: 'Earlier messages' })).toBeHidden();

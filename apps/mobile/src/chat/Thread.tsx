@@ -15,6 +15,7 @@ import { Stack } from '../ui/layout';
 import { Banner } from '../ui/notices';
 import { LoadState } from '../ui/Screen';
 import { Hint, Text } from '../ui/Text';
+import { WhenSized } from '../ui/WhenSized';
 import { Attachment } from './Attachment';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
@@ -88,7 +89,7 @@ export function Thread({ id }: { id: string }): ReactNode {
   return (
     <Stack grow gap="s">
       {!stuck && <LoadState query={query} />}
-      <Stack grow>
+      <WhenSized>
         {items.length === 0 ? (
           conversation && <Text colour="muted">{words.empty}</Text>
         ) : (
@@ -114,7 +115,7 @@ export function Thread({ id }: { id: string }): ReactNode {
             tabIndex={0}
           />
         )}
-      </Stack>
+      </WhenSized>
       {stuck && <Banner tone="amber" text={words.notLeft} />}
       <Composer send={send} />
     </Stack>

@@ -17,6 +17,7 @@ import { LoadState, Screen } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
+import { WhenSized } from '../ui/WhenSized';
 import { ExpectedTrigger } from './estimates';
 import { DayLines } from './lines';
 import { patientWording } from './wording';
@@ -76,15 +77,19 @@ export function TimelineScreen(): ReactNode {
       <LoadState query={query} />
       {plan && days.length === 0 && <Text colour="muted">{words.nothingPlanned}</Text>}
       {days.length > 0 && (
-        <FlashList
-          key={filter}
-          data={days}
-          keyExtractor={({ date }) => date}
-          initialScrollIndex={Math.min(past, days.length - 1)}
-          renderItem={(row) => <Stack style={{ paddingBottom: space.xl }}>{renderDay(row)}</Stack>}
-          refreshing={false}
-          onRefresh={() => void query.refetch()}
-        />
+        <WhenSized>
+          <FlashList
+            key={filter}
+            data={days}
+            keyExtractor={({ date }) => date}
+            initialScrollIndex={Math.min(past, days.length - 1)}
+            renderItem={(row) => (
+              <Stack style={{ paddingBottom: space.xl }}>{renderDay(row)}</Stack>
+            )}
+            refreshing={false}
+            onRefresh={() => void query.refetch()}
+          />
+        </WhenSized>
       )}
       {noted && (
         <Sheet title={words.notes} onClose={() => setNoted(null)}>
