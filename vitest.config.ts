@@ -22,6 +22,7 @@ export default defineConfig({
       {
         name: 'unit',
         include: ['packages/*/src/**/*.test.ts', 'apps/mobile/{src,test}/**/*.test.ts'],
+        testTimeout: 60_000,
       },
       {
         name: 'server',

@@ -51,7 +51,7 @@ async function expectEachAccessible(page, paths) {
           'color',
           ink,
         );
-        await expectAccessible(page, colorScheme === 'dark' ? ['color-contrast'] : undefined);
+        await expectAccessible(page);
       }
       expect(await overflowing(page)).toEqual([]);
     });

@@ -33,8 +33,8 @@ export async function fill(page: Page, fields: Record<string, string>) {
 
 let pictures = 0;
 
-/** By all of axe's rules, or those named. With SCREENS set to a directory, it keeps a picture there. */
-export async function expectAccessible(page, rules = undefined) {
+/** With SCREENS set to a directory, it also keeps a picture of each screen that it checks. */
+export async function expectAccessible(page) {
   if (process.env.SCREENS) {
     const name = `${test.info().title.slice(0, 40)}-${String(++pictures).padStart(3, '0')}`.replace(
       /\W+/g,
@@ -45,7 +45,7 @@ export async function expectAccessible(page, rules = undefined) {
   // react-native-web takes the role off a sheet that another covers, but leaves its aria-modal.
   const axe = new AxeBuilder({ page }).exclude('[aria-modal]:not([role])');
   // The app has no frames, so axe needs no second page on which to gather their results.
-  const { violations } = await (rules ? axe.withRules(rules) : axe).setLegacyMode().analyze();
+  const { violations } = await axe.setLegacyMode().analyze();
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 
