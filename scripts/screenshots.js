@@ -6,15 +6,15 @@ import { chromium } from '@playwright/test';
 import { findBrowser } from './browser.js';
 import { buildServer, buildWeb } from './prepare.js';
 import { serve } from './serve.js';
+import { zoneAtHour } from './zone.js';
 
 await buildServer();
 await buildWeb();
 
 const out = process.argv[2] ?? 'docs/images';
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'ivf-'));
-// A zone in which it is just after seven in the evening, with her injections next.
-const east = ((19 - new Date().getUTCHours() + 36) % 24) - 12;
-const TZ = `Etc/GMT${east > 0 ? '-' : '+'}${Math.abs(east)}`;
+// Her evening injections are next.
+const TZ = zoneAtHour(19);
 const server = serve({ DATA_DIR, TZ });
 const url = await server.ready;
 const [, password] = /nurse@\S+ +(\S+)/.exec(server.printed());
