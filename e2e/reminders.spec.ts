@@ -9,11 +9,26 @@ import { expect, expectAccessible, fill, openTab, PASSWORD, press, shown, test }
 
 test.use({ launchOptions: { executablePath: await findBrowser({ whole: true }) } });
 
-const notifications = (page) =>
-  page.evaluate(async () =>
-    (await (await navigator.serviceWorker.ready).getNotifications()).map(
-      ({ title, body }) => `${title}: ${body}`,
-    ),
+/**
+ * Each notification as Chromium displays it. Polling `getNotifications` cannot stand in for this:
+ * that call deletes one that is stored but not yet on display.
+ */
+async function watchNotifications(browser) {
+  const displayed = [];
+  browser.on('BackgroundService.backgroundServiceEventReceived', ({ backgroundServiceEvent }) => {
+    const { eventName, eventMetadata } = backgroundServiceEvent;
+    const said = Object.fromEntries(eventMetadata.map(({ key, value }) => [key, value]));
+    if (eventName === 'Notification displayed') displayed.push(`${said.Title}: ${said.Body}`);
+  });
+  const service = 'notifications';
+  await browser.send('BackgroundService.startObserving', { service });
+  await browser.send('BackgroundService.setRecording', { service, shouldRecord: true });
+  return () => displayed;
+}
+
+const countInTray = (page) =>
+  page.evaluate(
+    async () => (await (await navigator.serviceWorker.ready).getNotifications()).length,
   );
 
 test('with notifications denied, Today links to the steps, and her clinic sees it', async ({
@@ -57,18 +72,16 @@ test('a test, a reminder, a stop and a push each show as a notification', async 
     () => (PushManager.prototype.subscribe = () => Promise.reject(new Error('No service'))),
   );
   const page = await desk.signIn(patient);
+  const browser = await context.newCDPSession(page);
+  const displayed = await watchNotifications(browser);
   await press(page, 'Check');
   await press(page, 'Test my reminders');
-  await expect
-    .poll(() => notifications(page))
-    .toContain('Your reminders work: This is how they will arrive.');
+  await expect.poll(displayed).toContain('Your reminders work: This is how they will arrive.');
   await desk.travel('2027-05-10 08:00');
-  await expect
-    .poll(() => notifications(page))
-    .toContain('Time for your dose: Gonal-f 150 IU at 08:00');
+  await expect.poll(displayed).toContain('Time for your dose: Gonal-f 150 IU at 08:00');
   await server.call(nurse, stopMedication, { params: { id }, body: { reason: 'Done' } });
   await expect
-    .poll(() => notifications(page))
+    .poll(displayed)
     .toContainEqual(expect.stringContaining('Your clinic stopped Gonal-f'));
 
   await press(page, 'Back');
@@ -78,7 +91,6 @@ test('a test, a reminder, a stop and a push each show as a notification', async 
   await expect(shown(page, 'Time for your dose')).toBeVisible();
   await expectAccessible(page);
 
-  const browser = await context.newCDPSession(page);
   const registered = new Promise((resolve) =>
     browser.on(
       'ServiceWorker.workerRegistrationUpdated',
@@ -98,12 +110,13 @@ test('a test, a reminder, a stop and a push each show as a notification', async 
     registrationId: (await registered).registrationId,
     data,
   });
-  await expect.poll(() => notifications(page)).toContain('Pushed: From afar');
+  await expect.poll(displayed).toContain('Pushed: From afar');
   expect((await browser.send('Page.getAppManifest')).errors).toEqual([]);
 
   await press(page, 'Back');
+  expect(await countInTray(page)).toBe(4);
   await press(page, 'Sign out');
-  await expect.poll(() => notifications(page)).toEqual([]);
+  await expect.poll(() => countInTray(page)).toBe(0);
 });
 
 test('a new version waits until she asks for it', async ({ page }) => {
