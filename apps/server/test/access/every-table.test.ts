@@ -148,6 +148,20 @@ describe('her data', () => {
     expect(links.filter(({ child, parent }) => aboutHer(parent) && !hasOwner(child))).toEqual([]);
   });
 
+  test("is found by an index wherever it is referred to, so that erasing it reads nobody else's", async () => {
+    const unindexed = await rowsOf(
+      world.db(),
+      `select conname as name, confrelid::regclass::text as parent
+       from pg_constraint join pg_attribute on attrelid = conrelid and attnum = conkey[1]
+       where contype = 'f' and not exists (
+         select from pg_index
+         where indrelid = conrelid and indkey[0] = attnum
+           and (indpred is null or pg_get_expr(indpred, indrelid) = format('(%s IS NOT NULL)', attname)))`,
+    );
+    const erased = world.tables.filter(({ hers }) => hers).map(({ name }) => name);
+    expect(unindexed.filter(({ parent }) => erased.includes(parent))).toEqual([]);
+  });
+
   test('is erased from every table, at her request, but for her id in the audit trail', () =>
     filled(async () => {
       const { patient, manager } = world.people;

@@ -60,6 +60,8 @@ export const alertSchema: Migration = {
     create index on alerts (clinic_id, closed_at, id) where closed_at is not null;
     create index on alerts (patient_id, closed_at, id);
     create index on alerts (page_due_at) where page_due_at is not null;
+    create index on alerts (claimed_by) where claimed_by is not null;
+    create index on alerts (resolved_by) where resolved_by is not null;
     ${protect('alerts', { select: IS_STAFF, update: IS_CLINICIAN })}
 
     create table on_call (

@@ -49,6 +49,7 @@ export const librarySchema: Migration = {
       date date not null,
       primary key (patient_id, cycle_id, article_id)
     );
+    create index on suggestions (cycle_id);
     ${protect('suggestions', { select: `${IS_STAFF} or ${IS_HERS}`, insert: IS_CLINICIAN, update: IS_CLINICIAN })}
   `,
 };

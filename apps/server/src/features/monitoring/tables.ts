@@ -36,6 +36,8 @@ export const monitoringSchema: Migration = {
       replaced_at timestamptz
     );
     create index on measurements (patient_id, date);
+    create index on measurements (cycle_id);
+    create index on measurements (author_id);
     create unique index on measurements (cycle_id, date, kind) where replaced_at is null;
     ${protect('measurements', { select: `${IS_STAFF} or (${SEES_RESULTS} and not held)`, insert: IS_STAFF, update: IS_STAFF })}
   `,

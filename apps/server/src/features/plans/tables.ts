@@ -63,6 +63,7 @@ export const planSchema: Migration = {
       follows_cycle_id uuid references cycles on delete set null
     );
     create index on cycles (patient_id);
+    create index on cycles (follows_cycle_id) where follows_cycle_id is not null;
     ${protect('cycles', PLAN_ACCESS)}
 
     create table events (${OF_CYCLE},
@@ -76,6 +77,7 @@ export const planSchema: Migration = {
       estimated boolean not null default false
     );
     create index on events (patient_id, at);
+    create index on events (cycle_id);
     ${protect('events', PLAN_ACCESS)}
 
     create table notes (${OF_CYCLE},
@@ -87,6 +89,8 @@ export const planSchema: Migration = {
       created_at timestamptz not null
     );
     create index on notes (patient_id, created_at);
+    create index on notes (cycle_id);
+    create index on notes (author_id);
     ${protect('notes', { select: `${IS_STAFF} or (${IS_HERS} and visible_to_patient)`, insert: IS_CLINICIAN })}
 
     create table medications (${OF_CYCLE},
@@ -109,6 +113,7 @@ export const planSchema: Migration = {
       top_up_at timestamptz
     );
     create index on medications (patient_id);
+    create index on medications (cycle_id);
     create index on medications (top_up_at) where top_up_at is not null;
     ${protect('medications', PLAN_ACCESS)}
 
@@ -121,6 +126,8 @@ export const planSchema: Migration = {
       created_at timestamptz not null,
       primary key (medication_id, version)
     );
+    create index on medication_versions (patient_id);
+    create index on medication_versions (author_id);
     ${protect('medication_versions', { select: IS_STAFF, insert: IS_CLINICIAN })}
 
     create table doses (${OF_CYCLE},
@@ -153,6 +160,8 @@ export const planSchema: Migration = {
     );
     create index on doses (patient_id, scheduled_at);
     create index on doses (patient_id) where critical;
+    create index on doses (cycle_id);
+    create index on doses (medication_id);
     ${protect('doses', { ...PLAN_ACCESS, update: `${IS_CLINICIAN} or ${IS_AT_HOME}` })}
 
     create table dose_logs (${OF_PATIENT},

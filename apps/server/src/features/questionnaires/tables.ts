@@ -79,6 +79,7 @@ export const questionnaireSchema: Migration = {
       withdrawn_at timestamptz,
       unique (patient_id, cycle_id, questionnaire_id)
     );
+    create index on assignments (cycle_id);
     ${protect('assignments', { select: READERS, insert: IS_CLINICIAN, update: IS_CLINICIAN })}
 
     create table response_revisions (${OF_PATIENT}, ${OF_VERSION},

@@ -45,6 +45,8 @@ export const resultSchema: Migration = {
       held boolean not null
     );
     create index on embryo_reports (patient_id, seq);
+    create index on embryo_reports (cycle_id);
+    create index on embryo_reports (author_id);
     ${protect('embryo_reports', {
       select: `${IS_STAFF} or (${SEES_RESULTS} and not held)`,
       insert: IS_CLINICIAN,

@@ -57,6 +57,7 @@ export const statusSchema: Migration = {
       clinic_id uuid not null,
       nurse_id uuid references users
     );
+    create index on assigned_nurses (nurse_id);
     ${protect('assigned_nurses', { select: IS_STAFF, insert: IS_STAFF, update: IS_STAFF })}
 
     create table status_counts (
