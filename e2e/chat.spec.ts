@@ -136,7 +136,7 @@ test('a long thread opens at its end, and earlier messages load on request', asy
   const fetched = hub.waitForResponse(/api\/threads\/.*before=/);
   await hub.goto(`${server.url}/threads/${patient.userId}`);
   await fetched;
-  await hub.waitForTimeout(500);
+  await expect(hub.getByLabel('Message', { exact: true })).toBeAttached();
   await hub.evaluate(() => window.hiding.replaceSync(''));
   await expect(shown(hub, 'Note 205.')).toBeInViewport();
   await press(hub, 'Earlier messages');

@@ -82,7 +82,6 @@ export const releaseAlert = route({
 });
 
 export const resolution = z.object({ note: text(2000), version: z.int32().optional() });
-export type Resolution = z.infer<typeof resolution>;
 
 export const resolveAlert = route({
   method: 'POST',

@@ -69,7 +69,6 @@ export const user = preferences.extend({
   displayName: z.string(),
   email: z.string(),
 });
-export type User = z.infer<typeof user>;
 
 export const openingHours = z
   .array(z.object({ opens: wallTime, closes: wallTime }).nullable())

@@ -4,7 +4,6 @@ export const pageQuery = z.object({
   limit: z.coerce.number<number>().int().min(1).max(200).default(50),
   cursor: z.string().max(1000).optional(),
 });
-export type PageQuery = z.output<typeof pageQuery>;
 
 export interface Page<Item> {
   items: Item[];

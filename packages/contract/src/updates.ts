@@ -38,6 +38,7 @@ const change = z.object({
   version: z.int(),
   dose: doseShown.nullable(),
   was: doseShown.nullable(),
+  everyDays: z.int(),
   until: instant.nullable(),
   onlyAt: z.array(instant),
   deadline: instant.nullable(),

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { withLog } from '../src/doses/logging';
+import { crowdedBy } from '../src/orders/crowding';
+import { scheduleAfter } from '../src/orders/edit';
 import { firstDoses } from '../src/orders/past-doses';
 import { revisedDoses } from '../src/orders/revise';
-import { editedSchedule, scheduleOf } from '../src/orders/schedule';
-import { dateAt, instantAt } from '../src/time/zones';
+import { scheduleOf } from '../src/orders/schedule';
+import { instantAt } from '../src/time/zones';
 
 export const ZONE = 'America/New_York';
 
@@ -55,10 +57,13 @@ export function course(
       byId.set(dose.id, withLog(byId.get(dose.id), whole, context));
       return byId.get(dose.id);
     },
-    edit(regimen, now, from = dateAt(now, zone)) {
-      const version = medication.version + 1;
-      const schedule = editedSchedule(medication.schedule, regimen, from, version * 100);
-      return revise({ schedule, version }, now);
+    edit(regimen, now, from = undefined) {
+      const schedule = scheduleAfter(medication, doses(), { ...regimen, from }, { now, zone });
+      return revise({ schedule, version: medication.version + 1 }, now);
+    },
+    crowdedBy(regimen, now) {
+      const schedule = scheduleAfter(medication, doses(), regimen, { now, zone });
+      return crowdedBy(medication, schedule, doses(), { now, zone });
     },
     stop: (now) => revise({ status: 'stopped', stoppedAt: now }, now),
   };

@@ -3,7 +3,8 @@ import { forbidden, problemReply, unauthenticated } from '@ivf/contract/problems
 import type { InputOf, ReplyOf, Route } from '@ivf/contract/route';
 import { parse as parseDisposition } from 'content-disposition';
 import ky, { isHTTPError } from 'ky';
-import { isProblem, ProblemError, UnreachableError } from './errors';
+import { ZodError } from 'zod';
+import { isProblem, OutdatedError, ProblemError, UnreachableError } from './errors';
 
 const TIMEOUT_MS = 10_000;
 /** Ten megabytes take minutes on a poor connection. */
@@ -44,6 +45,7 @@ async function fileIn(response: Response): Promise<FileData> {
 }
 
 function failureOf(error: unknown): Error {
+  if (error instanceof ZodError) return new OutdatedError(error);
   // A proxy's error page is not our server's refusal.
   const problem = problemReply.safeParse(isHTTPError(error) ? error.data : undefined);
   return problem.success ? new ProblemError(problem.data) : new UnreachableError(error);

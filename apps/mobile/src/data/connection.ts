@@ -89,7 +89,8 @@ export async function connect(
       if (ended) throw new Error('Her session has ended.');
       const [{ route, attach }, input] = [kindOf(write), write.input as ParsedOf<Route>];
       const file = attach && (await files.read(write.clientId));
-      await api(route, file ? await attach(api, input, file) : input);
+      // The reply goes unread, so that one of a newer release cannot hold up the lane.
+      await api({ ...route, reply: undefined }, file ? await attach(api, input, file) : input);
       void refetch(queries, { queryKey: [attach ? getThread.path : getPlan.path] });
     },
   });

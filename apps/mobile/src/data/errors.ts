@@ -1,5 +1,8 @@
 import type { ProblemKind, ProblemReply } from '@ivf/contract/problems';
 
+/** Statuses that are about the session or the moment, and not about the request. */
+const PASSING = [401, 403, 408, 429];
+
 /** The server answered, and said no. */
 export class ProblemError extends Error {
   readonly problem: ProblemReply;
@@ -17,6 +20,18 @@ export class UnreachableError extends Error {
   }
 }
 
+/** The server's reply is of a newer release than this app. */
+export class OutdatedError extends Error {
+  constructor(cause: unknown) {
+    super('This version of the app is out of date. Update it.', { cause });
+  }
+}
+
 export function isProblem(error: unknown, kind?: ProblemKind): error is ProblemError {
   return error instanceof ProblemError && (!kind || error.problem.code === kind.code);
+}
+
+/** The server said no to this very request, so sending it again would not help. */
+export function isFinal(error: unknown): error is ProblemError {
+  return isProblem(error) && error.problem.status < 500 && !PASSING.includes(error.problem.status);
 }

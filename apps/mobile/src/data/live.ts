@@ -4,10 +4,11 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { type Freshness, refetch } from './cache';
 import type { Connection } from './connection';
+import { isFinal } from './errors';
 import { announceNotices } from './reminders/announce';
 import { keepSocket } from './socket';
 
-const RESEND_MS = 15_000;
+const RETRY_MS = 15_000;
 /** Frames that come within this time cause one fetch. */
 const BURST_MS = 100;
 
@@ -39,10 +40,19 @@ export function followServer(connection: Connection): () => void {
     void reminders.refresh();
   }
 
+  // A frame comes only once, so a fetch that it caused must not be given up.
+  function tryAgain(): void {
+    void outbox.drain();
+    void refetch(queries, {
+      predicate: ({ state }) =>
+        state.status === 'error' && state.fetchStatus === 'idle' && !isFinal(state.error),
+    });
+  }
+
   void outbox.drain();
   void reminders.refresh();
   const stopAnnouncing = announceNotices(connection);
-  const resend = setInterval(() => void outbox.drain(), RESEND_MS);
+  const retry = setInterval(tryAgain, RETRY_MS);
   const foreground = AppState.addEventListener(
     'change',
     (state) => state === 'active' && catchUp(),
@@ -62,7 +72,7 @@ export function followServer(connection: Connection): () => void {
   return () => {
     hangUp();
     stopAnnouncing();
-    clearInterval(resend);
+    clearInterval(retry);
     foreground.remove();
     network.remove();
     useLive.setState(true, true);

@@ -2,13 +2,11 @@ import type { ProblemReply } from '@ivf/contract/problems';
 import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { isProblem } from './errors';
+import { isFinal } from './errors';
 import { type DeviceStorage, keyOf } from './storage';
 
 const FORMAT = 1;
 const KEPT_MIN = 7 * DAY_MIN;
-/** Statuses that are about the session or the moment, and not about the write. */
-const PASSING = [401, 403, 408, 429];
 
 export interface Write {
   clientId: string;
@@ -77,11 +75,7 @@ export function createOutbox({ userId, storage, now, send }: OutboxParts): Outbo
       await send(write);
       return { state: 'sent', sentAt: now() };
     } catch (error) {
-      return isProblem(error) &&
-        error.problem.status < 500 &&
-        !PASSING.includes(error.problem.status)
-        ? { state: 'failed', problem: error.problem }
-        : { state: 'pending' };
+      return isFinal(error) ? { state: 'failed', problem: error.problem } : { state: 'pending' };
     }
   }
 

@@ -5,7 +5,7 @@ import { LoadState, Screen } from '../ui/Screen';
 function Failed(): ReactNode {
   return (
     <Screen title="IVF Companion">
-      <LoadState query={{ isPending: false, isError: true, refetch: () => reloadAppAsync() }} />
+      <LoadState query={{ isPending: false, error: true, refetch: () => reloadAppAsync() }} />
     </Screen>
   );
 }

@@ -1,13 +1,15 @@
-import { isEarly, SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
-import { isLogged, isOnPlan } from '@ivf/domain/doses/standing';
-import { isOver, stateAt } from '@ivf/domain/doses/state';
+import { asOffered } from '@ivf/domain/doses/outcome';
+import { isEarly, maySnooze, SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
+import { isAhead, isLogged, isOnPlan } from '@ivf/domain/doses/standing';
+import { stateAt } from '@ivf/domain/doses/state';
 import { guideOf } from '@ivf/domain/library/browse';
 import { orderWording } from '@ivf/domain/orders/wording';
 import { loggedByOther } from '@ivf/domain/partners/sharing';
 import { addMinutes } from '@ivf/domain/time/instants';
 import { type ReactNode, useState } from 'react';
 import { useArticles } from '../data/articles';
-import { type Logging, usePlan } from '../data/plan';
+import type { Logging } from '../data/log-body';
+import { usePlan } from '../data/plan';
 import { useUser } from '../data/session';
 import { useNow } from '../data/useNow';
 import { type RootParams, useBack, useGo } from '../navigation/routes';
@@ -44,7 +46,8 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
   const [user, articles] = [useUser(), useArticles().data?.items ?? []];
   const actions = useDoseActions(plan?.doses ?? []);
   const [sheet, setSheet] = useState<'skip' | 'earlier' | null>(null);
-  const dose = plan?.doses.find((one) => one.id === route.params.id && isOnPlan(one));
+  const found = plan?.doses.find((one) => one.id === route.params.id && isOnPlan(one));
+  const dose = found && asOffered(found);
   if (!plan || !dose) {
     return (
       <Screen title={words.filters.doses} onBack={back}>
@@ -54,7 +57,7 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
     );
   }
 
-  const [guide, mayPutOff] = [
+  const [guide, maySkip] = [
     guideOf(articles, dose.name),
     user.role === 'patient' && !isLogged(dose),
   ];
@@ -75,7 +78,7 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
       )}
       {actions.prompts}
       <DoseCard dose={dose} lead={formats.moment(dose.scheduledAt)}>
-        {state !== 'taken' && (
+        {state !== 'taken' && dose.withdrawnAt === null && (
           <Button
             kind="inverse"
             icon="done"
@@ -91,11 +94,10 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
         {(state !== 'taken' || actions.mayUndo(dose)) && (
           <Button label={words.takenEarlier} onPress={() => setSheet('earlier')} />
         )}
-        {mayPutOff && <Button label={words.skip} onPress={() => setSheet('skip')} />}
-        {mayPutOff &&
-          !dose.critical &&
+        {maySkip && <Button label={words.skip} onPress={() => setSheet('skip')} />}
+        {maySnooze(dose, user.role) &&
+          isAhead(dose, now) &&
           !isEarly(dose, now) &&
-          !isOver(dose, now) &&
           SNOOZE_MINUTES.map((snoozeMin) => (
             <Button
               key={snoozeMin}

@@ -3,7 +3,7 @@ import { toInstant } from '@ivf/domain/time/instants';
 import { instantAt, wallClock } from '@ivf/domain/time/zones';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import type { Logging } from '../data/plan';
+import type { Logging } from '../data/log-body';
 import { useNow } from '../data/useNow';
 import { useFormats } from '../ui/formats';
 import { TextField } from '../ui/forms/fields';

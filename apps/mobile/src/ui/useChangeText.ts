@@ -19,6 +19,8 @@ const changeWording = catalogue({
     between: (day: string, last: string) => `from ${day} through ${last}`,
     once: (day: string) => `${day} only`,
     onlyAt: (times: string) => `, at ${times} only`,
+    every: (days: number) => (days === 1 ? 'every day' : `every ${days} days`),
+    interval: (every: string, day: string) => `Now ${every}, starting ${day}`,
     stop: 'Do not take any more.',
     start: (amount: string, when: string) => `New: ${amount} ${when}`,
     extra: (amount: string, when: string) => `Added: ${amount} ${when}`,
@@ -37,6 +39,8 @@ const changeWording = catalogue({
     between: (day, last) => `desde ${day} hasta ${last}, inclusive`,
     once: (day) => `solo ${day}`,
     onlyAt: (times) => `, solo a las ${times}`,
+    every: (days) => (days === 1 ? 'todos los días' : `cada ${days} días`),
+    interval: (every, day) => `Ahora ${every}, empezando ${day}`,
     stop: 'No lo tomes más.',
     start: (amount, when) => `Nuevo: ${amount} ${when}`,
     extra: (amount, when) => `Se añade: ${amount} ${when}`,
@@ -80,7 +84,7 @@ export function useChangeText(
   }
 
   function textOf(change: Change): string {
-    const { kind, dose, was, formerName } = change;
+    const { kind, dose, was, formerName, everyDays } = change;
     if (kind === 'stop' || !dose) return words.stop;
     const [amount, when] = [formats.amount(dose), spanOf(change, dose.at)];
     switch (kind) {
@@ -97,7 +101,9 @@ export function useChangeText(
         return formerName === null ? words.details(when) : words.replaces(formerName, when);
       case 'start':
       case 'extra':
-        return words[kind](amount, when);
+        return words[kind](amount, everyDays > 1 ? `${when}, ${words.every(everyDays)}` : when);
+      case 'interval':
+        return words.interval(words.every(everyDays), dayOf(dose.at));
       case 'hold':
       case 'end':
         return words[kind](when);

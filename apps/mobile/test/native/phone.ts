@@ -45,7 +45,7 @@ jest.mock('expo-crypto', () => {
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB' }],
-  getCalendars: () => [{ timeZone: 'UTC' }],
+  getCalendars: () => [{ timeZone: process.env.ZONE }],
 }));
 
 jest.mock('expo-local-authentication', () => ({

@@ -9,8 +9,10 @@ const SERVER = join(__dirname, '../../../../dist/server.js');
 
 module.exports = async () => {
   const env = { DATA_DIR: mkdtempSync(join(tmpdir(), 'ivf-')), PORT: '0', DEMO: '0' };
-  const create =
-    'clinic create --name Harbour --timezone UTC --manager-email max@example.org --staff-mfa off --json';
+  // It is then morning at the clinic and on the phone, whenever the tests run.
+  const { zoneAtHour } = await import('../../../../scripts/zone.js');
+  process.env.ZONE = zoneAtHour(8);
+  const create = `clinic create --name Harbour --timezone ${process.env.ZONE} --manager-email max@example.org --staff-mfa off --json`;
   const { inviteCode: code } = JSON.parse(
     execFileSync(process.execPath, [SERVER, ...create.split(' ')], { env }),
   );

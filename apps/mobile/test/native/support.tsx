@@ -3,6 +3,8 @@ import { register } from '@ivf/contract/auth';
 import { createCycle } from '@ivf/contract/cycles';
 import { createMedication, stopMedication } from '@ivf/contract/medications';
 import { createInvite } from '@ivf/contract/patients';
+import { toInstant } from '@ivf/domain/time/instants';
+import { wallClock } from '@ivf/domain/time/zones';
 import {
   cleanup,
   act,
@@ -60,9 +62,9 @@ export async function inTreatment() {
     await join('patient', `Pat ${randomUUID().slice(0, 8)}`),
   ];
   const moments = [0.5, 6.5, 12.5, 18.5].map((hours) =>
-    new Date(Date.now() + hours * 3_600_000).toISOString(),
+    wallClock(toInstant(Date.now() + hours * 3_600_000), process.env.ZONE),
   );
-  const [startDate, times] = [moments[0].slice(0, 10), moments.map((at) => at.slice(11, 16))];
+  const [startDate, times] = [moments[0].date, moments.map(({ time }) => time)];
   const cycle = await nurse.api(createCycle, {
     params: patient,
     body: { name: 'IVF 1', startDate },

@@ -7,6 +7,7 @@ import { connect } from '../../../mobile/src/data/connection';
 import { conversationQuery } from '../../../mobile/src/data/conversation';
 import { sendFarewells } from '../../../mobile/src/data/farewells';
 import { memoryStorage } from '../../../mobile/src/data/storage';
+import { logBody } from '../../../mobile/src/data/log-body';
 import { withQueued } from '../../../mobile/src/data/writes';
 import { ZONE } from '../harness';
 
@@ -50,7 +51,8 @@ export function newPhone(server) {
     ]);
     if (fate === 'reply lost') throw new Error('fetch failed: reset');
     await phone.beforeReply?.(sent);
-    return new Response(reply.rawPayload.length > 0 ? reply.rawPayload : null, {
+    const body = phone.rewrite?.(reply.body) ?? reply.rawPayload;
+    return new Response(reply.rawPayload.length > 0 ? body : null, {
       status: reply.statusCode,
       headers: reply.headers,
     });
@@ -139,14 +141,7 @@ export function newPhone(server) {
       ),
     messages: () => phone.app.queries.getQueryData(thread().queryKey).messages,
     async log(dose, entry = {}) {
-      const body = {
-        clientId: randomUUID(),
-        state: 'taken',
-        loggedAt: now(),
-        shownVersion: dose.version,
-        supersedes: dose.logClientId ?? undefined,
-        ...entry,
-      };
+      const body = { ...logBody(phone.app, dose, { state: 'taken', ...entry }), ...entry };
       await phone.app.write('log', { params: { id: dose.id }, body });
       return body;
     },

@@ -6,6 +6,7 @@ import { listNotifications } from '@ivf/contract/notifications';
 import { getPlan } from '@ivf/contract/plan';
 import { getStatus } from '@ivf/contract/status';
 import { afterAll, expect, test } from 'vitest';
+import { OutdatedError } from '../../../mobile/src/data/errors';
 import { at, PASSWORD, startTestServer } from '../harness';
 import { newPhone } from './phone';
 
@@ -239,4 +240,23 @@ test('of two snoozed drugs, the one that she takes reminds no more and leaves th
   expect(phone.shown.size).toBe(0);
   await travel('2027-05-10 08:30');
   expect(phone.ring()).toMatchObject([{ body: 'Menopur 150 IU at 08:00' }]);
+});
+
+test('an alarm that the system is late with is not cancelled by a sync, unless she has logged', async () => {
+  const { phone } = await world();
+  await travel('2027-05-10 08:03');
+  await phone.sync();
+  expect(fireTimes(phone)[0]).toBe(at('2027-05-10 08:00'));
+  await phone.log(phone.plan().doses[0]);
+  await phone.sync();
+  expect(fireTimes(phone)[0] > at('2027-05-10 23:59')).toBe(true);
+});
+
+test('replies of a newer release hold up none of her logs', async () => {
+  const { phone, doses } = await world({ times: ['07:00', '08:00'] });
+  phone.rewrite = (reply) => reply.replaceAll('"flags":[]', '"flags":["newer"]');
+  for (const dose of phone.plan().doses.slice(0, 2)) await phone.log(dose);
+  await phone.sync();
+  expect((await doses()).slice(0, 2)).toMatchObject([{ logState: 'taken' }, { logState: 'taken' }]);
+  expect(phone.app.queries.getQueryState([getPlan.path, {}]).error).toBeInstanceOf(OutdatedError);
 });

@@ -27,8 +27,19 @@ export interface LogContext extends Author {
   byPhone?: boolean;
 }
 
+/** It says that a dose which she logged before the stop was not taken after all. */
+function takesBack({ logs }: PlanDose, { state, supersedes }: DoseLog): boolean {
+  const mistake = logs.find(({ clientId }) => clientId === supersedes);
+  return (
+    (state === 'due' || state === 'skipped') &&
+    mistake?.state === 'taken' &&
+    !mistake.flags.includes('after_stop')
+  );
+}
+
 function flagsOf(dose: PlanDose, log: DoseLog, { stoppedAt, doses }: LogContext): LogFlag[] {
-  if (stoppedAt !== null && log.loggedAt >= stoppedAt) return ['after_stop'];
+  if (stoppedAt !== null && log.loggedAt >= stoppedAt && !takesBack(dose, log))
+    return ['after_stop'];
   if (log.state !== 'taken') return [];
   const [shown, current] = [termsShown(dose, log.shownVersion), currentTerms(dose)];
   const changed = (['name', 'dose', 'unit', 'draw'] as const).some(

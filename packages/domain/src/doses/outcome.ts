@@ -29,6 +29,11 @@ export function currentTerms(dose: PlanDose): Terms {
   return dose.history.at(-1) ?? termsOf(dose);
 }
 
+/** What she would take now. A skipped dose reads as it did, though its order may have changed since. */
+export function asOffered(dose: PlanDose): PlanDose {
+  return dose.logState === 'skipped' ? { ...dose, ...currentTerms(dose) } : dose;
+}
+
 /** What a screen that held this version of the order showed for the dose. */
 export function termsShown(dose: PlanDose, version: number): Terms {
   return dose.history.findLast((terms) => terms.version <= version) ?? currentTerms(dose);

@@ -1,3 +1,4 @@
+import type { Role } from '../people';
 import { addMinutes, type Instant } from '../time/instants';
 import { minutesEarly } from './outcome';
 import type { Dose } from './records';
@@ -30,6 +31,10 @@ export function takenTooClose(
       other.loggedAt !== null &&
       apart(at, other.loggedAt) < apart(dose.scheduledAt, other.scheduledAt) / 2,
   );
+}
+
+export function maySnooze({ critical }: Pick<Dose, 'critical'>, role: Role): boolean {
+  return role === 'patient' && !critical;
 }
 
 export function snoozeOutlastsWindow(dose: Dose, minutes: number, now: Instant): boolean {

@@ -195,7 +195,9 @@ describe('an edit', () => {
           now = addMinutes(now, afterMin);
           const next = order.doses().find((dose) => isOnPlan(dose) && !isOver(dose, now));
           if (takes && next) order.log(next, now);
-          const fixed = order.doses().filter((dose) => stateAt(dose, now) !== 'due');
+          const fixed = order
+            .doses()
+            .filter((dose) => isOnPlan(dose) && stateAt(dose, now) !== 'due');
           order.edit(regimen, now);
           expect(order.doses().map(shown)).toEqual(expect.arrayContaining(fixed.map(shown)));
           expect(order.revise({}, now)).toEqual([]);

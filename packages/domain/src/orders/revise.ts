@@ -1,5 +1,6 @@
 import { currentTerms, settled, termsOf } from '../doses/outcome';
 import type { PlanDose, Terms } from '../doses/records';
+import { isOnPlan } from '../doses/standing';
 import { isOver } from '../doses/state';
 import { addMinutes, type Instant } from '../time/instants';
 import { dateAt } from '../time/zones';
@@ -17,9 +18,11 @@ function reachable(wanted: Terms, old: Terms, now: Instant): Terms {
 
 function revised(dose: PlanDose, wanted: PlanDose | undefined, now: Instant): PlanDose | null {
   const old = currentTerms(dose);
-  if (isOver(old, now)) return null;
+  // A withdrawn dose that comes back at another time is as good as new: its old time means nothing.
+  const anew = !isOnPlan(dose) && wanted && wanted.scheduledAt !== old.scheduledAt;
+  if (isOver(anew ? wanted : old, now)) return null;
   if (!wanted) return dose.withdrawnAt === null ? { ...dose, withdrawnAt: now } : null;
-  const terms = reachable(termsOf(wanted), old, now);
+  const terms = anew ? termsOf(wanted) : reachable(termsOf(wanted), old, now);
   const same = JSON.stringify({ ...terms, version: old.version }) === JSON.stringify(termsOf(old));
   if (same) return dose.withdrawnAt === null ? null : { ...dose, withdrawnAt: null };
   const history = [...(dose.history.length > 0 ? dose.history : [old]), terms];

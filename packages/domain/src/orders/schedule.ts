@@ -1,6 +1,8 @@
 import { addDays, daysBetween, eachDate, type PlainDate } from '../time/dates';
+import { latest } from '../time/instants';
 import type { WallTime } from '../time/zones';
-import type { Hold, Schedule, Segment, SlotAmount } from './records';
+import type { Hold, Schedule, Segment } from './records';
+import { retimed, type Slot } from './slots';
 
 /** One day's amounts. */
 export interface Dosing {
@@ -22,7 +24,8 @@ export interface Regimen extends Dosing {
 
 export function scheduleOf(regimen: Regimen): Schedule {
   const blank = { segments: [{ from: regimen.startDate, to: regimen.endDate, amounts: [] }] };
-  return editedSchedule(blank, regimen, regimen.startDate, 0);
+  const { startDate, everyDays = 1 } = regimen;
+  return respaced(editedSchedule(blank, regimen, startDate), everyDays, startDate, null);
 }
 
 export function dosingOf({ amounts }: Segment): Dosing {
@@ -63,29 +66,16 @@ export function isFinished(schedule: Schedule, today: PlainDate): boolean {
   return endDate !== null && endDate < addDays(today, -1);
 }
 
+/** Whether the segment's interval lets this date have doses. */
+export function fallsOn({ every }: Segment, date: PlainDate): boolean {
+  return !every || daysBetween(every.countedFrom, date) % every.days === 0;
+}
+
 /** The days of a segment that have doses. One with no end stops at `horizon`. */
 export function dosingDays(segment: Segment, holds: Hold[] = [], horizon: PlainDate): PlainDate[] {
-  const { from, to, every } = segment;
-  return eachDate(from, to ?? horizon).filter(
-    (date) =>
-      (!every || daysBetween(every.countedFrom, date) % every.days === 0) &&
-      !holds.some((hold) => hold.from <= date && date <= hold.to),
+  return eachDate(segment.from, segment.to ?? horizon).filter(
+    (date) => fallsOn(segment, date) && !holds.some((hold) => hold.from <= date && date <= hold.to),
   );
-}
-
-export function nextSlotAfter(schedules: readonly Schedule[]): number {
-  const segments = schedules.flatMap((schedule) => schedule.segments);
-  return Math.max(-1, ...segments.flatMap(({ amounts }) => amounts.map(({ slot }) => slot))) + 1;
-}
-
-/** Unchanged times keep their slots, the rest pair up in order, and extras get new ones. */
-function retimed(old: SlotAmount[], times: WallTime[], nextSlot: number): SlotAmount[] {
-  const freed = old.filter(({ time }) => !times.includes(time));
-  let slot = nextSlot;
-  return [...times].sort().map((time) => {
-    const paired = old.find((amount) => amount.time === time) ?? freed.shift();
-    return { slot: paired?.slot ?? slot++, time, dose: (paired ?? old[0])?.dose ?? 0 };
-  });
 }
 
 function within(segments: Segment[], from: PlainDate, to: PlainDate | null): Segment[] {
@@ -114,43 +104,46 @@ function joined(segments: Segment[]): Segment[] {
   }, []);
 }
 
-function changedFrom(
-  segments: Segment[],
-  from: PlainDate,
-  change: (segment: Segment, before: Segment[]) => Segment,
-): Segment[] {
-  const before = within(segments, '', addDays(from, -1));
-  return [...before, ...within(segments, from, null).map((segment) => change(segment, before))];
-}
-
-function redosed({ dose, times, doseAt }: Partial<Dosing>, nextSlot: number) {
-  return (segment: Segment): Segment => ({
+function redosed(segment: Segment, dosing: Partial<Dosing>, spares: Slot[][]): Segment {
+  const { dose, times, doseAt } = dosing;
+  return {
     ...segment,
-    amounts: (times ? retimed(segment.amounts, times, nextSlot) : segment.amounts).map((one) => ({
+    amounts: (times ? retimed(segment.amounts, times, spares) : segment.amounts).map((one) => ({
       ...one,
       dose: doseAt?.[one.time] ?? dose ?? one.dose,
     })),
-  });
-}
-
-/** A new interval counts from her last dose, so that the change itself never crowds two together. */
-function respaced(days: number, startDate: PlainDate) {
-  return ({ every, ...segment }: Segment, before: Segment[]): Segment => {
-    if (days === 1) return segment;
-    const last = before.flatMap((one) => dosingDays(one, [], startDate)).at(-1);
-    return { ...segment, every: { days, countedFrom: last ?? startDate } };
   };
 }
 
 /**
- * The schedule with new dates and holds, and with new amounts, times and interval from `from` on.
- * `nextSlot` is the lowest slot that no version has used.
+ * The schedule with a new interval from `from` on. It counts from her last dose, so that the change
+ * itself never crowds two together. `lastDosed` is that dose's date, if it is not before `from`.
+ */
+export function respaced(
+  schedule: Schedule,
+  days: number,
+  from: PlainDate,
+  lastDosed: PlainDate | null,
+): Schedule {
+  const before = within(schedule.segments, '', addDays(from, -1));
+  const dosed = before.flatMap((one) => dosingDays(one, [], from));
+  const countedFrom = latest([...dosed, lastDosed]) ?? regimenOf(schedule).startDate;
+  const after = within(schedule.segments, from, null).map(({ every, ...segment }) => ({
+    ...segment,
+    ...(days > 1 && { every: { days, countedFrom } }),
+  }));
+  return { ...schedule, segments: joined([...before, ...after]) };
+}
+
+/**
+ * The schedule with new dates and holds, and with new amounts and times from `from` on.
+ * `former` are the slots of the doses that it has made so far.
  */
 export function editedSchedule(
   schedule: Schedule,
-  changes: Partial<Regimen>,
+  changes: Partial<Omit<Regimen, 'everyDays'>>,
   from: PlainDate,
-  nextSlot: number,
+  former: readonly (Slot & { date: PlainDate })[] = [],
 ): Schedule {
   const old = regimenOf(schedule);
   const { startDate, endDate, holds } = { ...old, ...changes };
@@ -162,17 +155,20 @@ export function editedSchedule(
       every: every.countedFrom === old.startDate ? { ...every, countedFrom: startDate } : every,
     }),
   }));
-  let segments = changedFrom(
-    within(stretched, startDate, endDate),
-    from,
-    redosed(changes, nextSlot),
-  );
-  if (changes.everyDays)
-    segments = changedFrom(segments, from, respaced(changes.everyDays, startDate));
-  for (const step of changes.steps ?? []) {
-    const unused = Math.max(nextSlot, nextSlotAfter([{ segments }]));
-    segments = changedFrom(segments, step.from, redosed(step, unused));
-  }
+  const unchanged = within(stretched, startDate, endDate);
+  // Each step changes what its own days had, so that their doses stay the same doses.
+  const segments = [{ ...changes, from }, ...(changes.steps ?? [])].reduce((sofar, step) => {
+    const sparesOf = ({ from: first, to }: Segment): Slot[][] => [
+      former.filter(({ date }) => first <= date && date <= (to ?? date)),
+      [...unchanged, ...sofar].flatMap(({ amounts }) => amounts),
+    ];
+    return [
+      ...within(sofar, '', addDays(step.from, -1)),
+      ...within(unchanged, step.from, null).map((segment) =>
+        redosed(segment, step, sparesOf(segment)),
+      ),
+    ];
+  }, unchanged);
   const { at, expectedEnd } = schedule;
   return {
     segments: joined(segments),

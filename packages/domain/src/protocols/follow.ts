@@ -114,7 +114,6 @@ function movedDrug(
     { ...shifted(medication.schedule, days), expectedEnd },
     { endDate },
     startDate,
-    0,
   );
   return [{ step: 'reschedule', medication, schedule }];
 }

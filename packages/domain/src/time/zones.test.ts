@@ -1,8 +1,9 @@
 import fc from 'fast-check';
+import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
 import { addDays, eachDate } from './dates';
 import { minutesBetween } from './instants';
-import { instantAt, wallClock, zoneNames } from './zones';
+import { instantAt, wallClock } from './zones';
 
 const NEW_YORK = 'America/New_York';
 
@@ -26,7 +27,7 @@ test('a span that ends before it starts has no dates', () => {
 test('in any zone a wall time reads back as itself, or later by at most the gap', () => {
   const times = fc.constantFrom('00:00', '00:30', '01:30', '02:30', '08:00', '23:30');
   fc.assert(
-    fc.property(fc.constantFrom(...zoneNames()), fc.nat(730), times, (zone, day, time) => {
+    fc.property(fc.constantFrom(...moment.tz.names()), fc.nat(730), times, (zone, day, time) => {
       const date = addDays('2027-01-01', day);
       const read = wallClock(instantAt(date, time, zone), zone);
       const moved = minutesBetween(`${date}T${time}Z`, `${read.date}T${read.time}Z`);

@@ -13,10 +13,6 @@ export function isZone(name: string): boolean {
   return moment.tz.zone(name) !== null;
 }
 
-export function zoneNames(): Zone[] {
-  return moment.tz.names();
-}
-
 /** The name as the zone database spells it. */
 export function canonicalZone(name: string): Zone {
   return rulesOf(name).name;

@@ -3,8 +3,9 @@ import type { PlanDose } from '../doses/records';
 import { isAhead } from '../doses/standing';
 import type { Moment } from '../orders/generate';
 import type { Hold, Medication } from '../orders/records';
-import { isFinished, regimenOf } from '../orders/schedule';
+import { fallsOn, isFinished, regimenOf, segmentsFrom } from '../orders/schedule';
 import type { PlainDate } from '../time/dates';
+import { earliest } from '../time/instants';
 import { dateAt, instantAt, wallClock, type Zone } from '../time/zones';
 import { type Change, CHANGE_KINDS, type ChangeKind } from './records';
 
@@ -42,7 +43,7 @@ function detailsOf(order: Medication): string {
 }
 
 function changeOf(kind: ChangeKind, medication: Medication, first?: PlanDose): Change {
-  const { id: medicationId, name, version } = medication;
+  const { id: medicationId, name, version, schedule } = medication;
   return {
     kind,
     medicationId,
@@ -51,6 +52,7 @@ function changeOf(kind: ChangeKind, medication: Medication, first?: PlanDose): C
     version,
     dose: shown(first),
     was: null,
+    everyDays: (first && segmentsFrom(schedule, first.date)[0]?.every?.days) ?? 1,
     until: null,
     onlyAt: [],
   };
@@ -113,6 +115,25 @@ function withLastDay(change: Change, medication: Medication, zone: Zone): Change
   return hold ? { ...change, until: instantAt(hold.to, time, zone) } : change;
 }
 
+/** Those of the doses that fall between the dosing days of the other version. */
+function offInterval(doses: PlanDose[], { medication: { schedule } }: Course): PlanDose[] {
+  return doses.filter(({ date }) =>
+    segmentsFrom(schedule, date)
+      .slice(0, 1)
+      .some((segment) => !fallsOn(segment, date)),
+  );
+}
+
+/** A new interval is one change, since the days that it drops and adds lie among each other. */
+function newInterval(old: Course, course: Course): { change: Change; doses: PlanDose[] } | null {
+  const [dropped, added] = [offInterval(old.doses, course), offInterval(course.doses, old)];
+  const from = earliest([dropped[0]?.date ?? null, added[0]?.date ?? null]);
+  const next = from && course.doses.find(({ date }) => date >= from);
+  if (!next) return null;
+  const change = { ...changeOf('interval', course.medication, next), was: shown(dropped[0]) };
+  return { change, doses: [...dropped, ...added] };
+}
+
 function editsOf(old: Course, course: Course, moment: Moment): Change[] {
   const { medication, doses } = course;
   const [before, after] = [old, course].map(
@@ -137,13 +158,17 @@ function editsOf(old: Course, course: Course, moment: Moment): Change[] {
     return [changeOf('start', medication, doses[0]), ...edits];
   }
 
-  const isGone = (dose: PlanDose): boolean => !after.has(dose.id) && isDecided(course, dose);
-  const isAdded = (dose: PlanDose): boolean => !before.has(dose.id) && isDecided(old, dose);
+  const interval = newInterval(old, course);
+  const isNews = (dose: PlanDose, other: Course): boolean =>
+    isDecided(other, dose) && !interval?.doses.includes(dose);
+  const isGone = (dose: PlanDose): boolean => !after.has(dose.id) && isNews(dose, course);
+  const isAdded = (dose: PlanDose): boolean => !before.has(dose.id) && isNews(dose, old);
   const ends = (dose: PlanDose): boolean => is.endDate !== null && dose.date > is.endDate;
   const ended = old.doses.find(ends);
   const kept = old.doses.filter((dose) => !ends(dose));
   return [
     ...edits,
+    ...(interval ? [interval.change] : []),
     ...spans('hold', { medication, doses: kept }, runs(kept, isGone), moment).map((hold) =>
       withLastDay(hold, medication, moment.zone),
     ),

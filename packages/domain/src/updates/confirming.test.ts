@@ -40,11 +40,12 @@ test('each kind of change replaces only the kinds that it undoes', () => {
     trigger: ['trigger'],
     start: ['start'],
     time: ['time'],
+    interval: ['interval'],
     details: ['details'],
     amount: ['amount', 'start'],
     extra: ['end', 'hold'],
     hold: ['extra'],
-    end: ['amount', 'end', 'extra', 'hold', 'start', 'time'],
+    end: ['amount', 'end', 'extra', 'hold', 'interval', 'start', 'time'],
   });
 });
 

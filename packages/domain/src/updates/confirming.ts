@@ -20,6 +20,7 @@ const FOR_STAFF: Record<ChangeKind, string> = {
   end: 'earlier end',
   amount: 'new amount',
   time: 'new time',
+  interval: 'new interval',
   start: 'start',
   extra: 'added doses',
   details: 'new instructions',
@@ -95,7 +96,8 @@ function replaces(later: Change, older: Change): boolean {
   if (later.kind === 'trigger' && older.kind === 'trigger' && later.name === older.name)
     return true;
   if (later.medicationId !== older.medicationId) return false;
-  if (later.kind === 'stop' || (later.kind === 'start' && older.kind === 'start')) return true;
+  if (later.kind === 'stop') return true;
+  if (later.kind === older.kind && ['start', 'interval'].includes(later.kind)) return true;
   if (!later.dose || !older.dose || later.onlyAt.length > 0) return false;
   const covers =
     later.dose.at <= older.dose.at &&
@@ -104,7 +106,7 @@ function replaces(later: Change, older: Change): boolean {
     amount: ['amount', 'start'],
     extra: ['hold', 'end'],
     hold: ['extra'],
-    end: ['extra', 'end', 'hold', 'amount', 'time', 'start'],
+    end: ['extra', 'end', 'hold', 'amount', 'time', 'interval', 'start'],
     details: older.formerName ? [] : ['details'],
   };
   if (later.kind === 'time') return older.kind === 'time' && later.was?.at === older.dose.at;

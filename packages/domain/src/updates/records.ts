@@ -8,6 +8,7 @@ export const CHANGE_KINDS = [
   'end',
   'amount',
   'time',
+  'interval',
   'start',
   'extra',
   'details',
@@ -27,8 +28,10 @@ export interface Change {
   version: number;
   /** The first dose that it affects, as it now is. Null for a stop that withdrew none. */
   dose: (Portion & { at: Instant }) | null;
-  /** That dose as it was, for a new amount or time. */
+  /** That dose as it was, for a new amount or time. For a new interval, the first that it drops. */
   was: (Portion & { at: Instant }) | null;
+  /** The days between doses from then on. */
+  everyDays: number;
   /** The last dose that it affects, unless it holds to the end of the order. */
   until: Instant | null;
   /** When it affects only some times of the day: a dose at each of them. */

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { at, course, medicationOf, ZONE } from '../../test/orders';
+import { scheduleAfter } from '../orders/edit';
 import { firstDoses } from '../orders/past-doses';
 import { revisedDoses } from '../orders/revise';
-import { editedSchedule } from '../orders/schedule';
 import { changesBetween } from './changes';
 import {
   afterLater,
@@ -24,7 +24,7 @@ function ordered(fields = {}) {
 }
 
 function edited({ medications: [old], doses }, regimen, fields = {}, from = '2027-05-11') {
-  const schedule = editedSchedule(old.schedule, regimen, from, 100 * old.version);
+  const schedule = scheduleAfter(old, doses, { ...regimen, from }, moment);
   const medication = { ...old, schedule, version: old.version + 1, ...fields };
   const all = new Map(
     [...doses, ...revisedDoses(medication, doses, moment)].map((one) => [one.id, one]),
@@ -41,6 +41,30 @@ describe('what she is told', () => {
   test('a new order starts with its first dose that is not over', () => {
     expect(changesBetween(NONE, ordered(), moment)).toMatchObject([
       { kind: 'start', name: 'Gonal-f', dose: { dose: 225, at: at('05-11 20:00') } },
+    ]);
+  });
+
+  test.each([
+    [3, 4, '05-14', '05-13'],
+    [1, 2, '05-12', '05-11'],
+    [3, 1, '05-11', undefined],
+  ])(
+    'every %i days to every %i is one change, with her next dose',
+    (was, everyDays, next, gone) => {
+      const changes = told(ordered({ everyDays: was, endDate: '2027-05-25' }), { everyDays });
+      expect(changes).toMatchObject([
+        { kind: 'interval', everyDays, dose: { at: at(`${next} 20:00`) } },
+      ]);
+      expect(changes[0].was?.at).toBe(gone && at(`${gone} 20:00`));
+    },
+  );
+
+  test('doses that are added keep their interval, and a last one that is dropped is a hold', () => {
+    expect(told(ordered({ everyDays: 2 }), { endDate: '2027-05-26' })).toMatchObject([
+      { kind: 'extra', everyDays: 2, dose: { at: at('05-16 20:00') } },
+    ]);
+    expect(told(ordered({ everyDays: 3 }), { everyDays: 7 })).toMatchObject([
+      { kind: 'hold', dose: { at: at('05-13 20:00') } },
     ]);
   });
 

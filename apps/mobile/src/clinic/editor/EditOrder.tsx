@@ -1,4 +1,6 @@
 import { cautionsOf } from '@ivf/domain/orders/cautions';
+import { crowdedBy } from '@ivf/domain/orders/crowding';
+import { scheduleAfter } from '@ivf/domain/orders/edit';
 import type { Medication } from '@ivf/domain/orders/records';
 import { dosingOf, regimenOf, scheduleOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { PlainDate } from '@ivf/domain/time/dates';
@@ -49,6 +51,7 @@ function changesBetween(old: ParsedOrder, order: ParsedOrder): Change[] {
 export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
   const [save, formats, { today, plan }] = [useSaveEdit(medication), useFormats(), chart];
   const initial = asTyped(medication, today);
+  const moment = { now: chart.now, zone: plan.timezone };
 
   const form = useForm({ ...initial, from: today }, async (values, confirm) => {
     const [old, order] = [parseOrder(initial), parseOrder(values)];
@@ -75,25 +78,24 @@ export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
         ? dropped.map((step) => `This drops the change planned from ${stepText(step)}`)
         : []),
     ];
-    const cautions = cautionsOf(
-      { ...order, schedule: scheduleOf(order) },
-      plan.medications,
-      today,
-      medication,
-    );
-    const title = `Change ${medication.name} from ${later ? formats.date(values.from) : 'now'}?`;
-    if (
-      (redosed || touches('name', 'startDate', 'endDate')) &&
-      !(await clearedBy(confirm, cautions))
-    )
-      return;
-    if (!(await confirm({ title, lines, yes: 'Confirm change' }))) return;
-    await save({
+    const edit = {
       ...Object.fromEntries(changes.map(({ field, to }) => [field, to])),
       ...(redosed && { dose, doseAt, times, steps }),
       ...(touches('name', 'rxcui', 'unit') && { concentration }),
       from: values.from,
-    });
+    };
+    const schedule = scheduleAfter(medication, plan.doses, edit, moment);
+    const crowded = crowdedBy(medication, schedule, plan.doses, moment)?.map(formats.moment);
+    const cautions = [
+      ...(redosed || touches('name', 'startDate', 'endDate')
+        ? cautionsOf({ ...order, schedule: scheduleOf(order) }, plan.medications, today, medication)
+        : []),
+      ...(crowded ? [`This puts two doses close together: ${crowded.join(' and ')}.`] : []),
+    ];
+    const title = `Change ${medication.name} from ${later ? formats.date(values.from) : 'now'}?`;
+    if (!(await clearedBy(confirm, cautions))) return;
+    if (!(await confirm({ title, lines, yes: 'Confirm change' }))) return;
+    await save(edit);
     onClose();
   });
 
@@ -112,9 +114,7 @@ export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
         hint="Logged and missed doses keep what they had."
         {...form.field('from')}
       />
-      {preview && (
-        <ClockChangeNote regimen={preview} moment={{ now: chart.now, zone: plan.timezone }} />
-      )}
+      {preview && <ClockChangeNote regimen={preview} moment={moment} />}
     </FormSheet>
   );
 }

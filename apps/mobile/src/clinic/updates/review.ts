@@ -1,8 +1,9 @@
 import type { ParsedOf } from '@ivf/contract/route';
 import type { publishUpdate } from '@ivf/contract/updates';
 import { cautionsOf } from '@ivf/domain/orders/cautions';
+import { scheduleAfter } from '@ivf/domain/orders/edit';
 import type { Medication } from '@ivf/domain/orders/records';
-import { editedSchedule, segmentsFrom } from '@ivf/domain/orders/schedule';
+import { segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { Formats } from '../../ui/formats';
 import { dosingText, spanText } from '../editor/describe';
 import type { OrderBody } from '../editor/typed-order';
@@ -19,11 +20,14 @@ export function orderText(order: OrderBody, formats: Formats): string {
 function editLines(
   edit: Edit,
   old: Medication,
-  { plan, today }: Chart,
+  { plan, today, now }: Chart,
   formats: Formats,
 ): string[] {
   const { name, unit } = old;
-  const edited = { ...old, schedule: editedSchedule(old.schedule, edit, today, 0) };
+  const edited = {
+    ...old,
+    schedule: scheduleAfter(old, plan.doses, edit, { now, zone: plan.timezone }),
+  };
   const amounts = (one: Medication): string =>
     askedAmounts(one, today)
       .map(({ dose }) => formats.amount({ dose, unit }))

@@ -59,7 +59,7 @@ export function keepReminders({ me, device, api, queries, outbox }: Parts): Remi
     const wanted =
       notifier.scheduler && seen && wantedAlarms(seen, { ...user, ...state, ...reader }, now());
     if (notifier.scheduler)
-      await reconcile(notifier.scheduler, wanted?.alarms ?? [], seen?.doses ?? []);
+      await reconcile(notifier.scheduler, wanted ?? { alarms: [], due: [] }, seen?.doses ?? []);
 
     const rings = state.permission === 'granted' ? wanted : null;
     const armedUntil = rings?.armedUntil ?? null;

@@ -1,6 +1,7 @@
 import { cannotSnooze, hersAlone } from '@ivf/contract/doses';
 import { type LogEntry, withLog } from '@ivf/domain/doses/logging';
 import { SETTLED_FIELDS } from '@ivf/domain/doses/outcome';
+import { maySnooze } from '@ivf/domain/doses/questions';
 import type { Dose, DoseLog, PlanDose } from '@ivf/domain/doses/records';
 import { partnerMayLog } from '@ivf/domain/partners/sharing';
 import { isStaff } from '@ivf/domain/people';
@@ -93,7 +94,7 @@ export async function addLog(
   const added = after.logs[before.logs.length];
   if (!added) return after;
   if (role === 'partner' && !partnerMayLog(before, added)) throw new Refusal(hersAlone);
-  if (added.state === 'snoozed' && before.critical) throw new Refusal(cannotSnooze);
+  if (added.state === 'snoozed' && !maySnooze(before, role)) throw new Refusal(cannotSnooze);
 
   const [[stored]] = await Promise.all([
     appendLog(db, { ...added, ...ofPatient(patient) }),

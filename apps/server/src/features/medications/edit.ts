@@ -1,19 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { medicationStopped, staleVersion, type updateMedication } from '@ivf/contract/medications';
 import type { ParsedOf } from '@ivf/contract/route';
+import { scheduleAfter } from '@ivf/domain/orders/edit';
 import { orderOf } from '@ivf/domain/orders/order';
 import { type Medication, type Order, ROUTE_OF } from '@ivf/domain/orders/records';
-import {
-  dosingOf,
-  editedSchedule,
-  nextSlotAfter,
-  regimenOf,
-  segmentsFrom,
-} from '@ivf/domain/orders/schedule';
-import { addDays, type PlainDate } from '@ivf/domain/time/dates';
+import { dosingOf, regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
+import type { PlainDate } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
+import { readDoses } from '../doses/store';
 import { checkOrder } from './order';
 import { changeMedication, saveEdit } from './store';
 
@@ -67,13 +63,13 @@ export async function edit(work: CallerWork, { params, body }: Input): Promise<M
   const { patient, medication } = await changeMedication(work, params.id);
   const { baseVersion, from: chosen, ...changes } = body;
   if (medication.status === 'stopped') throw new Refusal(medicationStopped);
-  const versions = await work.db
-    .selectFrom('medicationVersions')
-    .select(['version', 'prescribed'])
-    .where('medicationId', '=', medication.id)
-    .execute();
   if (baseVersion !== medication.version) {
-    const base = versions.find(({ version }) => version === baseVersion)?.prescribed ?? medication;
+    const seen = await work.db
+      .selectFrom('medicationVersions')
+      .select('prescribed')
+      .where((row) => row.and({ medicationId: medication.id, version: baseVersion }))
+      .executeTakeFirst();
+    const base = seen?.prescribed ?? medication;
     throw new Refusal(staleVersion, { changes: differences(fieldsOf(base), fieldsOf(medication)) });
   }
 
@@ -91,9 +87,12 @@ export async function edit(work: CallerWork, { params, body }: Input): Promise<M
     throw invalidField('from', 'The order ends before this date');
   }
 
-  // From yesterday, so that a new amount also reaches last night's dose while it is open.
-  const from = later ?? addDays(today, -1);
-  const nextSlot = nextSlotAfter(versions.map(({ prescribed }) => prescribed.schedule));
-  const schedule = editedSchedule(medication.schedule, changes, from, nextSlot);
+  const doses = await readDoses(work.db, patient.id, (row) =>
+    row('medicationId', '=', medication.id),
+  );
+  const schedule = scheduleAfter(medication, doses, body, {
+    now: work.now,
+    zone: patient.timezone,
+  });
   return saveEdit(work, patient, medication, { ...fields, schedule }, later ?? today);
 }

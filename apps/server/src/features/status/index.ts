@@ -7,7 +7,7 @@ import type { CallerWork } from '../../platform/work';
 import { callerName } from './caller-name';
 import { dashboard, foldCounts } from './dashboard';
 import { refreshStatus, sweepStatuses } from './refresh';
-import { assign } from './round';
+import { assign } from './assign-nurse';
 import { statusSchema } from './tables';
 
 async function override(

@@ -1,4 +1,3 @@
-import { assignNurse } from '@ivf/contract/status';
 import { addDays, type PlainDate } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
 import { dateAt, startOfDay, type Zone } from '@ivf/domain/time/zones';
@@ -6,10 +5,6 @@ import type { SqlBool } from 'kysely';
 import type { Db } from '../../platform/database/database';
 import type { Rows } from '../../platform/database/gather';
 import type { Blanks, Given } from '../../platform/database/statements';
-import { handle } from '../../platform/feature';
-import { invalidField } from '../../platform/refusal';
-import { cliniciansOf } from '../alerts/on-call';
-import { ofPatient } from '../plans/owner';
 
 export interface Day {
   today: PlainDate;
@@ -57,17 +52,3 @@ export function selectRound(
     query.exists(updates).as('updated'),
   ]);
 }
-
-export const assign = handle(assignNurse, async (work, { params, body: { nurseId } }) => {
-  const patient = await work.changeRecord(params.id);
-  const clinicians = await work.privileged(() => cliniciansOf(work.db, patient.clinicId));
-  if (nurseId !== null && !clinicians.some(({ id }) => id === nurseId)) {
-    throw invalidField('nurseId', 'Choose a nurse or doctor of this clinic');
-  }
-  await work.db
-    .insertInto('assignedNurses')
-    .values({ ...ofPatient(patient), nurseId })
-    .onConflict((conflict) => conflict.column('patientId').doUpdateSet({ nurseId }))
-    .execute();
-  return undefined;
-});

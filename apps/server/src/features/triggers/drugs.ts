@@ -60,7 +60,7 @@ export async function endStimulation(
     if (was !== null && (was === endDate || (was < endDate && !follows))) continue;
     if (endDate < startDate) await stop(work, patient, medication, 'Not needed before the trigger');
     else {
-      const schedule = editedSchedule(medication.schedule, { endDate }, startDate, 0);
+      const schedule = editedSchedule(medication.schedule, { endDate }, startDate);
       await saveEdit(work, patient, medication, { schedule });
     }
   }

@@ -1,0 +1,140 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { at, course, ZONE } from '../../test/orders';
+import { asOffered } from '../doses/outcome';
+import { isOnPlan } from '../doses/standing';
+import { wallClock } from '../time/zones';
+
+const clock = (instant) => Object.values(wallClock(instant, ZONE)).join(' ').slice(8);
+const planned = ({ doses }) =>
+  doses()
+    .filter(isOnPlan)
+    .map((dose) => clock(dose.scheduledAt) + (dose.logState === 'taken' ? ' taken' : ''));
+
+test.each(['05-13 14:00', '05-14 07:00', '05-15 12:00'])(
+  'a longer interval, set at %s, counts from her last dose',
+  (moment) => {
+    const order = course({ everyDays: 3, endDate: '2027-05-22' });
+    order.log(order.on('05-13')[0], at('05-13 08:00'));
+    order.edit({ everyDays: 4 }, at(moment));
+    expect(planned(order)).toEqual(['10 08:00', '13 08:00 taken', '17 08:00', '21 08:00']);
+  },
+);
+
+test('a dose that is still to come today is not her last', () => {
+  const order = course({ times: ['20:00'] });
+  order.edit({ everyDays: 2 }, at('05-12 14:00'));
+  expect(planned(order)).toEqual(['10 20:00', '11 20:00', '13 20:00', '15 20:00']);
+});
+
+describe('a new time goes to the nearest dose', () => {
+  test.each([
+    [['20:00'], ['08:00', '21:00'], ['10 21:00']],
+    [['08:00', '20:00'], ['21:00'], ['10 08:00', '10 21:00']],
+    [
+      ['08:00', '16:00'],
+      ['15:00', '22:00'],
+      ['10 08:00', '10 22:00'],
+    ],
+  ])('%j to %j at 14:00', (before, times, today) => {
+    const order = course({ times: before, endDate: '2027-05-10' });
+    order.edit({ times }, at('05-10 14:00'));
+    expect(planned(order)).toEqual(today);
+  });
+});
+
+describe('a dose stays the same dose', () => {
+  test.each(['08:00', '09:00'])('when its step is sent again, with it at %s', (morning) => {
+    const step = { from: '2027-05-11', dose: 100, times: ['08:00', '20:00'] };
+    const order = course({ times: ['20:00'], steps: [step] });
+    const ids = order.doses().map(({ id }) => id);
+    const steps = [{ ...step, times: [morning, '20:00'] }];
+    order.edit({ dose: 225, times: ['20:00'], steps }, at('05-10 14:00'));
+    expect(order.doses().map(({ id }) => id)).toEqual(ids);
+    expect(order.doses().every(isOnPlan)).toBe(true);
+  });
+
+  test.each(['20:00', '20:30'])('when it is taken off, and put back at %s', (evening) => {
+    const order = course({ times: ['08:00', '20:00'], endDate: '2027-05-10' });
+    order.log(order.doses()[1], at('05-10 19:30'));
+    order.edit({ times: ['08:00'] }, at('05-10 19:35'));
+    order.edit({ times: ['08:00', evening] }, at('05-10 19:40'));
+    expect(planned(order)).toEqual(['10 08:00', '10 20:00 taken']);
+  });
+
+  test.each([
+    [['20:00'], ['16:00', '20:00'], ['11 16:00', '11 20:00']],
+    [['08:00'], ['06:00', '08:00'], ['11 08:00']],
+  ])('but once withdrawn its old time counts for nothing: %j, then %j', (fewer, times, left) => {
+    const order = course({
+      times: ['08:00', '20:00'],
+      startDate: '2027-05-11',
+      endDate: '2027-05-11',
+    });
+    order.edit({ times: fewer }, at('05-10 12:00'));
+    order.edit({ times }, at('05-11 14:00'));
+    expect(planned(order)).toEqual(left);
+  });
+
+  test('so no day ever has more doses than the most that any version asked for', () => {
+    const times = fc.subarray(['06:00', '08:00', '13:00', '20:00', '21:00'], { minLength: 1 });
+    const edits = fc.array(fc.record({ times, later: times }), { minLength: 1, maxLength: 5 });
+    fc.assert(
+      fc.property(edits, (all) => {
+        const regimens = all.map(({ times, later }) => ({
+          times,
+          steps: [{ from: '2027-05-11', dose: 1, times: later }],
+        }));
+        const order = course({ ...regimens[0], endDate: '2027-05-11' });
+        for (const regimen of regimens.slice(1)) order.edit(regimen, at('05-10 04:00'));
+        for (const [day, field] of [
+          ['05-10', 'times'],
+          ['05-11', 'later'],
+        ]) {
+          expect(order.on(day)).toHaveLength(Math.max(...all.map((one) => one[field].length)));
+          expect(planned({ doses: () => order.on(day) })).toEqual(
+            all.at(-1)[field].map((time) => `${day.slice(3)} ${time}`),
+          );
+        }
+      }),
+    );
+  });
+});
+
+describe('staff are asked before an edit brings two doses close together', () => {
+  test.each([
+    [['23:30'], { times: ['00:30'] }, ['10 23:30', '11 00:30']],
+    [['20:00'], { times: ['07:59'] }, ['10 20:00', '11 07:59']],
+    [['20:00'], { times: ['08:00'] }, undefined],
+    [['20:00'], { times: ['08:00', '21:00'] }, undefined],
+    [['20:00', '20:30'], { dose: 75 }, undefined],
+  ])('%j, changed by %j at 14:00', (times, edit, pair) => {
+    expect(course({ times }).crowdedBy(edit, at('05-10 14:00'))?.map(clock)).toEqual(pair);
+  });
+
+  test('and not again about the same two', () => {
+    const order = course({ times: ['23:30'] });
+    order.edit({ times: ['00:30'] }, at('05-10 14:00'));
+    expect(order.crowdedBy({ dose: 75 }, at('05-10 15:00'))).toBeUndefined();
+  });
+});
+
+test('a skipped dose reads as it did, but is offered at the new amount', () => {
+  const order = course({ times: ['20:00'] });
+  order.log(order.doses()[0], at('05-10 12:00'), { state: 'skipped' });
+  order.edit({ dose: 75 }, at('05-10 15:00'));
+  const [skipped] = order.doses();
+  expect([skipped.dose, asOffered(skipped).dose]).toEqual([150, 75]);
+  const shownVersion = asOffered(skipped).version;
+  expect(order.log(skipped, at('05-10 20:00'), { shownVersion }).logs[1].flags).toEqual([]);
+});
+
+test.each(['due', 'skipped'])('a mistaken log can be made %s after a stop', (state) => {
+  const order = course({ times: ['20:00'] });
+  const { logClientId: supersedes } = order.log(order.doses()[0], at('05-10 13:00'));
+  order.stop(at('05-10 14:00'));
+  expect(order.log(order.doses()[0], at('05-10 14:05'), { state, supersedes })).toMatchObject({
+    logState: state,
+    withdrawnAt: at('05-10 14:00'),
+  });
+});
