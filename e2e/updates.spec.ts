@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { sendMessage } from '@ivf/contract/chat';
 import { createCycle } from '@ivf/contract/cycles';
 import { stopMedication } from '@ivf/contract/medications';
 import { recordMonitoring } from '@ivf/contract/monitoring';
@@ -225,4 +227,83 @@ test('a missed trigger reaches the on-call nurse’s screen and mailbox with nob
   await expectAccessible(page);
   await press(page, 'Save log');
   await expect(shown(page, /^Taken .*21:35.*reported by phone/)).toBeVisible();
+});
+
+test('in the afternoon, a morning drug starts now or is held for tomorrow, and she can be skipped', async ({
+  server,
+  desk,
+}) => {
+  const { nurse, patient, order, doses, join } = await server.newClinic('2027-05-10 14:00');
+  await order({ name: 'Ganirelix', dose: 250, unit: 'mcg', startDate: '2027-05-11' });
+  await order({ name: 'Menopur', dose: 75, pastDoses: 'next' });
+  const zoe = await join('patient', 'Zoe Young');
+  const hers = await server.call(nurse, createCycle, {
+    params: { id: zoe.userId },
+    body: { name: 'IVF 1', startDate: '2027-05-04' },
+  });
+  await server.call(nurse, recordMonitoring, {
+    params: hers,
+    body: { date: '2027-05-10', findings: [{ kind: 'lining', value: 8, unit: 'mm' }] },
+  });
+  const page = await desk.signIn(nurse);
+  await rowOf(page, 'Pat Doe').click();
+  await press(page, 'Afternoon update');
+  await fill(page, { 'Lining (mm)': '95' });
+  await choose(page, 'Start now');
+  await choose(page, 'Hold');
+
+  // An order that arrives meanwhile costs her nothing that she has typed.
+  await order({ dose: 225, times: ['20:00'] });
+  await press(page, 'Show them');
+  await fill(page, { 'Gonal-f (IU)': '2250' });
+  await press(page, 'Publish update');
+  await expect(shown(page, 'No lining is 95 mm thick.')).toBeVisible();
+  await fill(page, { 'Lining (mm)': '9.5' });
+  await press(page, 'Skip for now');
+  await press(page, 'Cancel');
+  await press(page, 'Publish update');
+  const question = page.getByRole('dialog', { name: 'Send these changes?' });
+  await expect(question).toContainText('Pat Doe');
+  await expect(question.getByRole('alert')).toContainText('at least ten times her last amount');
+  await expect(question).toContainText(/she takes a dose now, and the next on Tue.*8:00/);
+  await expect(question).toContainText(/held from now through Tue.*Her next dose is on Wed/);
+  await expectAccessible(page);
+  await press(page, 'Send to her');
+  await expect(shown(page, 'Next is Zoe Young.')).toBeVisible();
+  await expectAccessible(page);
+
+  const first = async (drug) =>
+    (await doses()).find(({ name, withdrawnAt }) => name === drug && !withdrawnAt);
+  expect(await first('Ganirelix')).toMatchObject({ dueUntil: at('2027-05-10 15:00') });
+  expect(await first('Menopur')).toMatchObject({ date: '2027-05-12' });
+  await expect(shown(await desk.signIn(patient), 'New: 250 mcg from today')).toBeVisible();
+});
+
+test('what a nurse has typed outlasts another thread and a narrower window', async ({
+  server,
+  desk,
+}) => {
+  const { nurse, patient, join } = await server.newClinic();
+  for (const one of [patient, await join('patient', 'Zoe Young')]) {
+    const body = { clientId: randomUUID(), body: 'Hello' };
+    await server.call(one, sendMessage, { params: { id: one.userId }, body });
+  }
+  const page = await desk.signIn(nurse);
+  await openTab(page, 'inbox');
+  const message = page.getByLabel('Message', { exact: true });
+  await press(page, /Pat Doe.*Hello/);
+  await message.fill('Half a thought');
+  await press(page, /Zoe Young.*Hello/);
+  await expect(message).toHaveValue('');
+  await press(page, /Pat Doe.*Hello/);
+  await expect(message).toHaveValue('Half a thought');
+
+  await openTab(page, 'dashboard');
+  await rowOf(page, 'Pat Doe').click();
+  await press(page, 'Add medication');
+  await fill(page, { Amount: '150' });
+  await page.setViewportSize({ width: 900, height: 900 });
+  await expect(page.getByLabel('Search', { exact: true })).toBeHidden();
+  await expect(page.getByLabel('Amount', { exact: true })).toHaveValue('150');
+  await expectAccessible(page);
 });

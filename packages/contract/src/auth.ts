@@ -2,9 +2,10 @@ import { UNIT_SYSTEMS } from '@ivf/domain/monitoring/units';
 import { LONGEST_LEAD_MIN, ROLES } from '@ivf/domain/people';
 import { LANGUAGES } from '@ivf/domain/wording';
 import { z } from 'zod';
+import { clinicZone, urgentPhone } from './clinic';
 import { problem, tooManyRequests, unauthenticated } from './problems';
 import { route } from './route';
-import { freeText, id, optionalText, text, wallTime, zone } from './values';
+import { freeText, id, text, wallTime } from './values';
 
 export const wrongCredentials = problem('wrong_credentials', 401, 'Email or password incorrect');
 export const codeNeeded = problem(
@@ -159,8 +160,8 @@ export const setUpClinic = route({
   body: z.object({
     token: text(200),
     name: text(100),
-    timezone: zone,
-    urgentPhone: optionalText(40),
+    timezone: clinicZone,
+    urgentPhone,
     email,
     displayName: text(100),
     password: newPassword,

@@ -1,4 +1,5 @@
 import { UNIT_SYSTEMS } from '@ivf/domain/monitoring/units';
+import { zoneOfCity } from '@ivf/domain/time/zones';
 import { z } from 'zod';
 import { problem } from './problems';
 import { route } from './route';
@@ -16,13 +17,26 @@ const day = z
   .object({ opens: wallTime, closes: wallTime })
   .refine(({ opens, closes }) => opens < closes, 'Closing time must be after opening time');
 
+/** An abbreviation such as EST has no summer time, and would put each dose an hour out. */
+export const clinicZone = z
+  .string()
+  .trim()
+  .overwrite(zoneOfCity)
+  .pipe(zone)
+  .refine(
+    (name) => name.includes('/') || name === 'UTC',
+    'Give a region and city, such as America/New_York, so that summer time is followed',
+  );
+
+export const urgentPhone = optionalText(40).refine(
+  (phone) => phone === null || /\d/.test(phone),
+  'Give a phone number',
+);
+
 const settings = z.object({
   name: text(100),
-  timezone: zone,
-  urgentPhone: optionalText(40).refine(
-    (phone) => phone === null || /\d/.test(phone),
-    'Give a phone number',
-  ),
+  timezone: clinicZone,
+  urgentPhone,
   /** From Sunday; null on a day when it is closed. */
   hours: z.array(day.nullable()).length(7, 'Give all seven days, from Sunday').nullable(),
   labUnits: z.enum(UNIT_SYSTEMS),
@@ -31,7 +45,7 @@ const settings = z.object({
   defaultQuietEnd: wallTime.nullable(),
 });
 
-const reply = settings.extend({ urgentPhone: z.string().nullable() });
+const reply = settings.extend({ timezone: z.string(), urgentPhone: z.string().nullable() });
 export type ClinicSettings = z.infer<typeof reply>;
 
 export const getClinic = route({

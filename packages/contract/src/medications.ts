@@ -137,7 +137,12 @@ export const updateMedication = route({
   summary: 'Make a new version of a medication; a new amount or times can start on a later date',
   who: CLINICIANS,
   params: idParams,
-  body: orderFields.partial().extend({ baseVersion: z.int32().min(1), from: plainDate.optional() }),
+  body: orderFields.partial().extend({
+    baseVersion: z.int32().min(1),
+    from: plainDate.optional(),
+    /** With a start that moves to today: she takes a dose now, though its time is over. */
+    pastDoses: z.literal('now').optional(),
+  }),
   reply: medicationReply,
   problems: [staleVersion, medicationStopped],
 });

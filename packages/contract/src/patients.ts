@@ -52,7 +52,7 @@ export const listPatients = route({
 export const getPatient = route({
   method: 'GET',
   path: '/patients/:id',
-  summary: 'Who a patient is',
+  summary: "Read a patient's name and contact details",
   who: STAFF,
   params: idParams,
   reply: patient,

@@ -155,7 +155,7 @@ const appliedProtocol = z.object({
 export const getAppliedProtocol = route({
   method: 'GET',
   path: '/cycles/:id/protocol',
-  summary: "A cycle's own copy of its protocol, if it has one",
+  summary: "Read a cycle's protocol: its own copy, if it has one",
   who: STAFF,
   params: idParams,
   reply: z.object({ protocol: appliedProtocol.nullable() }),

@@ -33,6 +33,7 @@ export function SignInScreen(): ReactNode {
       <ServerField {...form.field('server')} />
       <TextField
         label={words.email}
+        hint={words.orName}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -9,15 +9,18 @@ import { useWording } from '../ui/language';
 import { Row, Stack } from '../ui/layout';
 import { Banner } from '../ui/notices';
 import { space, TARGET, useColours } from '../ui/theme';
+import { useDraft } from './useDraft';
 import { chatWording } from './wording';
 
 export function Composer({
+  threadId,
   send,
 }: {
+  threadId: string;
   send: (body: string, file?: FileData) => Promise<void>;
 }): ReactNode {
   const [words, look, { muted }] = [useWording(chatWording), useInputLook(), useColours()];
-  const [text, setText] = useState('');
+  const [text, setText] = useDraft(threadId);
   const [file, setFile] = useState<FileData>();
   const [choosing, setChoosing] = useState(false);
   const [problem, setProblem] = useState('');

@@ -117,7 +117,7 @@ export function Thread({ id }: { id: string }): ReactNode {
         )}
       </WhenSized>
       {stuck && <Banner tone="amber" text={words.notLeft} />}
-      <Composer send={send} />
+      <Composer key={id} threadId={id} send={send} />
     </Stack>
   );
 }

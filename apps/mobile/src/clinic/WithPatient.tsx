@@ -11,11 +11,12 @@ interface Props {
 /** A list whose patients open beside it on a desktop, and over it on anything smaller. */
 export function WithPatient({ children }: Props): ReactNode {
   const [go, colours, beside] = [useGo(), useColours(), useWidth() === 'desktop'];
-  const [chosen, choose] = useState<string | null>(null);
-  const openId = beside ? chosen : null;
+  const [openId, choose] = useState<string | null>(null);
+  // She stays open when the window narrows, with whatever was being typed.
+  const covered = !beside && openId !== null;
   return (
     <Row grow gap="none" style={{ alignItems: 'stretch' }}>
-      <Stack grow>
+      <Stack grow style={covered && { display: 'none' }}>
         {children(beside ? choose : (id) => go.navigate('Patient', { id }), openId)}
       </Stack>
       {openId !== null && (

@@ -22,6 +22,8 @@ export class UnreachableError extends Error {
 
 /** The server's reply is of a newer release than this app. */
 export class OutdatedError extends Error {
+  readonly outdated = true;
+
   constructor(cause: unknown) {
     super('This version of the app is out of date. Update it.', { cause });
   }

@@ -5,7 +5,9 @@ import { LoadState, Screen } from '../ui/Screen';
 function Failed(): ReactNode {
   return (
     <Screen title="IVF Companion">
-      <LoadState query={{ isPending: false, error: true, refetch: () => reloadAppAsync() }} />
+      <LoadState
+        query={{ isPending: false, error: new Error(), refetch: () => reloadAppAsync() }}
+      />
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function CycleStrip({ plan, date }: { plan: Plan; date: PlainDate }): Rea
   const next = keyDays.find((one) => one.date > date);
   const lastDate = latest(keyDays.map((one) => one.date));
   const lastDay =
-    (lastDate ? cycleDay(cycle, lastDate) : timelineOf(plan, cycle.id).at(-1)?.cycleDay) ?? day;
+    (lastDate ? cycleDay(cycle, lastDate) : timelineOf(plan, cycle.id).at(-1)?.cycleDay) ?? 0;
   const source = plan.cycles.find(({ id }) => id === cycle.followsCycleId);
   const say = (what: string, when: string): string =>
     next?.estimated ? estimates.around(what, when) : `${what}: ${when}`;
@@ -40,14 +40,16 @@ export function CycleStrip({ plan, date }: { plan: Plan; date: PlainDate }): Rea
         <Text strong>{stage ? phases.stages[stage.phase](stage.days) : words.cycleDay(day)}</Text>
         <Hint>{source ? `${cycle.name} · ${estimates.embryosFrom(source.name)}` : cycle.name}</Hint>
       </Row>
-      <Row
-        gap="none"
-        aria-hidden
-        style={{ backgroundColor: colours.hairline, borderRadius: space.xs, overflow: 'hidden' }}
-      >
-        <View style={{ flex: day, height: space.xs, backgroundColor: colours.accent }} />
-        <View style={{ flex: Math.max(0, lastDay - day) }} />
-      </Row>
+      {lastDay > 1 && (
+        <Row
+          gap="none"
+          aria-hidden
+          style={{ backgroundColor: colours.hairline, borderRadius: space.xs, overflow: 'hidden' }}
+        >
+          <View style={{ flex: day, height: space.xs, backgroundColor: colours.accent }} />
+          <View style={{ flex: Math.max(0, lastDay - day) }} />
+        </Row>
+      )}
       {next && <Hint>{say(phases.anchors[next.anchor], formats.date(next.date))}</Hint>}
     </Stack>
   );

@@ -28,6 +28,7 @@ import { injectingWording } from './injecting/wording';
 import { EarlierSheet, SkipSheet } from './LogSheets';
 import { partnerWording } from './partners/wording';
 import { useDoseActions } from './useDoseActions';
+import { WentWrong } from './WentWrong';
 import { patientWording } from './wording';
 
 export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } }): ReactNode {
@@ -72,6 +73,7 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
   const state = stateAt(dose, now);
   return (
     <Screen title={words.states[state]} onBack={back}>
+      <WentWrong dose={dose} now={now} />
       {dose.timingWarning && <Banner tone="amber" text={words.outside(dose.minutesOutside)} />}
       {state === 'missed' && !!medication?.ifMissed && (
         <Banner text={`${ifMissed}: ${medication.ifMissed}`} />

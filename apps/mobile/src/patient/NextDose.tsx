@@ -1,8 +1,9 @@
+import { maySnooze } from '@ivf/domain/doses/questions';
 import type { PlanDose } from '@ivf/domain/doses/records';
-import { isAhead } from '@ivf/domain/doses/standing';
-import { loggedByOther } from '@ivf/domain/partners/sharing';
+import { differentLastTime } from '@ivf/domain/partners/sharing';
 import type { Plan } from '@ivf/domain/plans/records';
-import { type Instant, latest } from '@ivf/domain/time/instants';
+import { nextDoseOf } from '@ivf/domain/plans/today';
+import type { Instant } from '@ivf/domain/time/instants';
 import { type ReactNode, useState } from 'react';
 import { useUser } from '../data/session';
 import { useGo } from '../navigation/routes';
@@ -11,7 +12,9 @@ import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
 import { Stack } from '../ui/layout';
 import { Banner } from '../ui/notices';
+import { Text } from '../ui/Text';
 import { DoseCard } from './DoseCard';
+import { LastTaken } from './LastTaken';
 import { useDoseActions } from './useDoseActions';
 import { patientWording } from './wording';
 
@@ -28,47 +31,38 @@ export function NextDose({
   doses: PlanDose[];
   now: Instant;
 }): ReactNode {
-  const [words, formats, go, user] = [
+  const [words, formats, go, { role }] = [
     useWording(patientWording),
     useFormats('own'),
     useGo(),
     useUser(),
   ];
-  const { log, mayUndo, prompts } = useDoseActions(plan.doses);
+  const actions = useDoseActions(plan.doses);
   const [settling, setSettling] = useState(false);
 
-  const next = doses.find((dose) => isAhead(dose, now));
-  const taken = doses.filter(({ logState }) => logState === 'taken');
-  const lastAt = latest(taken.map(({ loggedAt }) => loggedAt));
-  const last = taken.findLast(({ loggedAt }) => loggedAt === lastAt);
-  const by = last && loggedByOther(last, user);
+  const next = nextDoseOf(doses, now);
+  // A partner gets no card of changes.
+  const before = next && role === 'partner' && differentLastTime(next, plan.doses);
+  const instructions =
+    next?.critical && plan.medications.find(({ id }) => id === next.medicationId)?.instructions;
 
   async function take(dose: PlanDose): Promise<void> {
     setSettling(true);
-    await log(dose, { state: 'taken' });
+    await actions.log(dose, { state: 'taken' });
     setTimeout(() => setSettling(false), SETTLE_MS);
   }
 
   return (
     <>
-      {last?.timingWarning && <Banner tone="amber" text={words.outside(last.minutesOutside)} />}
-      {last && lastAt && (
-        <Banner
-          tone="green"
-          text={words.takenAt(last.name, formats.time(lastAt)) + (by ? ` (${by})` : '')}
-          action={
-            mayUndo(last) && (
-              <Button kind="quiet" label={words.undo} onPress={() => log(last, { state: 'due' })} />
-            )
-          }
-        />
-      )}
-      {prompts}
+      <LastTaken doses={doses} actions={actions} />
+      {actions.prompts}
+      {next && before && <Banner text={words.newAmount(next.name, formats.amount(before))} />}
       {next && (
         <DoseCard
           dose={next}
           lead={`${now < next.scheduledAt ? words.next : words.dueNow} · ${formats.time(next.scheduledAt)}`}
         >
+          {!!instructions && <Text colour="onAccent">{instructions}</Text>}
           <Stack gap="xs">
             <Button
               kind="inverse"
@@ -79,7 +73,7 @@ export function NextDose({
             />
             <Button
               kind="inverseQuiet"
-              label={user.role === 'patient' ? words.otherOptions : words.details}
+              label={maySnooze(next, role) ? words.otherOptions : words.details}
               onPress={() => go.navigate('Dose', { id: next.id })}
             />
           </Stack>

@@ -3,11 +3,11 @@ import { listNotifications } from '@ivf/contract/notifications';
 import type { ReactNode } from 'react';
 import { useThread } from '../chat/useThread';
 import { chatWording } from '../chat/wording';
-import { useLive } from '../data/live';
 import { useQueued } from '../data/plan';
 import { useList } from '../data/queries';
 import { useConnection, useUser } from '../data/session';
-import { isUnsent, ofKind, type WriteKind } from '../data/writes';
+import { useStuck } from '../data/useStuck';
+import { ofKind, type WriteKind } from '../data/writes';
 import { useGo } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { useMessages, useWording } from '../ui/language';
@@ -32,12 +32,12 @@ function Unread(): ReactNode {
 }
 
 /** What her clinic has told her, and logs that have not arrived. Each stays until it is dealt with. */
-export function Notices({ offline }: { offline: boolean }): ReactNode {
+export function Notices(): ReactNode {
   const say = useMessages();
-  const [words, queued, live, { outbox, write, me }] = [
+  const [words, queued, stuck, { outbox, write, me }] = [
     useWording(patientWording),
     useQueued(),
-    useLive(),
+    useStuck(),
     useConnection(),
   ];
   const notices = useList(listNotifications, { query: { pinned: 'true' } }).data ?? [];
@@ -75,7 +75,7 @@ export function Notices({ offline }: { offline: boolean }): ReactNode {
       )}
       <ReminderBanner />
       {me.role === 'patient' && <Unread />}
-      {(offline || !live) && queued.some(isUnsent) && <Banner tone="amber" text={words.unsent} />}
+      {stuck.length > 0 && <Banner tone="amber" text={words.unsent} />}
     </>
   );
 }

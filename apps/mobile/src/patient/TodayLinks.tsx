@@ -11,7 +11,15 @@ import { herResultWording } from './results/wording';
 import { supplyWording } from './supplies/wording';
 
 /** All that is not about the next dose, out of its way at the foot of Today. */
-export function TodayLinks({ plan, quiet }: { plan: Plan; quiet: boolean }): ReactNode {
+export function TodayLinks({
+  plan,
+  quiet,
+  pregnant,
+}: {
+  plan: Plan;
+  quiet: boolean;
+  pregnant: boolean;
+}): ReactNode {
   const [results, supplies, reports] = [
     useWording(herResultWording),
     useWording(supplyWording),
@@ -28,7 +36,9 @@ export function TodayLinks({ plan, quiet }: { plan: Plan; quiet: boolean }): Rea
         {isPatient && !quiet && (
           <LinkLine title={supplies.supplies} onPress={() => go.navigate('Supplies')} />
         )}
-        {isPatient && <LinkLine title={reports.period} onPress={() => setReporting('period')} />}
+        {isPatient && !pregnant && (
+          <LinkLine title={reports.period} onPress={() => setReporting('period')} />
+        )}
         {!quiet && <LinkLine title={reports.mistake} onPress={() => setReporting('mistake')} />}
       </Section>
       {reporting && <ReportSheet kind={reporting} plan={plan} onClose={() => setReporting(null)} />}

@@ -1,11 +1,9 @@
-import { needsReview } from '@ivf/domain/doses/review';
 import { currentCycle } from '@ivf/domain/plans/cycles';
 import type { Plan } from '@ivf/domain/plans/records';
-import { todayOf } from '@ivf/domain/plans/today';
+import { isCriticalNow, todayOf } from '@ivf/domain/plans/today';
 import { type Phase, phaseOf } from '@ivf/domain/protocols/phases';
 import { isBadNews, presentOutcome } from '@ivf/domain/results/outcomes';
 import { addDays } from '@ivf/domain/time/dates';
-import { toInstant } from '@ivf/domain/time/instants';
 import type { ReactNode } from 'react';
 import { useArticles } from '../data/articles';
 import { usePlan } from '../data/plan';
@@ -17,12 +15,12 @@ import { Section } from '../ui/layout';
 import { Empty, LoadState, Screen } from '../ui/Screen';
 import { Hint } from '../ui/Text';
 import { CycleStrip } from './CycleStrip';
+import { LastUpdated, Stale } from './freshness';
 import { DayLines } from './lines';
 import { NextDose } from './NextDose';
 import { NextUpSection } from './NextUp';
 import { Notices } from './Notices';
 import { partnerWording } from './partners/wording';
-import { PhoneClinic } from './PhoneClinic';
 import { TodaysQuestionnaires } from './questionnaires/lists';
 import { DoseQuestions } from './reports/DoseQuestions';
 import { Shelf } from './resources/Shelf';
@@ -33,19 +31,20 @@ import { LowSupplies } from './supplies/LowSupplies';
 import { TodayLinks } from './TodayLinks';
 import { TriggerCountdown } from './trigger/TriggerCountdown';
 import { UpdateCard } from './UpdateCard';
+import { WentWrong } from './WentWrong';
 import { patientWording } from './wording';
 
 /** From these on, news can come that she may want to hear from a person. */
 const BEFORE_NEWS: (Phase | null)[] = ['retrieval', 'insemination', 'progesterone', 'transfer'];
 
-function Day({ plan }: { plan: Plan }): ReactNode {
+function Day({ plan, notices }: { plan: Plan; notices: ReactNode }): ReactNode {
   const [words, { support }, formats] = [
     useWording(patientWording),
     useWording(herResultWording),
     useFormats('own'),
   ];
   const [{ role }, articles, now] = [useUser(), useArticles().data?.items ?? [], useNow()];
-  const { date, doses, tonight, events, tomorrow } = todayOf(plan, now);
+  const { date, doses, tonight, events, morning, tomorrow } = todayOf(plan, now);
   const [outcome, cycle] = [presentOutcome(plan, date), currentCycle(plan.cycles, date)];
   const [quiet, isEmpty] = [isBadNews(outcome), doses.length + events.length === 0];
   const asks =
@@ -55,21 +54,27 @@ function Day({ plan }: { plan: Plan }): ReactNode {
     cycle &&
     BEFORE_NEWS.includes(phaseOf(cycle, date));
 
+  const near = [...doses, ...tonight];
+  const next = <NextDose plan={plan} doses={near} now={now} />;
+  const pressing = near.some((dose) => isCriticalNow(dose, now));
+  const hasTomorrow = tomorrow !== null || morning.length > 0;
+
   return (
     <>
+      {doses.map((dose) => (
+        <WentWrong key={dose.id} dose={dose} now={now} />
+      ))}
+      {pressing && next}
+      <UpdateCard plan={plan} />
+      {notices}
       {outcome ? (
         <OutcomeCard outcome={outcome} today={date} />
       ) : (
         <CycleStrip plan={plan} date={date} />
       )}
-      {doses
-        .filter((dose) => needsReview(dose, now))
-        .map(({ id, name }) => (
-          <PhoneClinic key={id} text={(phone) => words.callClinic(name, phone)} />
-        ))}
       <TriggerCountdown plan={plan} now={now} />
       <DoseQuestions plan={plan} now={now} />
-      <NextDose plan={plan} doses={[...doses, ...tonight]} now={now} />
+      {!pressing && next}
       <LowSupplies plan={plan} now={now} />
       {(!isEmpty || (tonight.length === 0 && !quiet)) && (
         <Section title={formats.date(date)}>
@@ -83,39 +88,46 @@ function Day({ plan }: { plan: Plan }): ReactNode {
         </Section>
       )}
       <TodaysQuestionnaires plan={plan} date={date} />
-      {tomorrow && (
+      {hasTomorrow && (
         <Section title={words.tomorrow}>
-          <DayLines events={[tomorrow]} date={addDays(date, 1)} now={now} />
+          <DayLines
+            doses={morning}
+            events={tomorrow ? [tomorrow] : []}
+            date={addDays(date, 1)}
+            now={now}
+          />
         </Section>
       )}
-      {isEmpty && tonight.length === 0 && !tomorrow && <NextUpSection {...{ plan, date, now }} />}
+      {isEmpty && tonight.length === 0 && !hasTomorrow && (
+        <NextUpSection {...{ plan, date, now }} />
+      )}
       {asks && <AskCallFirst />}
       {quiet && (
         <Shelf title={support} articles={articles.filter(({ topic }) => topic === 'support')} />
       )}
-      <TodayLinks plan={plan} quiet={quiet} />
+      <TodayLinks plan={plan} quiet={quiet} pregnant={outcome?.kind === 'pregnant'} />
     </>
   );
 }
 
 export function TodayScreen(): ReactNode {
-  const [words, { planOf }, formats] = [
-    useWording(patientWording),
-    useWording(partnerWording),
-    useFormats('own'),
-  ];
+  const [words, { planOf }] = [useWording(patientWording), useWording(partnerWording)];
   const [{ plan, query }, { patientName }] = [usePlan(), useUser()];
+  const notices = (
+    <>
+      <LoadState query={query} />
+      {plan && query.isError && <Stale at={query.dataUpdatedAt} />}
+      <Notices />
+    </>
+  );
   return (
     <Screen
       title={words.today}
       onRefresh={query.refetch}
       action={patientName !== null && <Hint>{planOf(patientName)}</Hint>}
     >
-      {plan && <UpdateCard plan={plan} />}
-      <LoadState query={query} />
-      <Notices offline={query.isError} />
-      {plan && <Day plan={plan} />}
-      {plan && <Hint>{words.lastUpdated(formats.time(toInstant(query.dataUpdatedAt)))}</Hint>}
+      {plan ? <Day plan={plan} notices={notices} /> : notices}
+      {plan && <LastUpdated at={query.dataUpdatedAt} />}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { Hint, Text } from '../ui/Text';
 import { radius, space, useColours } from '../ui/theme';
 import { useChangeText } from '../ui/useChangeText';
 import { PickTheTime } from './trigger/PickTheTime';
+import { triggerWording } from './trigger/wording';
 import { patientWording } from './wording';
 
 const updateWording = catalogue({
@@ -62,7 +63,11 @@ function Item({
 
 /** What her clinic has told her, above all else on Today until she confirms it. */
 export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
-  const [words, { notStored }] = [useWording(updateWording), useWording(patientWording)];
+  const [words, { notStored }, trigger] = [
+    useWording(updateWording),
+    useWording(patientWording),
+    useWording(triggerWording),
+  ];
   const [formats, colours, now, { write }] = [
     useFormats('own'),
     useColours(),
@@ -84,9 +89,13 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   const visits = plan.events.filter(
     ({ id, status }) => status === 'scheduled' && waiting.some(({ visitId }) => visitId === id),
   );
-  const triggerAt = earliest(
-    changes.map(({ kind, dose }) => (kind === 'trigger' && dose ? dose.at : null)),
-  );
+  const injections = changes.flatMap(({ kind, dose }) => (kind === 'trigger' && dose?.at) || []);
+  const triggerAt = earliest(injections);
+  const repeats = injections.filter((at) => at !== triggerAt);
+  const aboutTrigger = ({ kind, dose, was }: Change): unknown[] =>
+    kind === 'trigger' && dose
+      ? [repeats.includes(dose.at) && trigger.repeat, was && trigger.moved(formats.moment(was.at))]
+      : [];
   const instructionsOf = ({ kind, medicationId }: Change): string | null | undefined =>
     ['start', 'details', 'trigger'].includes(kind)
       ? plan.medications.find(({ id }) => id === medicationId)?.instructions
@@ -123,6 +132,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
             !['stop', 'trigger'].includes(change.kind) &&
               change.dose &&
               words.starting(formats.moment(change.dose.at)),
+            ...aboutTrigger(change),
             instructionsOf(change),
           ]}
         />
@@ -154,7 +164,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
           onPress={confirm}
         />
       ) : (
-        <PickTheTime key={newest} scheduledAt={triggerAt} onRight={confirm} />
+        <PickTheTime key={newest} scheduledAt={triggerAt} repeats={repeats} onRight={confirm} />
       )}
     </Stack>
   );

@@ -9,7 +9,7 @@ import { useGo } from '../navigation/routes';
 import { useFormats } from '../ui/formats';
 import { Icon } from '../ui/Icon';
 import { useWording } from '../ui/language';
-import { Line, Stack } from '../ui/layout';
+import { Line, Row, Stack } from '../ui/layout';
 import { Badge } from '../ui/notices';
 import { Hint, Text } from '../ui/Text';
 import { Estimate, estimateWording, TIME_COLUMN } from './estimates';
@@ -26,11 +26,14 @@ function Timed({
   date,
   title,
   detail,
+  children,
 }: {
   at: Instant;
   date: PlainDate;
   title: string;
   detail: string;
+  /** Goes under a name that leaves it no room. */
+  children?: ReactNode;
 }): ReactNode {
   const formats = useFormats('own');
   const [own, atClinic] = [dateAt(at, formats.zone), formats.atClinic(at)];
@@ -42,10 +45,13 @@ function Timed({
         </Text>
         {own !== date && <Hint>{formats.date(own)}</Hint>}
       </Stack>
-      <Stack gap="none" grow>
-        <Text strong>{title}</Text>
-        <Hint>{atClinic ? `${detail} · ${atClinic}` : detail}</Hint>
-      </Stack>
+      <Row grow wrap>
+        <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1 }}>
+          <Text strong>{title}</Text>
+          <Hint>{atClinic ? `${detail} · ${atClinic}` : detail}</Hint>
+        </Stack>
+        {children}
+      </Row>
     </>
   );
 }
@@ -56,12 +62,13 @@ function DoseLine({ dose, date, now }: Day & { dose: Dose }): ReactNode {
   const word = words.states[state];
   return (
     <Line onPress={() => go.navigate('Dose', { id: dose.id })}>
-      <Timed at={dose.scheduledAt} date={date} title={dose.name} detail={formats.amount(dose)} />
-      {state === 'taken' || state === 'missed' ? (
-        <Badge tone={state === 'taken' ? 'green' : 'amber'} word={word} />
-      ) : (
-        <Hint>{word}</Hint>
-      )}
+      <Timed at={dose.scheduledAt} date={date} title={dose.name} detail={formats.amount(dose)}>
+        {state === 'taken' || state === 'missed' ? (
+          <Badge tone={state === 'taken' ? 'green' : 'amber'} word={word} />
+        ) : (
+          <Hint>{word}</Hint>
+        )}
+      </Timed>
     </Line>
   );
 }

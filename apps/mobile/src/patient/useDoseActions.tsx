@@ -12,7 +12,7 @@ import { Banner } from '../ui/notices';
 import { type Confirm, useConfirm } from '../ui/useConfirm';
 import { patientWording } from './wording';
 
-interface DoseActions {
+export interface DoseActions {
   /** Asks whatever must be asked first. False if she backed out, or it could not be stored. */
   log: (dose: PlanDose, logging: Logging, ask?: Confirm) => Promise<boolean>;
   mayUndo: (dose: PlanDose) => boolean;

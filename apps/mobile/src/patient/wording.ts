@@ -63,8 +63,18 @@ export const patientWording = catalogue({
     snoozePast: (time: string) => `After ${time} the dose counts as missed.`,
     snoozeAnyway: 'Snooze anyway',
     critical: 'The exact time matters for this dose.',
-    callClinic: (name: string, phone: string | null) =>
-      `${name} was not logged on time. Please phone your clinic now${phone ? `: ${phone}` : '.'}`,
+    wentWrong: {
+      missed: (name: string) => `${name} was not logged on time.`,
+      skipped: (name: string) => `${name} was skipped.`,
+      taken: (name: string) => `${name} was logged outside its window.`,
+    },
+    phoneNow: (phone: string | null) => `Please phone your clinic now${phone ? `: ${phone}` : '.'}`,
+    unheard: (name: string, time: string) =>
+      `Your clinic has not heard about ${name} yet, and after ${time} will think that it was missed. If this message stays, please phone them.`,
+    offPlan: (name: string) =>
+      `Your clinic had changed ${name} before this was logged. They can see it. Please ask them what to do.`,
+    newAmount: (name: string, was: string) => `${name} has a new amount. Last time it was ${was}.`,
+    stale: (when: string) => `This plan is from ${when}. Your clinic may have changed it since.`,
     unsent: 'Saved on this device. It will reach your clinic when you are back online.',
     afterStop: 'Your clinic had already stopped this medication. They can see what you logged.',
     refused: (why: string) => `A dose log was not accepted: ${why}`,
@@ -135,8 +145,18 @@ export const patientWording = catalogue({
     snoozePast: (time) => `Después de las ${time} la dosis cuenta como no tomada.`,
     snoozeAnyway: 'Posponer igualmente',
     critical: 'La hora exacta es importante en esta dosis.',
-    callClinic: (name, phone) =>
-      `${name} no se registró a tiempo. Llama ahora a tu clínica${phone ? `: ${phone}` : '.'}`,
+    wentWrong: {
+      missed: (name) => `${name} no se registró a tiempo.`,
+      skipped: (name) => `${name} se omitió.`,
+      taken: (name) => `${name} se registró fuera de su margen.`,
+    },
+    phoneNow: (phone) => `Llama ahora a tu clínica${phone ? `: ${phone}` : '.'}`,
+    unheard: (name, time) =>
+      `Tu clínica aún no ha recibido el registro de ${name}, y después de las ${time} creerá que no se tomó. Si este aviso sigue aquí, llámales.`,
+    offPlan: (name) =>
+      `Tu clínica había cambiado ${name} antes de este registro. Pueden verlo. Pregúntales qué hacer.`,
+    newAmount: (name, was) => `${name} tiene una cantidad nueva. La última vez fue ${was}.`,
+    stale: (when) => `Este plan es del ${when}. Tu clínica puede haberlo cambiado desde entonces.`,
     unsent: 'Guardado en este dispositivo. Llegará a tu clínica cuando vuelvas a tener conexión.',
     afterStop: 'Tu clínica ya había suspendido este medicamento. Pueden ver lo que registraste.',
     refused: (why) => `No se aceptó un registro de dosis: ${why}`,

@@ -5,6 +5,7 @@ import { Text } from './Text';
 interface Props {
   title: string;
   text?: string;
+  warning?: ReactNode;
   /** Why the last answer was not stored. */
   failure?: ReactNode;
   /** The answers. */
@@ -12,7 +13,7 @@ interface Props {
 }
 
 /** A question that stays on the screen until it is answered. */
-export function Prompt({ title, text, failure, children }: Props): ReactNode {
+export function Prompt({ title, text, warning, failure, children }: Props): ReactNode {
   return (
     <Section>
       <Line>
@@ -21,6 +22,7 @@ export function Prompt({ title, text, failure, children }: Props): ReactNode {
             {title}
           </Text>
           {!!text && <Text>{text}</Text>}
+          {warning}
           <Row wrap>{children}</Row>
           {failure}
         </Stack>

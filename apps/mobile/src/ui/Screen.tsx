@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { OutdatedError } from '../data/errors';
 import { Button } from './Button';
 import { commonWording, useWording } from './language';
 import { Line, Row, Stack } from './layout';
@@ -77,10 +76,14 @@ export function Screen({
 export function LoadState({
   query,
 }: {
-  query: { isPending: boolean; error: unknown; refetch: () => unknown };
+  query: {
+    isPending: boolean;
+    error: (Error & { outdated?: true }) | null;
+    refetch: () => unknown;
+  };
 }): ReactNode {
   const [colours, words] = [useColours(), useWording(commonWording)];
-  if (query.error instanceof OutdatedError) return <Banner tone="red" text={words.outdated} />;
+  if (query.error?.outdated) return <Banner tone="red" text={words.outdated} />;
   if (query.error) {
     const retry = <Button kind="quiet" label={words.retry} onPress={() => query.refetch()} />;
     return <Banner tone="amber" text={words.loadFailed} action={retry} />;

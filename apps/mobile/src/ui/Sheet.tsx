@@ -4,11 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { commonWording, useWording } from './language';
 import { Row, Stack } from './layout';
-import { Text } from './Text';
+import { Hint, Text } from './Text';
 import { COLUMN, radius, space, useColours, useWidth } from './theme';
 
 /** True under a lock screen, above which an open sheet would otherwise float. */
 export const CoveredContext = createContext(false);
+
+/** The patient whom a sheet is about, since it covers her name. */
+export const SubjectContext = createContext<string | undefined>(undefined);
 
 /** A bottom sheet on a phone, and a dialog on anything wider. Render it only while it is open. */
 export function Sheet({
@@ -22,6 +25,7 @@ export function Sheet({
 }): ReactNode {
   const [colours, insets, words] = [useColours(), useSafeAreaInsets(), useWording(commonWording)];
   const phone = useWidth() === 'phone';
+  const subject = use(SubjectContext);
   if (use(CoveredContext)) return null;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
@@ -52,9 +56,12 @@ export function Sheet({
           ]}
         >
           <Row style={{ padding: space.s, paddingLeft: space.l }}>
-            <Text role="heading" aria-level={2} size="heading" style={{ flex: 1 }}>
-              {title}
-            </Text>
+            <Stack grow gap="none">
+              <Text role="heading" aria-level={2} size="heading">
+                {title}
+              </Text>
+              {subject !== undefined && <Hint>{subject}</Hint>}
+            </Stack>
             <Button kind="quiet" icon="close" iconOnly label={words.close} onPress={onClose} />
           </Row>
           <ScrollView

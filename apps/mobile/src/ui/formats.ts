@@ -38,7 +38,9 @@ function formatsFor(language: Language, zone: Zone, clinicZone: Zone): Formats {
   });
   const times = new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: 'UTC' });
   const date = (day: PlainDate): string => days.format(new Date(day));
-  const wallTime = (time: WallTime): string => times.format(new Date(`2000-01-01T${time}:00Z`));
+  // "PM" must not wrap away from its time.
+  const wallTime = (time: WallTime): string =>
+    times.format(new Date(`2000-01-01T${time}:00Z`)).replaceAll(' ', '\u00a0');
   const time = (at: Instant, where = zone): string => wallTime(wallClock(at, where).time);
   return {
     zone,

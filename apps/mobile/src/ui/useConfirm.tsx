@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from './Button';
 import { commonWording, useWording } from './language';
+import { Banner } from './notices';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 export interface Question {
   title: string;
   lines?: string[];
+  warnings?: string[];
   /** The label of the button that goes ahead. */
   yes: string;
 }
@@ -25,6 +27,9 @@ export function useConfirm(): [Confirm, ReactNode] {
     (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
     asked && (
       <Sheet title={asked.title} onClose={answer(false)}>
+        {asked.warnings?.map((text) => (
+          <Banner key={text} tone="amber" text={text} />
+        ))}
         {asked.lines?.map((line, index) => (
           <Text key={index}>{line}</Text>
         ))}

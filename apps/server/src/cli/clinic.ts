@@ -1,5 +1,6 @@
 import { email } from '@ivf/contract/auth';
-import { text, zone } from '@ivf/contract/values';
+import { clinicZone } from '@ivf/contract/clinic';
+import { text } from '@ivf/contract/values';
 import { z } from 'zod';
 import { createClinic } from '../features/accounts/clinics';
 import { publicUrl } from '../platform/settings';
@@ -8,7 +9,7 @@ import { asOperator } from './as-operator';
 
 const options = z.object({
   name: text(100),
-  timezone: zone,
+  timezone: clinicZone,
   managerEmail: email,
   staffMfa: z.enum(['on', 'off'], 'Give on or off').default('on'),
   json: z.boolean().optional(),

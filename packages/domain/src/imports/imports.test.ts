@@ -168,6 +168,8 @@ describe('results', () => {
       ['estradiol 850 pg/mL', 'lh 4 IU/L'],
     ],
     ['MRN;Test;Result [pmol/L]\n1;E2;850', ['estradiol 850 pmol/L']],
+    ['MRN;Estradiol pg/mL;LH, IU/L\n1;850;4', ['estradiol 850 pg/mL', 'lh 4 IU/L']],
+    ['MRN;Test;Result\n1;Progesterone nmol/l;3', ['progesterone 3 nmol/L']],
     [
       'MRN;Test;Result;FSH\n1;P4 (ng/mL);.5;7\n1;E2;850 pg/mL',
       ['fsh 7 IU/L', 'progesterone 0.5 ng/mL', 'estradiol 850 pg/mL'],

@@ -15,7 +15,7 @@ import {
   RECORD_NUMBER_SPELLINGS,
   sift,
 } from './reading';
-import { hasField, keyOf, type Spellings, type Table, type TableRow } from './table';
+import { hasField, keyOf, PER_VOLUME, type Spellings, type Table, type TableRow } from './table';
 
 const TESTS = ['estradiol', 'lh', 'fsh', 'progesterone', 'hcg'] as const;
 type Test = (typeof TESTS)[number];
@@ -76,7 +76,10 @@ interface Written {
 }
 
 const NUMBER = /\d[\d.,]*|[.,]\d+/;
-const UNIT_IN_HEADING = /[([]([^()[\]]*\/[^()[\]]*)[)\]]/;
+const IN_BRACKETS = /[([]([^()[\]]*\/[^()[\]]*)[)\]]/;
+
+const unitIn = (heading: string): string | undefined =>
+  IN_BRACKETS.exec(heading)?.[1] ?? PER_VOLUME.exec(heading)?.[0];
 
 function testNamed(name: string): Test | undefined {
   const key = keyOf(name).replace(/^(serum|plasma)|(serum|plasma)$/, '');
@@ -85,14 +88,14 @@ function testNamed(name: string): Test | undefined {
 
 function writtenIn({ rows, columns }: Table<ResultField>): Written[] {
   const unitAbove = (field: ResultField): string | undefined =>
-    UNIT_IN_HEADING.exec(columns.find((one) => one.field === field)?.heading ?? '')?.[1];
+    unitIn(columns.find((one) => one.field === field)?.heading ?? '');
   return rows.flatMap(({ line, cells }) => {
     const { test: name = '', result = '', unit = unitAbove('result') } = cells;
     const across = TESTS.flatMap((kind) => {
       const text = cells[kind];
       return text ? { line, cells, name: kind, kind, text, unit: unitAbove(kind) } : [];
     });
-    const named = unit ?? UNIT_IN_HEADING.exec(name)?.[1];
+    const named = unit ?? unitIn(name);
     const own = { line, cells, name, kind: testNamed(name), text: result, unit: named };
     return across.length > 0 && !name ? across : [...across, own];
   });

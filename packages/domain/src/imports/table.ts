@@ -47,9 +47,15 @@ function cleaned(cell: string): string {
   return NO_VALUE.test(text) ? '' : text;
 }
 
-/** `E-mail`, `e_mail` and `EMail (work)` are one heading. */
+/** A concentration's unit in a heading, such as `pg/mL`. */
+export const PER_VOLUME = /\p{L}+ ?\/ ?[md]?l(?!\p{L})/iu;
+
+/** `E-mail`, `e_mail` and `EMail (work)` are one heading, and so are `E2` and `E2 pg/mL`. */
 export function keyOf(heading: string): string {
-  return fold(heading.replaceAll('#', 'no')).replace(/[([].*?[)\]]|[^\p{L}\p{N}]/gu, '');
+  return fold(heading.replace(PER_VOLUME, '').replaceAll('#', 'no')).replace(
+    /[([].*?[)\]]|[^\p{L}\p{N}]/gu,
+    '',
+  );
 }
 
 function matched<Field extends string>(

@@ -5,6 +5,7 @@ import { knownUnit, unitsOf } from './units';
 
 export const LARGEST_FOLLICLE_MM = 80;
 export const MOST_FOLLICLES = 80;
+const THICKEST_LINING: Record<string, number> = { mm: 50, cm: 5 };
 
 const QUANTITY = /^([<>]?)\s*([\d.,' ]*\d[.,]?)\s*(\D*)$/;
 const ZERO = /^0*[.,]?0+$/;
@@ -22,6 +23,10 @@ export function readQuantity(
   if (!unit) return { problem: `Give it in ${unitsOf(kind).join(' or ')}` };
   const amount = ZERO.test(number) ? { value: 0 } : readAmount(number);
   if ('problem' in amount) return amount;
+  if (kind === 'lining' && amount.value > (THICKEST_LINING[unit] ?? Infinity))
+    return {
+      problem: `No lining is ${amountText(amount.value)} ${unit} thick. Is a decimal point missing?`,
+    };
   const comparator = COMPARATORS.find((one) => one === sign) ?? null;
   return { value: { kind, value: amount.value, unit, comparator } };
 }

@@ -48,7 +48,8 @@ function amountCautions(order: Proposed, last: Medication | undefined, today: Pl
     const amount = `${order.name} ${formatAmount(dose, order.unit)}`;
     const asBefore = last ? converted(dose, order.unit, last.unit) : null;
     if (last && before[0] && isFarOff(asBefore, before[0], before[0])) {
-      return `${amount} is ten times or more off her last amount, ${formatAmount(before[0], last.unit)}.`;
+      const ratio = (asBefore ?? 0) > before[0] ? 'at least ten times' : 'a tenth or less of';
+      return `${amount} is ${ratio} her last amount, ${formatAmount(before[0], last.unit)}.`;
     }
     if (!usual || !isFarOff(converted(dose, order.unit, usual.unit), usual.low, usual.high))
       return [];

@@ -3,21 +3,19 @@ import { isAhead } from '../doses/standing';
 import { DAY_MIN, type Instant, minutesBetween } from '../time/instants';
 import { type Moment, occasionsOf } from './generate';
 import type { Medication, Schedule } from './records';
-import { revisedDoses } from './revise';
+import { dosesUnder } from './revise';
 
 type Pair = [Instant, Instant];
 
-function neighbours(moments: Instant[]): Pair[] {
-  const sorted = [...moments].sort();
-  return sorted.slice(1).map((at, index) => [sorted[index] ?? at, at]);
+function neighbours(doses: { scheduledAt: Instant }[]): Pair[] {
+  const moments = doses.map(({ scheduledAt }) => scheduledAt).sort();
+  return moments.slice(1).map((at, index) => [moments[index] ?? at, at]);
 }
 
 /** Between two doses with the same amounts and times. It is Infinity for a single dose. */
 function shortestGapMin({ segments, ...schedule }: Schedule, moment: Moment): number {
   const pairs = segments.flatMap((segment) =>
-    neighbours(
-      occasionsOf({ ...schedule, segments: [segment] }, moment).map((one) => one.scheduledAt),
-    ),
+    neighbours(occasionsOf({ ...schedule, segments: [segment] }, moment)),
   );
   return Math.min(...pairs.map((pair) => minutesBetween(...pair)));
 }
@@ -32,19 +30,17 @@ export function crowdedBy(
   hers: readonly PlanDose[],
   moment: Moment,
 ): Pair | undefined {
-  const doses = hers.filter(({ medicationId }) => medicationId === medication.id);
-  const revised = revisedDoses({ ...medication, schedule }, doses, moment);
-  const pairsOf = (all: readonly PlanDose[]): Pair[] =>
+  const pairsOf = (version: Medication): Pair[] =>
     neighbours(
-      [...new Map(all.map((dose) => [dose.id, dose])).values()]
-        .filter((dose) => dose.logState === 'taken' || isAhead(dose, moment.now))
-        .map(({ scheduledAt }) => scheduledAt),
+      dosesUnder(version, hers, moment).filter(
+        (dose) => dose.logState === 'taken' || isAhead(dose, moment.now),
+      ),
     );
-  const before = new Set(pairsOf(doses).map(String));
+  const before = new Set(pairsOf(medication).map(String));
   const usual = Math.min(
     ...[medication.schedule, schedule].map((one) => shortestGapMin(one, moment)),
   );
-  return pairsOf([...doses, ...revised]).find(
+  return pairsOf({ ...medication, schedule }).find(
     (pair) => !before.has(String(pair)) && minutesBetween(...pair) < Math.min(usual, DAY_MIN) / 2,
   );
 }

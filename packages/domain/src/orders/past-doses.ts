@@ -44,17 +44,23 @@ export function pastDosesOf(
   return { count: past.length, latestToday, nextAt, gapMin, mustAsk: order.critical || crowded };
 }
 
+/** Today's latest dose whose window is over, made due again from now. */
+export function catchUpDose(medication: Medication, moment: Moment): PlanDose | undefined {
+  const { now, zone } = moment;
+  const late = dosesOf(medication, moment).findLast(
+    (dose) => isOver(dose, now) && dose.date === dateAt(now, zone),
+  );
+  const dueUntil = addMinutes(now, Math.max(medication.windowMin, LEAST_CATCH_UP_MIN));
+  return late && { ...late, dueUntil };
+}
+
 export function firstDoses(
   medication: Medication,
   choice: PastDoseChoice,
   moment: Moment,
 ): PlanDose[] {
-  const { now, zone } = moment;
   const doses = dosesOf(medication, moment);
   if (choice === 'keep') return doses;
-  const ahead = doses.filter((dose) => !isOver(dose, now));
-  const late = doses.findLast((dose) => isOver(dose, now) && dose.date === dateAt(now, zone));
-  if (choice === 'next' || !late) return ahead;
-  const dueUntil = addMinutes(now, Math.max(medication.windowMin, LEAST_CATCH_UP_MIN));
-  return [{ ...late, dueUntil }, ...ahead];
+  const late = choice === 'now' && catchUpDose(medication, moment);
+  return [...(late ? [late] : []), ...doses.filter((dose) => !isOver(dose, moment.now))];
 }

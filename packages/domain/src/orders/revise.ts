@@ -49,3 +49,16 @@ export function revisedDoses(
     ...added.filter((dose) => !isOver(dose, moment.now)),
   ];
 }
+
+/** All of its doses as this version of the order would leave them, in order of time. */
+export function dosesUnder(
+  medication: Medication,
+  hers: readonly PlanDose[],
+  moment: Moment,
+): PlanDose[] {
+  const doses = hers.filter(({ medicationId }) => medicationId === medication.id);
+  const all = [...doses, ...revisedDoses(medication, doses, moment)];
+  return [...new Map(all.map((dose) => [dose.id, dose])).values()].sort((one, other) =>
+    one.scheduledAt.localeCompare(other.scheduledAt),
+  );
+}

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { at, course, ZONE } from '../../test/orders';
 import { cycleDay, cycleStatus } from './cycles';
-import { todayOf } from './today';
+import { nextDoseOf, todayOf } from './today';
 
 const cycle = { id: 'cycle', startDate: '2027-05-10', closedAs: null };
 const times = (doses) => doses.map(({ scheduledAt }) => scheduledAt);
@@ -44,4 +44,22 @@ test('the start date is day 1, and before it the cycle is planned and has no day
     [null, 'planned'],
     [1, 'active'],
   ]);
+});
+
+test("tomorrow's first doses show once she has none left today", () => {
+  const { doses, log } = course({ times: ['08:00', '20:00'] });
+  expect(today(doses(), '05-10 19:00').morning).toEqual([]);
+  log(doses()[1], at('05-10 20:00'));
+  expect(times(today(doses(), '05-10 20:01').morning)).toEqual([at('05-11 08:00')]);
+  expect(today(course({ times: ['05:00'] }).doses(), '05-10 22:00').morning).toEqual([]);
+});
+
+test('a critical dose goes before an earlier one, but only inside its window', () => {
+  const [usual] = course({ times: ['21:00'] }).doses();
+  const [trigger] = course({ times: ['21:30'], critical: true, windowMin: 15 }).doses();
+  expect(
+    ['21:14', '21:15', '21:45', '21:46'].map(
+      (time) => nextDoseOf([usual, trigger], at(`05-10 ${time}`)).critical,
+    ),
+  ).toEqual([false, true, true, false]);
 });

@@ -1,6 +1,7 @@
+import { isEarly } from '../doses/questions';
 import type { Dose, PlanDose } from '../doses/records';
 import { needsReview } from '../doses/review';
-import { isLogged, isOnPlan } from '../doses/standing';
+import { isAhead, isLogged, isOnPlan } from '../doses/standing';
 import { isOver } from '../doses/state';
 import { addDays, type PlainDate } from '../time/dates';
 import { addMinutes, HOUR_MIN, type Instant } from '../time/instants';
@@ -17,6 +18,8 @@ export interface Today<D = PlanDose> {
   /** Tomorrow's before 06:00. */
   tonight: D[];
   events: ClinicEvent[];
+  /** Tomorrow's first doses, once she has none left to take before them. */
+  morning: D[];
   /** Tomorrow's first test or appointment. */
   tomorrow: ClinicEvent | null;
 }
@@ -28,7 +31,7 @@ export function todayOf<D extends Dose>(
   const zone = plan.timezone;
   const date = dateAt(now, zone);
   const [yesterday, nextDate] = [addDays(date, -1), addDays(date, 1)];
-  const [midnight, morning] = [startOfDay(date, zone), instantAt(nextDate, NIGHT_ENDS, zone)];
+  const [midnight, dawn] = [startOfDay(date, zone), instantAt(nextDate, NIGHT_ENDS, zone)];
   const open = new Set(plan.cycles.filter((cycle) => !cycle.closedAs).map(({ id }) => id));
   const doses = plan.doses.filter((dose) => isOnPlan(dose) && open.has(dose.cycleId));
   const eventsOn = (day: PlainDate): ClinicEvent[] =>
@@ -36,12 +39,14 @@ export function todayOf<D extends Dose>(
       (event) =>
         open.has(event.cycleId) && event.status !== 'cancelled' && dateAt(event.at, zone) === day,
     );
-  const isTonight = (dose: Dose): boolean => dose.date === nextDate && dose.scheduledAt < morning;
+  const isTonight = (dose: Dose): boolean => dose.date === nextDate && dose.scheduledAt < dawn;
   // One that she logs after midnight stays in sight, so that she can undo it.
   const lingers = (dose: Dose): boolean =>
     isLogged(dose)
       ? dose.loggedAt !== null && dose.loggedAt >= midnight
       : !isOver(dose, addMinutes(now, -MISSED_STAYS_MIN));
+  const next = doses.find((dose) => isAhead(dose, now));
+  const firstAt = next?.date === nextDate && !isTonight(next) ? next.scheduledAt : null;
   return {
     date,
     doses: doses.filter(
@@ -51,7 +56,18 @@ export function todayOf<D extends Dose>(
         (!isTonight(dose) && needsReview(dose, now)),
     ),
     tonight: doses.filter(isTonight),
+    morning: doses.filter(({ scheduledAt }) => scheduledAt === firstAt),
     events: eventsOn(date),
     tomorrow: eventsOn(nextDate).find((event) => event.kind !== 'milestone') ?? null,
   };
+}
+
+/** A critical dose whose window is open. All else on Today gives way to it. */
+export function isCriticalNow(dose: Dose, now: Instant): boolean {
+  return dose.critical && !isEarly(dose, now) && !isOver(dose, now);
+}
+
+export function nextDoseOf<D extends Dose>(doses: readonly D[], now: Instant): D | undefined {
+  const ahead = doses.filter((dose) => isAhead(dose, now));
+  return ahead.find((dose) => isCriticalNow(dose, now)) ?? ahead[0];
 }

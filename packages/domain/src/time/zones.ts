@@ -13,6 +13,13 @@ export function isZone(name: string): boolean {
   return moment.tz.zone(name) !== null;
 }
 
+/** The zone that is named after this city, or else the text as it is. */
+export function zoneOfCity(text: string): string {
+  const city = `/${text.replaceAll(' ', '_')}`.toLowerCase();
+  const zones = moment.tz.names().filter((name) => name.toLowerCase().endsWith(city));
+  return zones.length === 1 && !isZone(text) ? (zones[0] ?? text) : text;
+}
+
 /** The name as the zone database spells it. */
 export function canonicalZone(name: string): Zone {
   return rulesOf(name).name;

@@ -34,8 +34,10 @@ const MISTAKES = [
   [-12, -1, 0, 24],
 ] as const;
 
-/** The true time among its usual mistakes, in order, and not always in the same place. */
-export function timesToPickFrom(at: Instant): Instant[] {
+/** The true time among its usual mistakes, in order, and not always in the same place. A repeat dose is no mistake. */
+export function timesToPickFrom(at: Instant, repeats: readonly Instant[] = []): Instant[] {
   const turn = Math.floor(Date.parse(at) / 1_800_000) % MISTAKES.length;
-  return (MISTAKES[turn] ?? MISTAKES[0]).map((hours) => addMinutes(at, hours * HOUR_MIN));
+  return (MISTAKES[turn] ?? MISTAKES[0])
+    .map((hours) => addMinutes(at, hours * HOUR_MIN))
+    .filter((one) => !repeats.includes(one));
 }

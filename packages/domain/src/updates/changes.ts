@@ -177,8 +177,10 @@ function editsOf(old: Course, course: Course, moment: Moment): Change[] {
   ];
 }
 
-function triggerOf({ medication, doses: [dose] }: Course): Change[] {
-  return dose ? [{ ...changeOf('trigger', medication, dose), until: dose.scheduledAt }] : [];
+function triggerOf({ medication, doses: [dose] }: Course, old: Course | undefined): Change[] {
+  if (!dose) return [];
+  const moved = old?.doses.find(({ scheduledAt }) => scheduledAt !== dose.scheduledAt);
+  return [{ ...changeOf('trigger', medication, dose), was: shown(moved), until: dose.scheduledAt }];
 }
 
 function changesOf(old: Course | undefined, course: Course, moment: Moment): Change[] {
@@ -192,29 +194,30 @@ function changesOf(old: Course | undefined, course: Course, moment: Moment): Cha
   }
   if (old?.medication.version === medication.version) return [];
   const [first] = doses;
-  if (medication.schedule.at) return triggerOf(course);
+  if (medication.schedule.at) return triggerOf(course, old);
   if (old) return editsOf(old, course, moment);
   return first ? [changeOf('start', medication, first)] : [];
 }
 
 /** What she has to do differently, read from her doses, so that it holds for any kind of edit. */
 export function changesBetween(before: Orders, after: Orders, moment: Moment): Change[] {
-  const changes = after.medications.flatMap((medication) => {
-    const old = before.medications.find(({ id }) => id === medication.id);
-    return changesOf(
-      old && courseOf(old, before, moment),
-      courseOf(medication, after, moment),
-      moment,
-    );
-  });
+  const oldCourse = ({ id }: Medication): Course | undefined => {
+    const old = before.medications.find((one) => one.id === id);
+    return old && courseOf(old, before, moment);
+  };
+  const changes = after.medications.flatMap((medication) =>
+    changesOf(oldCourse(medication), courseOf(medication, after, moment), moment),
+  );
 
   // A change to one injection of a trigger restates them all. "Stopped" beside a drug that is still
   // among them would tell her not to take it.
-  const injections = after.medications.filter(({ schedule }) => schedule.at);
+  const injections = after.medications
+    .filter(({ schedule }) => schedule.at)
+    .sort((one, other) => Date.parse(one.schedule.at ?? '') - Date.parse(other.schedule.at ?? ''));
   const isInjection = ({ medicationId }: Change): boolean =>
     injections.some(({ id }) => id === medicationId);
   const restated = changes.some(isInjection)
-    ? injections.flatMap((one) => triggerOf(courseOf(one, after, moment)))
+    ? injections.flatMap((one) => triggerOf(courseOf(one, after, moment), oldCourse(one)))
     : [];
   const isRestated = (change: Change): boolean =>
     isInjection(change) && restated.some(({ name }) => name === change.name);

@@ -2,6 +2,7 @@ import { isClinician } from '@ivf/domain/people';
 import { type Alert, ALERT_RULES } from '@ivf/domain/status/alerts';
 import { type ReactNode, useState } from 'react';
 import { useUser } from '../../data/session';
+import { dial } from '../../device/dial';
 import { Button } from '../../ui/Button';
 import { useFormats } from '../../ui/formats';
 import { Line, Row, Section, Stack } from '../../ui/layout';
@@ -65,14 +66,16 @@ const LEAST_TEXT_WIDTH = 240;
 
 function Account({ alert, named }: { alert: Alert; named: boolean }): ReactNode {
   const { moment } = useFormats();
-  const { closedAt, resolvedByName, note, claimedByName, pagedNames } = alert;
+  const { closedAt, resolvedByName, note, claimedByName, pagedNames, phone } = alert;
   const paged = pagedNames.length > 0 ? ` · Paged ${pagedNames.join(', ')}` : '';
   return (
     <Stack gap="xs" style={{ flexGrow: 1, flexBasis: LEAST_TEXT_WIDTH }}>
       <Row wrap>
         <Badge tone={alert.level} word={ALERT_RULES[alert.kind].title} />
         {named && <Text strong>{alert.displayName}</Text>}
-        {named && alert.phone !== null && <Hint selectable>{alert.phone}</Hint>}
+        {named && phone !== null && (
+          <Button kind="quiet" label={phone} spoken={`Call ${phone}`} onPress={() => dial(phone)} />
+        )}
       </Row>
       <Text size="small">{alert.reasons.join('\n')}</Text>
       {alert.causeGone && <Text size="small">Her log has changed since. Check her dose log.</Text>}

@@ -5,6 +5,7 @@ import { arrowKeys } from '../../ui/arrow-keys';
 import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Cover } from '../alerts/Cover';
+import { Unclaimed } from '../alerts/Unclaimed';
 import { ConnectionWarning } from '../status/ConnectionWarning';
 import { WithPatient } from '../WithPatient';
 import { FilterBar } from './FilterBar';
@@ -33,6 +34,7 @@ export function DashboardScreen(): ReactNode {
               onOpen={open}
             />
           </Stack>
+          <Unclaimed />
         </Screen>
       )}
     </WithPatient>

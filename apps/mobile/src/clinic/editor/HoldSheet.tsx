@@ -1,6 +1,5 @@
 import { plainDate } from '@ivf/contract/values';
 import type { Medication } from '@ivf/domain/orders/records';
-import type { PlainDate } from '@ivf/domain/time/dates';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useFormats } from '../../ui/formats';
@@ -9,12 +8,14 @@ import { PickerField } from '../../ui/forms/PickerField';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Row } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
+import type { Chart } from '../patient-detail/chart';
 import { spanText } from './describe';
+import { firstToHold } from './next-dose';
 import { useSaveEdit } from './useSaveEdit';
 
 interface Props {
   medication: Medication;
-  today: PlainDate;
+  chart: Chart;
   onClose: () => void;
 }
 
@@ -23,14 +24,15 @@ const typedHold = z
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'The end is before the start' });
 
 /** Puts a medication on hold, or changes or lifts the hold that it has. */
-export function HoldSheet({ medication, today, onClose }: Props): ReactNode {
+export function HoldSheet({ medication, chart, onClose }: Props): ReactNode {
   const [save, formats, { holds = [] }] = [
     useSaveEdit(medication),
     useFormats(),
     medication.schedule,
   ];
-  const current = holds.find(({ to }) => to >= today);
-  const form = useForm({ from: today, to: today, ...current, lift: false }, async (values) => {
+  const current = holds.find(({ to }) => to >= chart.today);
+  const first = firstToHold(medication, chart);
+  const form = useForm({ from: first, to: first, ...current, lift: false }, async (values) => {
     const others = holds.filter((hold) => hold !== current);
     await save({ holds: values.lift ? others : [...others, typedHold.parse(values)] });
     onClose();

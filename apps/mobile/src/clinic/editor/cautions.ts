@@ -5,7 +5,7 @@ export async function clearedBy(confirm: Confirm, cautions: string[]): Promise<b
   if (cautions.length === 0) return true;
   return confirm({
     title: 'Check this order',
-    lines: [...new Set(cautions)],
+    warnings: [...new Set(cautions)],
     yes: 'It is right, go ahead',
   });
 }

@@ -104,7 +104,7 @@ export function Medications(chart: Chart): ReactNode {
       {medications.length > 0 && <PlanGrid {...chart} />}
       {adding && <NewOrder chart={chart} onClose={() => setAdding(false)} />}
       {sheet && open.action === 'Edit' && <EditOrder chart={chart} {...sheet} />}
-      {sheet && open.action === 'Hold' && <HoldSheet today={chart.today} {...sheet} />}
+      {sheet && open.action === 'Hold' && <HoldSheet chart={chart} {...sheet} />}
       {sheet && open.action === 'Stop' && <StopSheet plan={chart.plan} {...sheet} />}
     </>
   );

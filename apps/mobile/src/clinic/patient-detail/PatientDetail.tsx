@@ -10,11 +10,13 @@ import { useUser } from '../../data/session';
 import { useNow } from '../../data/useNow';
 import { Downloads } from '../../downloads/Downloads';
 import { useGo } from '../../navigation/routes';
+import { dial } from '../../device/dial';
 import { Button } from '../../ui/Button';
 import { Chips } from '../../ui/Chips';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Row } from '../../ui/layout';
 import { LoadState, Screen } from '../../ui/Screen';
+import { SubjectContext } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
 import { MonitoringPart } from '../monitoring/MonitoringPart';
 import { IdentityFields, identityOf } from '../patients/identity';
@@ -120,29 +122,35 @@ export function PatientDetail({
   const patient = useRoute(getPatient, { params: { id: patientId } }).data;
   const plan = useRoute(getPatientPlan, { params: { id: patientId } });
   const [editing, setEditing] = useState(false);
+  const phone = patient?.phone;
   return (
-    <Screen
-      wide
-      title={patient?.displayName ?? 'Patient'}
-      onBack={onBack}
-      onRefresh={plan.refetch}
-      action={
-        <>
-          {plan.data && <Downloads plan={plan.data} />}
-          {patient && <Button kind="quiet" label="Details" onPress={() => setEditing(true)} />}
-        </>
-      }
-    >
-      <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Hint selectable>{patient && identityOf(patient)}</Hint>
-        {plan.data && <UpdateButton plan={plan.data} />}
-      </Row>
-      <LoadState query={plan} />
-      {patient && <DataRequestBanner patientId={patientId} />}
-      {patient && <PatientStatus patientId={patientId} />}
-      {plan.data && <Treatment plan={plan.data} />}
-      {patient && <PatientAccount patientId={patientId} />}
-      {editing && patient && <IdentitySheet patient={patient} onClose={() => setEditing(false)} />}
-    </Screen>
+    <SubjectContext value={patient?.displayName}>
+      <Screen
+        wide
+        title={patient?.displayName ?? 'Patient'}
+        onBack={onBack}
+        onRefresh={plan.refetch}
+        action={
+          <>
+            {plan.data && <Downloads plan={plan.data} />}
+            {patient && <Button kind="quiet" label="Details" onPress={() => setEditing(true)} />}
+          </>
+        }
+      >
+        <Row wrap style={{ justifyContent: 'space-between' }}>
+          <Hint selectable>{patient && identityOf(patient)}</Hint>
+          {!!phone && <Button kind="quiet" label="Call her" onPress={() => dial(phone)} />}
+          {plan.data && <UpdateButton plan={plan.data} />}
+        </Row>
+        <LoadState query={plan} />
+        {patient && <DataRequestBanner patientId={patientId} />}
+        {patient && <PatientStatus patientId={patientId} />}
+        {plan.data && <Treatment plan={plan.data} />}
+        {patient && <PatientAccount patientId={patientId} />}
+        {editing && patient && (
+          <IdentitySheet patient={patient} onClose={() => setEditing(false)} />
+        )}
+      </Screen>
+    </SubjectContext>
   );
 }

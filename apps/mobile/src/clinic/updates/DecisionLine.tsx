@@ -1,6 +1,5 @@
 import type { Medication, SlotAmount } from '@ivf/domain/orders/records';
 import { regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
-import type { PlainDate } from '@ivf/domain/time/dates';
 import { amountText } from '@ivf/domain/typing/amounts';
 import type { ReactNode } from 'react';
 import { Chips } from '../../ui/Chips';
@@ -9,24 +8,26 @@ import { TextField } from '../../ui/forms/fields';
 import { PickerField } from '../../ui/forms/PickerField';
 import type { Bound } from '../../ui/forms/useForm';
 import { Line, Row, Stack } from '../../ui/layout';
+import type { Chart } from '../patient-detail/chart';
 import {
   amountField,
   amountsOf,
   askedAmounts,
   choiceField,
   type Decisions,
+  startsLate,
   untilField,
 } from './decisions';
 
 interface Props {
   medication: Medication;
-  today: PlainDate;
+  chart: Chart;
   field: (name: keyof Decisions) => Bound<string>;
 }
 
 /** One drug. Typing over its amount changes it from her next dose on. */
-export function DecisionLine({ medication, today, field }: Props): ReactNode {
-  const formats = useFormats();
+export function DecisionLine({ medication, chart, field }: Props): ReactNode {
+  const [formats, { today }] = [useFormats(), chart];
   const { name, unit, schedule } = medication;
   const [choice, asked] = [field(choiceField(medication)), askedAmounts(medication, today)];
   const [{ startDate }, [, step]] = [regimenOf(schedule), segmentsFrom(schedule, today)];
@@ -44,7 +45,9 @@ export function DecisionLine({ medication, today, field }: Props): ReactNode {
     field(amountField(medication, one)).value !== amountText(one.dose);
   const options: Record<string, string> = {
     continue: asked.some(isChanged) ? 'Change' : 'Continue',
-    ...(startDate > today ? { start: 'Start today' } : { hold: 'Hold' }),
+    ...(startDate > today
+      ? { start: startsLate(medication, chart) ? 'Start now' : 'Start today' }
+      : { hold: 'Hold' }),
     stop: 'Stop',
   };
 

@@ -1,11 +1,10 @@
 import type { WhileHeld } from '@ivf/contract/held-results';
 import type { Monitoring } from '@ivf/contract/monitoring';
 import { publishUpdate } from '@ivf/contract/updates';
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useAction } from '../../data/queries';
 import { useConnection } from '../../data/session';
-import { useGo } from '../../navigation/routes';
+import { useAskToLeave } from '../../navigation/useAskToLeave';
 import { Button } from '../../ui/Button';
 import { useFormats } from '../../ui/formats';
 import { TextField } from '../../ui/forms/fields';
@@ -34,31 +33,24 @@ interface Props {
   cycleId: string;
   monitoring: Monitoring;
   onPublished: () => void;
-  onRestart: () => void;
 }
 
 const STOP_REASON = 'Stopped after monitoring';
 
-export function UpdateForm({
-  chart,
-  cycleId,
-  monitoring,
-  onPublished,
-  onRestart,
-}: Props): ReactNode {
+export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): ReactNode {
   const [publish, formats, { device }] = [useAction(publishUpdate), useFormats(), useConnection()];
   const [adding, setAdding] = useState(false);
   const current = inCycle(chart, chart.plan.medications).filter((one) =>
     needsDecision(one, chart.today),
   );
   // Her decisions are about the orders that she saw, whatever a colleague has changed since.
-  const [{ medications, today, clientId, initial }] = useState(() => ({
-    medications: current,
+  const [medications, setMedications] = useState(current);
+  const [{ today, clientId, initial }] = useState(() => ({
     today: chart.today,
     clientId: device.randomId(),
     initial: {
       ...typedValues(monitoring, chart.today),
-      ...undecided(current, chart.today),
+      ...undecided(current, chart),
       ...blankVisit(chart),
       message: '',
       orders: [],
@@ -66,7 +58,7 @@ export function UpdateForm({
     } satisfies Typed,
   }));
   const versions = (orders: typeof current): string =>
-    orders.map(({ id, version }) => id + String(version)).join();
+    orders.map(({ id, version }) => `${id}/${version};`).join('');
   const outdated =
     versions(current) !== versions(medications) && !publish.isPending && !publish.isSuccess;
 
@@ -77,17 +69,17 @@ export function UpdateForm({
       values: changedValues(typed, initial, today, monitoring.labUnits),
       stops: stopped.map(({ id }) => ({ medicationId: id, reason: STOP_REASON })),
       edits: medications.flatMap((one) =>
-        stopped.includes(one) ? [] : (editOf(one, typed, today) ?? []),
+        stopped.includes(one) ? [] : (editOf(one, typed, { ...chart, today }) ?? []),
       ),
       orders: typed.orders,
       visit: visitOf(typed, chart),
       message: typed.message,
       heldResult: typed.heldResult,
     });
-    const lines = reviewOf(body, medications, chart, formats);
+    const review = reviewOf(body, medications, chart, formats);
     if (
-      lines.length > 0 &&
-      !(await confirm({ title: 'Send these changes?', lines, yes: 'Send to her' }))
+      review.lines.length > 0 &&
+      !(await confirm({ title: 'Send these changes?', ...review, yes: 'Send to her' }))
     )
       return;
     await publish.mutateAsync({ params: { id: cycleId }, body });
@@ -95,8 +87,15 @@ export function UpdateForm({
   });
   const { value: orders, onChange: setOrders } = form.field('orders');
 
-  const go = useGo();
-  usePreventRemove(true, ({ data }) => form.leave(() => go.dispatch(data.action)));
+  /** Only her decisions about the orders that changed are dropped. */
+  function catchUp(): void {
+    const changed = current.filter((one) => !versions(medications).includes(versions([one])));
+    for (const [name, value] of Object.entries(undecided(changed, chart)))
+      form.field(name as keyof Decisions).onChange(value);
+    setMedications(current);
+  }
+
+  useAskToLeave(form);
   // The reply can be lost although the update went out.
   const wentOut = chart.plan.updates.some(({ id }) => id === clientId);
   useEffect(() => {
@@ -112,8 +111,8 @@ export function UpdateForm({
       {outdated && (
         <Banner
           tone="amber"
-          text="Somebody has changed her medications since you opened this."
-          action={<Button kind="quiet" label="Start again" onPress={() => form.leave(onRestart)} />}
+          text="Her medications have changed since you opened this."
+          action={<Button kind="quiet" label="Show them" onPress={catchUp} />}
         />
       )}
       <Section
@@ -124,7 +123,11 @@ export function UpdateForm({
           <Empty text="She has no medication at present." />
         )}
         {medications.map((medication) => (
-          <DecisionLine key={medication.id} {...{ medication, today }} field={form.field} />
+          <DecisionLine
+            key={medication.id}
+            {...{ medication, chart: { ...chart, today } }}
+            field={form.field}
+          />
         ))}
         {orders.map((order, index) => (
           <Line key={index}>

@@ -11,6 +11,7 @@ import { type RootParams, useBack } from '../../navigation/routes';
 import { Stack } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
 import { LoadState, Screen } from '../../ui/Screen';
+import { SubjectContext } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
 import { useWidth } from '../../ui/theme';
 import { DaySheet } from '../monitoring/DaySheet';
@@ -28,7 +29,7 @@ function fresh<Data>({ data, isFetchedAfterMount }: UseQueryResult<Data>): Data 
 
 function Update({ chart, cycleId }: { chart: Chart; cycleId: string }): ReactNode {
   const query = useRoute(getMonitoring, { params: { id: cycleId } });
-  const [[published, setPublished], [attempt, setAttempt]] = [useState(false), useState(0)];
+  const [published, setPublished] = useState(false);
   const [{ patientId }, monitoring, beside] = [chart.plan, fresh(query), useWidth() === 'desktop'];
   if (!monitoring) return <LoadState query={query} />;
 
@@ -41,16 +42,12 @@ function Update({ chart, cycleId }: { chart: Chart; cycleId: string }): ReactNod
         <DaySheet chart={chart} monitoring={monitoring} />
       </Stack>
       <Stack gap="l" style={beside && { flex: 2 }}>
-        {published && <NextPatient after={patientId} />}
+        {published && <Banner tone="green" text="Published. She is asked to confirm it." />}
         <WaitingUpdates patientId={patientId} />
         {!published && (
-          <UpdateForm
-            key={attempt}
-            {...{ chart, cycleId, monitoring }}
-            onPublished={() => setPublished(true)}
-            onRestart={() => setAttempt(attempt + 1)}
-          />
+          <UpdateForm {...{ chart, cycleId, monitoring }} onPublished={() => setPublished(true)} />
         )}
+        <NextPatient after={patientId} done={published} />
       </Stack>
     </Stack>
   );
@@ -76,11 +73,13 @@ export function UpdateScreen({
       {patient && <Hint selectable>{identityOf(patient)}</Hint>}
       <LoadState query={query} />
       {cycle ? (
-        <Update
-          key={cycle.id}
-          cycleId={cycle.id}
-          chart={{ plan, cycle, now, today, editable: true }}
-        />
+        <SubjectContext value={patient?.displayName}>
+          <Update
+            key={cycle.id}
+            cycleId={cycle.id}
+            chart={{ plan, cycle, now, today, editable: true }}
+          />
+        </SubjectContext>
       ) : (
         plan && <Banner text="She has no open cycle. Start one from her record." />
       )}

@@ -1,6 +1,7 @@
 import { createEvent } from '@ivf/contract/cycles';
 import { plainDate, wallTime } from '@ivf/contract/values';
 import { addDays } from '@ivf/domain/time/dates';
+import type { Instant } from '@ivf/domain/time/instants';
 import { instantAt, wallClock } from '@ivf/domain/time/zones';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
@@ -32,17 +33,23 @@ export function visitOf(
   { plan, now }: Chart,
 ): z.output<typeof createEvent.body> | undefined {
   if (typed.visitDate === '') return undefined;
+  const said = (at: Instant): string => Object.values(wallClock(at, plan.timezone)).join(' ');
   const { visitDate, visitTime, ...event } = createEvent.body
     .omit({ at: true })
     .extend({ visitDate: plainDate, visitTime: wallTime })
+    .refine((visit) => `${visit.visitDate} ${visit.visitTime}` > said(now), {
+      path: ['visitDate'],
+      error: 'Give a time that is still ahead',
+    })
     .refine(
       (visit) =>
-        `${visit.visitDate} ${visit.visitTime}` >
-        Object.values(wallClock(now, plan.timezone)).join(' '),
-      {
-        path: ['visitDate'],
-        error: 'Give a time that is still ahead',
-      },
+        !plan.events.some(
+          ({ at, status, estimated }) =>
+            status === 'scheduled' &&
+            !estimated &&
+            said(at) === `${visit.visitDate} ${visit.visitTime}`,
+        ),
+      { path: ['visitDate'], error: 'She already has a visit at this time' },
     )
     .parse({ ...typed, kind: 'test' });
   return { ...event, at: instantAt(visitDate, visitTime, plan.timezone) };

@@ -8,6 +8,8 @@ import type { PlainDate } from '@ivf/domain/time/dates';
 import { amountText, readAmount } from '@ivf/domain/typing/amounts';
 import { z } from 'zod';
 import { read } from '../../ui/forms/typed';
+import { firstToHold, nextDoseAfter } from '../editor/next-dose';
+import type { Chart } from '../patient-detail/chart';
 
 export type Edit = ParsedOf<typeof publishUpdate>['body']['edits'][number];
 
@@ -34,12 +36,17 @@ export function askedAmounts(medication: Medication, today: PlainDate): SlotAmou
   return new Set(amounts.map(({ dose }) => dose)).size > 1 ? amounts : amounts.slice(0, 1);
 }
 
-export function undecided(medications: readonly Medication[], today: PlainDate): Decisions {
+/** Today's times have all passed, so starting today means a dose right now. */
+export function startsLate(medication: Medication, chart: Chart): boolean {
+  return nextDoseAfter(medication, { startDate: chart.today }, chart)?.date !== chart.today;
+}
+
+export function undecided(medications: readonly Medication[], chart: Chart): Decisions {
   return Object.fromEntries(
     medications.flatMap((medication) => [
       [choiceField(medication), 'continue'],
-      [untilField(medication), today],
-      ...askedAmounts(medication, today).map((one) => [
+      [untilField(medication), firstToHold(medication, chart)],
+      ...askedAmounts(medication, chart.today).map((one) => [
         amountField(medication, one),
         amountText(one.dose),
       ]),
@@ -48,7 +55,8 @@ export function undecided(medications: readonly Medication[], today: PlainDate):
 }
 
 /** The edit that her decision about one drug comes to, or null if it goes on as it was. */
-export function editOf(medication: Medication, typed: Decisions, today: PlainDate): Edit | null {
+export function editOf(medication: Medication, typed: Decisions, chart: Chart): Edit | null {
+  const { today } = chart;
   const [choice, until] = [typed[choiceField(medication)], untilField(medication)];
   const asked = askedAmounts(medication, today);
   const doses = z
@@ -62,7 +70,10 @@ export function editOf(medication: Medication, typed: Decisions, today: PlainDat
     ...one,
     now: doses[amountField(medication, one)] ?? one.dose,
   }));
-  const lastDay = plainDate.refine((date) => date >= today, 'Give today or a later day');
+  const lastDay = plainDate.refine(
+    (date) => date >= firstToHold(medication, chart),
+    'She has no dose left to hold by then',
+  );
   const heldTo = choice === 'hold' ? z.object({ [until]: lastDay }).parse(typed)[until] : undefined;
 
   const changes = {
@@ -72,6 +83,7 @@ export function editOf(medication: Medication, typed: Decisions, today: PlainDat
     }),
     ...(heldTo && { holds: [...(medication.schedule.holds ?? []), { from: today, to: heldTo }] }),
     ...(choice === 'start' && { startDate: today }),
+    ...(choice === 'start' && startsLate(medication, chart) && { pastDoses: 'now' as const }),
   };
   if (Object.keys(changes).length === 0) return null;
   return { medicationId: medication.id, baseVersion: medication.version, ...changes };

@@ -5,7 +5,9 @@ import { scheduleAfter } from '@ivf/domain/orders/edit';
 import type { Medication } from '@ivf/domain/orders/records';
 import { segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { Formats } from '../../ui/formats';
+import type { Question } from '../../ui/useConfirm';
 import { dosingText, spanText } from '../editor/describe';
+import { nextDoseAfter, nextDoseText } from '../editor/next-dose';
 import type { OrderBody } from '../editor/typed-order';
 import type { Chart } from '../patient-detail/chart';
 import { askedAmounts, type Edit } from './decisions';
@@ -17,17 +19,12 @@ export function orderText(order: OrderBody, formats: Formats): string {
   return `${order.name} ${dosingText(order, order.unit, formats)} · ${span}`;
 }
 
-function editLines(
-  edit: Edit,
-  old: Medication,
-  { plan, today, now }: Chart,
-  formats: Formats,
-): string[] {
-  const { name, unit } = old;
-  const edited = {
-    ...old,
-    schedule: scheduleAfter(old, plan.doses, edit, { now, zone: plan.timezone }),
-  };
+type Review = Required<Pick<Question, 'lines' | 'warnings'>>;
+
+function editReview(edit: Edit, old: Medication, chart: Chart, formats: Formats): Review {
+  const [{ name, unit }, { plan, today, now }] = [old, chart];
+  const schedule = scheduleAfter(old, plan.doses, edit, { now, zone: plan.timezone });
+  const edited = { ...old, schedule };
   const amounts = (one: Medication): string =>
     askedAmounts(one, today)
       .map(({ dose }) => formats.amount({ dose, unit }))
@@ -35,13 +32,22 @@ function editLines(
   const [, step] = segmentsFrom(old.schedule, today);
   const heldTo = edit.holds?.at(-1)?.to;
   const redosed = edit.dose !== undefined;
-  return [
-    redosed && `${name}: ${amounts(old)} → ${amounts(edited)}, from her next dose`,
-    redosed && step && `This overrides the change already planned from ${formats.date(step.from)}.`,
-    edit.startDate && `${name}: starts today`,
-    heldTo && `${name}: held from now through ${formats.date(heldTo)}`,
-    ...(redosed ? cautionsOf(edited, plan.medications, today, old) : []),
-  ].filter((line) => typeof line === 'string');
+  const next = nextDoseAfter(old, edit, chart);
+  const start = edit.pastDoses
+    ? `today’s time has passed, so she takes a dose now${next ? `, and the next on ${formats.moment(next.scheduledAt)}` : ''}.`
+    : `starts today. ${nextDoseText(next, formats)}`;
+  return {
+    lines: [
+      redosed && `${name}: ${amounts(old)} → ${amounts(edited)}, from her next dose`,
+      redosed &&
+        step &&
+        `This overrides the change already planned from ${formats.date(step.from)}.`,
+      edit.startDate && `${name}: ${start}`,
+      heldTo &&
+        `${name}: held from now through ${formats.date(heldTo)}. ${nextDoseText(next, formats)}`,
+    ].filter((line) => typeof line === 'string'),
+    warnings: redosed ? cautionsOf(edited, plan.medications, today, old) : [],
+  };
 }
 
 /** What the nurse reads before a change to any drug goes out. */
@@ -50,14 +56,18 @@ export function reviewOf(
   medications: readonly Medication[],
   chart: Chart,
   formats: Formats,
-): string[] {
-  return [
-    ...medications.flatMap((old) => {
-      const edit = body.edits.find(({ medicationId }) => medicationId === old.id);
-      if (edit) return editLines(edit, old, chart, formats);
-      const stopped = body.stops.some(({ medicationId }) => medicationId === old.id);
-      return stopped ? `${old.name}: stops now, for good` : [];
-    }),
-    ...body.orders.map((order) => `New: ${orderText(order, formats)}`),
-  ];
+): Review {
+  const each = medications.map((old): Review => {
+    const edit = body.edits.find(({ medicationId }) => medicationId === old.id);
+    if (edit) return editReview(edit, old, chart, formats);
+    const stopped = body.stops.some(({ medicationId }) => medicationId === old.id);
+    return { lines: stopped ? [`${old.name}: stops now, for good`] : [], warnings: [] };
+  });
+  return {
+    lines: [
+      ...each.flatMap(({ lines }) => lines),
+      ...body.orders.map((order) => `New: ${orderText(order, formats)}`),
+    ],
+    warnings: each.flatMap(({ warnings }) => warnings),
+  };
 }

@@ -7,6 +7,7 @@ import type { PlainDate } from '@ivf/domain/time/dates';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useConnection } from '../../data/session';
+import { useAskToLeave } from '../../navigation/useAskToLeave';
 import { useFormats } from '../../ui/formats';
 import { useForm } from '../../ui/forms/useForm';
 import { useWording } from '../../ui/language';
@@ -70,8 +71,10 @@ export function AnswerForm({ assignment, date, onSent, onBack }: Props): ReactNo
     },
   );
 
+  useAskToLeave(form);
+
   return (
-    <Screen title={title} onBack={() => form.leave(onBack)}>
+    <Screen title={title} onBack={onBack}>
       <Stack gap="none">
         <Hint>
           {date ? words.forDay(formats.date(date)) : words.due(formats.date(assignment.dueAt))}

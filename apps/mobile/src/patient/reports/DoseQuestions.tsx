@@ -4,7 +4,7 @@ import { askedIfTwice, triggerStocks } from '@ivf/domain/quick-reports/questions
 import type { QuickReportKind } from '@ivf/domain/quick-reports/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import { type ReactNode, useState } from 'react';
-import { useConnection, useUser } from '../../data/session';
+import { useConnection } from '../../data/session';
 import { Button } from '../../ui/Button';
 import { useFormats } from '../../ui/formats';
 import { useWording } from '../../ui/language';
@@ -15,7 +15,7 @@ import { reportWording } from './wording';
 
 /** What only she or her partner can settle: a dose that both logged, and a trigger's drugs. */
 export function DoseQuestions({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
-  const [words, formats, { clinic }] = [useWording(reportWording), useFormats('own'), useUser()];
+  const [words, formats] = [useWording(reportWording), useFormats('own')];
   const [{ device }, [save, failure]] = [useConnection(), useWrite()];
   const [saidTwice, setSaidTwice] = useState(false);
 
@@ -48,7 +48,8 @@ export function DoseQuestions({ plan, now }: { plan: Plan; now: Instant }): Reac
             <Prompt
               key={dose.id}
               title={words.atHomeTitle(dose.name)}
-              text={atHome === null ? words.atHomeAbout : words.phoneNow(clinic.urgentPhone)}
+              text={atHome === null ? words.atHomeAbout : undefined}
+              warning={atHome === false && <PhoneClinic text={words.phoneNow} />}
             >
               <Button label={words.atHome} onPress={answer('trigger_at_home', dose)} />
               {atHome === null && (

@@ -1,35 +1,27 @@
 import { byCategory, fitFor, searchArticles, suggestedArticles } from '@ivf/domain/library/browse';
 import { liveAssignments } from '@ivf/domain/questionnaires/asking';
 import { presentOutcome } from '@ivf/domain/results/outcomes';
-import { toInstant } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import { type ReactNode, useState } from 'react';
 import { useArticles } from '../../data/articles';
 import { usePlan } from '../../data/plan';
 import { useNow } from '../../data/useNow';
 import { useGo } from '../../navigation/routes';
-import { useFormats } from '../../ui/formats';
 import { TextField } from '../../ui/forms/fields';
 import { useWording } from '../../ui/language';
 import { Section } from '../../ui/layout';
 import { LinkLine } from '../../ui/LinkLine';
 import { LoadState, Screen } from '../../ui/Screen';
-import { Hint, Text } from '../../ui/Text';
+import { Text } from '../../ui/Text';
 import { questionnaireWording } from '../questionnaires/wording';
-import { patientWording } from '../wording';
+import { LastUpdated } from '../freshness';
 import { Shelf } from './Shelf';
 import { resourceWording } from './wording';
 
 export function ResourcesScreen(): ReactNode {
-  const [words, { lastUpdated }] = [useWording(resourceWording), useWording(patientWording)];
+  const words = useWording(resourceWording);
   const { questionnaires } = useWording(questionnaireWording);
-  const [query, { plan }, { time }, now, go] = [
-    useArticles(),
-    usePlan(),
-    useFormats('own'),
-    useNow(),
-    useGo(),
-  ];
+  const [query, { plan }, now, go] = [useArticles(), usePlan(), useNow(), useGo()];
   const [typed, setTyped] = useState('');
   const outcome = plan ? presentOutcome(plan, dateAt(now, plan.timezone)) : null;
   const articles = fitFor(query.data?.items ?? [], outcome);
@@ -57,7 +49,7 @@ export function ResourcesScreen(): ReactNode {
       {query.data && found.length === 0 && (
         <Text colour="muted">{articles.length > 0 ? words.noMatch : words.none}</Text>
       )}
-      {query.data && <Hint>{lastUpdated(time(toInstant(query.dataUpdatedAt)))}</Hint>}
+      {query.data && <LastUpdated at={query.dataUpdatedAt} />}
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export const herResultWording = catalogue({
       'What a number means depends on your treatment, so the app shows no ranges. Ask your team about any of them.',
     askTitle: 'How would you like to hear big news?',
     askAbout:
-      'This is about pregnancy tests, embryo news and genetic results. You can change it under Results.',
+      'This is about pregnancy tests, embryo news and genetic results. You can change your answer later.',
     choice: 'Pregnancy tests, embryo news and genetic results',
     callFirst: 'Call me first',
     showAtOnce: 'Show me at once',
@@ -50,7 +50,7 @@ export const herResultWording = catalogue({
       'Lo que significa un número depende de tu tratamiento, por eso la app no muestra rangos. Pregunta a tu equipo por cualquiera de ellos.',
     askTitle: '¿Cómo prefieres recibir las noticias importantes?',
     askAbout:
-      'Se trata de las pruebas de embarazo, las noticias de los embriones y los resultados genéticos. Puedes cambiarlo en Resultados.',
+      'Se trata de las pruebas de embarazo, las noticias de los embriones y los resultados genéticos. Puedes cambiar tu respuesta más adelante.',
     choice: 'Pruebas de embarazo, noticias de los embriones y resultados genéticos',
     callFirst: 'Llámenme primero',
     showAtOnce: 'Verlo enseguida',

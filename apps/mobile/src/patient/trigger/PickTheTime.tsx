@@ -12,18 +12,21 @@ import { triggerWording } from './wording';
 /** She confirms a trigger by picking its time from among those that it is mistaken for. */
 export function PickTheTime({
   scheduledAt,
+  repeats,
   onRight,
 }: {
   scheduledAt: Instant;
+  /** The times of her later trigger injections. */
+  repeats: Instant[];
   onRight: () => unknown;
 }): ReactNode {
   const [words, say] = [useWording(triggerWording), useTriggerTime(useNow(), 'own')];
   const [wrong, setWrong] = useState(false);
   return (
     <Stack gap="s">
-      <Text strong>{words.pick}</Text>
+      <Text strong>{repeats.length > 0 ? words.pickFirst : words.pick}</Text>
       <Section>
-        {timesToPickFrom(scheduledAt).map((at) => (
+        {timesToPickFrom(scheduledAt, repeats).map((at) => (
           <Line
             key={at}
             selected

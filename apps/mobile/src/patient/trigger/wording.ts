@@ -9,6 +9,8 @@ export const triggerWording = catalogue({
     now: 'It is due now',
     procedure: (name: string, when: string) => `${name}: ${when}`,
     pick: 'To confirm, pick the time of your trigger',
+    pickFirst: 'To confirm, pick the time of your first trigger injection',
+    moved: (when: string) => `This has moved. The old time was ${when}.`,
     wrong: (when: string) => `That is not the time. Your trigger is ${when}.`,
   },
   es: {
@@ -19,6 +21,8 @@ export const triggerWording = catalogue({
     now: 'Toca ahora',
     procedure: (name, when) => `${name}: ${when}`,
     pick: 'Para confirmar, elige la hora de tu inyección',
+    pickFirst: 'Para confirmar, elige la hora de tu primera inyección',
+    moved: (when) => `Ha cambiado. La hora anterior era el ${when}.`,
     wrong: (when) => `Esa no es la hora. Tu inyección es ${when}.`,
   },
 });

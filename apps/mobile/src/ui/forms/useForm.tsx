@@ -2,6 +2,7 @@ import type { ProblemReply } from '@ivf/contract/problems';
 import { useFormik } from 'formik';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
+import { useUnsaved } from '../../device/unsaved';
 import { Button } from '../Button';
 import { commonWording, useMessages, useWording } from '../language';
 import { Banner } from '../notices';
@@ -29,6 +30,8 @@ export interface Form<Values> {
 /** Thrown by `save` when nothing is wrong, but the form has more to ask. */
 export class Interruption extends Error {}
 
+const SAVED = 'saved';
+
 type FieldErrors = NonNullable<ProblemReply['errors']>;
 
 function fieldErrorsOf(error: unknown): FieldErrors {
@@ -47,10 +50,11 @@ export function useForm<Values extends object>(
   const [errors, setErrors] = useState<FieldErrors>([]);
   const formik = useFormik({
     initialValues,
-    async onSubmit(values) {
+    async onSubmit(values, { setStatus }) {
       setErrors([]);
       try {
         await save(values, confirm);
+        setStatus(SAVED);
       } catch (error) {
         if (error instanceof Interruption) return;
         const named = fieldErrorsOf(error).map(({ field, message }) => ({
@@ -63,6 +67,7 @@ export function useForm<Values extends object>(
       }
     },
   });
+  useUnsaved(formik.dirty && formik.status !== SAVED);
   const submit = (): void => void (formik.isSubmitting || formik.submitForm());
   // A field's message may have scrolled out of sight, so one is always said beside the button.
   const stray = errors.find(({ field }) => !(field in initialValues));
@@ -75,6 +80,7 @@ export function useForm<Values extends object>(
       onSubmit: submit,
       onChange(value) {
         setErrors((all) => all.filter(({ field }) => field !== name));
+        formik.setStatus(undefined);
         void formik.setFieldValue(name, value);
       },
     }),

@@ -11,11 +11,12 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { at, startTestServer } from '../../../test/harness';
 import { callerOf } from '../../platform/http/local-call';
+import { setDemoOpen } from './accounts';
 import { CAST } from './cast';
 import { renewDemo } from './clinic';
 
 const logged = [];
-let server, nurse, real;
+let server, nurse, real, signIn;
 let now = at('2027-05-10 09:30');
 const renew = () => renewDemo({ ...server.services, clock: () => now });
 const patients = async () => (await server.call(nurse, listPatients, { query: {} })).items;
@@ -26,7 +27,8 @@ beforeAll(async () => {
   real = await server.newClinic('2027-05-10 07:00');
   await real.order();
   const { password, emails } = await renew();
-  nurse = callerOf(await server.call(null, login, { body: { email: emails.nurse, password } }));
+  signIn = () => server.call(null, login, { body: { email: emails.nurse, password } });
+  nurse = callerOf(await signIn());
 });
 afterAll(() => server.close());
 
@@ -92,4 +94,13 @@ test('whole cycles, a search and a fault leave no name, address, drug or message
     ...['demo.example', 'example.org', 'cramping', 'Felt sick', 'Bearer', 'eyJ', 'argon2'],
   ];
   expect(secrets.filter((secret) => logged.join('').includes(secret))).toEqual([]);
+});
+
+test('a server that offers no demo keeps its accounts shut, and nobody else’s', async () => {
+  await setDemoOpen(server.services, false);
+  await expect(signIn()).rejects.toThrow('wrong_credentials');
+  expect((await server.send(nurse, getMe, {})).statusCode).toBe(401);
+  expect((await server.send(real.nurse, getMe, {})).statusCode).toBe(200);
+  await setDemoOpen(server.services, true);
+  expect((await signIn()).user.role).toBe('nurse');
 });

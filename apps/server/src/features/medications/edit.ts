@@ -1,20 +1,22 @@
 import { isDeepStrictEqual } from 'node:util';
 import { medicationStopped, staleVersion, type updateMedication } from '@ivf/contract/medications';
 import type { ParsedOf } from '@ivf/contract/route';
+import { isOnPlan } from '@ivf/domain/doses/standing';
 import { scheduleAfter } from '@ivf/domain/orders/edit';
 import { orderOf } from '@ivf/domain/orders/order';
+import { catchUpDose } from '@ivf/domain/orders/past-doses';
 import { type Medication, type Order, ROUTE_OF } from '@ivf/domain/orders/records';
 import { dosingOf, regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
-import { readDoses } from '../doses/store';
+import { readDoses, saveDoses } from '../doses/store';
 import { checkOrder } from './order';
 import { changeMedication, saveEdit } from './store';
 
 type Input = ParsedOf<typeof updateMedication>;
-type Changes = Omit<Input['body'], 'baseVersion' | 'from'>;
+type Changes = Omit<Input['body'], 'baseVersion' | 'from' | 'pastDoses'>;
 
 const MAY_START_LATER = ['dose', 'doseAt', 'times', 'everyDays', 'steps', 'holds', 'endDate'];
 const SET_BY_TRIGGER = ['times', 'everyDays', 'steps', 'holds', 'startDate', 'endDate', 'critical'];
@@ -61,7 +63,7 @@ function checkChanges(
 
 export async function edit(work: CallerWork, { params, body }: Input): Promise<Medication> {
   const { patient, medication } = await changeMedication(work, params.id);
-  const { baseVersion, from: chosen, ...changes } = body;
+  const { baseVersion, from: chosen, pastDoses, ...changes } = body;
   if (medication.status === 'stopped') throw new Refusal(medicationStopped);
   if (baseVersion !== medication.version) {
     const seen = await work.db
@@ -90,9 +92,14 @@ export async function edit(work: CallerWork, { params, body }: Input): Promise<M
   const doses = await readDoses(work.db, patient.id, (row) =>
     row('medicationId', '=', medication.id),
   );
-  const schedule = scheduleAfter(medication, doses, body, {
-    now: work.now,
-    zone: patient.timezone,
-  });
-  return saveEdit(work, patient, medication, { ...fields, schedule }, later ?? today);
+  const moment = { now: work.now, zone: patient.timezone };
+  const schedule = scheduleAfter(medication, doses, body, moment);
+  const edited = await saveEdit(work, patient, medication, { ...fields, schedule }, later ?? today);
+  if (pastDoses === 'now') {
+    const late = catchUpDose(edited, moment);
+    if (doses.some((dose) => dose.date <= today && isOnPlan(dose)))
+      throw invalidField('pastDoses', 'Only an order that has not begun can start now');
+    if (late) await saveDoses(work.db, patient, [late]);
+  }
+  return edited;
 }

@@ -1,0 +1,32 @@
+import { HOUR_MIN, minutesBetween, toInstant } from '@ivf/domain/time/instants';
+import { dateAt } from '@ivf/domain/time/zones';
+import type { ReactNode } from 'react';
+import { useNow } from '../data/useNow';
+import { useFormats } from '../ui/formats';
+import { useWording } from '../ui/language';
+import { Banner } from '../ui/notices';
+import { Hint } from '../ui/Text';
+import { patientWording } from './wording';
+
+/** `at` is when her plan was last fetched, in milliseconds. */
+interface Props {
+  at: number;
+}
+
+export function LastUpdated({ at }: Props): ReactNode {
+  const [words, { zone, time, moment }] = [useWording(patientWording), useFormats('own')];
+  const [then, now] = [toInstant(at), useNow()];
+  const say = dateAt(then, zone) === dateAt(now, zone) ? time : moment;
+  return <Hint>{words.lastUpdated(say(then))}</Hint>;
+}
+
+/** For a plan that cannot be fetched, once it is old enough to have changed. */
+export function Stale({ at }: Props): ReactNode {
+  const [words, formats, now] = [useWording(patientWording), useFormats('own'), useNow()];
+  const then = toInstant(at);
+  return (
+    minutesBetween(then, now) >= HOUR_MIN && (
+      <Banner tone="amber" text={words.stale(formats.moment(then))} />
+    )
+  );
+}

@@ -1,0 +1,100 @@
+import { updateMedication } from '@ivf/contract/medications';
+import { orderTrigger } from '@ivf/contract/triggers';
+import { at } from '../apps/server/test/harness';
+import { expect, expectAccessible, openTab, PHONE, press, shown, test } from './support';
+
+const MIX = 'Mix with only 1 mL of the water.';
+
+async function triggerTonight(server, drug = {}) {
+  const clinic = await server.newClinic('2027-05-10 15:00');
+  const trigger = (retrieval) =>
+    server.call(clinic.nurse, orderTrigger, {
+      params: { id: clinic.cycle.id },
+      body: {
+        retrievalAt: at(`2027-05-12 ${retrieval}`),
+        hoursBefore: 36,
+        medications: [{ name: 'Pregnyl', dose: 10_000, unit: 'IU', instructions: MIX, ...drug }],
+      },
+    });
+  await trigger('09:30');
+  return { ...clinic, trigger };
+}
+
+test('at its minute the trigger comes first, and she is told if its log has not arrived', async ({
+  server,
+  desk,
+}) => {
+  const { patient, order } = await triggerTonight(server);
+  await order({ times: ['21:00'] });
+  await server.travel('2027-05-10 21:30');
+  const page = await desk.signIn(patient);
+  await expect(shown(page, MIX)).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Mark as taken' })).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+
+  // The socket stays up, so nothing else says that the connection is poor.
+  await page.route(/api\/doses/, (route) => route.abort());
+  await press(page, 'Mark as taken');
+  await expect(shown(page, 'Pregnyl taken at 21:30')).toBeInViewport();
+  await expect(shown(page, /has not heard about Pregnyl yet, and after 21:45/)).toBeInViewport();
+  await expectAccessible(page);
+  await page.unroute(/api\/doses/);
+  await desk.travel('2027-05-10 21:31');
+  await expect(page.getByText(/has not heard/)).toHaveCount(0);
+});
+
+test('a moved trigger says so, its repeat is no wrong answer, and a miss says to phone', async ({
+  server,
+  desk,
+}) => {
+  const { patient, nurse, trigger } = await triggerTonight(server, { repeatAfterHours: 12 });
+  await trigger('09:00');
+  const page = await desk.signIn(patient);
+  await expect(shown(page, /The old time was Mon.*21:30/)).toBeVisible();
+  await expect(shown(page, /^Your second trigger injection/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^tonight.*21:00/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^tomorrow,.*9:00/ })).toHaveCount(0);
+  await expectAccessible(page);
+
+  const hub = await desk.signIn(nurse, PHONE);
+  await desk.travel('2027-05-10 21:20');
+  await expect(shown(page, /Pregnyl was not logged on time.*555 0100/)).toBeInViewport();
+  await expectAccessible(page);
+  await press(page, /Pregnyl.*Missed/);
+  await expect(shown(page, 'Window')).toBeVisible();
+  await expect(shown(page, /Pregnyl was not logged on time/)).toBeInViewport();
+  await expectAccessible(page);
+
+  await expect(shown(hub, 'Unclaimed: critical dose for Pat Doe')).toBeInViewport();
+  await expectAccessible(hub);
+});
+
+test('an old plan says how old it is, and one failed fetch is made good by itself', async ({
+  server,
+  desk,
+}) => {
+  const { patient, nurse, order } = await server.newClinic('2027-05-10 20:00');
+  const gonal = await order({ dose: 225, pastDoses: 'next' });
+  const page = await desk.signIn(patient);
+  await expect(page.getByRole('button', { name: /8:00.*Gonal-f.*225 IU/ })).toBeVisible();
+  await page.route(/api\/plan/, (route) => route.abort());
+  await server.call(nurse, updateMedication, {
+    params: gonal,
+    body: { baseVersion: 1, dose: 150 },
+  });
+  await expect(shown(page, "Couldn't load")).toBeVisible();
+  await desk.travel('2027-05-11 08:00');
+  await expect(shown(page, /This plan is from Mon.*20:00/)).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Mark as taken');
+  await openTab(page, 'timeline');
+  await expect(page.getByText(/Last updated Mon.*20:00/).last()).toBeInViewport();
+  await expectAccessible(page);
+  await openTab(page, 'today');
+
+  await page.unroute(/api\/plan/);
+  await expect(shown(page, /had changed Gonal-f before this was logged/)).toBeVisible({
+    timeout: 45_000,
+  });
+  await expectAccessible(page);
+});
