@@ -23,6 +23,7 @@ const changeWording = catalogue({
     interval: (every: string, day: string) => `Now ${every}, starting ${day}`,
     stop: 'Do not take any more.',
     start: (amount: string, when: string) => `New: ${amount} ${when}`,
+    putOff: (amount: string, when: string) => `Do not start yet. It is now ${amount} ${when}`,
     extra: (amount: string, when: string) => `Added: ${amount} ${when}`,
     hold: (when: string) => `No dose ${when}`,
     end: (when: string) => `No more doses ${when}`,
@@ -43,6 +44,7 @@ const changeWording = catalogue({
     interval: (every, day) => `Ahora ${every}, empezando ${day}`,
     stop: 'No lo tomes más.',
     start: (amount, when) => `Nuevo: ${amount} ${when}`,
+    putOff: (amount, when) => `No empieces todavía. Ahora es ${amount} ${when}`,
     extra: (amount, when) => `Se añade: ${amount} ${when}`,
     hold: (when) => `Sin dosis ${when}`,
     end: (when) => `No hay más dosis ${when}`,
@@ -101,7 +103,10 @@ export function useChangeText(
         return formerName === null ? words.details(when) : words.replaces(formerName, when);
       case 'start':
       case 'extra':
-        return words[kind](amount, everyDays > 1 ? `${when}, ${words.every(everyDays)}` : when);
+        return words[was ? 'putOff' : kind](
+          amount,
+          everyDays > 1 ? `${when}, ${words.every(everyDays)}` : when,
+        );
       case 'interval':
         return words.interval(words.every(everyDays), dayOf(dose.at));
       case 'hold':

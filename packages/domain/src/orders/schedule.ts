@@ -104,6 +104,18 @@ function joined(segments: Segment[]): Segment[] {
   }, []);
 }
 
+/** Holds that overlap or touch become one, so that lifting it lifts them all. */
+function merged(holds: Hold[]): Hold[] {
+  return [...holds]
+    .sort((one, other) => one.from.localeCompare(other.from))
+    .reduce<Hold[]>((all, hold) => {
+      const last = all.at(-1);
+      return last && hold.from <= addDays(last.to, 1)
+        ? [...all.slice(0, -1), { ...last, to: hold.to > last.to ? hold.to : last.to }]
+        : [...all, hold];
+    }, []);
+}
+
 function redosed(segment: Segment, dosing: Partial<Dosing>, spares: Slot[][]): Segment {
   const { dose, times, doseAt } = dosing;
   return {
@@ -172,7 +184,7 @@ export function editedSchedule(
   const { at, expectedEnd } = schedule;
   return {
     segments: joined(segments),
-    ...(holds?.length && { holds }),
+    ...(holds?.length && { holds: merged(holds) }),
     ...(at && { at }),
     ...(expectedEnd && endDate === null && { expectedEnd }),
   };

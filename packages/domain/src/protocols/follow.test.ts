@@ -1,6 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { medicationOf } from '../../test/orders';
 import { doseOf, may, takenDose } from '../../test/records';
 import { regimenOf } from '../orders/schedule';
+import { cautionsOfMove } from './cautions';
 import { templateFaults } from './faults';
 import { stepsToFollow, unapplied } from './follow';
 
@@ -101,6 +103,22 @@ describe('a drug', () => {
     ['keeps its length', on('stimulation', 4), 20, { stimulation: 11 }, {}, ['reschedule 11 15 -']],
     ['keeps its length once begun', on('stimulation', 4), 20, { stimulation: 11 }, begun, []],
     ['follows its end', on('transfer'), 10, { transfer: 22 }, begun, ['reschedule 09 22 -']],
+    [
+      'bridges to a key day that is put off on the day',
+      on('transfer', -1),
+      10,
+      { transfer: 13 },
+      begun,
+      ['reschedule 09 12 -'],
+    ],
+    [
+      'that was only skipped has not begun',
+      null,
+      20,
+      { stimulation: 11 },
+      { doses: [doseOf('09 20:00', { medicationId: 'drug', logState: 'skipped' })] },
+      ['reschedule 11 - -'],
+    ],
     ['that is over is not revived', on('transfer'), 9, { transfer: 22 }, begun, []],
     [
       'expects an estimated end',
@@ -260,4 +278,27 @@ describe('a template', () => {
     const wrong = ['questionnaires: Ask daily for 1 to 60 days'];
     expect([-1, 0, 59, 60].map(daily)).toEqual([wrong, [], [], wrong]);
   });
+});
+
+test('a drug that a key day orders is checked against hers, as the move leaves them', () => {
+  const move = {
+    before: anchorsOf({ start: 1, progesterone: -12 }),
+    after: anchorsOf({ start: 1, progesterone: 12 }),
+    ...{ now: may('10 12:00'), zone: 'UTC' },
+  };
+  const drugs = [drugOf(on('start'), on('progesterone', -1)), drugOf(on('progesterone'), null)];
+  const medications = [medicationOf({ id: 'drug', name: 'Drug', dose: 1, endDate: null })];
+  const asked = (medicationIds) =>
+    cautionsOfMove(
+      {
+        ...unapplied('Sample', templateOf({ drugs: drugs.map((one) => ({ ...one, unit: 'IU' })) })),
+        medicationIds,
+      },
+      { medications, doses: [], events: [] },
+      move,
+    );
+  expect([asked(['drug', null]), asked([null, null])]).toEqual([
+    [],
+    ['She already has an order for Drug on these days.'],
+  ]);
 });

@@ -1,5 +1,5 @@
-import { isLogged, isOnPlan } from '../doses/standing';
-import { isOver } from '../doses/state';
+import { isOnPlan } from '../doses/standing';
+import { stateAt } from '../doses/state';
 import type { Moment } from '../orders/generate';
 import type { Medication, Schedule } from '../orders/records';
 import { editedSchedule, type Regimen, regimenOf, scheduleOf } from '../orders/schedule';
@@ -26,7 +26,7 @@ export interface Move extends Moment {
   after: Anchors;
 }
 
-type Records = Pick<Plan, 'medications' | 'doses' | 'events'>;
+export type Records = Pick<Plan, 'medications' | 'doses' | 'events'>;
 
 /** The drug's dates by these anchors, estimated or not. */
 export function regimenFor(drug: ProtocolDrug, anchors: Anchors): Regimen {
@@ -80,16 +80,24 @@ function movedEnd(
   if (was === null) return null;
   // A course of so many days keeps its length.
   if (end.anchor === start.anchor) return addDays(was, startShift);
-  return was < dateAt(now, zone) ? was : addDays(was, shiftOf(end.anchor, before, after));
+  const [today, days] = [dateAt(now, zone), shiftOf(end.anchor, before, after)];
+  // A drug that bridges to a key day has ended on that day's morning, when it can still be put off.
+  const bridges =
+    days > 0 && was === addDays(today, -1) && end.days < 0 && before[end.anchor]?.date === today;
+  return was < today && !bridges ? was : addDays(was, days);
 }
 
+/** She took a dose of it, or may have: a missed one is only unlogged. */
 export function hasBegun(
   { id }: Medication,
   { doses }: Pick<Plan, 'doses'>,
   now: Instant,
 ): boolean {
   return doses.some(
-    (dose) => dose.medicationId === id && isOnPlan(dose) && (isLogged(dose) || isOver(dose, now)),
+    (dose) =>
+      dose.medicationId === id &&
+      isOnPlan(dose) &&
+      ['taken', 'missed'].includes(stateAt(dose, now)),
   );
 }
 

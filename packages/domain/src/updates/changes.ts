@@ -155,7 +155,8 @@ function editsOf(old: Course, course: Course, moment: Moment): Change[] {
 
   const [was, is] = [regimenOf(old.medication.schedule), regimenOf(medication.schedule)];
   if (was.startDate !== is.startDate && was.startDate === old.doses[0]?.date && doses[0]) {
-    return [changeOf('start', medication, doses[0]), ...edits];
+    const putOff = is.startDate > was.startDate ? shown(old.doses[0]) : null;
+    return [{ ...changeOf('start', medication, doses[0]), was: putOff }, ...edits];
   }
 
   const interval = newInterval(old, course);

@@ -1,4 +1,6 @@
 import type { Dose } from '../doses/records';
+import { isLogged } from '../doses/standing';
+import { isOver } from '../doses/state';
 import type { Moment } from '../orders/generate';
 import type { OpeningHours } from '../people';
 import type { Concern } from '../status/concern';
@@ -92,15 +94,19 @@ export function afterLog(update: Update, dose: Dose, now: Instant): Update {
   return dose.logState === 'taken' ? settle(update, 'log', shows, now) : update;
 }
 
-function replaces(later: Change, older: Change): boolean {
+function replaces(later: Change, older: Change, left: readonly Dose[]): boolean {
   if (later.kind === 'trigger' && older.kind === 'trigger' && later.name === older.name)
     return true;
   if (later.medicationId !== older.medicationId) return false;
   if (later.kind === 'stop') return true;
   if (later.kind === older.kind && ['start', 'interval'].includes(later.kind)) return true;
   if (!later.dose || !older.dose || later.onlyAt.length > 0) return false;
+  const { at: first } = older.dose;
+  const stillAhead = left.find(
+    ({ medicationId, scheduledAt }) => medicationId === older.medicationId && scheduledAt >= first,
+  );
   const covers =
-    later.dose.at <= older.dose.at &&
+    later.dose.at <= (stillAhead?.scheduledAt ?? first) &&
     (later.until === null || (older.until !== null && older.until <= later.until));
   const undone: Partial<Record<ChangeKind, ChangeKind[]>> = {
     amount: ['amount', 'start'],
@@ -113,20 +119,33 @@ function replaces(later: Change, older: Change): boolean {
   return covers && (undone[later.kind]?.includes(older.kind) ?? false);
 }
 
+/** One new amount is told as several changes where it replaces several old ones. */
+function reachOf(change: Change, all: readonly Change[]): Change {
+  const isPart = ({ kind, medicationId, dose, onlyAt }: Change): boolean =>
+    kind === 'amount' &&
+    medicationId === change.medicationId &&
+    dose?.dose === change.dose?.dose &&
+    onlyAt.length === 0;
+  return isPart(change) ? { ...change, until: (all.findLast(isPart) ?? change).until } : change;
+}
+
 /**
  * An update that she has not confirmed, once a later one is out: she is never shown two amounts for
- * one dose. A later afternoon update also takes the place of one that holds only words.
+ * one dose. A later afternoon update also takes the place of one that holds only words. `doses` are hers
+ * before the later one, in order of time.
  */
 export function afterLater(
   update: Update,
   later: readonly Change[],
   isAfternoon: boolean,
   now: Instant,
+  doses: readonly Dose[] = [],
 ): Update {
+  const left = doses.filter((dose) => !isLogged(dose) && !isOver(dose, now));
   const after = settle(
     update,
     'replaced',
-    (older) => later.some((one) => replaces(one, older)),
+    (older) => later.some((one) => replaces(reachOf(one, later), older, left)),
     now,
   );
   const stale = isAfternoon && after.closedAs === null && openChanges(after, now).length === 0;

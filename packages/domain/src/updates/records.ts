@@ -28,7 +28,7 @@ export interface Change {
   version: number;
   /** The first dose that it affects, as it now is. Null for a stop that withdrew none. */
   dose: (Portion & { at: Instant }) | null;
-  /** That dose as it was, for a new amount or time. For a new interval, the first that it drops. */
+  /** That dose as it was, for a new amount or time. For a new interval or a later start, the first that it drops. */
   was: (Portion & { at: Instant }) | null;
   /** The days between doses from then on. */
   everyDays: number;

@@ -58,20 +58,26 @@ export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
     const [old, order] = [parseOrder(initial), parseOrder(values)];
     const changes = changesBetween(old, order);
     const later = values.from > today;
-    const { dose, doseAt, times, concentration } = order;
-    const steps = order.steps.filter(({ from }) => from > values.from);
+    const { dose, doseAt, times, steps, concentration } = order;
     const touches = (...fields: string[]): boolean =>
       changes.some(({ field }) => fields.includes(field));
     // Amounts are sent whole, so that she gets just what this form shows.
     const redosed =
       touches('dose', 'doseAt', 'times', 'unit') || said(old.steps) !== said(order.steps);
     if (changes.length === 0 && !redosed) throw new Error('Nothing has been changed.');
+    // The amounts on top are today's, and would undo a step that comes before the change.
+    const overtaken =
+      steps.find(({ from }) => from <= values.from) ??
+      old.steps.find(({ from }) => from < values.from);
+    if (redosed && overtaken) {
+      throw new Error(
+        `A change is planned from ${formats.date(overtaken.from)}. Apply this from before that day, and add a later change for the days after.`,
+      );
+    }
 
     const stepText = (step: (typeof steps)[number]): string =>
       `${formats.date(step.from)}: ${dosingText(step, order.unit, formats)}`;
-    const dropped = old.steps.filter(
-      ({ from }) => from >= values.from && !steps.some((one) => one.from === from),
-    );
+    const dropped = old.steps.filter(({ from }) => !steps.some((one) => one.from === from));
     const lines = [
       ...changes.map(describeChange),
       ...(redosed ? steps.map((step) => `Then, from ${stepText(step)}`) : []),

@@ -7,6 +7,8 @@ import {
   movedAnchors,
   SET_BY_TRIGGER,
 } from '@ivf/domain/protocols/anchors';
+import { cautionsOfMove } from '@ivf/domain/protocols/cautions';
+import type { Move } from '@ivf/domain/protocols/follow';
 import type { AppliedProtocol } from '@ivf/domain/protocols/records';
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/queries';
@@ -14,6 +16,7 @@ import { CheckField } from '../../ui/forms/fields';
 import { PickerField } from '../../ui/forms/PickerField';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Hint } from '../../ui/Text';
+import { clearedBy } from '../editor/cautions';
 import type { Chart } from '../patient-detail/chart';
 import { ANCHOR_NAMES } from './points';
 import { MovePreview } from './steps';
@@ -33,17 +36,21 @@ export function MoveSheet({ chart, cycle, applied, day, onClose }: Props): React
     date,
     estimated: !certain,
   });
-  const form = useForm({ date: day.date, certain: !day.estimated }, (values) =>
-    save
-      .mutateAsync({ params: { id: cycle.id }, body: moveAnchor.body.parse(bodyOf(values)) })
-      .then(onClose),
-  );
-  const { data: typed } = moveAnchor.body.safeParse(bodyOf(form.values));
-  const set =
-    typed && isNear(typed.date, today)
-      ? { [anchor]: { date: typed.date, estimated: typed.estimated } }
-      : {};
-  const after = movedAnchors(applied.template.anchors, cycle.anchors, set, today);
+  function moveTo(values: { date: string; certain: boolean }): Move {
+    const { data: typed } = moveAnchor.body.safeParse(bodyOf(values));
+    const set =
+      typed && isNear(typed.date, today)
+        ? { [anchor]: { date: typed.date, estimated: typed.estimated } }
+        : {};
+    const after = movedAnchors(applied.template.anchors, cycle.anchors, set, today);
+    return { before: cycle.anchors, after, now, zone: plan.timezone };
+  }
+  const form = useForm({ date: day.date, certain: !day.estimated }, async (values, confirm) => {
+    const body = moveAnchor.body.parse(bodyOf(values));
+    if (!(await clearedBy(confirm, cautionsOfMove(applied, plan, moveTo(values))))) return;
+    await save.mutateAsync({ params: { id: cycle.id }, body });
+    onClose();
+  });
   const byTrigger = SET_BY_TRIGGER.includes(anchor);
   return (
     <FormSheet
@@ -57,10 +64,7 @@ export function MoveSheet({ chart, cycle, applied, day, onClose }: Props): React
       {day.estimated && !byTrigger && (
         <CheckField label="This day is now certain" {...form.field('certain')} />
       )}
-      <MovePreview
-        {...{ applied, plan }}
-        move={{ before: cycle.anchors, after, now, zone: plan.timezone }}
-      />
+      <MovePreview {...{ applied, plan }} move={moveTo(form.values)} />
     </FormSheet>
   );
 }

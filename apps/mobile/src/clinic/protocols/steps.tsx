@@ -83,21 +83,22 @@ interface Props {
 export function MovePreview({ applied, plan, move, hides }: Props): ReactNode {
   const formats = useFormats();
   const steps = stepsToFollow(applied, plan, move).filter((step) => !hides?.(step));
-  const begun = applied.template.drugs.flatMap(({ start }, index): Said[] => {
+  const begun = applied.template.drugs.flatMap(({ start }, index): string[] => {
     const medication = plan.medications.find(({ id }) => id === applied.medicationIds[index]);
     const moves = move.before[start.anchor]?.date !== move.after[start.anchor]?.date;
     return medication && moves && hasBegun(medication, plan, move.now)
-      ? [[medication.name, 'Has begun, and keeps its start']]
+      ? [
+          `${medication.name} does not move: she has taken a dose, or one is unlogged. To pause it, hold it.`,
+        ]
       : [];
   });
   const lines = [
     ...anchorLines(move.before, move.after, formats),
-    ...begun,
     ...steps.map((step) => stepLine(step, move, formats)),
   ];
   return (
     <>
-      {lateStarts(steps, move, formats).map((text) => (
+      {[...begun, ...lateStarts(steps, move, formats)].map((text) => (
         <Banner key={text} tone="amber" text={text} />
       ))}
       <Section title="What this changes">

@@ -1,4 +1,5 @@
 import type { Medication } from '@ivf/domain/orders/records';
+import { regimenOf } from '@ivf/domain/orders/schedule';
 import { addDays, type PlainDate } from '@ivf/domain/time/dates';
 import type { Ending } from '@ivf/domain/triggers/records';
 import type { ReactNode } from 'react';
@@ -30,31 +31,24 @@ export function typedEndings(medications: Medication[]): z.ZodType<Ending[], Ans
 
 interface Props extends Bound<Answers> {
   medications: Medication[];
-  /** Those that the trigger has already given an end. */
-  ended: Ending[];
   night: PlainDate;
 }
 
-export function EndingFields({
-  medications,
-  ended,
-  night,
-  value,
-  onChange,
-  error,
-}: Props): ReactNode {
+export function EndingFields({ medications, night, value, onChange, error }: Props): ReactNode {
   const formats = useFormats();
   const ends = {
     eve: `Last on ${formats.date(addDays(night, -1))}`,
     day: `Last on ${formats.date(night)}`,
   };
-  return medications.map(({ id, name }) => (
+  const unchanged = (end: PlainDate | null): string =>
+    end ? `Keep its end, ${formats.date(end)}` : 'Goes on';
+  return medications.map(({ id, name, schedule }) => (
     <ChoiceField<Answers[string]>
       key={id}
       label={`When does ${name} end?`}
       options={{
         ...ends,
-        on: ended.some((one) => one.medicationId === id) ? 'Keep its end' : 'Goes on',
+        on: unchanged(regimenOf(schedule).endDate),
       }}
       value={value[id] ?? null}
       error={id in value ? undefined : error}

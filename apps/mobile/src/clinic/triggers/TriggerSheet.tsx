@@ -6,6 +6,8 @@ import { isFinished, regimenOf } from '@ivf/domain/orders/schedule';
 import type { Cycle } from '@ivf/domain/plans/records';
 import { isNear } from '@ivf/domain/plans/span';
 import { movedAnchors } from '@ivf/domain/protocols/anchors';
+import { cautionsOfMove } from '@ivf/domain/protocols/cautions';
+import type { Move } from '@ivf/domain/protocols/follow';
 import type { AppliedProtocol } from '@ivf/domain/protocols/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import { instantAt, wallClock } from '@ivf/domain/time/zones';
@@ -61,20 +63,22 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
   const state = before && triggerState(before, plan.doses, now);
   const injected = before && injectedAt(before, plan.doses);
   const standing = plan.medications.find(({ id }) => id === before?.medicationIds[0]);
-  const ended = before
-    ? state === 'ahead'
-      ? before.ending
-      : []
-    : applied
-      ? endingsOf(applied)
-      : [];
+  const endable = before?.ending ?? (applied ? endingsOf(applied) : []);
+  // An end that a drug already has is never changed by a suggestion.
+  const suggested = endable.filter(({ medicationId }) =>
+    before
+      ? state === 'ahead'
+      : plan.medications.some(
+          ({ id, schedule }) => id === medicationId && !regimenOf(schedule).endDate,
+        ),
+  );
   const running = inCycle(chart, plan.medications).filter(
     ({ id, status, schedule }) =>
       status === 'active' &&
       !schedule.at &&
       !isFinished(schedule, today) &&
       ((regimenOf(schedule).endDate ?? today) >= today ||
-        ended.some((one) => one.medicationId === id)),
+        endable.some((one) => one.medicationId === id)),
   );
 
   const timesOf = ({
@@ -87,6 +91,11 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
       retrievalAt,
       scheduledAt: before && injected ? before.scheduledAt : triggerAt(retrievalAt, hours),
     };
+  };
+  const moveTo = (times: ReturnType<typeof timesOf>): Move => {
+    const set = anchorsSetBy(times, cycle.anchors, zone);
+    const after = movedAnchors(applied?.template.anchors ?? [], cycle.anchors, set, today);
+    return { before: cycle.anchors, after, now, zone };
   };
   const isPast = (at: Instant): boolean =>
     !injected && at < now && !(state === 'ahead' && at === before?.scheduledAt);
@@ -103,7 +112,7 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
       ),
       windowMin: String(standing?.windowMin ?? TRIGGER_WINDOW_MIN),
       medications: before ? drugsOf(before, plan.medications) : (usual?.medications ?? []),
-      ending: answersFor(ended),
+      ending: answersFor(suggested),
       checked: false,
       told: false,
     },
@@ -124,6 +133,8 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
       const cautions = injectionsOf(medications, scheduledAt, windowMin, zone).flatMap((one) =>
         cautionsOf(one, others, today),
       );
+      if (applied)
+        cautions.push(...cautionsOfMove(applied, plan, moveTo({ retrievalAt, scheduledAt })));
       if (!injected && !(await clearedBy(confirm, cautions))) return;
       await save.mutateAsync({
         params: { id: cycle.id },
@@ -139,7 +150,6 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
 
   const { data } = typedTimes.safeParse(form.values);
   const times = data && isNear(data.date, today) ? timesOf(data) : null;
-  const set = times && anchorsSetBy(times, cycle.anchors, zone);
   const name = ANCHOR_NAMES[procedure];
   return (
     <FormSheet
@@ -189,7 +199,6 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
           {times && (
             <EndingFields
               medications={running}
-              ended={before ? ended : []}
               night={nightOf(times.scheduledAt, zone)}
               {...form.field('ending')}
             />
@@ -202,15 +211,10 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
           )}
         </>
       )}
-      {applied && set && (
+      {applied && times && (
         <MovePreview
           {...{ applied, plan }}
-          move={{
-            before: cycle.anchors,
-            after: movedAnchors(applied.template.anchors, cycle.anchors, set, today),
-            now,
-            zone,
-          }}
+          move={moveTo(times)}
           hides={(step) =>
             (step.step === 'move' && step.event.id === plannedVisit(applied, cycle.anchors)) ||
             (step.step === 'reschedule' && !!step.schedule.expectedEnd)

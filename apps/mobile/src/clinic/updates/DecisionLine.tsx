@@ -30,7 +30,7 @@ export function DecisionLine({ medication, chart, field }: Props): ReactNode {
   const [formats, { today }] = [useFormats(), chart];
   const { name, unit, schedule } = medication;
   const [choice, asked] = [field(choiceField(medication)), askedAmounts(medication, today)];
-  const [{ startDate }, [, step]] = [regimenOf(schedule), segmentsFrom(schedule, today)];
+  const [{ startDate, endDate }, [, step]] = [regimenOf(schedule), segmentsFrom(schedule, today)];
   const held = schedule.holds?.find(({ from, to }) => from <= today && today <= to);
   const notes = [
     asked.length === 1 &&
@@ -45,9 +45,11 @@ export function DecisionLine({ medication, chart, field }: Props): ReactNode {
     field(amountField(medication, one)).value !== amountText(one.dose);
   const options: Record<string, string> = {
     continue: asked.some(isChanged) ? 'Change' : 'Continue',
-    ...(startDate > today
-      ? { start: startsLate(medication, chart) ? 'Start now' : 'Start today' }
-      : { hold: 'Hold' }),
+    ...(startDate <= today && { hold: 'Hold' }),
+    // An earlier start alone would lengthen a course that has an end or steps.
+    ...(startDate > today &&
+      endDate === null &&
+      !step && { start: startsLate(medication, chart) ? 'Start now' : 'Start today' }),
     stop: 'Stop',
   };
 

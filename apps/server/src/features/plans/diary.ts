@@ -9,7 +9,7 @@ import { handle } from '../../platform/feature';
 import { invalidField, missing } from '../../platform/refusal';
 import type { CallerWork, Work } from '../../platform/work';
 import { guardHeld } from '../results/holding';
-import { followRetrieval } from '../triggers/order';
+import { followRetrieval, guardRetrieval } from '../triggers/order';
 import { changeOpenCycle, ofPatient, ownerOf } from './owner';
 
 export function checkNear({ now }: Work, field: string, date: PlainDate): void {
@@ -65,7 +65,10 @@ export const diaryRoutes = [
       .where('id', '=', params.id)
       .executeTakeFirstOrThrow(missing);
     const { patient, cycle } = await changeOpenCycle(work, cycleId);
-    if (body.status === 'cancelled') await guardHeld(work, patient, heldResult);
+    if (body.status === 'cancelled') {
+      await guardRetrieval(work, cycle, params.id);
+      await guardHeld(work, patient, heldResult);
+    }
     if (body.at) {
       checkNear(work, 'at', dateAt(body.at, patient.timezone));
       await followRetrieval(work, cycle, params.id, body.at);

@@ -5,7 +5,7 @@ import { editedSchedule, isFinished, regimenOf } from '@ivf/domain/orders/schedu
 import { addDays } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import { nightOf } from '@ivf/domain/triggers/night';
-import type { Trigger } from '@ivf/domain/triggers/records';
+import type { Ending, Trigger } from '@ivf/domain/triggers/records';
 import type { PatientRow } from '../../platform/patient-row';
 import { invalidField } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
@@ -35,13 +35,13 @@ export async function orderInjections(
   return ids;
 }
 
-/** An end only comes sooner, unless the trigger's earlier time had set it. */
+/** An end only comes sooner, but for those in `chosen`, which staff gave and no protocol assumed. */
 export async function endStimulation(
   work: CallerWork,
   patient: PatientRow,
   medications: Medication[],
   { scheduledAt, ending }: Pick<Trigger, 'scheduledAt' | 'ending'>,
-  before: Trigger | undefined,
+  chosen: readonly Ending[],
 ): Promise<void> {
   const [night, today] = [
     nightOf(scheduledAt, patient.timezone),
@@ -56,8 +56,8 @@ export async function endStimulation(
     if (medication.status === 'stopped' || isFinished(medication.schedule, today)) continue;
     const endDate = takesThatDay ? night : addDays(night, -1);
     const { startDate, endDate: was } = regimenOf(medication.schedule);
-    const follows = before?.ending.some((one) => one.medicationId === medicationId);
-    if (was !== null && (was === endDate || (was < endDate && !follows))) continue;
+    const isChosen = chosen.some((one) => one.medicationId === medicationId);
+    if (was !== null && (was === endDate || (was < endDate && !isChosen))) continue;
     if (endDate < startDate) await stop(work, patient, medication, 'Not needed before the trigger');
     else {
       const schedule = editedSchedule(medication.schedule, { endDate }, startDate);

@@ -15,6 +15,7 @@ import {
   anchorsSetBy,
   drugsOf,
   endingsOf,
+  nextInjections,
   plannedVisit,
   procedureOf,
   triggerState,
@@ -148,8 +149,20 @@ export async function placeTrigger(
     eventId: before?.eventId ?? (applied && plannedVisit(applied, cycle.anchors)) ?? randomUUID(),
     medicationIds: await orderInjections(work, patient, cycle.id, injections, anew ? [] : standing),
   };
-  await endStimulation(work, patient, medications, trigger, before);
+  await endStimulation(work, patient, medications, trigger, body.ending ?? before?.ending ?? []);
   return save(work, patient, cycle, applied, trigger);
+}
+
+function triggerFor(
+  { db }: CallerWork,
+  cycle: Cycle,
+  eventId: string,
+): Promise<Trigger | undefined> {
+  return db
+    .selectFrom('triggers')
+    .selectAll()
+    .where((row) => row.and({ cycleId: cycle.id, eventId }))
+    .executeTakeFirst();
 }
 
 /** If the visit is a retrieval, its trigger moves with it. */
@@ -159,15 +172,27 @@ export async function followRetrieval(
   eventId: string,
   at: Instant,
 ): Promise<void> {
-  const trigger = await work.db
-    .selectFrom('triggers')
-    .selectAll()
-    .where((row) => row.and({ cycleId: cycle.id, eventId }))
-    .executeTakeFirst();
+  const trigger = await triggerFor(work, cycle, eventId);
   if (!trigger || trigger.retrievalAt === at) return;
   await placeTrigger(work, cycle.id, {
     retrievalAt: at,
     hoursBefore: hoursApart(trigger.scheduledAt, trigger.retrievalAt),
     medications: drugsOf(trigger, await medicationsOf(work, cycle)),
   });
+}
+
+/** She would otherwise inject for a retrieval that is not going to happen. */
+export async function guardRetrieval(
+  work: CallerWork,
+  cycle: Cycle,
+  eventId: string,
+): Promise<void> {
+  const trigger = await triggerFor(work, cycle, eventId);
+  if (!trigger) return;
+  const doses = await readDoses(work.db, cycle.patientId, (row) => row('critical', '=', true));
+  if (nextInjections(trigger, doses, work.now).length > 0)
+    throw invalidField(
+      'status',
+      'Her trigger is still due. Stop its drugs first, or change the trigger',
+    );
 }

@@ -27,7 +27,9 @@ export async function sendDraft(work: Work, patient: PatientRow): Promise<void> 
     .select(['displayName as authorName', 'hours'])
     .where('users.id', '=', authorId)
     .executeTakeFirstOrThrow();
-  await reviseWaiting(db, patient.id, (older) => afterLater(older, changes, afternoon, now));
+  await reviseWaiting(db, patient.id, (older) =>
+    afterLater(older, changes, afternoon, now, before.doses),
+  );
   await db
     .insertInto('updates')
     .values({
