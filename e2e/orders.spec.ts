@@ -135,3 +135,37 @@ test('a missed trigger tells her to phone, and is ordered anew once she did not 
   await expect(patient.getByText(/was not logged on time/)).toHaveCount(0);
   expect((await server.call(clinic.patient, getPlan, {})).doses).toHaveLength(2);
 });
+
+test('an edit that would undo a step or crowd two doses is stopped, and a new interval is plain', async ({
+  server,
+  desk,
+}) => {
+  const clinic = await server.newClinic('2027-05-10 14:00');
+  await clinic.order({
+    times: ['23:30'],
+    steps: [{ from: '2027-05-14', dose: 75, times: ['23:30'] }],
+  });
+  await server.travel('2027-05-11 14:00');
+  const nurse = await desk.signIn(clinic.nurse);
+  await press(nurse, /Pat Doe/);
+  await press(nurse, 'Edit Gonal-f');
+  await fill(nurse, { Times: '00:30', 'Change applies from': '2027-05-16' });
+  await press(nurse, 'Save changes');
+  await expect(shown(nurse, /A change is planned from Fri.*Apply this from before/)).toBeVisible();
+  await fill(nurse, { 'Change applies from': '2027-05-11' });
+  await press(nurse, 'Save changes');
+  await expect(shown(nurse, /two doses close together: Tue.*23:30 and Wed.*0:30/)).toBeVisible();
+  await press(nurse, 'Cancel');
+
+  await fill(nurse, { Times: '23:30' });
+  await choose(nurse, 'Every few days');
+  await press(nurse, 'Save changes');
+  await expect(shown(nurse, /Her next dose is on Wed.*23:30/)).toBeVisible();
+  await press(nurse, 'Confirm change');
+  await sheetCloses(nurse);
+  const patient = await desk.signIn(clinic.patient);
+  await expect(
+    shown(patient, 'No dose tonight. Now every 2 days, starting tomorrow'),
+  ).toBeVisible();
+  await expectAccessible(patient);
+});

@@ -98,3 +98,35 @@ test('an old plan says how old it is, and one failed fetch is made good by itsel
   });
   await expectAccessible(page);
 });
+
+test('a dual trigger names both drugs, whole at twice the size, and once taken is not quizzed', async ({
+  server,
+  desk,
+}) => {
+  const { patient, nurse, cycle } = await server.newClinic('2027-05-10 15:00');
+  const medications = [
+    { name: 'Pregnyl', dose: 10_000, unit: 'IU' },
+    { name: 'Novarel', dose: 10_000, unit: 'IU' },
+  ];
+  const body = { retrievalAt: at('2027-05-12 09:30'), hoursBefore: 36, medications };
+  await server.call(nurse, orderTrigger, { params: cycle, body });
+  await server.travel('2027-05-10 21:30');
+  const page = await desk.signIn(patient);
+  await expect(shown(page, /^Also at this time: \w+ 10,000.IU/)).toBeInViewport();
+  await expectAccessible(page);
+
+  const linesOfNumber = await shown(page, /^10,000.IU$/).evaluate((amount) => {
+    amount.style.zoom = '2';
+    const range = new Range();
+    range.setStart(amount.firstChild, 0);
+    range.setEnd(amount.firstChild, '10,000'.length);
+    return range.getClientRects().length;
+  });
+  expect(linesOfNumber).toBe(1);
+
+  await press(page, 'Mark as taken');
+  await expect(page.getByText(/^Also at this time/)).toHaveCount(0);
+  await press(page, 'Mark as taken');
+  await press(page, 'I have read this');
+  await expect(page.getByText('Your plan has changed')).toHaveCount(0);
+});

@@ -276,7 +276,7 @@ test('in the afternoon, a morning drug starts now or is held for tomorrow, and s
     (await doses()).find(({ name, withdrawnAt }) => name === drug && !withdrawnAt);
   expect(await first('Ganirelix')).toMatchObject({ dueUntil: at('2027-05-10 15:00') });
   expect(await first('Menopur')).toMatchObject({ date: '2027-05-12' });
-  await expect(shown(await desk.signIn(patient), 'New: 250 mcg from today')).toBeVisible();
+  await expect(shown(await desk.signIn(patient), 'Due now, until 15:00')).toBeVisible();
 });
 
 test('what a nurse has typed outlasts another thread and a narrower window', async ({

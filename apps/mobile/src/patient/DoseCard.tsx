@@ -9,6 +9,9 @@ import { radius, space, useColours } from '../ui/theme';
 import { useDrawText } from '../ui/useDrawText';
 import { patientWording } from './wording';
 
+/** At twice the size a number this long would break across lines, and read as another. */
+const LONG_AMOUNT = 10_000;
+
 /** The one filled thing on the screen, with the amount in the largest type. */
 export function DoseCard({
   dose,
@@ -34,7 +37,11 @@ export function DoseCard({
         <Text strong colour="onAccent">
           {[lead, formats.atClinic(dose.scheduledAt)].filter(Boolean).join(' · ')}
         </Text>
-        <Text size="amount" colour="onAccent">
+        <Text
+          size={dose.dose < LONG_AMOUNT ? 'amount' : 'longAmount'}
+          colour="onAccent"
+          maxFontSizeMultiplier={2}
+        >
           {formats.amount(dose)}
         </Text>
         <Text size="title" colour="onAccent">

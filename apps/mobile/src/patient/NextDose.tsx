@@ -1,5 +1,6 @@
 import { maySnooze } from '@ivf/domain/doses/questions';
 import type { PlanDose } from '@ivf/domain/doses/records';
+import { isAhead } from '@ivf/domain/doses/standing';
 import { differentLastTime } from '@ivf/domain/partners/sharing';
 import type { Plan } from '@ivf/domain/plans/records';
 import { nextDoseOf } from '@ivf/domain/plans/today';
@@ -46,6 +47,14 @@ export function NextDose({
   const instructions =
     next?.critical && plan.medications.find(({ id }) => id === next.medicationId)?.instructions;
 
+  const alongside = doses.filter(
+    (dose) =>
+      dose.critical &&
+      dose !== next &&
+      dose.scheduledAt === next?.scheduledAt &&
+      isAhead(dose, now),
+  );
+
   async function take(dose: PlanDose): Promise<void> {
     setSettling(true);
     await actions.log(dose, { state: 'taken' });
@@ -62,6 +71,11 @@ export function NextDose({
           dose={next}
           lead={`${now < next.scheduledAt ? words.next : words.dueNow} · ${formats.time(next.scheduledAt)}`}
         >
+          {alongside.map((dose) => (
+            <Text key={dose.id} strong colour="onAccent">
+              {words.also(`${dose.name} ${formats.amount(dose)}`)}
+            </Text>
+          ))}
           {!!instructions && <Text colour="onAccent">{instructions}</Text>}
           <Stack gap="xs">
             <Button

@@ -1,6 +1,7 @@
 import { currentCycle } from '@ivf/domain/plans/cycles';
 import { type TimelineDay, timelineOf } from '@ivf/domain/plans/timeline';
 import { expectedStage, phaseWording } from '@ivf/domain/protocols/phases';
+import { isBadNews } from '@ivf/domain/results/outcomes';
 import { dateAt } from '@ivf/domain/time/zones';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -52,9 +53,17 @@ export function TimelineScreen(): ReactNode {
   function renderDay({ item: day }: { item: TimelineDay }): ReactNode {
     const cycle = plan && currentCycle(plan.cycles, day.date);
     const stage = cycle && expectedStage(cycle, day.date);
+    // After bad news nothing is counted.
+    const over = plan?.outcomes.some(
+      (one) =>
+        one.cycleId === cycle?.id &&
+        isBadNews(one) &&
+        dateAt(one.recordedAt, plan.timezone) <= day.date,
+    );
     const title = [
       day.date === today ? words.today : formats.date(day.date),
-      stage ? stages[stage.phase](stage.days) : day.cycleDay && words.cycleDay(day.cycleDay),
+      !over &&
+        (stage ? stages[stage.phase](stage.days) : day.cycleDay && words.cycleDay(day.cycleDay)),
     ];
     const note = day.notes.length > 0 && (
       <Button

@@ -98,7 +98,7 @@ function Day({ plan, notices }: { plan: Plan; notices: ReactNode }): ReactNode {
           />
         </Section>
       )}
-      {isEmpty && tonight.length === 0 && !hasTomorrow && (
+      {(isEmpty || quiet) && tonight.length === 0 && !hasTomorrow && (
         <NextUpSection {...{ plan, date, now }} />
       )}
       {asks && <AskCallFirst />}

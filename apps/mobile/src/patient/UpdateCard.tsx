@@ -1,3 +1,6 @@
+import type { PlanDose } from '@ivf/domain/doses/records';
+import { isAhead, isOnPlan } from '@ivf/domain/doses/standing';
+import { stateAt } from '@ivf/domain/doses/state';
 import type { Plan } from '@ivf/domain/plans/records';
 import { earliest } from '@ivf/domain/time/instants';
 import { isWaiting, openChanges } from '@ivf/domain/updates/confirming';
@@ -63,7 +66,7 @@ function Item({
 
 /** What her clinic has told her, above all else on Today until she confirms it. */
 export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
-  const [words, { notStored }, trigger] = [
+  const [words, dosing, trigger] = [
     useWording(updateWording),
     useWording(patientWording),
     useWording(triggerWording),
@@ -89,13 +92,35 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   const visits = plan.events.filter(
     ({ id, status }) => status === 'scheduled' && waiting.some(({ visitId }) => visitId === id),
   );
-  const injections = changes.flatMap(({ kind, dose }) => (kind === 'trigger' && dose?.at) || []);
+  const doseOf = ({ medicationId, dose: told }: Change): PlanDose | undefined =>
+    plan.doses.find(
+      (one) => one.medicationId === medicationId && one.scheduledAt === told?.at && isOnPlan(one),
+    );
+  const isToCome = (change: Change): boolean => {
+    const dose = doseOf(change);
+    return dose !== undefined && isAhead(dose, now);
+  };
+  const triggers = changes.filter(({ kind }) => kind === 'trigger');
+  const firstAt = earliest(triggers.map(({ dose }) => dose?.at ?? null));
+  // A time that is behind her is not one to pick.
+  const injections = triggers.filter(isToCome).flatMap(({ dose }) => dose?.at ?? []);
   const triggerAt = earliest(injections);
   const repeats = injections.filter((at) => at !== triggerAt);
-  const aboutTrigger = ({ kind, dose, was }: Change): unknown[] =>
-    kind === 'trigger' && dose
-      ? [repeats.includes(dose.at) && trigger.repeat, was && trigger.moved(formats.moment(was.at))]
-      : [];
+
+  function timingOf(change: Change): unknown[] {
+    const [{ kind, dose: told, was }, dose] = [change, doseOf(change)];
+    if (!told || kind === 'stop') return [];
+    if (kind === 'trigger') {
+      return [
+        told.at !== firstAt && trigger.repeat,
+        was && trigger.moved(formats.moment(was.at)),
+        dose && !isToCome(change) && dosing.states[stateAt(dose, now)],
+      ];
+    }
+    return dose && isToCome(change) && told.at <= now
+      ? [`${dosing.dueNow}, ${dosing.until(formats.time(dose.dueUntil))}`]
+      : [words.starting(formats.moment(told.at))];
+  }
   const instructionsOf = ({ kind, medicationId }: Change): string | null | undefined =>
     ['start', 'details', 'trigger'].includes(kind)
       ? plan.medications.find(({ id }) => id === medicationId)?.instructions
@@ -128,13 +153,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
         <Item
           key={index}
           {...textOf(change)}
-          hints={[
-            !['stop', 'trigger'].includes(change.kind) &&
-              change.dose &&
-              words.starting(formats.moment(change.dose.at)),
-            ...aboutTrigger(change),
-            instructionsOf(change),
-          ]}
+          hints={[...timingOf(change), instructionsOf(change)]}
         />
       ))}
       {visits.map(({ id, at, title, preparation }) => (
@@ -154,7 +173,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
             </Stack>
           ),
       )}
-      {failed && <Banner tone="red" text={notStored} />}
+      {failed && <Banner tone="red" text={dosing.notStored} />}
       {triggerAt === null ? (
         <Button
           kind="main"

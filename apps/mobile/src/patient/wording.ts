@@ -73,6 +73,7 @@ export const patientWording = catalogue({
       `Your clinic has not heard about ${name} yet, and after ${time} will think that it was missed. If this message stays, please phone them.`,
     offPlan: (name: string) =>
       `Your clinic had changed ${name} before this was logged. They can see it. Please ask them what to do.`,
+    also: (dose: string) => `Also at this time: ${dose}`,
     newAmount: (name: string, was: string) => `${name} has a new amount. Last time it was ${was}.`,
     stale: (when: string) => `This plan is from ${when}. Your clinic may have changed it since.`,
     unsent: 'Saved on this device. It will reach your clinic when you are back online.',
@@ -155,6 +156,7 @@ export const patientWording = catalogue({
       `Tu clínica aún no ha recibido el registro de ${name}, y después de las ${time} creerá que no se tomó. Si este aviso sigue aquí, llámales.`,
     offPlan: (name) =>
       `Tu clínica había cambiado ${name} antes de este registro. Pueden verlo. Pregúntales qué hacer.`,
+    also: (dose) => `También a esta hora: ${dose}`,
     newAmount: (name, was) => `${name} tiene una cantidad nueva. La última vez fue ${was}.`,
     stale: (when) => `Este plan es del ${when}. Tu clínica puede haberlo cambiado desde entonces.`,
     unsent: 'Guardado en este dispositivo. Llegará a tu clínica cuando vuelvas a tener conexión.',

@@ -4,6 +4,7 @@ import { type Colour, FONT, useColours } from './theme';
 
 const SIZES = {
   amount: { fontSize: 48, lineHeight: 56 },
+  longAmount: { fontSize: 40, lineHeight: 48 },
   title: { fontSize: 26, lineHeight: 32 },
   heading: { fontSize: 18, lineHeight: 24 },
   body: { fontSize: 16, lineHeight: 22 },

@@ -107,8 +107,10 @@ export function useChangeText(
           amount,
           everyDays > 1 ? `${when}, ${words.every(everyDays)}` : when,
         );
-      case 'interval':
-        return words.interval(words.every(everyDays), dayOf(dose.at));
+      case 'interval': {
+        const text = words.interval(words.every(everyDays), dayOf(dose.at));
+        return was && was.at < dose.at ? `${words.hold(dayOf(was.at))}. ${text}` : text;
+      }
       case 'hold':
       case 'end':
         return words[kind](when);

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { at, course, ZONE } from '../../test/orders';
+import { at, course, medicationOf, ZONE } from '../../test/orders';
 import { asOffered } from '../doses/outcome';
 import { isOnPlan } from '../doses/standing';
 import { wallClock } from '../time/zones';
+import { scheduleAfter } from './edit';
 
 const clock = (instant) => Object.values(wallClock(instant, ZONE)).join(' ').slice(8);
 const planned = ({ doses }) =>
@@ -138,3 +139,21 @@ test.each(['due', 'skipped'])('a mistaken log can be made %s after a stop', (sta
     withdrawnAt: at('05-10 14:00'),
   });
 });
+
+test.each([
+  ['05-12 14:00', '2027-05-12'],
+  ['05-12 00:10', '2027-05-11'],
+])(
+  'a new amount at %s is on record from %s, the day of the first dose that it reaches',
+  (moment, from) => {
+    const { doses } = course({ times: ['23:30'] });
+    const medication = medicationOf({ times: ['23:30'] });
+    const schedule = scheduleAfter(
+      medication,
+      doses(),
+      { dose: 75 },
+      { now: at(moment), zone: ZONE },
+    );
+    expect(schedule.segments[1].from).toBe(from);
+  },
+);

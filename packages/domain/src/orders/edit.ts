@@ -1,8 +1,9 @@
 import { currentTerms } from '../doses/outcome';
 import type { PlanDose } from '../doses/records';
 import { isAhead, isOnPlan } from '../doses/standing';
-import { addDays, type PlainDate } from '../time/dates';
-import { latest } from '../time/instants';
+import { isOver } from '../doses/state';
+import type { PlainDate } from '../time/dates';
+import { earliest, latest } from '../time/instants';
 import { dateAt, wallClock } from '../time/zones';
 import type { Moment } from './generate';
 import type { Medication, Schedule } from './records';
@@ -22,14 +23,21 @@ export function scheduleAfter(
 ): Schedule {
   const today = dateAt(now, zone);
   const later = from !== undefined && from > today ? from : null;
-  const doses = hers.filter(({ medicationId, date }) => medicationId === id && date >= today);
+  const own = hers.filter(({ medicationId }) => medicationId === id);
+  const doses = own.filter(({ date }) => date >= today);
   const former = doses.map((dose) => ({
     date: dose.date,
     slot: dose.slot,
     time: wallClock(currentTerms(dose).scheduledAt, zone).time,
   }));
-  // From yesterday, so that a new amount also reaches last night's dose while it is open.
-  const edited = editedSchedule(schedule, changes, later ?? addDays(today, -1), former);
+  // A new amount also reaches last night's dose while it is open.
+  const open = own.filter((dose) => isOnPlan(dose) && !isOver(dose, now)).map(({ date }) => date);
+  const edited = editedSchedule(
+    schedule,
+    changes,
+    later ?? earliest([...open, today]) ?? today,
+    former,
+  );
   if (!everyDays) return edited;
   const behind = doses.filter((dose) => isOnPlan(dose) && !isAhead(dose, now));
   return respaced(edited, everyDays, later ?? today, latest(behind.map(({ date }) => date)));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../time/dates';
-import { isAnswerable, overdueFrom, standingOf, unansweredDates } from './asking';
+import { dateAsked, isAnswerable, overdueFrom, standingOf, unansweredDates } from './asking';
 import { responsesOf, withSubmission } from './responses';
 
 const day = (number) => addDays('2027-05-01', number - 1);
@@ -36,6 +36,11 @@ test('answering a check-in settles the days that she missed before it', () => {
 
 test('once a check-in is over, only its last day can be overdue', () => {
   expect(standingOf(daily(10), day(20))).toEqual({ standing: 'overdue', date: day(14) });
+});
+
+test('a late answer to it is dated the day that she gives it, and settles it', () => {
+  expect(dateAsked(daily(10), day(20))).toBe(day(20));
+  expect(standingOf(daily(10, 20), day(21)).standing).toBe('answered');
 });
 
 test('however often submissions are repeated, each day has one response with its latest answers', () => {

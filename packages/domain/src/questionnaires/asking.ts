@@ -27,9 +27,9 @@ export function overdueFrom(assignment: Asked): PlainDate | null {
   return first ? addDays(first, 2) : null;
 }
 
-/** The day that a check-in sent today answers for: its last, once it is over. */
+/** The day that a check-in sent today answers for. It asks how she is now, also once it is over. */
 export function dateAsked({ until }: Asked, today: PlainDate): PlainDate | null {
-  return until && earliest([today, until]);
+  return until && today;
 }
 
 export type Standing = 'upcoming' | 'due' | 'overdue' | 'answered';
@@ -39,10 +39,11 @@ export function standingOf(
   assignment: Asked,
   today: PlainDate,
 ): { standing: Standing; date: PlainDate } {
-  const { dueAt, revisions } = assignment;
-  const asked = dateAsked(assignment, today);
+  const { dueAt, until, revisions } = assignment;
+  const asked = until && earliest([today, until]);
   const date = asked === null || asked < dueAt ? dueAt : asked;
-  if (revisions.some((revision) => revision.date === asked)) return { standing: 'answered', date };
+  if (revisions.some((one) => (asked && one.date ? one.date >= asked : one.date === asked)))
+    return { standing: 'answered', date };
   if (date === today) return { standing: 'due', date };
   return { standing: date < today ? 'overdue' : 'upcoming', date };
 }

@@ -23,9 +23,7 @@ function LockScreen(): ReactNode {
   );
   return (
     <Screen title="Locked">
-      <Text colour="muted">
-        {me.displayName} is signed in. Unsaved work is kept, and urgent pages still arrive.
-      </Text>
+      <Text colour="muted">{me.displayName} is signed in. Urgent pages still arrive.</Text>
       <PasswordField label="Password" autoFocus {...form.field('password')} />
       {form.footer('Unlock')}
       <SignOut />

@@ -2,6 +2,7 @@ import type { ParsedOf } from '@ivf/contract/route';
 import type { publishUpdate } from '@ivf/contract/updates';
 import { cautionsOf } from '@ivf/domain/orders/cautions';
 import { scheduleAfter } from '@ivf/domain/orders/edit';
+import { pastDosesOf } from '@ivf/domain/orders/past-doses';
 import type { Medication } from '@ivf/domain/orders/records';
 import { segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { Formats } from '../../ui/formats';
@@ -23,7 +24,8 @@ type Review = Required<Pick<Question, 'lines' | 'warnings'>>;
 
 function editReview(edit: Edit, old: Medication, chart: Chart, formats: Formats): Review {
   const [{ name, unit }, { plan, today, now }] = [old, chart];
-  const schedule = scheduleAfter(old, plan.doses, edit, { now, zone: plan.timezone });
+  const moment = { now, zone: plan.timezone };
+  const schedule = scheduleAfter(old, plan.doses, edit, moment);
   const edited = { ...old, schedule };
   const amounts = (one: Medication): string =>
     askedAmounts(one, today)
@@ -46,7 +48,12 @@ function editReview(edit: Edit, old: Medication, chart: Chart, formats: Formats)
       heldTo &&
         `${name}: held from now through ${formats.date(heldTo)}. ${nextDoseText(next, formats)}`,
     ].filter((line) => typeof line === 'string'),
-    warnings: redosed ? cautionsOf(edited, plan.medications, today, old) : [],
+    warnings: [
+      ...(redosed ? cautionsOf(edited, plan.medications, today, old) : []),
+      ...(edit.pastDoses && pastDosesOf({ ...edited, critical: false }, moment)?.mustAsk
+        ? [`A dose of ${name} now is less than half the usual gap before the next.`]
+        : []),
+    ],
   };
 }
 
