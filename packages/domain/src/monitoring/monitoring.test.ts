@@ -65,3 +65,12 @@ test('what a field shows reads back the same', () => {
     }),
   );
 });
+
+test.each([
+  ['lining', '50', 'mm', undefined],
+  ['lining', '95', 'mm', 'No lining is 95 mm thick. Is a decimal point missing?'],
+  ['lining', '9 cm', 'mm', 'No lining is 9 cm thick. Is a decimal point missing?'],
+  ['estradiol', '95', 'pg/mL', undefined],
+])('%s of %s', (kind, typed, unit, problem) => {
+  expect(readQuantity(kind, typed, unit).problem).toBe(problem);
+});

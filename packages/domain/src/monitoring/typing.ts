@@ -23,7 +23,7 @@ export function readQuantity(
   if (!unit) return { problem: `Give it in ${unitsOf(kind).join(' or ')}` };
   const amount = ZERO.test(number) ? { value: 0 } : readAmount(number);
   if ('problem' in amount) return amount;
-  if (kind === 'lining' && amount.value > (THICKEST_LINING[unit] ?? Infinity))
+  if (amount.value > (THICKEST_LINING[unit] ?? Infinity))
     return {
       problem: `No lining is ${amountText(amount.value)} ${unit} thick. Is a decimal point missing?`,
     };

@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { at, course, medicationOf, ZONE } from '../../test/orders';
 import { asOffered } from '../doses/outcome';
+import { maySnooze } from '../doses/questions';
 import { isOnPlan } from '../doses/standing';
 import { wallClock } from '../time/zones';
 import { scheduleAfter } from './edit';
+import { dosesUnder } from './revise';
 
 const clock = (instant) => Object.values(wallClock(instant, ZONE)).join(' ').slice(8);
 const planned = ({ doses }) =>
@@ -157,3 +159,105 @@ test.each([
     expect(schedule.segments[1].from).toBe(from);
   },
 );
+
+test('a time that moves keeps its own amount, and one that stays keeps its dose', () => {
+  const order = course({
+    times: ['08:00', '14:00'],
+    doseAt: { '14:00': 75 },
+    endDate: '2027-05-10',
+  });
+  order.edit({ times: ['14:00', '20:00'] }, at('05-10 06:00'));
+  expect(order.doses().map(({ dose }) => dose)).toEqual([75, 150]);
+});
+
+test('the nearest time is found to the minute', () => {
+  const order = course({
+    times: ['08:50', '09:40'],
+    doseAt: { '09:40': 75 },
+    endDate: '2027-05-10',
+  });
+  order.edit({ times: ['09:05'] }, at('05-10 06:00'));
+  expect(order.doses().filter(isOnPlan)).toMatchObject([{ dose: 150 }]);
+});
+
+test('a date that has passed means now, and her other drugs count for nothing', () => {
+  const medication = medicationOf({ times: ['20:00'] });
+  const others = course({ id: '00000000-0000-4000-8000-000000000002', times: ['23:30'] }).doses();
+  const moment = { now: at('05-12 00:10'), zone: ZONE };
+  const schedule = scheduleAfter(medication, others, { dose: 75, from: '2027-05-10' }, moment);
+  expect(schedule.segments[1].from).toBe('2027-05-12');
+  expect(
+    dosesUnder(medication, others, moment).map(({ scheduledAt }) => clock(scheduledAt)),
+  ).toEqual([12, 13, 14, 15].map((day) => `${day} 20:00`));
+});
+
+test('a dose that she took can be crowded, and one that she skipped cannot', () => {
+  const crowded = (state) => {
+    const order = course({ times: ['23:30'] });
+    order.log(order.doses()[0], at('05-10 23:00'), { state });
+    return order.crowdedBy({ times: ['00:30'] }, at('05-10 23:10'))?.map(clock);
+  };
+  expect([crowded('taken'), crowded('skipped')]).toEqual([['10 23:30', '11 00:30'], undefined]);
+});
+
+test.each([
+  [
+    [
+      [14, 14],
+      [11, 12],
+    ],
+    [
+      [11, 12],
+      [14, 14],
+    ],
+  ],
+  [
+    [
+      [11, 12],
+      [13, 14],
+    ],
+    [[11, 14]],
+  ],
+  [
+    [
+      [10, 10],
+      [12, 15],
+      [13, 13],
+    ],
+    [
+      [10, 10],
+      [12, 15],
+    ],
+  ],
+])('holds of %j are %j', (given, merged) => {
+  const holds = (all) =>
+    all.map(([from, to]) => ({ from: `2027-05-${from}`, to: `2027-05-${to}` }));
+  const moment = { now: at('05-10 07:00'), zone: ZONE };
+  expect(scheduleAfter(medicationOf(), [], { holds: holds(given) }, moment).holds).toEqual(
+    holds(merged),
+  );
+});
+
+test('after a stop, only taking back a dose from before it goes unflagged', () => {
+  const flags = (first, state, loggedAt = at('05-10 13:00')) => {
+    const order = course({ times: ['20:00'] });
+    order.stop(at('05-10 14:00'));
+    const { logs } = order.log(order.doses()[0], at('05-10 14:05'), { state: first, loggedAt });
+    const entry = { state, supersedes: logs[0].clientId };
+    return order.log(order.doses()[0], at('05-10 14:10'), entry).logs[1].flags.join();
+  };
+  expect([
+    flags('taken', 'due'),
+    flags('taken', 'taken'),
+    flags('skipped', 'due'),
+    flags('taken', 'due', at('05-10 14:00')),
+  ]).toEqual(['', 'after_stop', 'after_stop', 'after_stop']);
+});
+
+test('only she can snooze, and never a critical dose', () => {
+  expect([
+    maySnooze({ critical: false }, 'patient'),
+    maySnooze({ critical: true }, 'patient'),
+    maySnooze({ critical: false }, 'partner'),
+  ]).toEqual([true, false, false]);
+});

@@ -138,6 +138,14 @@ describe('staff must confirm', () => {
     expect(asked({ name: 'Vitamin D', dose: 3600 }, [last], last)).toEqual([]);
   });
 
+  test.each([
+    [4000, 'Vitamin D 4,000 IU is at least ten times her last amount, 400 IU.'],
+    [40, 'Vitamin D 40 IU is a tenth or less of her last amount, 400 IU.'],
+  ])('%d after 400 says which way it is off', (dose, text) => {
+    const last = medicationOf({ name: 'Vitamin D', dose: 400 });
+    expect(asked({ name: 'Vitamin D', dose }, [last], last)).toEqual([text]);
+  });
+
   test('a depot leuprolide, by code or by name', () => {
     const depot = { dose: 3.75, unit: 'mg' };
     expect(asked({ ...depot, name: 'Lupron', rxcui: '1115459' })[0]).toContain('is a depot');

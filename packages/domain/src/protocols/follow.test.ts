@@ -119,6 +119,15 @@ describe('a drug', () => {
       { doses: [doseOf('09 20:00', { medicationId: 'drug', logState: 'skipped' })] },
       ['reschedule 11 - -'],
     ],
+    ['that bridges is not shortened once over', on('transfer', -1), 10, { transfer: 9 }, begun, []],
+    [
+      'that ended on the eve of another day stays over',
+      on('transfer', -2),
+      11,
+      { transfer: 13 },
+      begun,
+      [],
+    ],
     ['that is over is not revived', on('transfer'), 9, { transfer: 22 }, begun, []],
     [
       'expects an estimated end',

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays } from '../time/dates';
-import { dateAsked, isAnswerable, overdueFrom, standingOf, unansweredDates } from './asking';
+import {
+  dateAsked,
+  isAnswerable,
+  liveAssignments,
+  overdueFrom,
+  standingOf,
+  unansweredDates,
+} from './asking';
 import { responsesOf, withSubmission } from './responses';
 
 const day = (number) => addDays('2027-05-01', number - 1);
@@ -63,4 +70,17 @@ test('however often submissions are repeated, each day has one response with its
       );
     }),
   );
+});
+
+test('she is asked only those that stand, in a cycle that is open', () => {
+  const cycles = [
+    { id: 'open', closedAs: null },
+    { id: 'closed', closedAs: 'completed' },
+  ];
+  const assignments = [
+    { cycleId: 'open', withdrawnAt: null },
+    { cycleId: 'open', withdrawnAt: 'then' },
+    { cycleId: 'closed', withdrawnAt: null },
+  ];
+  expect(liveAssignments({ cycles, assignments })).toEqual([assignments[0]]);
 });

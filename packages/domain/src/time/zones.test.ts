@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
 import { addDays, eachDate } from './dates';
 import { minutesBetween } from './instants';
-import { instantAt, wallClock } from './zones';
+import { instantAt, wallClock, zoneOfCity } from './zones';
 
 const NEW_YORK = 'America/New_York';
 
@@ -35,4 +35,14 @@ test('in any zone a wall time reads back as itself, or later by at most the gap'
     }),
     { numRuns: 2000 },
   );
+});
+
+test.each([
+  ['new york', NEW_YORK],
+  ['Oslo', 'Europe/Oslo'],
+  ['York', 'York'],
+  ['Cordoba', 'Cordoba'],
+  ['Singapore', 'Singapore'],
+])('the city %s is the zone %s, if it names just one', (city, zone) => {
+  expect(zoneOfCity(city)).toBe(zone);
 });

@@ -69,3 +69,11 @@ test('she picks from four times that read differently, one of them right', () =>
     }),
   );
 });
+
+test('a repeat dose is never offered as a wrong time', () => {
+  const [first, repeat] = ['2027-05-11T01:30:00.000Z', '2027-05-11T13:30:00.000Z'];
+  expect(timesToPickFrom(first)).toContain(repeat);
+  expect(timesToPickFrom(first, [repeat])).toEqual(
+    timesToPickFrom(first).filter((one) => one !== repeat),
+  );
+});

@@ -1,5 +1,5 @@
-import { expect, test } from 'vitest';
-import { may, takenDose } from '../../test/records';
+import { describe, expect, test } from 'vitest';
+import { doseOf, may, takenDose } from '../../test/records';
 import { isPressing, NOTICE_KINDS } from '../notices/records';
 import { afterLater, afterLog, asSent, isWaiting, unconfirmedConcerns } from './confirming';
 import { noticeOf } from './notice';
@@ -136,4 +136,51 @@ test('the notice always says a stop, and no setting holds it back', () => {
     { title: stopped, body: `${stopped}. Open the app to read and confirm the rest` },
   ]);
   expect(NOTICE_KINDS.filter(isPressing)).toEqual(['plan', 'page', 'test']);
+});
+
+describe('a change from days before that she never confirmed', () => {
+  const older = update([change('amount', { dose: from('08') })]);
+  const lower = (day, fields = {}) =>
+    change('amount', { dose: { ...from(day), dose: 75 }, ...fields });
+  const isReplaced = (later, doses) =>
+    afterLater(older, later, false, NOW, doses).closedAs !== null;
+  const past = [doseOf('09 20:00'), doseOf('10 13:00', { medicationId: 'other' })];
+
+  test('goes once a later one reaches all its doses that are left', () => {
+    const tonight = [doseOf('10 20:00'), doseOf('11 20:00')];
+    expect([10, 11].map((day) => isReplaced([lower(day)], [...past, ...tonight]))).toEqual([
+      true,
+      false,
+    ]);
+    expect(isReplaced([lower(11)], [takenDose('10 20:00'), doseOf('11 20:00')])).toBe(true);
+  });
+
+  test('is judged from its own first dose, if that is still ahead', () => {
+    const doses = [10, 11, 12].map((day) => doseOf(`${day} 20:00`));
+    const closed = (day) =>
+      afterLater(update([change('amount')]), [lower(day)], false, NOW, doses).closedAs;
+    expect([closed(11), closed(12)]).toEqual(['replaced', null]);
+  });
+
+  test.each([
+    [{}, true],
+    [{ kind: 'time' }, false],
+    [{ medicationId: 'other' }, false],
+    [{ dose: from(13) }, false],
+    [{ onlyAt: [may('13 20:00')] }, false],
+  ])('and a later one that goes on as %j', (fields, replaced) => {
+    expect(isReplaced([lower(10, until(12)), lower(13, fields)], [doseOf('10 20:00')])).toBe(
+      replaced,
+    );
+  });
+});
+
+test('a dose that is put off has to be confirmed before its old time', () => {
+  const deadline = (fields) =>
+    asSent(change('start', fields), null, { now: NOW, zone: 'UTC' }).deadline;
+  expect([deadline({ was: from(10) }), deadline({}), deadline({ dose: null })]).toEqual([
+    may('10 19:00'),
+    may('11 19:00'),
+    null,
+  ]);
 });

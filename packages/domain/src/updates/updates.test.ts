@@ -253,3 +253,44 @@ describe('confirming', () => {
     expect(kinds(update, at('05-13 20:00'))).toEqual(['stop']);
   });
 });
+
+describe('a change that moves a first dose names the old time', () => {
+  test('a start that is put off, and not one that comes sooner', () => {
+    const was = (startDate) => told(ordered({ startDate: '2027-05-13' }), { startDate })[0].was?.at;
+    expect([was('2027-05-14'), was('2027-05-12')]).toEqual([at('05-13 20:00'), undefined]);
+  });
+
+  test('a trigger, whose injections are told in order of time', () => {
+    const injection = (id, moment, version) => {
+      const day = `2027-${moment.slice(0, 5)}`;
+      const { schedule, ...fields } = medicationOf({ startDate: day, endDate: day, version });
+      return {
+        ...fields,
+        id: fields.id.replace(/1$/, id),
+        schedule: { ...schedule, at: at(moment) },
+      };
+    };
+    const orders = (...medications) => ({
+      medications,
+      doses: medications.flatMap((one) => firstDoses(one, 'keep', moment)),
+    });
+    const repeat = injection('2', '05-12 09:00', 1);
+    const changes = changesBetween(
+      orders(repeat, injection('1', '05-11 21:00', 1)),
+      orders(repeat, injection('1', '05-11 22:00', 2)),
+      moment,
+    );
+    expect(changes.map(({ dose, was }) => [dose.at, was?.at])).toEqual([
+      [at('05-11 22:00'), at('05-11 21:00')],
+      [at('05-12 09:00'), undefined],
+    ]);
+  });
+});
+
+test('another drug names the one that it replaces, and new instructions name none', () => {
+  const former = (fields) => told(ordered(), {}, fields)[0].formerName;
+  expect([former({ name: 'Puregon' }), former({ instructions: 'Cold' })]).toEqual([
+    'Gonal-f',
+    null,
+  ]);
+});
