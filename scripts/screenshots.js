@@ -35,6 +35,7 @@ async function signIn(mailbox, width) {
 
 async function picture(page, landmark, name) {
   await page.getByText(landmark).last().waitFor();
+  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
   await page.screenshot({ path: join(out, `${name}.png`) });
 }
 
@@ -48,7 +49,11 @@ try {
 
   const nurse = await signIn('nurse', 1440);
   await press(nurse, 'Amara');
-  await picture(nurse, 'By day', 'dashboard');
+  // Finding her row has scrolled the reds out of sight.
+  await nurse.getByText('By day').waitFor();
+  await nurse.mouse.move(400, 500);
+  await nurse.mouse.wheel(0, -2000);
+  await picture(nurse, 'Critical dose missed', 'dashboard');
   await press(nurse, 'Afternoon update');
   await picture(nurse, 'Today’s values', 'update');
 } finally {
