@@ -11,7 +11,7 @@ import { createCache, keepOnDevice, refetch } from './cache';
 import { type Api, apiAt } from './client';
 import type { Device } from './device';
 import { noteEpoch } from './epoch';
-import { isProblem } from './errors';
+import { isProblem, OutdatedError } from './errors';
 import { sayFarewell } from './farewells';
 import type { HeldSession, Me } from './held-session';
 import { createOutbox, type Outbox } from './outbox';
@@ -89,8 +89,11 @@ export async function connect(
       if (ended) throw new Error('Her session has ended.');
       const [{ route, attach }, input] = [kindOf(write), write.input as ParsedOf<Route>];
       const file = attach && (await files.read(write.clientId));
-      // The reply goes unread, so that one of a newer release cannot hold up the lane.
-      await api({ ...route, reply: undefined }, file ? await attach(api, input, file) : input);
+      const whole = file ? await attach(api, input, file) : input;
+      // A reply of a newer release still means that it was stored.
+      await api(route, whole).catch((error: unknown) => {
+        if (!(error instanceof OutdatedError)) throw error;
+      });
       void refetch(queries, { queryKey: [attach ? getThread.path : getPlan.path] });
     },
   });

@@ -260,3 +260,11 @@ test('replies of a newer release hold up none of her logs', async () => {
   expect((await doses()).slice(0, 2)).toMatchObject([{ logState: 'taken' }, { logState: 'taken' }]);
   expect(phone.app.queries.getQueryState([getPlan.path, {}]).error).toBeInstanceOf(OutdatedError);
 });
+
+test("a page that is not the server's reply does not count as a log delivered", async () => {
+  const { phone } = await world();
+  phone.rewrite = () => '<h1>Welcome to the hotel</h1>';
+  await phone.log(phone.plan().doses[0]);
+  await phone.sync();
+  expect(phone.app.outbox.items.getState()).toMatchObject([{ outcome: { state: 'pending' } }]);
+});
