@@ -1,6 +1,7 @@
 import type { PlanDose } from '@ivf/domain/doses/records';
 import { logThatStands } from '@ivf/domain/doses/standing';
 import { loggedByOther } from '@ivf/domain/partners/sharing';
+import { isOffPlan } from '@ivf/domain/status/flags';
 import { latest } from '@ivf/domain/time/instants';
 import type { ReactNode } from 'react';
 import { useUser } from '../data/session';
@@ -33,13 +34,13 @@ export function LastTaken({
     ({ critical, logClientId }) =>
       critical && stuck.some(({ clientId }) => clientId === logClientId),
   );
-  const offPlan = logThatStands(last)?.flags.some((flag) =>
-    ['outdated', 'withdrawn'].includes(flag),
-  );
+  const standing = logThatStands(last);
   return (
     <>
       {last.timingWarning && <Banner tone="amber" text={words.outside(last.minutesOutside)} />}
-      {offPlan && <PhoneClinic tone="amber" text={() => words.offPlan(last.name)} />}
+      {standing && isOffPlan(standing) && (
+        <PhoneClinic tone="amber" text={() => words.offPlan(last.name)} />
+      )}
       <Banner
         tone="green"
         text={words.takenAt(last.name, formats.time(lastAt)) + (by ? ` (${by})` : '')}

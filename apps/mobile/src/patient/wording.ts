@@ -68,7 +68,6 @@ export const patientWording = catalogue({
       skipped: (name: string) => `${name} was skipped.`,
       taken: (name: string) => `${name} was logged outside its window.`,
     },
-    phoneNow: (phone: string | null) => `Please phone your clinic now${phone ? `: ${phone}` : '.'}`,
     unheard: (name: string, time: string) =>
       `Your clinic has not heard about ${name} yet, and after ${time} will think that it was missed. If this message stays, please phone them.`,
     offPlan: (name: string) =>
@@ -151,7 +150,6 @@ export const patientWording = catalogue({
       skipped: (name) => `${name} se omitió.`,
       taken: (name) => `${name} se registró fuera de su margen.`,
     },
-    phoneNow: (phone) => `Llama ahora a tu clínica${phone ? `: ${phone}` : '.'}`,
     unheard: (name, time) =>
       `Tu clínica aún no ha recibido el registro de ${name}, y después de las ${time} creerá que no se tomó. Si este aviso sigue aquí, llámales.`,
     offPlan: (name) =>

@@ -45,13 +45,11 @@ export function pastDosesOf(
 }
 
 /** Today's latest dose whose window is over, made due again from now. */
-export function catchUpDose(medication: Medication, moment: Moment): PlanDose | undefined {
-  const { now, zone } = moment;
-  const late = dosesOf(medication, moment).findLast(
-    (dose) => isOver(dose, now) && dose.date === dateAt(now, zone),
+export function catchUpDose(doses: PlanDose[], { now, zone }: Moment): PlanDose | undefined {
+  const late = doses.findLast((dose) => isOver(dose, now) && dose.date === dateAt(now, zone));
+  return (
+    late && { ...late, dueUntil: addMinutes(now, Math.max(late.windowMin, LEAST_CATCH_UP_MIN)) }
   );
-  const dueUntil = addMinutes(now, Math.max(medication.windowMin, LEAST_CATCH_UP_MIN));
-  return late && { ...late, dueUntil };
 }
 
 export function firstDoses(
@@ -61,6 +59,6 @@ export function firstDoses(
 ): PlanDose[] {
   const doses = dosesOf(medication, moment);
   if (choice === 'keep') return doses;
-  const late = choice === 'now' && catchUpDose(medication, moment);
+  const late = choice === 'now' && catchUpDose(doses, moment);
   return [...(late ? [late] : []), ...doses.filter((dose) => !isOver(dose, moment.now))];
 }

@@ -12,6 +12,10 @@ const OFF_PLAN = [
   { flag: 'outdated', alert: 'taken_outdated', what: 'by an outdated order' },
 ] as const;
 
+export function isOffPlan({ flags }: DoseLog): boolean {
+  return OFF_PLAN.some(({ flag }) => flags.includes(flag));
+}
+
 /** She took something that her plan no longer held. Time does not cure that; a person must look. */
 export function offPlanConcerns(logs: readonly NamedLog[]): Concern[] {
   return unsuperseded(logs).flatMap(({ clientId, state, name, receivedAt, flags }) => {

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { at, course, medicationOf, ZONE } from '../../test/orders';
 import { scheduleAfter } from '../orders/edit';
 import { firstDoses } from '../orders/past-doses';
-import { revisedDoses } from '../orders/revise';
+import { dosesUnder } from '../orders/revise';
 import { changesBetween } from './changes';
 import {
   afterLater,
@@ -26,11 +26,7 @@ function ordered(fields = {}) {
 function edited({ medications: [old], doses }, regimen, fields = {}, from = '2027-05-11') {
   const schedule = scheduleAfter(old, doses, { ...regimen, from }, moment);
   const medication = { ...old, schedule, version: old.version + 1, ...fields };
-  const all = new Map(
-    [...doses, ...revisedDoses(medication, doses, moment)].map((one) => [one.id, one]),
-  );
-  const sorted = [...all.values()].sort((a, b) => a.scheduledAt.localeCompare(b.scheduledAt));
-  return { medications: [medication], doses: sorted };
+  return { medications: [medication], doses: dosesUnder(medication, doses, moment) };
 }
 
 const told = (before, ...edit) => changesBetween(before, edited(before, ...edit), moment);

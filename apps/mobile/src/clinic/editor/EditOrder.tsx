@@ -12,7 +12,7 @@ import type { Chart } from '../patient-detail/chart';
 import { clearedBy } from './cautions';
 import { ClockChangeNote } from './ClockChangeNote';
 import { dosingText } from './describe';
-import { nextDoseAfter, nextDoseText } from './next-dose';
+import { nextDoseText, nextDoseUnder } from './next-dose';
 import { OrderFields } from './OrderFields';
 import {
   dosingAsTyped,
@@ -102,7 +102,7 @@ export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
     const title = `Change ${medication.name} from ${later ? formats.date(values.from) : 'now'}?`;
     if (!(await clearedBy(confirm, cautions))) return;
     if (touches('times', 'everyDays', 'startDate', 'endDate'))
-      lines.push(nextDoseText(nextDoseAfter(medication, edit, chart), formats));
+      lines.push(nextDoseText(nextDoseUnder(medication, schedule, chart), formats));
     if (!(await confirm({ title, lines, yes: 'Confirm change' }))) return;
     await save(edit);
     onClose();

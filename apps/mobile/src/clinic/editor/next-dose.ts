@@ -1,29 +1,26 @@
 import type { PlanDose } from '@ivf/domain/doses/records';
 import { isAhead } from '@ivf/domain/doses/standing';
-import { type Edit, scheduleAfter } from '@ivf/domain/orders/edit';
-import type { Medication } from '@ivf/domain/orders/records';
+import type { Medication, Schedule } from '@ivf/domain/orders/records';
 import { dosesUnder } from '@ivf/domain/orders/revise';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import { latest } from '@ivf/domain/time/instants';
 import type { Formats } from '../../ui/formats';
 import type { Chart } from '../patient-detail/chart';
 
-/** The dose that she would take next, were the order edited so. */
-export function nextDoseAfter(
+/** The dose that she would take next, were this the order's schedule. */
+export function nextDoseUnder(
   medication: Medication,
-  edit: Edit,
+  schedule: Schedule,
   { plan, now }: Chart,
 ): PlanDose | undefined {
-  const moment = { now, zone: plan.timezone };
-  const schedule = scheduleAfter(medication, plan.doses, edit, moment);
-  return dosesUnder({ ...medication, schedule }, plan.doses, moment).find((dose) =>
-    isAhead(dose, now),
-  );
+  const doses = dosesUnder({ ...medication, schedule }, plan.doses, { now, zone: plan.timezone });
+  return doses.find((dose) => isAhead(dose, now));
 }
 
 /** A hold that ended before the day of her next dose would hold nothing. */
 export function firstToHold(medication: Medication, chart: Chart): PlainDate {
-  return latest([nextDoseAfter(medication, {}, chart)?.date ?? null, chart.today]) ?? chart.today;
+  const next = nextDoseUnder(medication, medication.schedule, chart);
+  return latest([next?.date ?? null, chart.today]) ?? chart.today;
 }
 
 /** Dates alone can mislead, as when today's time has passed, so staff are told what she will do. */

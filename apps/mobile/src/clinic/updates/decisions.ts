@@ -2,13 +2,14 @@ import { amount } from '@ivf/contract/medications';
 import type { ParsedOf } from '@ivf/contract/route';
 import type { publishUpdate } from '@ivf/contract/updates';
 import { plainDate } from '@ivf/contract/values';
+import { scheduleAfter } from '@ivf/domain/orders/edit';
 import type { Medication, SlotAmount } from '@ivf/domain/orders/records';
 import { regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import { amountText, readAmount } from '@ivf/domain/typing/amounts';
 import { z } from 'zod';
 import { read } from '../../ui/forms/typed';
-import { firstToHold, nextDoseAfter } from '../editor/next-dose';
+import { firstToHold, nextDoseUnder } from '../editor/next-dose';
 import type { Chart } from '../patient-detail/chart';
 
 export type Edit = ParsedOf<typeof publishUpdate>['body']['edits'][number];
@@ -38,7 +39,10 @@ export function askedAmounts(medication: Medication, today: PlainDate): SlotAmou
 
 /** Today's times have all passed, so starting today means a dose right now. */
 export function startsLate(medication: Medication, chart: Chart): boolean {
-  return nextDoseAfter(medication, { startDate: chart.today }, chart)?.date !== chart.today;
+  const { plan, now, today } = chart;
+  const moment = { now, zone: plan.timezone };
+  const schedule = scheduleAfter(medication, plan.doses, { startDate: today }, moment);
+  return nextDoseUnder(medication, schedule, chart)?.date !== today;
 }
 
 export function undecided(medications: readonly Medication[], chart: Chart): Decisions {

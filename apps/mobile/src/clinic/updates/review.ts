@@ -8,7 +8,7 @@ import { segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { Formats } from '../../ui/formats';
 import type { Question } from '../../ui/useConfirm';
 import { dosingText, spanText } from '../editor/describe';
-import { nextDoseAfter, nextDoseText } from '../editor/next-dose';
+import { nextDoseText, nextDoseUnder } from '../editor/next-dose';
 import type { OrderBody } from '../editor/typed-order';
 import type { Chart } from '../patient-detail/chart';
 import { askedAmounts, type Edit } from './decisions';
@@ -34,7 +34,7 @@ function editReview(edit: Edit, old: Medication, chart: Chart, formats: Formats)
   const [, step] = segmentsFrom(old.schedule, today);
   const heldTo = edit.holds?.at(-1)?.to;
   const redosed = edit.dose !== undefined;
-  const next = nextDoseAfter(old, edit, chart);
+  const next = nextDoseUnder(old, schedule, chart);
   const start = edit.pastDoses
     ? `today’s time has passed, so she takes a dose now${next ? `, and the next on ${formats.moment(next.scheduledAt)}` : ''}.`
     : `starts today. ${nextDoseText(next, formats)}`;

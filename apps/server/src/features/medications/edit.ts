@@ -3,6 +3,7 @@ import { medicationStopped, staleVersion, type updateMedication } from '@ivf/con
 import type { ParsedOf } from '@ivf/contract/route';
 import { isOnPlan } from '@ivf/domain/doses/standing';
 import { scheduleAfter } from '@ivf/domain/orders/edit';
+import { dosesOf } from '@ivf/domain/orders/generate';
 import { orderOf } from '@ivf/domain/orders/order';
 import { catchUpDose } from '@ivf/domain/orders/past-doses';
 import { type Medication, type Order, ROUTE_OF } from '@ivf/domain/orders/records';
@@ -92,14 +93,12 @@ export async function edit(work: CallerWork, { params, body }: Input): Promise<M
   const doses = await readDoses(work.db, patient.id, (row) =>
     row('medicationId', '=', medication.id),
   );
+  if (pastDoses && doses.some((dose) => dose.date <= today && isOnPlan(dose)))
+    throw invalidField('pastDoses', 'Only an order that has not begun can start now');
   const moment = { now: work.now, zone: patient.timezone };
   const schedule = scheduleAfter(medication, doses, body, moment);
   const edited = await saveEdit(work, patient, medication, { ...fields, schedule }, later ?? today);
-  if (pastDoses === 'now') {
-    const late = catchUpDose(edited, moment);
-    if (doses.some((dose) => dose.date <= today && isOnPlan(dose)))
-      throw invalidField('pastDoses', 'Only an order that has not begun can start now');
-    if (late) await saveDoses(work.db, patient, [late]);
-  }
+  const late = pastDoses && catchUpDose(dosesOf(edited, moment), moment);
+  if (late) await saveDoses(work.db, patient, [late]);
   return edited;
 }
