@@ -31,11 +31,15 @@ test('a message written with no network is pending through a reload, then reache
   await expect(shown(page, 'Is <b>bruising</b> normal?')).toBeVisible();
   await expect(shown(page, 'Pending')).toBeVisible();
   await expect(shown(page, /has not left this device/)).toBeVisible();
+  await expect(shown(page, 'Last updated 07:00')).toBeInViewport();
   await expectAccessible(page);
   await openTab(page, 'today');
   await expect(shown(page, "Couldn't load, pull to retry")).toBeVisible();
   await expect(shown(page, 'Last updated 07:00')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Mark as taken' })).toBeVisible();
+  await page.goto(`${server.url}/questionnaires`);
+  await expect(shown(page, 'Last updated 07:00')).toBeInViewport();
+  await page.goto(`${server.url}/today`);
   await openTab(page, 'chat');
 
   await context.setOffline(false);

@@ -3,6 +3,7 @@ import { addDays, weekdayOf } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import { type ReactNode, useState } from 'react';
 import { Thread } from '../chat/Thread';
+import { useThread } from '../chat/useThread';
 import { chatWording } from '../chat/wording';
 import { useUser } from '../data/session';
 import { useNow } from '../data/useNow';
@@ -15,6 +16,7 @@ import { Row, Section } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Sheet } from '../ui/Sheet';
 import { Hint } from '../ui/Text';
+import { OfflineSince } from './freshness';
 
 export function ChatScreen(): ReactNode {
   const [words, formats, now, { id, clinic }] = [
@@ -55,9 +57,11 @@ export function ChatScreen(): ReactNode {
       )}
     </Row>
   );
+  const { query } = useThread(id);
   return (
     <Screen title={words.chat} action={actions} fixed>
       <Hint>{[when, words.urgent(urgentPhone)].filter(Boolean).join(' ')}</Hint>
+      <OfflineSince query={query} />
       <Thread id={id} />
       {showHours && (
         <Sheet title={words.hours} onClose={() => setShowHours(false)}>

@@ -20,7 +20,7 @@ import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { WhenSized } from '../ui/WhenSized';
 import { ExpectedTrigger } from './estimates';
-import { LastUpdated } from './freshness';
+import { OfflineSince } from './freshness';
 import { DayLines } from './lines';
 import { patientWording } from './wording';
 
@@ -85,7 +85,7 @@ export function TimelineScreen(): ReactNode {
     <Screen title={words.timeline} fixed action={plan && <Downloads plan={plan} />}>
       <Chips label={words.show} options={words.filters} value={filter} onChange={setFilter} />
       <LoadState query={query} />
-      {plan && query.isError && <LastUpdated at={query.dataUpdatedAt} />}
+      <OfflineSince query={query} />
       {plan && days.length === 0 && <Text colour="muted">{words.nothingPlanned}</Text>}
       {days.length > 0 && (
         <WhenSized>

@@ -1,5 +1,6 @@
 import { HOUR_MIN, minutesBetween, toInstant } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useNow } from '../data/useNow';
 import { useFormats } from '../ui/formats';
@@ -18,6 +19,11 @@ export function LastUpdated({ at }: Props): ReactNode {
   const [then, now] = [toInstant(at), useNow()];
   const say = dateAt(then, zone) === dateAt(now, zone) ? time : moment;
   return <Hint>{words.lastUpdated(say(then))}</Hint>;
+}
+
+/** For a screen that says how old it is only while it cannot be fetched. */
+export function OfflineSince({ query }: { query: UseQueryResult }): ReactNode {
+  return query.isRefetchError && <LastUpdated at={query.dataUpdatedAt} />;
 }
 
 /** For a plan that cannot be fetched, once it is old enough to have changed. */

@@ -18,6 +18,7 @@ import { Badge, Banner } from '../../ui/notices';
 import { Empty, LoadState, Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { patientWording } from '../wording';
+import { OfflineSince } from '../freshness';
 import { questionnaireWording } from './wording';
 
 function AssignmentLine({ one, today }: { one: Assignment; today: PlainDate }): ReactNode {
@@ -93,6 +94,7 @@ export function QuestionnairesScreen(): ReactNode {
   return (
     <Screen title={words.questionnaires} onBack={useBack()} onRefresh={query.refetch}>
       <LoadState query={query} />
+      <OfflineSince query={query} />
       <Section>
         {assignments?.length === 0 && <Empty text={words.none} />}
         {assignments?.map((one) => (
