@@ -7,7 +7,7 @@ import { Refusal } from '../../platform/refusal';
 import { asSystem } from '../../platform/work';
 import { forgetOldAttempts } from './attempts';
 import { spendCode } from './authenticators';
-import { takeTurn } from './guesses';
+import { codeGuessKey, takeTurn, type Turn } from './guesses';
 import { isPassword } from './passwords';
 import { type Issued, openSession } from './sessions';
 import { guessKeyOf, type Visitor } from './visitors';
@@ -46,19 +46,22 @@ export async function admit(
     const turn = await takeTurn(work, await guessKeyOf(work, tokens, email, visitor));
     if (turn.paused) return new Refusal(wrongCredentials);
 
-    async function fail(refusal: Refusal): Promise<Refusal> {
-      const action = (await turn.fail()) ? 'sign-in failed, and was paused' : 'sign-in failed';
+    async function fail(refusal: Refusal, counted: Turn): Promise<Refusal> {
+      const action = (await counted.fail()) ? 'sign-in failed, and was paused' : 'sign-in failed';
       if (account) await audit(work, { action }, account);
       return refusal;
     }
 
     if (!account || !matches || account.passwordHash !== checked) {
-      return fail(new Refusal(wrongCredentials));
+      return fail(new Refusal(wrongCredentials), turn);
     }
+    // Codes have a count of their own, which a password reset does not clear.
+    const codeTurn = await takeTurn(work, codeGuessKey(account.userId));
+    if (codeTurn.paused) return new Refusal(wrongCredentials);
     const verdict = await spendCode(work, account.userId, code);
     if (verdict === 'missing') return new Refusal(codeNeeded);
-    if (verdict === 'wrong') return fail(new Refusal(wrongCode));
-    await turn.succeed();
+    if (verdict === 'wrong') return fail(new Refusal(wrongCode), codeTurn);
+    await Promise.all([turn.succeed(), codeTurn.succeed()]);
     await audit(work, { action: 'signed in' }, account);
     return openSession(work, tokens, account.userId, visitor);
   });

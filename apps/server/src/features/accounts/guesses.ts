@@ -4,6 +4,8 @@ import type { Work } from '../../platform/work';
 const FREE_GUESSES = 10;
 const LONGEST_PAUSE_MIN = 15;
 
+export const codeGuessKey = (userId: string): string => `code ${userId}`;
+
 export interface Turn {
   /** Even the right answer is refused. */
   paused: boolean;

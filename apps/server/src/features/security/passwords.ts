@@ -7,6 +7,7 @@ import { handleRaw, type Services } from '../../platform/feature';
 import { publicUrl } from '../../platform/settings';
 import { asSystem, type Work } from '../../platform/work';
 import { limitFailures } from '../accounts/attempts';
+import { codeGuessKey, takeTurn } from '../accounts/guesses';
 import { hashNewPassword } from '../accounts/passwords';
 import { endSessionsOf } from '../accounts/sessions';
 import { rememberAddress, visitorOf } from '../accounts/visitors';
@@ -105,6 +106,7 @@ export const passwordRoutes = [
         );
         if (lostAuthenticator) {
           await work.db.deleteFrom('authenticators').where('userId', '=', userId).execute();
+          await (await takeTurn(work, codeGuessKey(userId))).succeed();
         }
         const user = await setPassword(work, userId, passwordHash);
         await rememberAddress(work, services.tokens, user, visitor);
