@@ -2,9 +2,9 @@ import { getOnCall, type Rota, setOnCall } from '@ivf/contract/on-call';
 import { coverOf, onCall, type Responder } from '@ivf/domain/status/paging';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/database';
-import { actionOf, handleRaw, type Services } from '../../platform/feature';
+import { handle, type Services } from '../../platform/feature';
 import { invalidField } from '../../platform/refusal';
-import { asCaller, type CallerWork } from '../../platform/work';
+import type { CallerWork } from '../../platform/work';
 
 /** A clinic's nurses and doctors who can sign in. As the system. */
 export function cliniciansOf(
@@ -50,18 +50,12 @@ async function storeOnCall(work: CallerWork, userIds: string[]): Promise<void> {
 
 // Whether a colleague can sign in and has a device is hidden by row security.
 export const onCallRoutes = [
-  handleRaw(getOnCall, ({ services, caller }) =>
-    asCaller(services, caller(), { action: actionOf(getOnCall), writes: false }, (work) =>
-      work.privileged(() => rotaOf(services, work)),
-    ),
-  ),
+  handle(getOnCall, (work, _input, services) => work.privileged(() => rotaOf(services, work))),
 
-  handleRaw(setOnCall, ({ services, caller }, { body }) =>
-    asCaller(services, caller(), { action: actionOf(setOnCall), writes: true }, (work) =>
-      work.privileged(async () => {
-        await storeOnCall(work, body.userIds);
-        return rotaOf(services, work);
-      }),
-    ),
+  handle(setOnCall, (work, { body }, services) =>
+    work.privileged(async () => {
+      await storeOnCall(work, body.userIds);
+      return rotaOf(services, work);
+    }),
   ),
 ];

@@ -3,7 +3,6 @@ import { getThread, sendMessage } from '@ivf/contract/chat';
 import { otherSide, sideOf } from '@ivf/domain/chat/conversation';
 import type { Message } from '@ivf/domain/chat/records';
 import { discreetText } from '@ivf/domain/notices/records';
-import { CLINICIANS } from '@ivf/domain/people';
 import { z } from 'zod';
 import { readEpoch } from '../../platform/database/epoch';
 import { readCursor, toPage } from '../../platform/database/pages';
@@ -11,6 +10,7 @@ import { handle } from '../../platform/feature';
 import { markActive, type PatientRow } from '../../platform/patient-row';
 import { invalidField, missing } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
+import { cliniciansOf } from '../alerts/on-call';
 import { notify } from '../notifications/notify';
 import { ofPatient } from '../plans/owner';
 import { callerName } from '../status/caller-name';
@@ -63,12 +63,7 @@ export const readThread = handle(
 /** Her own nurse hears of her message, or else every nurse and doctor. No notice quotes it or names her. */
 function tellTeam(work: CallerWork, patient: PatientRow): void {
   work.beforeCommit(async () => {
-    const team = await work.db
-      .selectFrom('users')
-      .select('id')
-      .where('clinicId', '=', patient.clinicId)
-      .where('role', 'in', CLINICIANS)
-      .execute();
+    const team = await cliniciansOf(work.db, patient.clinicId);
     const hers = await work.db
       .selectFrom('assignedNurses')
       .select('nurseId')

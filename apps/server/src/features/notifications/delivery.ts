@@ -4,7 +4,6 @@ import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
 import { sql } from 'kysely';
 import type { Services } from '../../platform/feature';
 import type { Push, PushContent, PushResult, PushSender } from '../../platform/push/sender';
-import { asSystem } from '../../platform/work';
 
 /** Expo takes 600 messages a second. */
 const BATCH = 600;
@@ -62,24 +61,14 @@ async function drop({ database }: Services, pushes: Claimed[]): Promise<void> {
     .execute();
 }
 
-/** The clinic has to see that it can no longer push to her. */
 async function forgetAddresses(services: Services, dead: Claimed[]): Promise<void> {
   for (const { sessionId, push } of dead) {
-    await asSystem(services, async (work) => {
-      const patient = await work.db
-        .selectFrom('devices')
-        .innerJoin('patients', 'patients.id', 'devices.userId')
-        .select('id')
-        .where('sessionId', '=', sessionId)
-        .executeTakeFirst();
-      if (patient) await work.changeRecord(patient.id);
-      await work.db
-        .updateTable('devices')
-        .set({ push: null })
-        .where('sessionId', '=', sessionId)
-        .where(sql`push->>'to'`, '=', push?.to)
-        .execute();
-    });
+    await services.database.root
+      .updateTable('devices')
+      .set({ push: null })
+      .where('sessionId', '=', sessionId)
+      .where(sql`push->>'to'`, '=', push?.to)
+      .execute();
   }
   await drop(services, dead);
 }

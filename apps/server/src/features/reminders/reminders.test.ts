@@ -310,3 +310,14 @@ test('staff see what her phone holds, and get an alert when nothing can remind h
   await report(patient, { armedUntil });
   expect(await kinds()).toEqual([]);
 });
+
+test('staff stop counting on a device once she signs out, or another patient has the phone', async () => {
+  const address = token();
+  const { patient, status, join } = await patientWith(address);
+  await report(await join('patient', 'Next Owner'), { push: address });
+  await reach('10 07:00');
+  expect((await status()).reach.state).toBe('appOnly');
+  await call(null, logout, { body: { refreshToken: patient.refreshToken } });
+  await reach('10 07:00');
+  expect((await status()).reach.state).toBe('none');
+});

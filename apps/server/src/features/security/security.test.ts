@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { exportAudit, searchAudit } from '@ivf/contract/audit';
 import { getMe, login, refresh, register } from '@ivf/contract/auth';
+import { sendMessage } from '@ivf/contract/chat';
 import { SOCKET_CLOSE } from '@ivf/contract/frames';
+import { listNotifications } from '@ivf/contract/notifications';
 import { createInvite, getPatient, listPatients } from '@ivf/contract/patients';
 import * as security from '@ivf/contract/security';
 import {
@@ -9,6 +12,7 @@ import {
   listStaff,
   updateStaff,
 } from '@ivf/contract/staff';
+import { assignNurse, getStatus } from '@ivf/contract/status';
 import { parse } from 'csv-parse/sync';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -140,6 +144,14 @@ describe('an authenticator', () => {
     expect(await outcome(signIn(nurse.email, { code: recoveryCodes[0] }))).toBe(
       'wrong_credentials',
     );
+
+    await server.call(null, security.forgotPassword, { body: { email: nurse.email } });
+    await server.travel('2027-05-10 07:00');
+    await reset(/code=(\S+)/.exec(mailbox.findLast(({ to }) => to === nurse.email).text)[1]);
+    const again = () => signIn(nurse.email, { password: NEW_PASSWORD, code: recoveryCodes[0] });
+    expect(await outcome(again())).toBe('wrong_credentials');
+    await server.travel('2027-05-10 07:01');
+    expect(await outcome(again())).toBe('ok');
   });
 
   test('once required, binds those already signed in, who must give their password', async () => {
@@ -347,6 +359,24 @@ describe('the manager', () => {
     ]);
     await update(manager, leaver, { active: true, role: 'doctor' });
     expect((await session(leaver.email)).role).toBe('doctor');
+  });
+
+  test("frees a leaver's patients, whose messages then go to the team", async () => {
+    const { manager, nurse, patient, join } = await server.newClinic();
+    const [doctor, params] = [await join('doctor', 'Dana Doctor'), { id: patient.userId }];
+    await server.call(manager, assignNurse, { params, body: { nurseId: nurse.userId } });
+    await server.call(manager, updateStaff, {
+      params: { id: nurse.userId },
+      body: { active: false },
+    });
+    expect((await server.call(doctor, getStatus, { params })).nurseId).toBeNull();
+    await server.call(patient, sendMessage, {
+      params,
+      body: { clientId: randomUUID(), body: 'Help' },
+    });
+    expect((await server.call(doctor, listNotifications, {})).items).toMatchObject([
+      { title: 'New message' },
+    ]);
   });
 
   test('changes a role, which ends the tokens of the old one', async () => {

@@ -9,7 +9,7 @@ import {
   updateStaff,
 } from '@ivf/contract/staff';
 import { freeText, id } from '@ivf/contract/values';
-import { STAFF } from '@ivf/domain/people';
+import { isClinician, STAFF } from '@ivf/domain/people';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { audit } from '../../platform/audit';
@@ -20,6 +20,7 @@ import { missing, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 import { endSessionsOf } from '../accounts/sessions';
 import { dropResetCodes, issueResetCode } from '../security/reset-codes';
+import { unassignAll } from '../status/assign-nurse';
 
 /** Needs `privileged`, since it looks at who has a password and an authenticator. */
 function selectStaff({ db, caller }: CallerWork): SelectQueryBuilder<Tables, 'users', StaffMember> {
@@ -63,6 +64,7 @@ async function update(
   // A token names the role that it was signed for.
   await endSessionsOf(work, before.id);
   await dropResetCodes(work, before.id);
+  if (!active || !isClinician(role)) await unassignAll(work, before.id);
   work.announce({ staffOf: caller.clinicId }, { type: 'on-call.changed' });
   const action = active ? `made an active ${role}` : 'deactivated';
   await audit(work, { action, subjectId: before.id }, caller);

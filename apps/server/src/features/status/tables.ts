@@ -83,6 +83,17 @@ export const statusSchema: Migration = {
     create trigger recount_status after update on statuses
       for each row when (old.rank <> new.rank) execute function count_status();
 
+    -- A device goes with its session, however that ends, and its push address goes to whoever has the
+    -- phone next. Her status is then due, so that it stops counting on them.
+    create function recheck_reach() returns trigger language plpgsql as $$ begin
+      update statuses set check_at = old.seen_at where patient_id = old.user_id;
+      return null;
+    end $$;
+    create trigger device_gone after delete on devices
+      for each row execute function recheck_reach();
+    create trigger push_gone after update on devices
+      for each row when (old.push is not null and new.push is null) execute function recheck_reach();
+
     create index on dose_logs (patient_id) where flags <> '{}';
   `,
 };
