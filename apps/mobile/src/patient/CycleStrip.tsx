@@ -3,8 +3,9 @@ import type { Plan } from '@ivf/domain/plans/records';
 import { timelineOf } from '@ivf/domain/plans/timeline';
 import { inOrder } from '@ivf/domain/protocols/anchors';
 import { phaseWording, stageOf } from '@ivf/domain/protocols/phases';
-import type { PlainDate } from '@ivf/domain/time/dates';
-import { latest } from '@ivf/domain/time/instants';
+import { type Instant, latest } from '@ivf/domain/time/instants';
+import { dateAt } from '@ivf/domain/time/zones';
+import { triggerState } from '@ivf/domain/triggers/state';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '../ui/formats';
@@ -16,7 +17,8 @@ import { estimateWording } from './estimates';
 import { patientWording } from './wording';
 
 /** Her phase and day, how far through the cycle she is, and its next key day. */
-export function CycleStrip({ plan, date }: { plan: Plan; date: PlainDate }): ReactNode {
+export function CycleStrip({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
+  const date = dateAt(now, plan.timezone);
   const [words, colours] = [useWording(patientWording), useColours()];
   const [phases, estimates, formats] = [
     useWording(phaseWording),
@@ -26,7 +28,11 @@ export function CycleStrip({ plan, date }: { plan: Plan; date: PlainDate }): Rea
   const cycle = currentCycle(plan.cycles, date);
   const day = cycle && cycleDay(cycle, date);
   if (!cycle || day === null) return null;
+  // After a trigger that was not injected, no day follows from it until the clinic has decided.
+  const trigger = plan.triggers.find(({ cycleId }) => cycleId === cycle.id);
+  const state = trigger && triggerState(trigger, plan.doses, now);
   const [stage, keyDays] = [stageOf(cycle, date), inOrder(cycle.anchors)];
+  if (stage?.phase === 'trigger' && (state === 'missed' || state === 'withdrawn')) return null;
   const next = keyDays.find((one) => one.date > date);
   const lastDate = latest(keyDays.map((one) => one.date));
   const lastDay =

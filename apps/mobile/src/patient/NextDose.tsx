@@ -1,7 +1,7 @@
 import { maySnooze } from '@ivf/domain/doses/questions';
 import type { PlanDose } from '@ivf/domain/doses/records';
 import { isAhead } from '@ivf/domain/doses/standing';
-import { differentLastTime } from '@ivf/domain/partners/sharing';
+import { differentLastTime } from '@ivf/domain/partners/news';
 import type { Plan } from '@ivf/domain/plans/records';
 import { nextDoseOf } from '@ivf/domain/plans/today';
 import type { Instant } from '@ivf/domain/time/instants';
@@ -42,7 +42,6 @@ export function NextDose({
   const [settling, setSettling] = useState(false);
 
   const next = nextDoseOf(doses, now);
-  // A partner gets no card of changes.
   const before = next && role === 'partner' && differentLastTime(next, plan.doses);
   const instructions =
     next?.critical && plan.medications.find(({ id }) => id === next.medicationId)?.instructions;

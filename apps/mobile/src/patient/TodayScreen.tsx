@@ -20,6 +20,7 @@ import { DayLines } from './lines';
 import { NextDose } from './NextDose';
 import { NextUpSection } from './NextUp';
 import { Notices } from './Notices';
+import { PartnerNews } from './partners/PartnerNews';
 import { partnerWording } from './partners/wording';
 import { TodaysQuestionnaires } from './questionnaires/lists';
 import { DoseQuestions } from './reports/DoseQuestions';
@@ -65,12 +66,12 @@ function Day({ plan, notices }: { plan: Plan; notices: ReactNode }): ReactNode {
         <WentWrong key={dose.id} dose={dose} now={now} />
       ))}
       {pressing && next}
-      <UpdateCard plan={plan} />
+      {role === 'partner' ? <PartnerNews plan={plan} now={now} /> : <UpdateCard plan={plan} />}
       {notices}
       {outcome ? (
         <OutcomeCard outcome={outcome} today={date} />
       ) : (
-        <CycleStrip plan={plan} date={date} />
+        <CycleStrip plan={plan} now={now} />
       )}
       <TriggerCountdown plan={plan} now={now} />
       <DoseQuestions plan={plan} now={now} />

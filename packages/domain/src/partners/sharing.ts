@@ -1,5 +1,5 @@
 import type { DoseLog, PlanDose } from '../doses/records';
-import { isOnPlan, logThatStands } from '../doses/standing';
+import { logThatStands } from '../doses/standing';
 import type { Plan } from '../plans/records';
 import type { Reminded, RemindedDose } from '../reminders/reminders';
 import type { Sharing } from './records';
@@ -55,19 +55,4 @@ export function loggedByOther(
 ): string | null {
   const log = logThatStands(dose);
   return log && log.authorId !== reader.id ? (log.authorName ?? reader.patientName) : null;
-}
-
-/** The dose that this one follows at its time of day, if that was of another amount. */
-export function differentLastTime(
-  dose: PlanDose,
-  doses: readonly PlanDose[],
-): PlanDose | undefined {
-  const last = doses.findLast(
-    (one) =>
-      one.medicationId === dose.medicationId &&
-      one.slot === dose.slot &&
-      one.date < dose.date &&
-      isOnPlan(one),
-  );
-  return last && (last.dose !== dose.dose || last.unit !== dose.unit) ? last : undefined;
 }

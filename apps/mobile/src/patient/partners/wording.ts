@@ -5,7 +5,7 @@ export const partnerWording = catalogue({
     partners: 'Partner and helpers',
     about: 'Someone who helps with your doses',
     intro:
-      'A helper signs in on their own phone. They see your medications and visits, and can log a dose that they gave. They never see your chat, answers or notes.',
+      'A helper signs in on their own phone. They see your medications and visits, and can log a dose that they gave. If a drug is stopped they see that too, which can suggest a result. They never see your chat, answers or notes.',
     invite: 'Invite someone',
     name: 'Their name',
     doses: 'Remind them of',
@@ -35,12 +35,15 @@ export const partnerWording = catalogue({
     helping: 'You are helping',
     planOf: (name: string) => `${name}’s plan`,
     loggedBy: 'Logged by',
+    moved: (name: string, when: string) => `${name} has moved. It is now due ${when}.`,
+    calledOff: (name: string, when: string) =>
+      `Do not give ${name} ${when}. The clinic took that dose off the plan.`,
   },
   es: {
     partners: 'Pareja y acompañantes',
     about: 'Alguien que te ayuda con las dosis',
     intro:
-      'Tu acompañante inicia sesión en su propio teléfono. Ve tus medicamentos y citas, y puede registrar una dosis que te haya puesto. Nunca ve tu chat, tus respuestas ni tus notas.',
+      'Tu acompañante inicia sesión en su propio teléfono. Ve tus medicamentos y citas, y puede registrar una dosis que te haya puesto. Si se suspende un medicamento también lo ve, y eso puede sugerir un resultado. Nunca ve tu chat, tus respuestas ni tus notas.',
     invite: 'Invitar a alguien',
     name: 'Su nombre',
     doses: 'Recordarle',
@@ -70,5 +73,7 @@ export const partnerWording = catalogue({
     helping: 'Acompañas a',
     planOf: (name) => `Plan de ${name}`,
     loggedBy: 'Registrada por',
+    moved: (name, when) => `${name} ha cambiado de hora. Ahora toca ${when}.`,
+    calledOff: (name, when) => `No le des ${name} ${when}. La clínica quitó esa dosis del plan.`,
   },
 });
