@@ -6,13 +6,13 @@ import { useDeviceFlag } from '../data/device-flag';
 import { unlock } from '../device/unlock';
 import { Button } from '../ui/Button';
 import { CheckField } from '../ui/forms/fields';
-import { useWording } from '../ui/language';
+import { commonWording, useWording } from '../ui/language';
 import { Screen } from '../ui/Screen';
-import { CoveredContext } from '../ui/Sheet';
+import { CoverContext } from '../ui/Sheet';
 
 const wording = catalogue({
-  en: { setting: 'Ask to unlock when the app opens', locked: 'Locked', unlock: 'Unlock' },
-  es: { setting: 'Pedir desbloqueo al abrir la app', locked: 'Bloqueada', unlock: 'Desbloquear' },
+  en: { setting: 'Ask to unlock when the app opens', unlock: 'Unlock' },
+  es: { setting: 'Pedir desbloqueo al abrir la app', unlock: 'Desbloquear' },
 });
 
 const LockedContext = createContext(false);
@@ -21,6 +21,7 @@ export const useLocked = (): boolean => use(LockedContext);
 /** Her screens stay as they are underneath, with whatever she was typing. */
 export function UnlockGate({ children }: { children: ReactNode }): ReactNode {
   const [words, [gated]] = [useWording(wording), useDeviceFlag('unlock-gate')];
+  const common = useWording(commonWording);
   const [away, setAway] = useState(true);
   // Turning the gate on must not lock the screen that she is looking at.
   if (gated === false && away) setAway(false);
@@ -44,16 +45,17 @@ export function UnlockGate({ children }: { children: ReactNode }): ReactNode {
     return () => listener.remove();
   }, [gated]);
 
+  const cover = locked ? (
+    <Screen title={common.locked}>
+      <Button kind="main" label={words.unlock} onPress={ask} />
+    </Screen>
+  ) : null;
   return (
     <LockedContext value={locked}>
-      <CoveredContext value={locked}>
+      <CoverContext value={cover}>
         <View style={{ flex: 1, display: locked ? 'none' : 'flex' }}>{children}</View>
-      </CoveredContext>
-      {locked && gated && (
-        <Screen title={words.locked}>
-          <Button kind="main" label={words.unlock} onPress={ask} />
-        </Screen>
-      )}
+      </CoverContext>
+      {gated && cover}
     </LockedContext>
   );
 }

@@ -1,7 +1,7 @@
 import type { ProblemKind, ProblemReply } from '@ivf/contract/problems';
 
 /** Statuses that are about the session or the moment, and not about the request. */
-const PASSING = [401, 403, 408, 429];
+const PASSING = [401, 403, 408, 423, 429];
 
 /** The server answered, and said no. */
 export class ProblemError extends Error {

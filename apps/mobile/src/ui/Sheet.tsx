@@ -7,8 +7,8 @@ import { Row, Stack } from './layout';
 import { Hint, Text } from './Text';
 import { COLUMN, radius, space, useColours, useWidth } from './theme';
 
-/** True under a lock screen, above which an open sheet would otherwise float. */
-export const CoveredContext = createContext(false);
+/** The lock screen, while there is one. An open sheet floats above everything, so it shows it too. */
+export const CoverContext = createContext<ReactNode>(null);
 
 /** The patient whom a sheet is about, since it covers her name. */
 export const SubjectContext = createContext<string | undefined>(undefined);
@@ -25,14 +25,19 @@ export function Sheet({
 }): ReactNode {
   const [colours, insets, words] = [useColours(), useSafeAreaInsets(), useWording(commonWording)];
   const phone = useWidth() === 'phone';
-  const subject = use(SubjectContext);
-  if (use(CoveredContext)) return null;
+  const [subject, cover] = [use(SubjectContext), use(CoverContext)];
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      aria-label={cover ? words.locked : title}
+      onRequestClose={cover ? () => undefined : onClose}
+    >
+      {cover}
       <KeyboardAvoidingView
         behavior="padding"
         style={{
           flex: 1,
+          display: cover ? 'none' : 'flex',
           backgroundColor: colours.scrim,
           alignItems: 'center',
           justifyContent: phone ? 'flex-end' : 'center',

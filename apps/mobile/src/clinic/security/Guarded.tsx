@@ -7,7 +7,7 @@ import { useConnection } from '../../data/session';
 import { Button } from '../../ui/Button';
 import { useForm } from '../../ui/forms/useForm';
 import { Screen } from '../../ui/Screen';
-import { CoveredContext } from '../../ui/Sheet';
+import { CoverContext } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { AuthenticatorSetup } from './AuthenticatorSetup';
 import { useGuard } from './useGuard';
@@ -33,13 +33,13 @@ function LockScreen(): ReactNode {
 
 /** Hides the hub while its session is locked, and until an authenticator that it needs is set up. */
 export function Guarded({ children }: { children: ReactNode }): ReactNode {
-  const coveredAbove = use(CoveredContext);
+  const coverAbove = use(CoverContext);
   const { settled, security, locked, onActivity } = useGuard();
   // It outlasts `mustEnrol`, since her recovery codes come after that has cleared.
   const [enrolling, setEnrolling] = useState(false);
   if (security?.mustEnrol && !enrolling) setEnrolling(true);
-  const covered = locked || enrolling;
-  const shown = settled && !covered;
+  const shown = settled && !locked && !enrolling;
+  const cover = locked ? <LockScreen /> : null;
   // The first report starts the server's timer.
   const onShown = useEffectEvent(onActivity);
   useEffect(() => {
@@ -54,7 +54,7 @@ export function Guarded({ children }: { children: ReactNode }): ReactNode {
   };
   return (
     <>
-      {locked && <LockScreen />}
+      {cover}
       {enrolling && !locked && (
         <Screen title="Protect your account">
           <AuthenticatorSetup
@@ -65,11 +65,11 @@ export function Guarded({ children }: { children: ReactNode }): ReactNode {
         </Screen>
       )}
       {settled && !enrolling && (
-        <CoveredContext value={covered || coveredAbove}>
-          <View style={{ flex: 1, display: covered ? 'none' : 'flex' }} {...activity}>
+        <CoverContext value={coverAbove ?? cover}>
+          <View style={{ flex: 1, display: locked ? 'none' : 'flex' }} {...(shown && activity)}>
             {children}
           </View>
-        </CoveredContext>
+        </CoverContext>
       )}
     </>
   );
