@@ -12,6 +12,7 @@ import { Banner } from '../../ui/notices';
 import { Empty, LoadState, Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { PersonFilter } from './PersonFilter';
+import { byVisit } from './visits';
 
 const VERBS = { view: 'viewed', change: 'changed', event: 'about' };
 
@@ -99,19 +100,17 @@ export function AuditScreen({ route }: { route: { params?: RootParams['Audit'] }
       )}
       {[...new Set(entries.map(dayOf))].map((day) => (
         <Section key={day} title={`${formats.date(day)} ${day.slice(0, 4)}`}>
-          {entries
-            .filter((entry) => dayOf(entry) === day)
-            .map((entry) => (
-              <Line key={entry.id}>
-                <Hint style={{ flexShrink: 0 }}>{formats.time(entry.at)}</Hint>
-                <Stack gap="none" grow>
-                  <Text size="small" strong>
-                    {whoOf(entry)}
-                  </Text>
-                  <Hint>{entry.description}</Hint>
-                </Stack>
-              </Line>
-            ))}
+          {byVisit(entries.filter((entry) => dayOf(entry) === day)).map(({ entry, what }) => (
+            <Line key={entry.id}>
+              <Hint style={{ flexShrink: 0 }}>{formats.time(entry.at)}</Hint>
+              <Stack gap="none" grow>
+                <Text size="small" strong>
+                  {whoOf(entry)}
+                </Text>
+                <Hint>{what.join(' · ')}</Hint>
+              </Stack>
+            </Line>
+          ))}
         </Section>
       ))}
       {list.hasNextPage && (
