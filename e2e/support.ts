@@ -23,7 +23,7 @@ export const press = (page: Page, name: string | RegExp) =>
   click(page.getByRole('button', { name, exact: true }));
 export const choose = (page: Page, name: string | RegExp) =>
   click(page.getByRole('radio', { name, exact: true }));
-export const openTab = (page: Page, name: string) => click(page.locator(`a[href$="/${name}"]`));
+export const openTab = (page: Page, name: string) => click(page.locator(`a[href^="/${name}"]`));
 
 export async function fill(page: Page, fields: Record<string, string>) {
   for (const [label, value] of Object.entries(fields)) {

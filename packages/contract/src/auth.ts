@@ -41,7 +41,7 @@ const emailOrName = text(254)
     'Give an email address',
   );
 
-export const MIN_PASSWORD_LENGTH = 15;
+const MIN_PASSWORD_LENGTH = 15;
 export const newPassword = z
   .string()
   .min(MIN_PASSWORD_LENGTH, 'Use at least 15 characters; a few words will do')
@@ -71,9 +71,7 @@ export const user = preferences.extend({
   email: z.string(),
 });
 
-export const openingHours = z
-  .array(z.object({ opens: wallTime, closes: wallTime }).nullable())
-  .length(7);
+const openingHours = z.array(z.object({ opens: wallTime, closes: wallTime }).nullable()).length(7);
 
 export const clinic = z.object({
   id,

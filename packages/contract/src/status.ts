@@ -6,13 +6,15 @@ import type { PatientStatus } from '@ivf/domain/status/status';
 import { z } from 'zod';
 import { pageOf, pageQuery } from './lists';
 import { route } from './route';
-import { freeText, id, idParams, instant, text } from './values';
+import { freeText, id, idParams, instant, plainDate, text } from './values';
 
 const level = z.enum(LEVELS, 'Choose red, amber or green');
 
-export const patientStatus = z.object({
+const patientStatus = z.object({
   patientId: id,
   displayName: z.string(),
+  recordNumber: z.string().nullable(),
+  dateOfBirth: plainDate.nullable(),
   phone: z.string().nullable(),
   level,
   computedLevel: level,

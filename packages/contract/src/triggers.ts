@@ -91,7 +91,7 @@ export const orderTrigger = route({
   problems: [cycleClosed, triggerTaken, triggerMissed],
 });
 
-export const nightTrigger = z.object({
+const nightTrigger = z.object({
   cycleId: id,
   patientId: id,
   displayName: z.string(),

@@ -46,6 +46,8 @@ export function factsOf(doses: WatchedDose[], changes: Partial<Facts> = {}): Fac
     particulars: {
       patientId: '00000000-0000-4000-8000-000000000001',
       displayName: 'Pat Doe',
+      recordNumber: null,
+      dateOfBirth: null,
       phone: null,
       cycleDay: null,
       phase: null,

@@ -5,8 +5,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { hasOlder, loadOlder } from '../data/conversation';
-import { useForeground, useLive } from '../data/live';
+import { useForeground } from '../data/live';
 import { useConnection } from '../data/session';
+import { useStuck } from '../data/useStuck';
 import type { Queued } from '../data/writes';
 import { Button } from '../ui/Button';
 import { useFormats } from '../ui/formats';
@@ -49,10 +50,10 @@ function Outgoing({ clientId, input, outcome, fileName }: Queued<'message'>): Re
 export function Thread({ id }: { id: string }): ReactNode {
   const connection = useConnection();
   const side = sideOf(connection.me.role);
-  const [words, formats, live] = [
+  const [words, formats, late] = [
     useWording(chatWording),
     useFormats(side === 'patient' ? 'own' : 'clinic'),
-    useLive(),
+    useStuck(),
   ];
   const { query, outgoing, unreadTo, send } = useThread(id);
   const older = useMutation({ mutationFn: () => loadOlder(connection, id) });
@@ -84,8 +85,7 @@ export function Thread({ id }: { id: string }): ReactNode {
   }
 
   const items = [...(conversation?.messages ?? []), ...outgoing];
-  const stuck =
-    (query.isError || !live) && outgoing.some(({ outcome }) => outcome.state === 'pending');
+  const stuck = late.some((one) => outgoing.some(({ clientId }) => clientId === one.clientId));
   return (
     <Stack grow gap="s">
       {!stuck && <LoadState query={query} />}

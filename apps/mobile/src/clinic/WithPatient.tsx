@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useGo } from '../navigation/routes';
 import { Row, Stack } from '../ui/layout';
 import { useColours, useWidth } from '../ui/theme';
@@ -8,10 +9,17 @@ interface Props {
   children: (open: (patientId: string) => void, openId: string | null) => ReactNode;
 }
 
+/** Who is open beside this screen's list. It is in the address, so that a reload keeps her. */
+export function useOpenPatient(): [string | null, (patientId: string | null) => void] {
+  const [go, params] = [useGo(), useRoute().params as { patient?: string } | undefined];
+  const choose = (patient: string | null): void => go.setParams({ patient: patient ?? undefined });
+  return [params?.patient ?? null, choose];
+}
+
 /** A list whose patients open beside it on a desktop, and over it on anything smaller. */
 export function WithPatient({ children }: Props): ReactNode {
   const [go, colours, beside] = [useGo(), useColours(), useWidth() === 'desktop'];
-  const [openId, choose] = useState<string | null>(null);
+  const [openId, choose] = useOpenPatient();
   // She stays open when the window narrows, with whatever was being typed.
   const covered = !beside && openId !== null;
   return (

@@ -1,4 +1,3 @@
-import type { PatientStatus } from '@ivf/domain/status/status';
 import { useEffect, useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { steadyRows } from './steadyRows';
@@ -9,7 +8,9 @@ const AT_REST_MS = 10_000;
 type Pointing = Pick<ViewProps, 'onPointerMove' | 'onPointerLeave'>;
 
 /** The rows to draw, and the handlers that tell when she is pointing at them. */
-export function useSteadyRows(fetched: PatientStatus[] | undefined): [PatientStatus[], Pointing] {
+export function useSteadyRows<Row extends { patientId: string }>(
+  fetched: Row[] | undefined,
+): [Row[], Pointing] {
   const [pointing, setPointing] = useState(false);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(timer.current), []);

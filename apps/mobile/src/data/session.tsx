@@ -4,6 +4,7 @@ import { isStaff } from '@ivf/domain/people';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { create } from 'zustand';
+import { forgetSavedFiles } from '../device/files';
 import { keeper } from '../device/held-session';
 import { thisDevice } from '../device/this-device';
 import { routeQuery } from './cache';
@@ -18,7 +19,10 @@ import { ApiContext, useRoute } from './queries';
 export const useSession = create<{ connection?: Connection | null }>(() => ({}));
 
 async function begin(held: HeldSession | null, accessToken: string | null): Promise<void> {
-  const onEnd = (): void => useSession.setState({ connection: null });
+  function onEnd(): void {
+    useSession.setState({ connection: null });
+    forgetSavedFiles();
+  }
   useSession.setState({
     connection: held && (await connect(thisDevice, held, accessToken, onEnd)),
   });

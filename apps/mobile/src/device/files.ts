@@ -1,6 +1,6 @@
 import type { FileData } from '@ivf/contract/files';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -47,9 +47,18 @@ export function formPart({ name, type, bytes }: FileData): Blob {
   return { name, type, bytes: () => Promise.resolve(bytes) } as unknown as Blob;
 }
 
+const shared = (): Directory => new Directory(Paths.cache, 'shared');
+
+/** What she shared lies unencrypted. It cannot go at once, since the other app may still be reading. */
+export function forgetSavedFiles(): void {
+  if (shared().exists) shared().delete();
+}
+
 /** Opens the share sheet, from which she saves, prints or opens it. */
 export async function saveFile({ name, type, bytes }: FileData): Promise<void> {
-  const file = new File(Paths.cache, name.replace(/[/\\]/g, '_'));
+  forgetSavedFiles();
+  shared().create();
+  const file = new File(shared(), name.replace(/[/\\]/g, '_'));
   await file.write(bytes);
   await shareAsync(file.uri, { mimeType: type });
 }

@@ -38,3 +38,6 @@ export function saveFile(file: FileData): Promise<void> {
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
   return Promise.resolve();
 }
+
+/** A download is the browser's. */
+export function forgetSavedFiles(): void {}

@@ -7,7 +7,10 @@ import { InboxScreen, useWaitingThreads } from '../clinic/inbox/InboxScreen';
 import { PatientDetail } from '../clinic/patient-detail/PatientDetail';
 import { PatientsScreen } from '../clinic/patients/PatientsScreen';
 import { Guarded } from '../clinic/security/Guarded';
+import { useQueued } from '../data/plan';
 import { useUser } from '../data/session';
+import { isUnsent } from '../data/writes';
+import { useUnsaved } from '../device/unsaved';
 import { Addressed } from './Addressed';
 import { pagesFor } from './clinic-pages';
 import { ClinicMenu } from './ClinicMenu';
@@ -27,6 +30,8 @@ const TABS: Tab[] = [
 
 function ClinicTabs(): ReactNode {
   useTaps(true);
+  // For staff the outbox is in memory, and would go with the page.
+  useUnsaved(useQueued().some(isUnsent));
   return <Tabs tabs={TABS} badges={{ Worklist: useUnclaimed(), Inbox: useWaitingThreads() }} />;
 }
 

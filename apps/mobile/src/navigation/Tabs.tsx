@@ -32,6 +32,8 @@ export function Tabs({
         tabBarVariant: phone ? 'uikit' : 'material',
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colours.muted,
+        // As on iOS by default: at any larger size the words would be cut.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: FONT.strong, fontSize: 11, lineHeight: 16 },
         // Each takes the room that its word needs, so that six fit a small phone.
         tabBarItemStyle: phone && { flexGrow: 1, flexBasis: 'auto' },

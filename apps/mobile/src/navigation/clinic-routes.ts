@@ -17,7 +17,7 @@ export type ClinicParams = {
   Report: undefined;
   ApiKeys: undefined;
   Update: { id: string };
-  Triggers: undefined;
+  Triggers: { patient?: string } | undefined;
   Protocols: undefined;
   Protocol: { id: string };
 };

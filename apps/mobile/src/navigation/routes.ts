@@ -16,7 +16,7 @@ export type TabParams = Record<
   | 'Patients'
   | 'Clinic'
   | 'Profile',
-  undefined
+  object | undefined
 >;
 
 export type RootParams = ClinicParams & {

@@ -15,6 +15,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Phone from 'lucide-react-native/icons/phone';
+import Search from 'lucide-react-native/icons/search';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import Plus from 'lucide-react-native/icons/plus';
@@ -50,6 +51,7 @@ const ICONS = {
   patients: Users,
   phone: Phone,
   resources: BookOpen,
+  search: Search,
   send: SendHorizontal,
   print: Printer,
   time: Clock,

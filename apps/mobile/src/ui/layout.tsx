@@ -61,10 +61,12 @@ export function Section({
 export function Line({
   onPress,
   selected,
+  dense,
   children,
 }: {
   onPress?: () => void;
   selected?: boolean;
+  dense?: boolean;
   children: ReactNode;
 }): ReactNode {
   const colours = useColours();
@@ -74,7 +76,7 @@ export function Line({
     gap: space.m,
     minHeight: TARGET,
     paddingHorizontal: space.l,
-    paddingVertical: space.m,
+    paddingVertical: dense ? space.s : space.m,
     backgroundColor: active ? colours.accentWash : colours.surface,
   });
   if (!onPress) return <View style={look()}>{children}</View>;

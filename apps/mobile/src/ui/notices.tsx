@@ -45,6 +45,7 @@ export function Badge({ tone, word }: { tone: Tone; word: string }): ReactNode {
     <Row
       gap="xs"
       style={{
+        maxWidth: '100%',
         backgroundColor,
         borderRadius: radius.control,
         paddingHorizontal: space.s,

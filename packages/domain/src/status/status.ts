@@ -1,6 +1,6 @@
 import type { Reach } from '../reminders/reach';
 import type { Phase } from '../protocols/phases';
-import { addDays } from '../time/dates';
+import { addDays, type PlainDate } from '../time/dates';
 import { earliest, type Instant } from '../time/instants';
 import { dateAt, startOfDay, type Zone } from '../time/zones';
 import type { Concern } from './concern';
@@ -11,6 +11,8 @@ import { assess, type Decisions, type Light, type Override } from './light';
 export interface Particulars {
   patientId: string;
   displayName: string;
+  recordNumber: string | null;
+  dateOfBirth: PlainDate | null;
   phone: string | null;
   cycleDay: number | null;
   phase: Phase | null;

@@ -1,36 +1,50 @@
 import { getDashboard } from '@ivf/contract/status';
-import { type ReactNode, useEffect } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { useList } from '../../data/queries';
 import { arrowKeys } from '../../ui/arrow-keys';
-import { Stack } from '../../ui/layout';
+import { SearchField } from '../../ui/forms/SearchField';
+import { Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { useWidth } from '../../ui/theme';
 import { Cover } from '../alerts/Cover';
 import { Unclaimed } from '../alerts/Unclaimed';
 import { ConnectionWarning } from '../status/ConnectionWarning';
 import { WithPatient } from '../WithPatient';
-import { FilterBar } from './FilterBar';
-import { useFilters } from './filters';
+import { FilterButton } from './FilterButton';
+import { type Filters, filtersOf } from './filters';
 import { LevelCounts } from './LevelCounts';
 import { StatusList } from './StatusList';
 
 export function DashboardScreen(): ReactNode {
-  const filters = useFilters();
-  const query = useList(getDashboard, { query: filters });
+  const [filters, phone] = [filtersOf(useRoute()), useWidth() === 'phone'];
+  const { setParams } = useNavigation<{ setParams: (filters: Filters) => void }>();
+  const [q, setQ] = useState('');
+  const query = useList(getDashboard, { query: { ...filters, q } });
   const first = query.data?.[0];
-  // The next person to sign in starts with everyone.
-  useEffect(() => () => useFilters.setState({}, true), []);
+  const counts = <LevelCounts only={filters.level} onChange={(level) => setParams({ level })} />;
   return (
     <WithPatient>
       {(open, openId) => (
-        <Screen wide fixed title="Dashboard">
+        <Screen wide fixed title="Dashboard" action={!phone && counts}>
           <ConnectionWarning />
           <Cover warningOnly />
-          <LevelCounts only={filters.level} onChange={(level) => useFilters.setState({ level })} />
+          {phone && counts}
           <Stack grow {...arrowKeys('input, #patient-rows [role=button]')}>
-            <FilterBar onSubmit={() => first && open(first.patientId)} />
+            <Row wrap>
+              <SearchField
+                label="Search"
+                placeholder="Name, email or record number"
+                value={q}
+                onChange={setQ}
+                onSubmit={() => first && open(first.patientId)}
+              />
+              <FilterButton filters={filters} onChange={setParams} />
+            </Row>
             <StatusList
-              key={JSON.stringify(filters)}
-              {...{ query, filters, openId }}
+              key={JSON.stringify([filters, q])}
+              filters={{ ...filters, q }}
+              {...{ query, openId }}
               onOpen={open}
             />
           </Stack>

@@ -1,11 +1,10 @@
 import type { Phase } from '@ivf/domain/protocols/phases';
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../ui/Button';
-import { CheckField, ChoiceField, TextField } from '../../ui/forms/fields';
-import { Row } from '../../ui/layout';
+import { CheckField, ChoiceField } from '../../ui/forms/fields';
 import { Sheet } from '../../ui/Sheet';
 import { useClinicians } from '../status/AssignedNurse';
-import { useFilters } from './filters';
+import type { Filters } from './filters';
 
 const ANY = '';
 
@@ -19,8 +18,13 @@ const PHASE_NAMES: Record<Phase, string> = {
   transfer: 'After transfer',
 };
 
-export function FilterBar({ onSubmit }: { onSubmit: () => void }): ReactNode {
-  const { q = '', nurseId, phase, awaitsUpdate } = useFilters();
+interface Props {
+  filters: Filters;
+  onChange: (changed: Filters) => void;
+}
+
+export function FilterButton({ filters, onChange }: Props): ReactNode {
+  const { nurseId, phase, awaitsUpdate } = filters;
   const [open, setOpen] = useState(false);
   const nurses = useClinicians();
   const chosen = [
@@ -29,14 +33,7 @@ export function FilterBar({ onSubmit }: { onSubmit: () => void }): ReactNode {
     awaitsUpdate && 'No update yet',
   ].filter(Boolean);
   return (
-    <Row wrap style={{ alignItems: 'flex-end' }}>
-      <TextField
-        grow
-        label="Search"
-        value={q}
-        onChange={(text) => useFilters.setState({ q: text })}
-        onSubmit={onSubmit}
-      />
+    <>
       <Button
         kind={chosen.length > 0 ? 'plain' : 'quiet'}
         label={chosen.length > 0 ? `Filter: ${chosen.join(', ')}` : 'Filter'}
@@ -47,23 +44,23 @@ export function FilterBar({ onSubmit }: { onSubmit: () => void }): ReactNode {
           <CheckField
             label="Seen today, no update yet"
             value={awaitsUpdate !== undefined}
-            onChange={(on) => useFilters.setState({ awaitsUpdate: on ? 'true' : undefined })}
+            onChange={(on) => onChange({ awaitsUpdate: on ? 'true' : undefined })}
           />
           <ChoiceField<string>
             label="Nurse"
             options={{ [ANY]: 'Anyone', ...nurses }}
             value={nurseId ?? ANY}
-            onChange={(id) => useFilters.setState({ nurseId: id === ANY ? undefined : id })}
+            onChange={(id) => onChange({ nurseId: id === ANY ? undefined : id })}
           />
           <ChoiceField<Phase | typeof ANY>
             label="Phase"
             options={{ [ANY]: 'Any', ...PHASE_NAMES }}
             value={phase ?? ANY}
-            onChange={(one) => useFilters.setState({ phase: one === ANY ? undefined : one })}
+            onChange={(one) => onChange({ phase: one === ANY ? undefined : one })}
           />
           <Button kind="main" label="Show patients" onPress={() => setOpen(false)} />
         </Sheet>
       )}
-    </Row>
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { useRoute } from '../../data/queries';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { COLUMN, radius, space, TARGET, useColours } from '../../ui/theme';
+import { radius, space, TARGET, useColours } from '../../ui/theme';
 import { LEVEL_WORDS } from '../status/LevelBadge';
 
 interface Props {
@@ -19,7 +19,7 @@ export function LevelCounts({ only, onChange }: Props): ReactNode {
   const colours = useColours();
   const counts = useRoute(getDashboard, { query: { limit: 1 } }).data?.counts;
   return (
-    <Row wrap style={{ maxWidth: COLUMN }}>
+    <Row wrap gap="xs">
       {LEVELS.map((level) => (
         <Pressable
           key={level}
@@ -28,23 +28,24 @@ export function LevelCounts({ only, onChange }: Props): ReactNode {
           onPress={() => onChange(only === level ? undefined : level)}
           style={({ pressed }) => ({
             flexGrow: 1,
-            flexBasis: 2 * TARGET,
-            paddingHorizontal: space.m,
-            paddingVertical: space.s,
-            borderRadius: radius.surface,
+            flexDirection: 'row',
+            alignItems: 'center',
+            justifyContent: 'center',
+            gap: space.xs,
+            minHeight: TARGET,
+            paddingHorizontal: space.s,
+            borderRadius: radius.control,
             borderWidth: 2,
             borderColor: colours[only === level ? level : 'surface'],
             backgroundColor:
               colours[only === level || pressed ? (`${level}Wash` as const) : 'surface'],
           })}
         >
-          <Text size="title">{counts?.[level] ?? '—'}</Text>
-          <Row gap="xs">
-            <Icon name={level} colour={level} size={16} />
-            <Text size="small" strong colour={level}>
-              {LEVEL_WORDS[level]}
-            </Text>
-          </Row>
+          <Icon name={level} colour={level} size={16} />
+          <Text size="heading">{counts?.[level] ?? '—'}</Text>
+          <Text size="small" strong colour={level}>
+            {LEVEL_WORDS[level]}
+          </Text>
         </Pressable>
       ))}
     </Row>

@@ -5,16 +5,16 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Stack } from '../../ui/layout';
 import { Empty, LoadState } from '../../ui/Screen';
 import { radius, space, useColours } from '../../ui/theme';
+import { useSteadyRows } from '../useSteadyRows';
 import type { Filters } from './filters';
 import { ColumnHeadings, StatusRow } from './StatusRow';
-import { useSteadyRows } from './useSteadyRows';
 
 /** Any narrower, the reasons wrap every few words; with larger text, the columns run together. */
-const COLUMNS_NEED = { width: 960, fontScale: 1.15 };
+const COLUMNS_NEED = { width: 1100, fontScale: 1.15 };
 
 interface Props {
   query: UseInfiniteQueryResult<PatientStatus[]>;
-  filters: Filters;
+  filters: Filters & { q: string };
   openId: string | null;
   onOpen: (patientId: string) => void;
 }

@@ -3,24 +3,28 @@ import { memo, type ReactNode } from 'react';
 import { useFormats } from '../../ui/formats';
 import { Line, Row, Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
+import { space } from '../../ui/theme';
 import { LevelBadge } from '../status/LevelBadge';
+import { ReachNote } from '../status/ReachNote';
 import { adherenceText, Reasons } from '../status/Reasons';
 
 const COLUMNS = {
   level: { width: 84, alignItems: 'flex-start' },
-  name: { flex: 2 },
+  name: { flex: 3, columnGap: space.s },
   why: { flex: 4 },
+  reach: { flex: 3 },
   day: { width: 68, textAlign: 'right' },
   adherence: { width: 80, textAlign: 'right' },
-  activity: { flex: 2, textAlign: 'right' },
+  activity: { width: 148, textAlign: 'right' },
 } as const;
 
 export function ColumnHeadings(): ReactNode {
   return (
-    <Line>
+    <Line dense>
       <Hint style={COLUMNS.level}>Status</Hint>
       <Hint style={COLUMNS.name}>Patient</Hint>
       <Hint style={COLUMNS.why}>Why</Hint>
+      <Hint style={COLUMNS.reach}>Her phone</Hint>
       <Hint style={COLUMNS.day}>Cycle day</Hint>
       <Hint style={COLUMNS.adherence}>Adherence</Hint>
       <Hint style={COLUMNS.activity}>Last activity</Hint>
@@ -39,22 +43,32 @@ interface Props {
 export const StatusRow = memo(function StatusRow(props: Props): ReactNode {
   const { status, tabular, selected, onOpen } = props;
   const { moment } = useFormats();
-  const { cycleDay, displayName, lastActivityAt } = status;
-  const activity = lastActivityAt === null ? 'No activity yet' : moment(lastActivityAt);
+  const { cycleDay, displayName, recordNumber, dateOfBirth, lastActivityAt } = status;
   const day = cycleDay === null ? null : `Day ${cycleDay}`;
+  // Enough to tell two patients of the same name apart.
+  const mark = recordNumber ? `No. ${recordNumber}` : dateOfBirth && `Born ${dateOfBirth}`;
+  const name = (
+    <Row wrap gap="none" style={COLUMNS.name}>
+      <Text size={tabular ? 'small' : 'body'} strong>
+        {displayName}
+      </Text>
+      {mark && <Hint>{mark}</Hint>}
+    </Row>
+  );
 
   return (
-    <Line selected={selected} onPress={() => onOpen(status.patientId)}>
+    <Line dense selected={selected} onPress={() => onOpen(status.patientId)}>
       {tabular ? (
         <>
           <Stack style={COLUMNS.level}>
             <LevelBadge level={status.level} />
           </Stack>
-          <Text size="small" strong style={COLUMNS.name}>
-            {displayName}
-          </Text>
+          {name}
           <Stack gap="none" style={COLUMNS.why}>
             <Reasons status={status} />
+          </Stack>
+          <Stack style={COLUMNS.reach}>
+            <ReachNote {...status.reach} />
           </Stack>
           <Text size="small" style={COLUMNS.day}>
             {day ?? '—'}
@@ -62,17 +76,22 @@ export const StatusRow = memo(function StatusRow(props: Props): ReactNode {
           <Text size="small" style={COLUMNS.adherence}>
             {adherenceText(status)}
           </Text>
-          <Hint style={COLUMNS.activity}>{activity}</Hint>
+          <Hint style={COLUMNS.activity}>
+            {lastActivityAt === null ? 'No activity yet' : moment(lastActivityAt)}
+          </Hint>
         </>
       ) : (
-        <Stack grow gap="xs">
-          <Row style={{ justifyContent: 'space-between' }}>
-            <Text strong>{displayName}</Text>
+        <Stack grow gap="none">
+          <Row>
+            {name}
             <LevelBadge level={status.level} />
           </Row>
           <Reasons status={status} />
           <Hint>
-            {[day, `Adherence ${adherenceText(status)}`, activity].filter(Boolean).join(' · ')}
+            {[day, status.adherence !== null && `Adherence ${adherenceText(status)}`].map(
+              (part) => part && `${part} · `,
+            )}
+            <ReachNote {...status.reach} />
           </Hint>
         </Stack>
       )}

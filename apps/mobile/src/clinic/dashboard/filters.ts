@@ -1,8 +1,27 @@
-import type { InputOf } from '@ivf/contract/route';
-import type { getDashboard } from '@ivf/contract/status';
-import { create } from 'zustand';
+import { getDashboard } from '@ivf/contract/status';
+import { type Route, useNavigationState } from '@react-navigation/native';
+import type { z } from 'zod';
 
-export type Filters = Omit<InputOf<typeof getDashboard>['query'], 'limit' | 'cursor'>;
+/** What was searched for is not among them: a name stays out of the browser's history. */
+const filters = getDashboard.query.pick({
+  level: true,
+  nurseId: true,
+  phase: true,
+  awaitsUpdate: true,
+});
 
-/** What the dashboard is narrowed to. "Next patient" keeps to the same nurse and phase. */
-export const useFilters = create<Filters>(() => ({}));
+export type Filters = z.infer<typeof filters>;
+
+/** What the dashboard's address narrows it to. A mistyped address lists everyone. */
+export function filtersOf(route: Pick<Route<string>, 'params'> | undefined): Filters {
+  return filters.safeParse(route?.params).data ?? {};
+}
+
+/** For a screen that lies over the dashboard. */
+export function useDashboardFilters(): Filters {
+  return filtersOf(
+    useNavigationState(({ routes }) =>
+      routes[0]?.state?.routes.find(({ name }) => name === 'Dashboard'),
+    ),
+  );
+}

@@ -1,6 +1,6 @@
 import { listThreads, sendReceipts, type Thread } from '@ivf/contract/chat';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useApi, useList } from '../../data/queries';
 import { useGo } from '../../navigation/routes';
 import { useFormats } from '../../ui/formats';
@@ -9,6 +9,8 @@ import { Badge } from '../../ui/notices';
 import { Empty, LoadState, Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { useColours, useWidth } from '../../ui/theme';
+import { useSteadyRows } from '../useSteadyRows';
+import { useOpenPatient } from '../WithPatient';
 import { PatientThread } from './PatientThread';
 
 /** How many threads wait to be read, of the first page. Loading it tells patients that theirs arrived. */
@@ -64,15 +66,15 @@ export function InboxScreen(): ReactNode {
     useColours(),
     useWidth() === 'desktop',
   ];
-  const [chosen, choose] = useState<string | null>(null);
+  const [[chosen, choose], [threads, pointing]] = [useOpenPatient(), useSteadyRows(list.data)];
   const openId = beside ? chosen : null;
   return (
     <Row grow gap="none" style={{ alignItems: 'stretch' }}>
-      <Stack grow>
+      <Stack grow {...pointing}>
         <Screen title="Inbox" wide fixed>
           <LoadState query={list} />
           <FlashList
-            data={list.data}
+            data={threads}
             extraData={openId}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (

@@ -2,7 +2,7 @@ import { listPatients } from '@ivf/contract/patients';
 import { type ReactNode, useState } from 'react';
 import { useList } from '../../data/queries';
 import { Button } from '../../ui/Button';
-import { TextField } from '../../ui/forms/fields';
+import { SearchField } from '../../ui/forms/SearchField';
 import { Line, Section, Stack } from '../../ui/layout';
 import { Empty, LoadState, Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
@@ -17,9 +17,9 @@ export function PatientsScreen(): ReactNode {
     <WithPatient>
       {(open, openId) => (
         <Screen title="Patients" wide onRefresh={list.refetch}>
-          <TextField
+          <SearchField
             label="Search"
-            hint="Name, email or record number"
+            placeholder="Name, email or record number"
             value={q}
             onChange={setQ}
             onSubmit={() => first && open(first.id)}

@@ -15,6 +15,7 @@ import { WaitingUpdates } from '../updates/SentUpdates';
 import { AssignedNurse } from './AssignedNurse';
 import { LevelBadge } from './LevelBadge';
 import { OverrideSheet } from './OverrideSheet';
+import { ReachNote } from './ReachNote';
 import { adherenceText, Reasons } from './Reasons';
 
 /** Her light, its reasons, the override and her open alerts, for the top of patient detail. */
@@ -62,6 +63,7 @@ export function PatientStatus({ patientId }: { patientId: string }): ReactNode {
                 )}
               </Row>
               <Reasons status={status} />
+              <ReachNote {...status.reach} />
             </Stack>
           </Line>
         </Section>

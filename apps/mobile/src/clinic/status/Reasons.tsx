@@ -1,9 +1,8 @@
 import type { PatientStatus } from '@ivf/domain/status/status';
 import type { ReactNode } from 'react';
 import { Hint, Text } from '../../ui/Text';
-import { ReachNote } from './ReachNote';
 
-/** Why she has her level: an override and what has arisen since, her own reasons, her skips and her reminders. */
+/** Why she has her level: an override and what has arisen since, her own reasons and her skips. */
 export function Reasons({ status }: { status: PatientStatus }): ReactNode {
   const { override, reasons, newReasons, skips } = status;
   const others = reasons.filter((reason) => !newReasons.includes(reason));
@@ -21,7 +20,6 @@ export function Reasons({ status }: { status: PatientStatus }): ReactNode {
       {skips.map(({ name, reason }, index) => (
         <Hint key={index}>{`Skipped ${name}: ${reason}`}</Hint>
       ))}
-      <ReachNote {...status.reach} />
     </>
   );
 }

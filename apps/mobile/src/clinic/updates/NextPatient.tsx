@@ -7,14 +7,14 @@ import { Button } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { LoadState } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
-import { useFilters } from '../dashboard/filters';
+import { useDashboardFilters } from '../dashboard/filters';
 
 /** The patients whom she has put off, in that order. They come round again after the rest. */
 let skipped: string[] = [];
 
 /** Leads to the next patient who waits for an update, among those that the dashboard is filtered to. */
 export function NextPatient({ after, done }: { after: string; done: boolean }): ReactNode {
-  const [go, { nurseId, phase }] = [useGo(), useFilters()];
+  const [go, { nurseId, phase }] = [useGo(), useDashboardFilters()];
   const query = useRoute(getDashboard, { query: { nurseId, phase, awaitsUpdate: 'true' } });
   const [next] = (query.data?.items ?? [])
     .filter(({ patientId }) => patientId !== after)

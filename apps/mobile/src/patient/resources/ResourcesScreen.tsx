@@ -7,7 +7,7 @@ import { useArticles } from '../../data/articles';
 import { usePlan } from '../../data/plan';
 import { useNow } from '../../data/useNow';
 import { useGo } from '../../navigation/routes';
-import { TextField } from '../../ui/forms/fields';
+import { SearchField } from '../../ui/forms/SearchField';
 import { useWording } from '../../ui/language';
 import { Section } from '../../ui/layout';
 import { LinkLine } from '../../ui/LinkLine';
@@ -35,7 +35,7 @@ export function ResourcesScreen(): ReactNode {
         </Section>
       )}
       {articles.length > 0 && (
-        <TextField label={words.search} inputMode="search" value={typed} onChange={setTyped} />
+        <SearchField label={words.search} value={typed} onChange={setTyped} />
       )}
       {plan && typed === '' && (
         <Shelf

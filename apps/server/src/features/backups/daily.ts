@@ -14,7 +14,7 @@ const DUE_MIN = 3 * 60;
 const CHECK_MS = 60_000;
 const RETRY_MS = 30 * 60_000;
 
-export const dailyBackupDir = ({ DATA_DIR }: Settings): string => join(DATA_DIR, 'backups');
+const dailyBackupDir = ({ DATA_DIR }: Settings): string => join(DATA_DIR, 'backups');
 
 /** Oldest first. With `partial`, also those that a crash left unfinished. */
 async function dailyFiles(settings: Settings, partial = false): Promise<string[]> {

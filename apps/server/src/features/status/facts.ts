@@ -43,6 +43,8 @@ export async function factsOf(
     particulars: {
       patientId,
       displayName,
+      recordNumber: patient.recordNumber,
+      dateOfBirth: patient.dateOfBirth,
       phone,
       lastActivityAt,
       reach: reachOf(devices, now),
