@@ -41,6 +41,17 @@ export const resendInvite = route({
   problems: [inviteAccepted, emailTaken],
 });
 
+export const invitePatientAgain = route({
+  method: 'POST',
+  path: '/patients/:id/invite-again',
+  summary: "Shut whoever has a patient's account out of it, and invite her again; her record stays",
+  who: ['manager'],
+  params: idParams,
+  body: z.object({ email }),
+  reply: createInvite.reply,
+  problems: [emailTaken],
+});
+
 export const revokeInvite = route({
   method: 'DELETE',
   path: '/invites/:id',

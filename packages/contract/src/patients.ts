@@ -19,6 +19,7 @@ export const patient = z.object({
   recordNumber: z.string().nullable(),
   phone: z.string().nullable(),
   joinedAt: instant.nullable(),
+  accountClosedAt: instant.nullable().describe('When her account was closed at her request'),
 });
 export type Patient = z.infer<typeof patient>;
 

@@ -93,7 +93,7 @@ export const closeAccount = route({
 export const erasePatient = route({
   method: 'POST',
   path: '/patients/:id/erase',
-  summary: "Erase a patient's account and record at her request",
+  summary: "Erase a patient's account and record; one who has joined must have asked",
   who: ['manager'],
   params: idParams,
   /** Her name as the clinic has it, typed again as a guard against the wrong row. */

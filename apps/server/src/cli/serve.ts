@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { features } from '../features';
-import { needsSetup, SETUP } from '../features/accounts/clinics';
+import { needsSetup, setupClaim } from '../features/accounts/clinics';
 import { startDailyBackups } from '../features/backups/daily';
 import { createMetricsApp } from '../features/health/metrics';
 import { loggable } from '../platform/faults';
@@ -51,7 +51,8 @@ async function start(services: Services, stops: Stop[]): Promise<void> {
   await openPorts(services, stops);
   const url = publicUrl(settings);
   if (await needsSetup(database.root)) {
-    console.log(`\nSet up your clinic (works once): ${url}/setup?token=${tokens.seal(SETUP)}`);
+    const token = tokens.seal(await setupClaim(database.root));
+    console.log(`\nSet up your clinic (works once): ${url}/setup?token=${token}`);
   }
   if (demo) await offerDemo(services);
   stops.push(startSweeps(services));

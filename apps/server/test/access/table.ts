@@ -106,6 +106,7 @@ export const ACCESS = {
   'GET /patients/:id/data-request': STAFF,
   'GET /patients/:id/doses.csv': ALL,
   'POST /patients/:id/erase': MANAGER,
+  'POST /patients/:id/invite-again': MANAGER,
   'GET /patients/:id/fhir': ALL,
   'PUT /patients/:id/nurse': STAFF,
   'DELETE /patients/:id/override': CLINICIANS,

@@ -86,7 +86,7 @@ export function dateColumnOf(cells: string[], today: PlainDate, chosen?: DateOrd
       const readings = readingsOf(cell, today);
       const { dayFirst, monthFirst } = readings;
       if (!dayFirst && !monthFirst)
-        return { problem: `“${cell}” is not a date, today or earlier.` };
+        return { problem: `“${cell}” is not a date, or is in the future.` };
       if (!order) return { value: dayFirst === monthFirst ? dayFirst : null };
       const first = order === 'dayFirst' ? 'day' : 'month';
       const value = readings[order];

@@ -82,7 +82,7 @@ describe('patients', () => {
     ]);
     expect(messages(all)).toEqual([
       '4 It has no email address.',
-      '5 Date of birth: “soon” is not a date, today or earlier.',
+      '5 Date of birth: “soon” is not a date, or is in the future.',
       '6 A spreadsheet has shortened the record number to 4.21E+10. Save it as text.',
     ]);
     for (const value of ['A4E+1', '4E+1A', 'A1.0', '1.05'])

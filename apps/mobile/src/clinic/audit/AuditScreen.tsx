@@ -26,7 +26,9 @@ function whoOf({
 }: AuditEntry): string {
   const actor = actorId === null ? 'The server' : (actorName ?? 'An erased account');
   const subject = patientId === null ? subjectName : (patientName ?? 'an erased patient');
-  return subject === null || actorId === patientId ? actor : `${actor} · ${VERBS[kind]} ${subject}`;
+  return subject === null || (actorId !== null && actorId === patientId)
+    ? actor
+    : `${actor} · ${VERBS[kind]} ${subject}`;
 }
 
 export function AuditScreen({ route }: { route: { params?: RootParams['Audit'] } }): ReactNode {

@@ -146,7 +146,7 @@ export function PatientDetail({
         {patient && <DataRequestBanner patientId={patientId} />}
         {patient && <PatientStatus patientId={patientId} />}
         {plan.data && <Treatment plan={plan.data} />}
-        {patient && <PatientAccount patientId={patientId} />}
+        {patient && <PatientAccount patient={patient} />}
         {editing && patient && (
           <IdentitySheet patient={patient} onClose={() => setEditing(false)} />
         )}

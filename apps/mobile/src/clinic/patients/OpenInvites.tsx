@@ -1,48 +1,16 @@
-import { listInvites, type OpenInvite, resendInvite, revokeInvite } from '@ivf/contract/invites';
+import { listInvites, type OpenInvite, revokeInvite } from '@ivf/contract/invites';
 import { type ReactNode, useState } from 'react';
 import { useAction, useList } from '../../data/queries';
 import { Button } from '../../ui/Button';
 import { useFormats } from '../../ui/formats';
-import { TextField } from '../../ui/forms/fields';
-import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Line, Row, Section, Stack } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
 import { Empty, LoadState } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
 import { Hint, Text } from '../../ui/Text';
 import { TARGET } from '../../ui/theme';
 import { useConfirm } from '../../ui/useConfirm';
-import { InviteCode, ROLE_NAMES } from './InviteCode';
-
-function ResendSheet({ invite, onClose }: { invite: OpenInvite; onClose: () => void }): ReactNode {
-  const resend = useAction(resendInvite);
-  const form = useForm({ email: invite.email }, (values) =>
-    resend.mutateAsync({ params: { id: invite.id }, body: resendInvite.body.parse(values) }),
-  );
-  if (resend.data) {
-    return (
-      <Sheet title="New code" onClose={onClose}>
-        <InviteCode email={form.values.email} made={resend.data} />
-      </Sheet>
-    );
-  }
-  return (
-    <FormSheet
-      title={`Invite ${invite.displayName} again`}
-      form={form}
-      submit="Send new code"
-      onClose={onClose}
-    >
-      <TextField
-        label="Send to"
-        hint="Correct the address if it was mistyped. The old code stops working."
-        inputMode="email"
-        autoCapitalize="none"
-        {...form.field('email')}
-      />
-    </FormSheet>
-  );
-}
+import { ROLE_NAMES } from './InviteCode';
+import { ResendSheet } from './ResendSheet';
 
 export function OpenInvites(): ReactNode {
   const [list, revocation] = [useList(listInvites, { query: {} }), useAction(revokeInvite)];
@@ -73,7 +41,7 @@ export function OpenInvites(): ReactNode {
     <>
       {revocation.error && <Banner tone="red" text={`Not revoked. ${revocation.error.message}`} />}
       <Section title="Not accepted yet">
-        {list.data?.length === 0 && <Empty text="Everyone who was invited has joined." />}
+        {list.data?.length === 0 && <Empty text="No invite is waiting." />}
         {list.data?.map((invite) => (
           <Line key={invite.id}>
             <Row grow wrap>

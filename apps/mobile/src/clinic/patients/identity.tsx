@@ -7,15 +7,15 @@ import { Row } from '../../ui/layout';
 
 /** What tells two patients of the same name apart. */
 export function identityOf(
-  patient: Omit<Patient, 'id' | 'displayName' | 'joinedAt'> & Partial<Patient>,
+  patient: Omit<Patient, 'id' | 'displayName' | 'joinedAt' | 'accountClosedAt'> & Partial<Patient>,
 ): string {
-  const { dateOfBirth, recordNumber, phone, email, joinedAt } = patient;
+  const { dateOfBirth, recordNumber, phone, email, joinedAt, accountClosedAt } = patient;
   const parts = [
     dateOfBirth && `Born ${dateOfBirth}`,
     recordNumber && `No. ${recordNumber}`,
     phone,
     email,
-    joinedAt === null && 'Not joined yet',
+    accountClosedAt ? 'Account closed at her request' : joinedAt === null && 'Not joined yet',
   ];
   return parts.filter(Boolean).join(' · ');
 }

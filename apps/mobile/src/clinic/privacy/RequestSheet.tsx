@@ -7,13 +7,26 @@ import {
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/queries';
 import { ChoiceField, TextField } from '../../ui/forms/fields';
-import { FormSheet, useForm } from '../../ui/forms/useForm';
+import { type Bound, FormSheet, useForm } from '../../ui/forms/useForm';
 import { Banner } from '../../ui/notices';
 import { Text } from '../../ui/Text';
 
 export const ASKED = { withdraw_consent: 'Withdrew consent', delete: 'Asked for deletion' };
 
 const OUTCOMES = { close: 'Keep her record', erase: 'Erase everything' };
+
+export const KEEP_BY_LAW =
+  'The law may make you keep it. If so, export it to your records system before erasing.';
+
+export function TypeHerName(field: Bound<string>): ReactNode {
+  return (
+    <TextField
+      label="Type her name"
+      hint="Her plans, logs, answers, messages and files cannot be brought back."
+      {...field}
+    />
+  );
+}
 
 export function RequestSheet({
   request,
@@ -45,17 +58,11 @@ export function RequestSheet({
       </Text>
       <ChoiceField
         label="Her record"
-        hint="The law may make you keep it. If so, export it to your records system before erasing."
+        hint={KEEP_BY_LAW}
         options={OUTCOMES}
         {...form.field('outcome')}
       />
-      {erasing && (
-        <TextField
-          label="Type her name"
-          hint="Her plans, logs, answers, messages and files cannot be brought back."
-          {...form.field('displayName')}
-        />
-      )}
+      {erasing && <TypeHerName {...form.field('displayName')} />}
     </FormSheet>
   );
 }

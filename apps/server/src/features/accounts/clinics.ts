@@ -7,8 +7,11 @@ import type { Work } from '../../platform/work';
 import { invite } from './invites';
 import { addSamples } from './samples';
 
-/** What the set-up link's token is the seal of. */
-export const SETUP = 'set-up';
+/** What the set-up link's token is the seal of. A used link must not open another database with the same secret. */
+export async function setupClaim(db: Db): Promise<string> {
+  const { id } = await db.selectFrom('epoch').select('id').executeTakeFirstOrThrow();
+  return `set-up ${id}`;
+}
 
 export async function createClinic(
   work: Work,

@@ -3,11 +3,11 @@ import { createInvite } from '@ivf/contract/patients';
 import { sql } from 'kysely';
 import { actionOf, handleRaw } from '../../platform/feature';
 import { Refusal } from '../../platform/refusal';
-import { asCaller, asSystem } from '../../platform/work';
+import { asCaller, asSystem, type Deed } from '../../platform/work';
 import { deliver } from '../mail/delivery';
 import { enrol } from '../patients/identity';
 import { limitFailures } from './attempts';
-import { createClinic, needsSetup, SETUP } from './clinics';
+import { createClinic, needsSetup, setupClaim } from './clinics';
 import { handOver } from './cookie';
 import { acceptInvite, invite } from './invites';
 import { outboxMailer } from './mailer';
@@ -17,11 +17,12 @@ import { visitorOf } from './visitors';
 export const joiningRoutes = [
   handleRaw(createInvite, async ({ services, caller }, { body }) => {
     const { clinicId } = caller();
-    const deed = { action: actionOf(createInvite), writes: true };
+    const deed: Deed = { action: actionOf(createInvite), writes: true };
     // An email is unique across clinics, which row security would hide.
     const { userId, code, expiresAt, mailId } = await asCaller(services, caller(), deed, (work) =>
       work.privileged(async () => {
         const made = await invite(work, services.tokens, { ...body, clinicId });
+        deed.subjectId = made.userId;
         if (body.role === 'patient') await enrol(work, { ...body, id: made.userId, clinicId });
         const terms = { expiresAt: made.expiresAt, attended: true };
         const mailer = outboxMailer(work, services.settings, terms);
@@ -51,7 +52,8 @@ export const joiningRoutes = [
 
   handleRaw(setUpClinic, async (exchange, { body }) => {
     const { tokens } = exchange.services;
-    if (!tokens.isSeal(body.token, SETUP)) throw new Refusal(setupClosed);
+    if (!tokens.isSeal(body.token, await setupClaim(exchange.services.database.root)))
+      throw new Refusal(setupClosed);
     const { name, timezone, urgentPhone, email: managerEmail, displayName } = body;
     const passwordHash = await hashNewPassword(body.password);
     const issued = await asSystem(exchange.services, async (work) => {

@@ -38,12 +38,14 @@ export async function findEntries(
   let query = db
     .selectFrom('auditEntries as entry')
     .leftJoin('users as actor', 'actor.id', 'entry.actorId')
+    .leftJoin('patients as acting', 'acting.id', 'entry.actorId')
     .leftJoin('patients', 'patients.id', 'entry.patientId')
     .leftJoin('users as subject', (join) =>
       join.onRef('subject.id', '=', 'entry.subjectId').on('subject.role', '<>', 'patient'),
     )
     .select(['entry.id', 'at', 'actorId', 'patientId', 'action', 'subjectId'])
-    .select(['actor.displayName as actorName', 'patients.displayName as patientName'])
+    .select((row) => row.fn.coalesce('acting.displayName', 'actor.displayName').as('actorName'))
+    .select('patients.displayName as patientName')
     .select('subject.displayName as subjectName')
     .where('entry.clinicId', '=', caller.clinicId)
     .orderBy('at', 'desc')

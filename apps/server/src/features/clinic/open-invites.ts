@@ -1,6 +1,7 @@
 import { emailTaken } from '@ivf/contract/auth';
 import {
   inviteAccepted,
+  invitePatientAgain,
   listInvites,
   type OpenInvite,
   resendInvite,
@@ -11,11 +12,12 @@ import { type Selectable, sql } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/pages';
 import type { Tables } from '../../platform/database/tables';
-import { actionOf, handle, handleRaw } from '../../platform/feature';
+import { actionOf, handle, type Handler, handleRaw } from '../../platform/feature';
 import { missing, Refusal } from '../../platform/refusal';
 import { asCaller, type CallerWork, type Work } from '../../platform/work';
 import { invite } from '../accounts/invites';
 import { INVITE_MAIL, outboxMailer } from '../accounts/mailer';
+import { shutOut } from '../accounts/shut-out';
 import { deliver } from '../mail/delivery';
 import { cancelMail } from '../mail/queue';
 import { changeIdentity } from '../patients/identity';
@@ -52,6 +54,41 @@ async function readdress(work: Work, { id, role, ...old }: Invitee, email: strin
   await changeIdentity(work, id, { email, ...(!namedByClinic && { displayName: email }) });
 }
 
+/** As the system. For an invite that reached the wrong person, or an address that is no longer hers. */
+async function takeBackAccount(work: CallerWork, id: string): Promise<Invitee> {
+  const user = await work.db
+    .selectFrom('users')
+    .selectAll()
+    .where((row) => row.and({ id, clinicId: work.caller.clinicId, role: 'patient' }))
+    .executeTakeFirstOrThrow(missing);
+  await changeIdentity(work, user.id, { joinedAt: null });
+  await shutOut(work, user.id);
+  return user;
+}
+
+/** A route that sends a new code, to a corrected address if one is given, to whomever `prepare` gives. */
+function sendingAgain(
+  route: typeof resendInvite | typeof invitePatientAgain,
+  prepare: (work: CallerWork, id: string) => Promise<Invitee>,
+): Handler {
+  return handleRaw(route, async ({ services, caller }, { params, body }) => {
+    const deed = { action: actionOf(route), writes: true, subjectId: params.id };
+    const { mailId, ...made } = await asCaller(services, caller(), deed, (work) =>
+      work.privileged(async () => {
+        const invitee = await prepare(work, params.id);
+        const { email = invitee.email } = body;
+        if (email !== invitee.email) await readdress(work, invitee, email);
+        const { code, expiresAt } = await invite(work, services.tokens, { ...invitee, email });
+        const mailer = outboxMailer(work, services.settings, { expiresAt, attended: true });
+        const patientId = invitee.role === 'patient' ? invitee.id : undefined;
+        const mailId = await mailer.sendInvite(email, code);
+        return { id: invitee.id, code, expiresAt, patientId, mailId };
+      }),
+    );
+    return { ...made, sent: await deliver(services, mailId) };
+  });
+}
+
 export const openInviteRoutes = [
   handle(listInvites, async ({ db, caller, now }, { query: { limit, cursor } }) => {
     const before = readCursor(cursor, z.tuple([instant, id]));
@@ -78,22 +115,8 @@ export const openInviteRoutes = [
     return toPage(await rows.execute(), limit, (row) => [row.expiresAt, row.id]);
   }),
 
-  handleRaw(resendInvite, async ({ services, caller }, { params, body }) => {
-    const deed = { action: actionOf(resendInvite), writes: true, subjectId: params.id };
-    const { mailId, ...made } = await asCaller(services, caller(), deed, (work) =>
-      work.privileged(async () => {
-        const invitee = await changeInvite(work, params.id);
-        const { email = invitee.email } = body;
-        if (email !== invitee.email) await readdress(work, invitee, email);
-        const { code, expiresAt } = await invite(work, services.tokens, { ...invitee, email });
-        const mailer = outboxMailer(work, services.settings, { expiresAt, attended: true });
-        const patientId = invitee.role === 'patient' ? invitee.id : undefined;
-        const mailId = await mailer.sendInvite(email, code);
-        return { id: invitee.id, code, expiresAt, patientId, mailId };
-      }),
-    );
-    return { ...made, sent: await deliver(services, mailId) };
-  }),
+  sendingAgain(resendInvite, changeInvite),
+  sendingAgain(invitePatientAgain, takeBackAccount),
 
   handle(revokeInvite, (work, { params }) =>
     work.privileged(async () => {

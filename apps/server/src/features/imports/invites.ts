@@ -19,6 +19,7 @@ function uninvited({
     .selectAll()
     .where('clinicId', '=', caller.clinicId)
     .where('joinedAt', 'is', null)
+    .where('accountClosedAt', 'is', null)
     .where((row) =>
       row.not(
         row.exists(

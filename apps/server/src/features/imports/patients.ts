@@ -18,7 +18,8 @@ import { asCaller, type CallerWork } from '../../platform/work';
 import { clinicZone } from '../clinic/zone';
 import { enrol } from '../patients/identity';
 import { inviteUninvited } from './invites';
-import { isAmong, previewOf, RECORD_KEY, saveInBatches, tableIn } from './steps';
+import { RECORD_KEY } from '../patients/search';
+import { isAmong, previewOf, saveInBatches, tableIn } from './steps';
 
 const FIELD_NAMES: Record<string, string> = {
   email: 'Email',

@@ -13,7 +13,8 @@ import { actionOf, handleRaw } from '../../platform/feature';
 import { asCaller, type CallerWork } from '../../platform/work';
 import { clinicZone } from '../clinic/zone';
 import { recordValues } from '../monitoring/store';
-import { isAmong, previewOf, RECORD_KEY, saveInBatches, tableIn } from './steps';
+import { RECORD_KEY } from '../patients/search';
+import { isAmong, previewOf, saveInBatches, tableIn } from './steps';
 
 /** A result has to pass what one typed by a nurse does. */
 function checked(result: Result, today: PlainDate): Reading<Result> {

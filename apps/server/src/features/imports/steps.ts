@@ -9,9 +9,6 @@ import { gridsIn } from './spreadsheet';
 /** Patients saved in one transaction. Few enough that no dose log waits long behind an import. */
 const BATCH = 20;
 
-/** `recordKey`, as the index on patients has it. */
-export const RECORD_KEY = sql<string>`ltrim(lower(record_number), '0')`;
-
 export function isAmong(value: Expression<string>, values: string[]): Expression<boolean> {
   return sql`${value} = any(${values})`;
 }

@@ -30,3 +30,6 @@ export function matches(query: string): RawBuilder<boolean> {
     tests.push(sql`id = any ((select patients_like(${longest}))::uuid[])`);
   return sql`(${sql.join(tests, sql` and `)})`;
 }
+
+/** `recordKey`, as the index on patients has it. */
+export const RECORD_KEY = sql<string>`ltrim(lower(record_number), '0')`;

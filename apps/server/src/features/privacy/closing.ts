@@ -4,29 +4,25 @@ import { handle } from '../../platform/feature';
 import type { PatientRow } from '../../platform/patient-row';
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
-import { endSessionsOf } from '../accounts/sessions';
-import { removePartners } from '../partners/removal';
+import { shutOut } from '../accounts/shut-out';
 import { changeIdentity } from '../patients/identity';
 
 /** As the system. Ends her request and her sessions, once nothing of her treatment depends on them. */
-async function takeUpRequest(work: CallerWork, { id }: PatientRow): Promise<void> {
+async function takeUpRequest(work: CallerWork, { id }: PatientRow, needed = true): Promise<void> {
   const { db } = work;
-  // Neither a sign-in nor a new cycle can slip in.
-  await db.selectFrom('patients').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-  await db.deleteFrom('credentials').where('userId', '=', id).execute();
-  await db
+  await shutOut(work, id);
+  const request = await db
     .deleteFrom('dataRequests')
     .where('patientId', '=', id)
     .returning('kind')
-    .executeTakeFirstOrThrow(() => new Refusal(noDataRequest));
+    .executeTakeFirst();
+  if (needed && !request) throw new Refusal(noDataRequest);
   const open = await db
     .selectFrom('cycles')
     .select('id')
     .where((row) => row.and({ patientId: id, closedAs: null }))
     .executeTakeFirst();
   if (open) throw new Refusal(stillInTreatment);
-  await endSessionsOf(work, id);
-  await removePartners(work, { patientId: id });
 }
 
 export const closingRoutes = [
@@ -35,10 +31,7 @@ export const closingRoutes = [
     const patient = await work.patient(params.id);
     await work.privileged(async () => {
       await takeUpRequest(work, patient);
-      for (const table of ['invites', 'passwordResets', 'knownAddresses', 'mailOutbox'] as const) {
-        await work.db.deleteFrom(table).where('userId', '=', patient.id).execute();
-      }
-      await changeIdentity(work, patient.id, { joinedAt: null });
+      await changeIdentity(work, patient.id, { joinedAt: null, accountClosedAt: work.now });
     });
     return undefined;
   }),
@@ -51,7 +44,8 @@ export const closingRoutes = [
       throw invalidField('displayName', `Type ${displayName}`);
     }
     await work.privileged(async () => {
-      await takeUpRequest(work, patient);
+      // One who has no account cannot ask from it.
+      await takeUpRequest(work, patient, patient.joinedAt !== null);
       await work.db.deleteFrom('users').where('id', '=', patientId).execute();
     });
     work.announce({ staffOf }, { type: 'record.changed', patientId });

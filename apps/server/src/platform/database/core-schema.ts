@@ -82,6 +82,7 @@ export const coreSchema: Migration = {
       phone text,
       search_text text not null,
       joined_at timestamptz,
+      account_closed_at timestamptz,
       last_activity_at timestamptz,
       revision integer not null default 0,
       clinic_revision integer not null default 0

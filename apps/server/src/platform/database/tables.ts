@@ -66,6 +66,8 @@ export interface Tables {
     /** Name, email and record number with case and accents folded. */
     searchText: string;
     joinedAt: Instant | null;
+    /** Her account was closed at her request, and she has not joined again. */
+    accountClosedAt: Instant | null;
     lastActivityAt: Instant | null;
     revision: Generated<number>;
     /** The last revision that staff caused. A phone that holds it has their latest orders. */
