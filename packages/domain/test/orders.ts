@@ -52,7 +52,7 @@ export function course(
     revise,
     on: (day: string) => doses().filter(({ date }) => date === `2027-${day}`),
     log(dose, now, entry = {}) {
-      const context = { authorId: 'her', now, stoppedAt: medication.stoppedAt, doses: doses() };
+      const context = { authorId: 'her', now, zone, order: medication, doses: doses() };
       const whole = { clientId: randomUUID(), state: 'taken', ...entry };
       byId.set(dose.id, withLog(byId.get(dose.id), whole, context));
       return byId.get(dose.id);

@@ -21,9 +21,9 @@ export type Overlay<R extends Route> = (plan: Plan, input: ParsedOf<R>, writing:
 
 export const overLog: Overlay<typeof logDose> = (plan, { params, body }, writing) => {
   const dose = plan.doses.find(({ id }) => id === params.id);
-  if (!dose) return plan;
-  const stoppedAt = plan.medications.find(({ id }) => id === dose.medicationId)?.stoppedAt ?? null;
-  const logged = withLog(dose, body, { ...writing, stoppedAt, doses: plan.doses });
+  const order = plan.medications.find(({ id }) => id === dose?.medicationId);
+  if (!dose || !order) return plan;
+  const logged = withLog(dose, body, { ...writing, order, zone: plan.timezone, doses: plan.doses });
   return {
     ...plan,
     doses: plan.doses.map((one) => (one === dose ? logged : one)),

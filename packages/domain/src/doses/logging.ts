@@ -1,8 +1,11 @@
 import { type Instant, noLaterThan } from '../time/instants';
+import type { Zone } from '../time/zones';
 import { doubledLog } from './doubled';
 import { currentTerms, minutesOutside, settled, termsShown } from './outcome';
+import { type Ordered, pauseOf } from './paused';
 import { isEarly, takenTooClose, type Taking } from './questions';
 import type { DoseLog, LogFlag, LogState, PlanDose } from './records';
+import { isOver } from './state';
 
 /** What she says happened. */
 export interface LogEntry {
@@ -19,8 +22,9 @@ export type Author = Pick<DoseLog, 'authorId' | 'authorName'>;
 
 export interface LogContext extends Author {
   now: Instant;
-  /** When the dose's medication was stopped, if it was. */
-  stoppedAt: Instant | null;
+  zone: Zone;
+  /** The dose's own. */
+  order: Ordered;
   /** Her other doses, to tell a second one that comes too soon. */
   doses: readonly Taking[];
   /** She told it to the clinic, and `authorId` took the call. */
@@ -37,9 +41,9 @@ function takesBack({ logs }: PlanDose, { state, supersedes }: DoseLog): boolean 
   );
 }
 
-function flagsOf(dose: PlanDose, log: DoseLog, { stoppedAt, doses }: LogContext): LogFlag[] {
-  if (stoppedAt !== null && log.loggedAt >= stoppedAt && !takesBack(dose, log))
-    return ['after_stop'];
+function flagsOf(dose: PlanDose, log: DoseLog, { order, zone, doses }: LogContext): LogFlag[] {
+  const pause = pauseOf(order, log.loggedAt, zone);
+  if (pause === 'stopped' && !takesBack(dose, log)) return ['after_stop'];
   if (log.state !== 'taken') return [];
   const [shown, current] = [termsShown(dose, log.shownVersion), currentTerms(dose)];
   const changed = (['name', 'dose', 'unit', 'draw'] as const).some(
@@ -49,11 +53,15 @@ function flagsOf(dose: PlanDose, log: DoseLog, { stoppedAt, doses }: LogContext)
     current.critical &&
     shown.scheduledAt !== current.scheduledAt &&
     minutesOutside(current, log.loggedAt) > 0;
+  const madeUpInHold = pause === 'held' && isOver(current, log.loggedAt);
   const raised: [LogFlag, boolean][] = [
     ['early', isEarly({ ...dose, ...shown }, log.loggedAt)],
     ['too_soon', takenTooClose(dose, doses, log.loggedAt) !== undefined],
     ['outdated', changed || moved],
-    ['withdrawn', dose.withdrawnAt !== null && dose.withdrawnAt !== stoppedAt],
+    [
+      'withdrawn',
+      madeUpInHold || (dose.withdrawnAt !== null && dose.withdrawnAt !== order.stoppedAt),
+    ],
   ];
   return raised.filter(([, applies]) => applies).map(([flag]) => flag);
 }

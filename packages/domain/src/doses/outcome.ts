@@ -69,12 +69,15 @@ function outcomeOf(dose: PlanDose, log: DoseLog): Outcome {
 /** Taken outranks skipped and skipped snoozed, unless a log names the one that it replaces. */
 function standingLog(dose: PlanDose): DoseLog | undefined {
   const live = unsuperseded(dose.logs.filter((log) => !log.flags.includes('after_stop')));
+  // A snooze puts off the time that she saw, and not one that the dose has been moved to.
+  const isUnmoved = ({ shownVersion }: DoseLog): boolean =>
+    termsShown(dose, shownVersion).scheduledAt === currentTerms(dose).scheduledAt;
   const taken = live.filter((log) => log.state === 'taken');
   return (
     taken.find((log) => !outcomeOf(dose, log).timingWarning) ??
     taken[0] ??
     live.findLast((log) => log.state === 'skipped') ??
-    live.findLast((log) => log.state === 'snoozed')
+    live.findLast((log) => log.state === 'snoozed' && isUnmoved(log))
   );
 }
 

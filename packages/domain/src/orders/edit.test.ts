@@ -261,3 +261,58 @@ test('only she can snooze, and never a critical dose', () => {
     maySnooze({ critical: false }, 'partner'),
   ]).toEqual([true, false, false]);
 });
+
+describe('a new interval never leaves her overdue', () => {
+  const evenings = (fields) => {
+    const order = course({ times: ['20:00'], endDate: '2027-05-17', ...fields });
+    order.log(order.on('05-10')[0], at('05-10 20:00'));
+    return order;
+  };
+  const days = (order) => planned(order).map((dose) => Number(dose.slice(0, 2)));
+
+  test.each([
+    ['05-12 14:00', [10, 12, 14, 16]],
+    ['05-12 21:00', [10, 12, 14, 16]],
+    ['05-12 21:01', [10, 13, 15, 17]],
+    ['05-13 14:00', [10, 13, 15, 17]],
+  ])('every third day becomes every second at %s', (moment, expected) => {
+    const order = evenings({ everyDays: 3 });
+    order.edit({ everyDays: 2 }, at(moment));
+    expect(days(order)).toEqual(expected);
+  });
+
+  test('a day that was held is not her last dose', () => {
+    const order = evenings();
+    order.edit({ holds: [{ from: '2027-05-11', to: '2027-05-12' }] }, at('05-11 09:00'));
+    order.edit({ everyDays: 3 }, at('05-13 14:00'));
+    expect(days(order)).toEqual([10, 13, 16]);
+  });
+
+  test('and the same interval, sent again, moves nothing', () => {
+    const order = evenings({ everyDays: 3 });
+    order.edit({ holds: [{ from: '2027-05-13', to: '2027-05-13' }] }, at('05-11 09:00'));
+    order.edit({ everyDays: 3 }, at('05-14 14:00'));
+    expect(days(order)).toEqual([10, 16]);
+  });
+});
+
+test.each([
+  ['made up in the hold', '05-10 18:00', '05-10 18:00', ['withdrawn']],
+  ['taken on time, and logged in the hold', '05-10 08:30', '05-10 18:00', []],
+  ['made up after the hold', '05-11 00:00', '05-11 00:00', []],
+])('a missed dose that is %s', (_, taken, now, flags) => {
+  const order = course();
+  order.edit({ holds: [{ from: '2027-05-10', to: '2027-05-10' }] }, at('05-10 14:00'));
+  const dose = order.log(order.on('05-10')[0], at(now), { loggedAt: at(taken) });
+  expect(dose.logs[0].flags).toEqual(flags);
+});
+
+test.each([
+  [{ times: ['20:00'] }, 'due', null],
+  [{ dose: 75 }, 'snoozed', at('05-10 08:35')],
+])('a snooze, after the edit %j', (edit, logState, snoozeUntil) => {
+  const order = course();
+  order.log(order.on('05-10')[0], at('05-10 08:05'), { state: 'snoozed', snoozeMin: 30 });
+  order.edit(edit, at('05-10 08:10'));
+  expect(order.on('05-10')).toMatchObject([{ logState, snoozeUntil }]);
+});

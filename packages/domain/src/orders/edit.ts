@@ -2,12 +2,12 @@ import { currentTerms } from '../doses/outcome';
 import type { PlanDose } from '../doses/records';
 import { isAhead, isOnPlan } from '../doses/standing';
 import { isOver } from '../doses/state';
-import type { PlainDate } from '../time/dates';
-import { earliest, latest } from '../time/instants';
-import { dateAt, wallClock } from '../time/zones';
+import { addDays, type PlainDate } from '../time/dates';
+import { addMinutes, earliest, latest } from '../time/instants';
+import { dateAt, instantAt, wallClock } from '../time/zones';
 import type { Moment } from './generate';
 import type { Medication, Schedule } from './records';
-import { editedSchedule, type Regimen, respaced } from './schedule';
+import { editedSchedule, type Regimen, respaced, segmentsFrom } from './schedule';
 
 export interface Edit extends Partial<Regimen> {
   /** A later date, if the edit is not to apply from now. */
@@ -16,7 +16,7 @@ export interface Edit extends Partial<Regimen> {
 
 /** The schedule that an edit leaves, given her doses so far. */
 export function scheduleAfter(
-  { id, schedule }: Medication,
+  { id, schedule, windowMin }: Medication,
   hers: readonly PlanDose[],
   { from, everyDays, ...changes }: Edit,
   { now, zone }: Moment,
@@ -38,7 +38,12 @@ export function scheduleAfter(
     later ?? earliest([...open, today]) ?? today,
     former,
   );
-  if (!everyDays) return edited;
+  const ahead = segmentsFrom(edited, later ?? today);
+  if (!everyDays || ahead.every(({ every }) => (every?.days ?? 1) === everyDays)) return edited;
   const behind = doses.filter((dose) => isOnPlan(dose) && !isAhead(dose, now));
-  return respaced(edited, everyDays, later ?? today, latest(behind.map(({ date }) => date)));
+  const hasTimeLeft = ahead[0]?.amounts.some(
+    ({ time }) => !isOver({ dueUntil: addMinutes(instantAt(today, time, zone), windowMin) }, now),
+  );
+  const first = later ?? (hasTimeLeft ? today : addDays(today, 1));
+  return respaced(edited, everyDays, first, latest(behind.map(({ date }) => date)));
 }

@@ -66,6 +66,10 @@ export function isFinished(schedule: Schedule, today: PlainDate): boolean {
   return endDate !== null && endDate < addDays(today, -1);
 }
 
+export function holdOver({ holds }: Pick<Schedule, 'holds'>, date: PlainDate): Hold | undefined {
+  return holds?.find(({ from, to }) => from <= date && date <= to);
+}
+
 /** Whether the segment's interval lets this date have doses. */
 export function fallsOn({ every }: Segment, date: PlainDate): boolean {
   return !every || daysBetween(every.countedFrom, date) % every.days === 0;
@@ -74,7 +78,7 @@ export function fallsOn({ every }: Segment, date: PlainDate): boolean {
 /** The days of a segment that have doses. One with no end stops at `horizon`. */
 export function dosingDays(segment: Segment, holds: Hold[] = [], horizon: PlainDate): PlainDate[] {
   return eachDate(segment.from, segment.to ?? horizon).filter(
-    (date) => fallsOn(segment, date) && !holds.some((hold) => hold.from <= date && date <= hold.to),
+    (date) => fallsOn(segment, date) && !holdOver({ holds }, date),
   );
 }
 
@@ -129,7 +133,7 @@ function redosed(segment: Segment, dosing: Partial<Dosing>, spares: Slot[][]): S
 
 /**
  * The schedule with a new interval from `from` on. It counts from her last dose, so that the change
- * itself never crowds two together. `lastDosed` is that dose's date, if it is not before `from`.
+ * itself never crowds two together, or from `from` if by then a dose is overdue. `lastDosed` is that dose's date, if it is not before `from`.
  */
 export function respaced(
   schedule: Schedule,
@@ -138,8 +142,9 @@ export function respaced(
   lastDosed: PlainDate | null,
 ): Schedule {
   const before = within(schedule.segments, '', addDays(from, -1));
-  const dosed = before.flatMap((one) => dosingDays(one, [], from));
-  const countedFrom = latest([...dosed, lastDosed]) ?? regimenOf(schedule).startDate;
+  const dosed = before.flatMap((one) => dosingDays(one, schedule.holds, from));
+  const last = latest([...dosed, lastDosed]) ?? regimenOf(schedule).startDate;
+  const countedFrom = addDays(last, days) < from ? from : last;
   const after = within(schedule.segments, from, null).map(({ every, ...segment }) => ({
     ...segment,
     ...(days > 1 && { every: { days, countedFrom } }),

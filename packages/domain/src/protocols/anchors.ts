@@ -82,6 +82,8 @@ export function movedAnchors(
     if (!was || set[anchor]) continue;
     const byTrigger = SET_BY_TRIGGER.includes(anchor);
     if (!was.estimated && (byTrigger || was.date < today)) continue;
+    // It was booked first, and its parent has now been brought into line with it.
+    if (!was.estimated && was.date === dateOf(anchors, after).date) continue;
     anchors[anchor] = {
       date: addDays(was.date, shiftOf(after.anchor, before, anchors)),
       estimated: was.estimated && (byTrigger || estimated || dateOf(anchors, after).estimated),

@@ -1,5 +1,6 @@
 import { cautionsOf } from '../orders/cautions';
 import type { Medication } from '../orders/records';
+import { editedSchedule, regimenOf } from '../orders/schedule';
 import { dateAt } from '../time/zones';
 import { type Move, type Records, stepsToFollow } from './follow';
 import type { AppliedProtocol } from './records';
@@ -7,18 +8,27 @@ import type { AppliedProtocol } from './records';
 /** What staff must confirm about the drugs that a move orders, beside hers as it leaves them. */
 export function cautionsOfMove(applied: AppliedProtocol, records: Records, move: Move): string[] {
   const steps = stepsToFollow(applied, records, move);
+  const today = dateAt(move.now, move.zone);
+  const tookToday = ({ id }: Medication): boolean =>
+    records.doses.some(
+      (one) => one.medicationId === id && one.date === today && one.logState === 'taken',
+    );
   const hers = records.medications.flatMap((medication): Medication | [] => {
     const step = steps.find((one) => 'medication' in one && one.medication === medication);
-    if (step?.step === 'reschedule') return { ...medication, schedule: step.schedule };
+    if (step?.step === 'reschedule') {
+      // An end that moves to yesterday does not take back what she has had today.
+      const { endDate } = regimenOf(step.schedule);
+      const over = endDate !== null && endDate < today && tookToday(medication);
+      const schedule = over
+        ? editedSchedule(step.schedule, { endDate: today }, today)
+        : step.schedule;
+      return { ...medication, schedule };
+    }
     return step ? [] : medication;
   });
   return steps.flatMap((step) =>
     step.step === 'prescribe'
-      ? cautionsOf(
-          { rxcui: null, ...step.drug, schedule: step.schedule },
-          hers,
-          dateAt(move.now, move.zone),
-        )
+      ? cautionsOf({ rxcui: null, ...step.drug, schedule: step.schedule }, hers, today)
       : [],
   );
 }

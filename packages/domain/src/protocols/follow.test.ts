@@ -311,3 +311,29 @@ test('a drug that a key day orders is checked against hers, as the move leaves t
     ['She already has an order for Drug on these days.'],
   ]);
 });
+
+test('a drug that takes over today is questioned if she has already had the one before it', () => {
+  const move = {
+    before: anchorsOf({ start: 1, progesterone: -12 }),
+    after: anchorsOf({ start: 1, progesterone: 10 }),
+    ...{ now: may('10 12:00'), zone: 'UTC' },
+  };
+  const drugs = [drugOf(on('start'), on('progesterone', -1)), drugOf(on('progesterone'), null)];
+  const applied = {
+    ...unapplied('Sample', templateOf({ drugs: drugs.map((one) => ({ ...one, unit: 'IU' })) })),
+    medicationIds: ['fsh', null],
+  };
+  const medications = [
+    medicationOf({ id: 'fsh', name: 'Drug', dose: 1, startDate: date(1), endDate: null }),
+  ];
+  const asked = (dose) =>
+    cautionsOfMove(applied, { medications, doses: [dose], events: [] }, move).length;
+  expect(
+    [
+      takenDose('10 08:00'),
+      takenDose('09 08:00'),
+      doseOf('10 08:00'),
+      takenDose('10 08:00', { medicationId: 'other' }),
+    ].map(asked),
+  ).toEqual([1, 0, 0, 0]);
+});

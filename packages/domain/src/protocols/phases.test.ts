@@ -80,3 +80,26 @@ test('moving an anchor leaves an ordered trigger, and all that follows it, where
     stimulation: set('03'),
   });
 });
+
+test('progesterone that is still an estimate is amber once the transfer is set, though the surge never was', () => {
+  const waiting = { surge: about('12'), progesterone: about('13') };
+  expect(unsetAnchorConcerns([cycleOf({ ...waiting, transfer: about('18') })], ZONE)).toEqual([]);
+  expect(unsetAnchorConcerns([cycleOf({ ...waiting, transfer: set('18') })], ZONE)).toMatchObject([
+    { reason: 'Progesterone start is still an estimate', since: at('05-13 12:00') },
+  ]);
+});
+
+test.each([
+  ['15', '20'],
+  ['14', '21'],
+])(
+  'a transfer booked for the 20th, when progesterone is set for the %sth, is on the %s',
+  (start, day) => {
+    const rules = [
+      { anchor: 'transfer', after: { anchor: 'progesterone', days: 5 }, estimated: false },
+    ];
+    const { anchors } = cycleOf({ progesterone: about('13'), transfer: set('20') });
+    const moved = movedAnchors(rules, anchors, { progesterone: set(start) }, '2027-05-10');
+    expect(moved.transfer).toEqual(set(day));
+  },
+);

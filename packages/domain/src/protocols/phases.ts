@@ -52,22 +52,25 @@ export function phaseOf(cycle: Anchored, date: PlainDate): Phase | null {
 /** A drug waits for each of these, so one that stays an estimate leaves her without it. */
 const START_DRUGS: readonly Anchor[] = ['stimulation', 'progesterone'];
 
-/** Amber from noon on the day, if the next key day is one that starts drugs and is not yet set. */
+/** Amber from noon on its estimated day, if it is the next key day or a later one is already set. */
 export function unsetAnchorConcerns(
   cycles: readonly Pick<Cycle, 'anchors' | 'closedAs'>[],
   zone: Zone,
 ): Concern[] {
   return cycles.flatMap(({ anchors, closedAs }) => {
-    const next = inOrder(anchors).find(({ estimated }) => estimated);
-    if (closedAs || !next || !START_DRUGS.includes(next.anchor)) return [];
-    const reason = `${phaseWording.en.anchors[next.anchor]} is still an estimate`;
-    return {
-      level: 'amber',
-      reason,
-      since: instantAt(next.date, '12:00', zone),
-      until: null,
-      alert: null,
-    };
+    const days = closedAs ? [] : inOrder(anchors);
+    const next = days.find(({ estimated }) => estimated);
+    const lastSet = days.findLastIndex(({ estimated }) => !estimated);
+    return days
+      .filter((day, index) => day.estimated && (day === next || index < lastSet))
+      .filter(({ anchor }) => START_DRUGS.includes(anchor))
+      .map(({ anchor, date }): Concern => ({
+        level: 'amber',
+        reason: `${phaseWording.en.anchors[anchor]} is still an estimate`,
+        since: instantAt(date, '12:00', zone),
+        until: null,
+        alert: null,
+      }));
   });
 }
 

@@ -10,7 +10,7 @@ import { Row } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import type { Chart } from '../patient-detail/chart';
 import { spanText } from './describe';
-import { firstToHold } from './next-dose';
+import { firstToHold, nextDoseText, nextDoseUnder, resumeText } from './next-dose';
 import { useSaveEdit } from './useSaveEdit';
 
 interface Props {
@@ -31,13 +31,22 @@ export function HoldSheet({ medication, chart, onClose }: Props): ReactNode {
     medication.schedule,
   ];
   const current = holds.find(({ to }) => to >= chart.today);
+  const others = holds.filter((hold) => hold !== current);
   const first = firstToHold(medication, chart);
   const form = useForm({ from: first, to: first, ...current, lift: false }, async (values) => {
-    const others = holds.filter((hold) => hold !== current);
     await save({ holds: values.lift ? others : [...others, typedHold.parse(values)] });
     onClose();
   });
-  const { lift } = form.values;
+  const [{ lift }, typed] = [form.values, typedHold.safeParse(form.values).data];
+  const after = lift ? others : typed && [...others, typed];
+  const next =
+    after &&
+    nextDoseUnder(
+      medication,
+      { ...medication.schedule, holds: after },
+      chart,
+      lift ? '' : typed?.to,
+    );
   return (
     <FormSheet
       title={`Hold ${medication.name}`}
@@ -57,11 +66,7 @@ export function HoldSheet({ medication, chart, onClose }: Props): ReactNode {
           <PickerField grow mode="date" label="Last day without it" {...form.field('to')} />
         </Row>
       )}
-      <Hint>
-        {lift
-          ? 'Her doses come back from the next one.'
-          : 'Her doses start again by themselves the day after.'}
-      </Hint>
+      {after && <Hint>{lift ? nextDoseText(next, formats) : resumeText(next, formats)}</Hint>}
     </FormSheet>
   );
 }

@@ -12,9 +12,10 @@ export function nextDoseUnder(
   medication: Medication,
   schedule: Schedule,
   { plan, now }: Chart,
+  after: PlainDate = '',
 ): PlanDose | undefined {
   const doses = dosesUnder({ ...medication, schedule }, plan.doses, { now, zone: plan.timezone });
-  return doses.find((dose) => isAhead(dose, now));
+  return doses.find((dose) => dose.date > after && isAhead(dose, now));
 }
 
 /** A hold that ended before the day of her next dose would hold nothing. */
@@ -28,4 +29,11 @@ export function nextDoseText(dose: PlanDose | undefined, formats: Formats): stri
   return dose
     ? `Her next dose is on ${formats.moment(dose.scheduledAt)}.`
     : 'She has no dose left.';
+}
+
+/** With days between doses, that is not the day after the hold. */
+export function resumeText(dose: PlanDose | undefined, formats: Formats): string {
+  return dose
+    ? `Her doses start again by themselves on ${formats.moment(dose.scheduledAt)}.`
+    : 'No dose is planned yet for after the hold.';
 }

@@ -1,5 +1,5 @@
 import type { Medication, SlotAmount } from '@ivf/domain/orders/records';
-import { regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
+import { holdOver, regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import { amountText } from '@ivf/domain/typing/amounts';
 import type { ReactNode } from 'react';
 import { Chips } from '../../ui/Chips';
@@ -31,13 +31,14 @@ export function DecisionLine({ medication, chart, field }: Props): ReactNode {
   const { name, unit, schedule } = medication;
   const [choice, asked] = [field(choiceField(medication)), askedAmounts(medication, today)];
   const [{ startDate, endDate }, [, step]] = [regimenOf(schedule), segmentsFrom(schedule, today)];
-  const held = schedule.holds?.find(({ from, to }) => from <= today && today <= to);
+  const held = holdOver(schedule, today);
   const notes = [
     asked.length === 1 &&
       `At ${amountsOf(medication, today)
         .map(({ time }) => formats.wallTime(time))
         .join(', ')}`,
     startDate > today && `from ${formats.date(startDate)}`,
+    endDate && `last on ${formats.date(endDate)}`,
     held && `held through ${formats.date(held.to)}`,
     step && `a change is planned from ${formats.date(step.from)}`,
   ];

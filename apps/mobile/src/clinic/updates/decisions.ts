@@ -83,6 +83,7 @@ export function editOf(medication: Medication, typed: Decisions, chart: Chart): 
   const changes = {
     ...(given.some(({ dose, now }) => dose !== now) && {
       dose: given[0]?.now,
+      times: amountsOf(medication, today).map(({ time }) => time),
       doseAt: Object.fromEntries(given.slice(1).map(({ time, now }) => [time, now])),
     }),
     ...(heldTo && { holds: [...(medication.schedule.holds ?? []), { from: today, to: heldTo }] }),

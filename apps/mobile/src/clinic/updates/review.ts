@@ -4,7 +4,7 @@ import { cautionsOf } from '@ivf/domain/orders/cautions';
 import { scheduleAfter } from '@ivf/domain/orders/edit';
 import { pastDosesOf } from '@ivf/domain/orders/past-doses';
 import type { Medication } from '@ivf/domain/orders/records';
-import { segmentsFrom } from '@ivf/domain/orders/schedule';
+import { dosingOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { Formats } from '../../ui/formats';
 import type { Question } from '../../ui/useConfirm';
 import { dosingText, spanText } from '../editor/describe';
@@ -31,7 +31,7 @@ function editReview(edit: Edit, old: Medication, chart: Chart, formats: Formats)
     askedAmounts(one, today)
       .map(({ dose }) => formats.amount({ dose, unit }))
       .join(' and ');
-  const [, step] = segmentsFrom(old.schedule, today);
+  const steps = segmentsFrom(old.schedule, today).slice(1);
   const heldTo = edit.holds?.at(-1)?.to;
   const redosed = edit.dose !== undefined;
   const next = nextDoseUnder(old, schedule, chart);
@@ -41,14 +41,15 @@ function editReview(edit: Edit, old: Medication, chart: Chart, formats: Formats)
   return {
     lines: [
       redosed && `${name}: ${amounts(old)} → ${amounts(edited)}, from her next dose`,
-      redosed &&
-        step &&
-        `This overrides the change already planned from ${formats.date(step.from)}.`,
       edit.startDate && `${name}: ${start}`,
       heldTo &&
         `${name}: held from now through ${formats.date(heldTo)}. ${nextDoseText(next, formats)}`,
     ].filter((line) => typeof line === 'string'),
     warnings: [
+      ...(redosed ? steps : []).map(
+        (step) =>
+          `This drops the change to ${name} planned from ${formats.date(step.from)}: ${dosingText(dosingOf(step), unit, formats)}. To keep it, edit the order on her plan.`,
+      ),
       ...(redosed ? cautionsOf(edited, plan.medications, today, old) : []),
       ...(edit.pastDoses && pastDosesOf({ ...edited, critical: false }, moment)?.mustAsk
         ? [`A dose of ${name} now is less than half the usual gap before the next.`]

@@ -22,7 +22,10 @@ const readContext = gather(
     return {
       doses: db.selectFrom('doses').selectAll().where('id', '=', doseId),
       logs: db.selectFrom('doseLogs').selectAll().where('doseId', '=', doseId).orderBy('seq'),
-      orders: db.selectFrom('medications').select('stoppedAt').where('id', '=', medicationId),
+      orders: db
+        .selectFrom('medications')
+        .select(['stoppedAt', 'schedule'])
+        .where('id', '=', medicationId),
       taken: db
         .selectFrom('doses')
         .select(['id', 'medicationId', 'scheduledAt', 'logState', 'loggedAt'])
@@ -80,14 +83,15 @@ export async function addLog(
     doseId,
     userId,
   });
-  const [before] = withLogs(doses, logs);
-  if (!before) throw missing();
+  const [[before], [order]] = [withLogs(doses, logs), orders];
+  if (!before || !order) throw missing();
 
   const after = withLog(before, entry, {
     authorId: userId,
     authorName: authors[0]?.name ?? null,
     now,
-    stoppedAt: orders[0]?.stoppedAt ?? null,
+    zone: patient.timezone,
+    order,
     doses: taken,
     byPhone: isStaff(role),
   });

@@ -56,8 +56,12 @@ function checkChanges(
   if (otherProduct && medication.concentration && changes.concentration === undefined) {
     throw invalidField('concentration', 'Say again what to draw or dial');
   }
-  const uneven = segmentsFrom(medication.schedule, from).some((one) => dosingOf(one).doseAt);
-  if (uneven && changes.dose !== undefined && !changes.doseAt) {
+  const ahead = segmentsFrom(medication.schedule, from).map(dosingOf);
+  const retimed = new Set(ahead.map(({ times }) => times.join())).size > 1;
+  if (retimed && (changes.dose ?? changes.doseAt) !== undefined && !changes.times) {
+    throw invalidField('times', 'Its times change on a later date: give the times too');
+  }
+  if (ahead.some(({ doseAt }) => doseAt) && changes.dose !== undefined && !changes.doseAt) {
     throw invalidField('doseAt', 'Its amounts differ by time of day: give each of them');
   }
 }
@@ -84,8 +88,8 @@ export async function edit(work: CallerWork, { params, body }: Input): Promise<M
   const fields = { method: kept ? medication.method : null, ...changes };
   const { doseAt, ...regimen } = regimenOf(medication.schedule);
   const proposed = { ...medication, ...regimen, ...fields };
-  checkOrder(work, proposed);
   checkChanges(medication, changes, later ?? today, later !== null);
+  checkOrder(work, proposed);
   if (later && proposed.endDate !== null && later > proposed.endDate) {
     throw invalidField('from', 'The order ends before this date');
   }
