@@ -27,6 +27,7 @@ export const ALERT_RULES: Record<AlertKind, AlertRule> = {
   dose_mistake: { title: 'Mistake with a dose', resolving: 'ends' },
   period_started: { title: 'Period started', resolving: 'ends', unlit: true },
   trigger_not_at_home: { title: 'Trigger not at home', resolving: 'ends' },
+  no_trigger: { title: 'No trigger', resolving: 'ends' },
   running_out: { title: 'Running out', resolving: 'ends' },
   unreachable: { title: 'Cannot be reminded', resolving: 'leaves', unlit: true },
   lost_change: { title: 'Change lost in a restore', resolving: 'ends' },

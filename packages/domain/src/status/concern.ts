@@ -17,6 +17,7 @@ export const ALERT_KINDS = [
   'dose_mistake',
   'period_started',
   'trigger_not_at_home',
+  'no_trigger',
   'running_out',
   'unreachable',
   'lost_change',

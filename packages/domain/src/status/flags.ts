@@ -8,7 +8,7 @@ export type NamedLog = DoseLog & { name: string };
 /** The gravest first: a log gets one reason. */
 const OFF_PLAN = [
   { flag: 'after_stop', alert: 'taken_after_stop', what: 'after it was stopped' },
-  { flag: 'withdrawn', alert: 'taken_outdated', what: 'for a dose that was withdrawn' },
+  { flag: 'withdrawn', alert: 'taken_outdated', what: 'although it was held or withdrawn' },
   { flag: 'outdated', alert: 'taken_outdated', what: 'by an outdated order' },
 ] as const;
 

@@ -1,4 +1,4 @@
-import type { PlanDose } from '../doses/records';
+import type { Dose, PlanDose } from '../doses/records';
 import { isOnPlan } from '../doses/standing';
 import { stateAt } from '../doses/state';
 import type { Medication } from '../orders/records';
@@ -13,7 +13,12 @@ import type { Ending, Trigger, TriggerDrug } from './records';
 
 export type TriggerState = 'ahead' | 'taken' | 'missed' | 'withdrawn';
 
-export function dosesOfTrigger(trigger: Trigger, doses: readonly PlanDose[]): PlanDose[] {
+export type Injection = Pick<Dose, 'medicationId' | 'logState' | 'withdrawnAt' | 'dueUntil'>;
+
+export function dosesOfTrigger<D extends Injection>(
+  trigger: Pick<Trigger, 'medicationIds'>,
+  doses: readonly D[],
+): D[] {
   return doses.filter(
     (dose) => trigger.medicationIds.includes(dose.medicationId) && isOnPlan(dose),
   );
@@ -21,8 +26,8 @@ export function dosesOfTrigger(trigger: Trigger, doses: readonly PlanDose[]): Pl
 
 /** One injection starts the clock, so a trigger of which any dose was taken counts as taken. */
 export function triggerState(
-  trigger: Trigger,
-  doses: readonly PlanDose[],
+  trigger: Pick<Trigger, 'medicationIds'>,
+  doses: readonly Injection[],
   now: Instant,
 ): TriggerState {
   const states = dosesOfTrigger(trigger, doses).map((dose) => stateAt(dose, now));

@@ -7,6 +7,7 @@ import {
   SET_BY_TRIGGER,
 } from '@ivf/domain/protocols/anchors';
 import { phaseWording, stageOf } from '@ivf/domain/protocols/phases';
+import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
 import { type ReactNode, useState } from 'react';
 import { Pressable } from 'react-native';
 import { useRoute } from '../../data/queries';
@@ -72,6 +73,9 @@ function CycleDays({
   const [open, setOpen] = useState<Day | 'trigger'>();
   const trigger = plan.triggers.find(({ cycleId }) => cycleId === cycle.id);
   const stage = cycle.closedAs ? null : stageOf(cycle, today);
+  const phase = lapsedTrigger(plan, cycle.id, chart.now)
+    ? 'Trigger not taken'
+    : stage && phaseWording.en.stages[stage.phase](stage.days);
   const source = plan.cycles.find(({ id }) => id === cycle.followsCycleId);
   const waiting =
     applied?.template.drugs.filter(({ start }) => cycle.anchors[start.anchor]?.estimated) ?? [];
@@ -87,10 +91,10 @@ function CycleDays({
       <Row wrap>
         <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1 }}>
           <Text role="heading" aria-level={2} size="heading">
-            {stage ? phaseWording.en.stages[stage.phase](stage.days) : cycle.name}
+            {phase ?? cycle.name}
           </Text>
           <Hint>
-            {[stage && cycle.name, source && `Embryos from ${source.name}`]
+            {[phase && cycle.name, source && `Embryos from ${source.name}`]
               .filter(Boolean)
               .join(' · ')}
           </Hint>

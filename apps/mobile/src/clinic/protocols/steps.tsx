@@ -24,8 +24,11 @@ export function lateStarts(steps: Step[], moment: Moment, formats: Formats): str
     if ('schedule' in drug && regimenOf(drug.schedule).startDate === regimenOf(schedule).startDate)
       return [];
     const past = pastDosesOf({ critical: false, ...drug, schedule }, moment);
-    const next = past?.nextAt ? `She starts on ${formats.moment(past.nextAt)}.` : 'None is left.';
-    return past ? `${drug.name}: ${past.count} of its times are already over. ${next}` : [];
+    if (!past) return [];
+    const { count, nextAt } = past;
+    const start = nextAt && (nextAt <= moment.now ? 'now, with the dose of' : 'on');
+    const next = nextAt ? `She starts ${start} ${formats.moment(nextAt)}.` : 'None is left.';
+    return `${drug.name}: ${count} of its times ${count === 1 ? 'is' : 'are'} already over. ${next}`;
   });
 }
 
@@ -62,7 +65,7 @@ function stepLine(step: Step, { now, zone }: Moment, formats: Formats): Said {
     case 'move':
       return [
         step.event.title,
-        `${formats.moment(step.event.at)} → ${step.estimated ? 'about ' : ''}${formats.moment(step.at)}`,
+        `${step.event.estimated ? 'about ' : ''}${formats.moment(step.event.at)} → ${step.estimated ? 'about ' : ''}${formats.moment(step.at)}`,
       ];
     case 'assign':
       return ['Questionnaire', `From ${formats.date(step.dueAt)}`];
@@ -94,7 +97,8 @@ export function MovePreview({ applied, plan, move, hides }: Props): ReactNode {
   });
   const lines = [
     ...anchorLines(move.before, move.after, formats),
-    ...steps.map((step) => stepLine(step, move, formats)),
+    // Articles move with their days, which nobody needs to check.
+    ...steps.filter(({ step }) => step !== 'suggest').map((step) => stepLine(step, move, formats)),
   ];
   return (
     <>

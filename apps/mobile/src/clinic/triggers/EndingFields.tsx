@@ -40,16 +40,15 @@ export function EndingFields({ medications, night, value, onChange, error }: Pro
     eve: `Last on ${formats.date(addDays(night, -1))}`,
     day: `Last on ${formats.date(night)}`,
   };
-  const unchanged = (end: PlainDate | null): string =>
-    end ? `Keep its end, ${formats.date(end)}` : 'Goes on';
+  const optionsFor = (end: PlainDate | null): Record<string, string> =>
+    end === night || end === addDays(night, -1)
+      ? ends
+      : { ...ends, on: end ? `Keep its end, ${formats.date(end)}` : 'Goes on' };
   return medications.map(({ id, name, schedule }) => (
     <ChoiceField<Answers[string]>
       key={id}
       label={`When does ${name} end?`}
-      options={{
-        ...ends,
-        on: unchanged(regimenOf(schedule).endDate),
-      }}
+      options={optionsFor(regimenOf(schedule).endDate)}
       value={value[id] ?? null}
       error={id in value ? undefined : error}
       onChange={(answer) => onChange({ ...value, [id]: answer })}

@@ -76,9 +76,10 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
     ({ id, status, schedule }) =>
       status === 'active' &&
       !schedule.at &&
-      !isFinished(schedule, today) &&
       ((regimenOf(schedule).endDate ?? today) >= today ||
-        endable.some((one) => one.medicationId === id)),
+        // What an earlier trigger ended can be taken up again.
+        (endable.some((one) => one.medicationId === id) &&
+          (!!before || !isFinished(schedule, today)))),
   );
 
   const timesOf = ({
@@ -111,7 +112,10 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
           : (usual?.hoursBefore ?? USUAL_HOURS_BEFORE),
       ),
       windowMin: String(standing?.windowMin ?? TRIGGER_WINDOW_MIN),
-      medications: before ? drugsOf(before, plan.medications) : (usual?.medications ?? []),
+      medications:
+        before && state !== 'withdrawn'
+          ? drugsOf(before, plan.medications)
+          : (usual?.medications ?? []),
       ending: answersFor(suggested),
       checked: false,
       told: false,

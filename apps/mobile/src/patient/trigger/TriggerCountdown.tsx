@@ -1,6 +1,6 @@
 import type { Plan } from '@ivf/domain/plans/records';
 import { HOUR_MIN, type Instant, minutesBetween } from '@ivf/domain/time/instants';
-import { nextInjections } from '@ivf/domain/triggers/state';
+import { nextInjections, triggerState } from '@ivf/domain/triggers/state';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../ui/formats';
 import { useWording } from '../../ui/language';
@@ -8,6 +8,7 @@ import { Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 import { radius, space, useColours } from '../../ui/theme';
 import { useTriggerTime } from '../../ui/useTriggerTime';
+import { PhoneClinic } from '../PhoneClinic';
 import { triggerWording } from './wording';
 
 /** From the moment of the order until she has injected. */
@@ -17,11 +18,15 @@ export function TriggerCountdown({ plan, now }: { plan: Plan; now: Instant }): R
   return plan.triggers.map((trigger) => {
     const doses = nextInjections(trigger, plan.doses, now);
     const at = doses[0]?.scheduledAt;
-    if (!at) return null;
-    const minutes = minutesBetween(now, at);
     const visit = plan.events.find(
       ({ id, status }) => id === trigger.eventId && status === 'scheduled',
     );
+    if (visit && visit.at > now && triggerState(trigger, plan.doses, now) === 'withdrawn') {
+      const text = words.stopped(visit.title, formats.moment(visit.at));
+      return <PhoneClinic key={trigger.cycleId} tone="amber" text={() => text} />;
+    }
+    if (!at) return null;
+    const minutes = minutesBetween(now, at);
     const atClinic = formats.atClinic(at);
     return (
       <Stack

@@ -8,6 +8,8 @@ export const triggerWording = catalogue({
       hours > 0 ? `In ${hours} h ${minutes} min` : `In ${minutes} min`,
     now: 'It is due now',
     procedure: (name: string, when: string) => `${name}: ${when}`,
+    stopped: (name: string, when: string) =>
+      `Your trigger is no longer in your plan, but this is still booked: ${name}, ${when}. Please ask your clinic before you come.`,
     pick: 'To confirm, pick the time of your trigger',
     pickFirst: 'To confirm, pick the time of your first trigger injection',
     moved: (when: string) => `This has moved. The old time was ${when}.`,
@@ -20,6 +22,8 @@ export const triggerWording = catalogue({
       hours > 0 ? `Dentro de ${hours} h ${minutes} min` : `Dentro de ${minutes} min`,
     now: 'Toca ahora',
     procedure: (name, when) => `${name}: ${when}`,
+    stopped: (name, when) =>
+      `Tu inyección de disparo ya no está en tu plan, pero esta cita sigue reservada: ${name}, ${when}. Pregunta a tu clínica antes de acudir.`,
     pick: 'Para confirmar, elige la hora de tu inyección',
     pickFirst: 'Para confirmar, elige la hora de tu primera inyección',
     moved: (when) => `Ha cambiado. La hora anterior era el ${when}.`,

@@ -13,6 +13,7 @@ import { offPlanConcerns } from '@ivf/domain/status/flags';
 import type { Facts } from '@ivf/domain/status/status';
 import { latest } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
+import { untriggeredConcerns } from '@ivf/domain/triggers/lapsed';
 import { unconfirmedConcerns } from '@ivf/domain/updates/confirming';
 import type { PatientRow } from '../../platform/patient-row';
 import type { Work } from '../../platform/work';
@@ -62,6 +63,7 @@ export async function factsOf(
       ...doubledConcerns(flaggedLogs, quickReports),
       ...reportedConcerns(quickReports),
       ...missingTriggerConcerns(quickReports, doses),
+      ...untriggeredConcerns(records.bookedTriggers, doses, now),
       ...unsetAnchorConcerns(cycles, timezone),
       ...urgentConcerns(records.urgent),
       ...overdueConcerns(records.asked, timezone),

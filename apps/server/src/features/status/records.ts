@@ -79,6 +79,12 @@ const read = gather((db, reading: Blanks<Reading>) => {
     quickReports: selectReportsOnDoses(db, id),
     restoredPlans: herRows('restoredPlans', id, 'restoredAt'),
     heldResults: herRows('heldResults', id, 'heldAt'),
+    bookedTriggers: db
+      .selectFrom('triggers')
+      .innerJoin('events', 'events.id', 'triggers.eventId')
+      .select(['medicationIds', 'retrievalAt'])
+      .where('triggers.patientId', '=', id)
+      .where('events.status', '=', 'scheduled'),
     stocks: herRows('stocks', id, 'key'),
   };
 });

@@ -6,14 +6,15 @@ import { latest } from '@ivf/domain/time/instants';
 import type { Db } from '../../platform/database/database';
 import type { PatientRow } from '../../platform/patient-row';
 
-/** Her orders are read only once an open cycle has a transfer day that is set. */
+/** A completed cycle's transfer counts too, since her support is often carried on into the next. */
 export async function lapsingSupport(
   db: Db,
   patient: PatientRow,
   cycles: readonly Pick<Cycle, 'id' | 'anchors' | 'closedAs'>[],
 ): Promise<Concern[]> {
+  if (cycles.every(({ closedAs }) => closedAs)) return [];
   const transfers = cycles.flatMap(({ id, closedAs, anchors: { transfer } }) =>
-    !closedAs && transfer?.estimated === false ? { id, date: transfer.date } : [],
+    closedAs !== 'cancelled' && transfer?.estimated === false ? { id, date: transfer.date } : [],
   );
   if (transfers.length === 0) return [];
   const outcomes = await db

@@ -53,10 +53,11 @@ export async function endStimulation(
   for (const { medicationId, takesThatDay } of ending) {
     const medication = medications.find(({ id, schedule }) => id === medicationId && !schedule.at);
     if (!medication) throw invalidField('ending', 'Choose medications of this cycle');
-    if (medication.status === 'stopped' || isFinished(medication.schedule, today)) continue;
+    const isChosen = chosen.some((one) => one.medicationId === medicationId);
+    const isOver = isFinished(medication.schedule, today) && !isChosen;
+    if (medication.status === 'stopped' || isOver) continue;
     const endDate = takesThatDay ? night : addDays(night, -1);
     const { startDate, endDate: was } = regimenOf(medication.schedule);
-    const isChosen = chosen.some((one) => one.medicationId === medicationId);
     if (was !== null && (was === endDate || (was < endDate && !isChosen))) continue;
     if (endDate < startDate) await stop(work, patient, medication, 'Not needed before the trigger');
     else {

@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+import { doseOf, may, takenDose } from '../../test/records';
+import { lapsedTrigger, untriggeredConcerns } from './lapsed';
+
+const trigger = {
+  cycleId: 'ivf',
+  medicationIds: ['fsh'],
+  eventId: 'retrieval',
+  retrievalAt: may('12 09:00'),
+};
+const NOW = may('10 23:00');
+const DOSES = {
+  ahead: doseOf('11 21:00', { reviewedAt: null }),
+  taken: takenDose('10 21:00', { reviewedAt: NOW }),
+  stopped: doseOf('11 21:00', { withdrawnAt: NOW, reviewedAt: null }),
+  missed: doseOf('10 21:00', { reviewedAt: null }),
+  reviewed: doseOf('10 21:00', { reviewedAt: NOW }),
+};
+const lapsed = (dose, fields = {}, cycleId = 'ivf') =>
+  lapsedTrigger(
+    { triggers: [trigger], doses: [dose], events: [], embryoReports: [], ...fields },
+    cycleId,
+    NOW,
+  );
+
+test('no day is counted from a trigger that was stopped or missed', () => {
+  expect(Object.keys(DOSES).filter((state) => lapsed(DOSES[state]))).toEqual([
+    'stopped',
+    'missed',
+    'reviewed',
+  ]);
+  expect(lapsed(DOSES.missed, {}, 'other')).toBeUndefined();
+});
+
+test.each([
+  [{ events: [{ id: 'retrieval', status: 'done' }] }, undefined],
+  [{ embryoReports: [{ cycleId: 'old' }, { cycleId: 'ivf' }] }, undefined],
+  [
+    {
+      events: [
+        { id: 'retrieval', status: 'scheduled' },
+        { id: 'scan', status: 'done' },
+      ],
+    },
+    trigger,
+  ],
+  [{ embryoReports: [{ cycleId: 'old' }] }, trigger],
+])('unless the retrieval went ahead: %j', (fields, expected) => {
+  expect(lapsed(DOSES.missed, fields)).toBe(expected);
+});
+
+test('a booked retrieval with no trigger is amber until its time', () => {
+  const concerns = Object.values(DOSES).map((dose) => untriggeredConcerns([trigger], [dose], NOW));
+  const amber = (how) => [
+    {
+      level: 'amber',
+      reason: `Retrieval or insemination still booked, but her trigger was ${how}`,
+      ...{ since: NOW, until: trigger.retrievalAt, alert: 'no_trigger', cause: 'fsh' },
+    },
+  ];
+  expect(concerns).toEqual([[], [], amber('stopped'), [], amber('not taken')]);
+});
