@@ -134,7 +134,7 @@ test('one couple, from retrieval to a released result', async ({ server, desk })
     await press(nurse, 'Close');
     for (const page of [patient, partner]) await expect(page.getByText('hCG')).toHaveCount(0);
 
-    await press(nurse, 'Release: Pat Doe');
+    await press(nurse, 'Release result: Pat Doe');
     await press(nurse, 'I have called her: release');
     await sheetCloses();
     for (const page of [patient, partner]) await expect(shown(page, /^184$/)).toBeVisible();

@@ -52,12 +52,17 @@ test('a nurse follows a link, sets up her authenticator, and is locked out by id
 
   await press(page, 'Details');
   await fill(page, { Phone: '555 0199' });
+  // A sheet that is opened from another sheet is kept too.
+  await press(page, 'Close');
   await desk.travel('2027-05-10 07:16');
   await expect(shown(page, 'Locked')).toBeVisible();
   await expect(page.getByText(/Pat Doe|Patient details/).filter({ visible: true })).toHaveCount(0);
   await expectAccessible(page);
   await fill(page, { Password: PASSWORD });
-  await press(page, 'Unlock');
+  await page.keyboard.press('Escape');
+  await page.keyboard.press('Enter');
+  await expect(shown(page, 'Discard what you entered?')).toBeVisible();
+  await press(page, 'Cancel');
   await expect(page.getByLabel('Phone')).toHaveValue('555 0199');
 
   const phone = await desk.open('/sign-in');

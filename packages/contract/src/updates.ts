@@ -45,13 +45,22 @@ const change = z.object({
   settled: z.enum(['log', 'replaced']).nullable(),
 });
 
+const visitChange = z.object({
+  eventId: id,
+  title: z.string(),
+  at: instant.nullable().describe('Null once it is cancelled'),
+  was: instant.nullable().describe('Null for a new booking'),
+  deadline: instant.nullable(),
+  replaced: z.boolean(),
+});
+
 export const update = z.object({
   id,
   publishedAt: instant,
   authorName: z.string(),
   changes: z.array(change),
+  visits: z.array(visitChange),
   message: z.string().nullable(),
-  visitId: id.nullable(),
   closedAs: z.enum(CLOSINGS).nullable(),
   closedAt: instant.nullable(),
 }) satisfies z.ZodType<Update>;

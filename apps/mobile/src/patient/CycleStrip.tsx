@@ -1,11 +1,12 @@
 import { currentCycle, cycleDay } from '@ivf/domain/plans/cycles';
+import { isStillExpected } from '@ivf/domain/plans/next-up';
 import type { Plan } from '@ivf/domain/plans/records';
 import { timelineOf } from '@ivf/domain/plans/timeline';
 import { inOrder } from '@ivf/domain/protocols/anchors';
 import { phaseWording, stageOf } from '@ivf/domain/protocols/phases';
 import { type Instant, latest } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
-import { triggerState } from '@ivf/domain/triggers/state';
+import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '../ui/formats';
@@ -27,13 +28,10 @@ export function CycleStrip({ plan, now }: { plan: Plan; now: Instant }): ReactNo
   ];
   const cycle = currentCycle(plan.cycles, date);
   const day = cycle && cycleDay(cycle, date);
-  if (!cycle || day === null) return null;
-  // After a trigger that was not injected, no day follows from it until the clinic has decided.
-  const trigger = plan.triggers.find(({ cycleId }) => cycleId === cycle.id);
-  const state = trigger && triggerState(trigger, plan.doses, now);
+  if (!cycle || day === null || lapsedTrigger(plan, cycle.id, now)) return null;
   const [stage, keyDays] = [stageOf(cycle, date), inOrder(cycle.anchors)];
-  if (stage?.phase === 'trigger' && (state === 'missed' || state === 'withdrawn')) return null;
-  const next = keyDays.find((one) => one.date > date);
+  const ahead = keyDays.find((one) => one.date > date);
+  const next = ahead && isStillExpected(plan, cycle.id, ahead) ? ahead : undefined;
   const lastDate = latest(keyDays.map((one) => one.date));
   const lastDay =
     (lastDate ? cycleDay(cycle, lastDate) : timelineOf(plan, cycle.id).at(-1)?.cycleDay) ?? 0;

@@ -1,4 +1,5 @@
 import { asOffered } from '@ivf/domain/doses/outcome';
+import { pauseOf } from '@ivf/domain/doses/paused';
 import { isEarly, maySnooze, SNOOZE_MINUTES } from '@ivf/domain/doses/questions';
 import { isAhead, isLogged, isOnPlan } from '@ivf/domain/doses/standing';
 import { stateAt } from '@ivf/domain/doses/state';
@@ -22,6 +23,7 @@ import { LinkLine } from '../ui/LinkLine';
 import { Banner } from '../ui/notices';
 import { LoadState, Screen } from '../ui/Screen';
 import type { Confirm } from '../ui/useConfirm';
+import { AfterAMiss } from './AfterAMiss';
 import { DoseCard } from './DoseCard';
 import { SitePicker } from './injecting/SitePicker';
 import { injectingWording } from './injecting/wording';
@@ -71,16 +73,15 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
     ? words.until(formats.time(dose.snoozeUntil))
     : dose.loggedAt && formats.moment(dose.loggedAt);
   const state = stateAt(dose, now);
+  const paused = medication && !isAhead(dose, now) && pauseOf(medication, now, plan.timezone);
   return (
     <Screen title={words.states[state]} onBack={back}>
       <WentWrong dose={dose} now={now} />
       {dose.timingWarning && <Banner tone="amber" text={words.outside(dose.minutesOutside)} />}
-      {state === 'missed' && !!medication?.ifMissed && (
-        <Banner text={`${ifMissed}: ${medication.ifMissed}`} />
-      )}
+      <AfterAMiss plan={plan} dose={dose} now={now} />
       {actions.prompts}
       <DoseCard dose={dose} lead={formats.moment(dose.scheduledAt)}>
-        {state !== 'taken' && dose.withdrawnAt === null && (
+        {state !== 'taken' && dose.withdrawnAt === null && !paused && (
           <Button
             kind="inverse"
             icon="done"

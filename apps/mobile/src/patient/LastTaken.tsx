@@ -5,7 +5,6 @@ import { isOffPlan } from '@ivf/domain/status/flags';
 import { latest } from '@ivf/domain/time/instants';
 import type { ReactNode } from 'react';
 import { useUser } from '../data/session';
-import { useStuck } from '../data/useStuck';
 import { Button } from '../ui/Button';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
@@ -23,17 +22,12 @@ export function LastTaken({
   actions: DoseActions;
 }): ReactNode {
   const [words, formats, user] = [useWording(patientWording), useFormats('own'), useUser()];
-  const stuck = useStuck();
   const taken = doses.filter(({ logState }) => logState === 'taken');
   const lastAt = latest(taken.map(({ loggedAt }) => loggedAt));
   const last = taken.findLast(({ loggedAt }) => loggedAt === lastAt);
   if (!last || !lastAt) return null;
 
   const by = loggedByOther(last, user);
-  const unheard = taken.find(
-    ({ critical, logClientId }) =>
-      critical && stuck.some(({ clientId }) => clientId === logClientId),
-  );
   const standing = logThatStands(last);
   return (
     <>
@@ -50,12 +44,6 @@ export function LastTaken({
           )
         }
       />
-      {unheard && (
-        <PhoneClinic
-          tone="amber"
-          text={() => words.unheard(unheard.name, formats.time(unheard.dueUntil))}
-        />
-      )}
     </>
   );
 }

@@ -47,11 +47,7 @@ export function NextDose({
     next?.critical && plan.medications.find(({ id }) => id === next.medicationId)?.instructions;
 
   const alongside = doses.filter(
-    (dose) =>
-      dose.critical &&
-      dose !== next &&
-      dose.scheduledAt === next?.scheduledAt &&
-      isAhead(dose, now),
+    (dose) => dose !== next && dose.scheduledAt === next?.scheduledAt && isAhead(dose, now),
   );
 
   async function take(dose: PlanDose): Promise<void> {

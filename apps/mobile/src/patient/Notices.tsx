@@ -1,5 +1,6 @@
 import { medicationStopped } from '@ivf/contract/medications';
 import { listNotifications } from '@ivf/contract/notifications';
+import { useLinkTo } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useThread } from '../chat/useThread';
 import { chatWording } from '../chat/wording';
@@ -33,7 +34,7 @@ function Unread(): ReactNode {
 
 /** What her clinic has told her, and logs that have not arrived. Each stays until it is dealt with. */
 export function Notices(): ReactNode {
-  const say = useMessages();
+  const [say, linkTo] = [useMessages(), useLinkTo()];
   const [words, queued, stuck, { outbox, write, me }] = [
     useWording(patientWording),
     useQueued(),
@@ -42,21 +43,33 @@ export function Notices(): ReactNode {
   ];
   const notices = useList(listNotifications, { query: { pinned: 'true' } }).data ?? [];
   const dismissed = ofKind(queued, 'dismiss').map(({ input }) => input.params.id);
+  const pinned = notices.filter(({ id }) => !dismissed.includes(id));
+  const news = pinned.filter((one) => pinned.find(({ body }) => body === one.body) === one);
 
   const closer = (onPress: () => unknown): ReactNode => (
     <Button kind="quiet" icon="close" iconOnly label={words.dismiss} onPress={onPress} />
   );
   return (
     <>
-      {notices
-        .filter(({ id }) => !dismissed.includes(id))
-        .map(({ id, body }) => (
+      {news.map((notice) => {
+        const twins = pinned.filter(({ body }) => body === notice.body);
+        const dismiss = (): void => {
+          for (const { id } of twins) void write('dismiss', { params: { id } });
+        };
+        const open = (): void => {
+          dismiss();
+          linkTo(notice.link);
+        };
+        return notice.link === '/today' ? (
+          <Banner key={notice.id} text={notice.body} action={closer(dismiss)} />
+        ) : (
           <Banner
-            key={id}
-            text={body}
-            action={closer(() => write('dismiss', { params: { id } }))}
+            key={notice.id}
+            text={notice.title}
+            action={<Button kind="quiet" label={words.open} onPress={open} />}
           />
-        ))}
+        );
+      })}
       {queued.map(
         ({ clientId, kind, outcome }) =>
           SHOWN_HERE.includes(kind) &&

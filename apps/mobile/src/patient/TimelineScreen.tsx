@@ -3,6 +3,8 @@ import { type TimelineDay, timelineOf } from '@ivf/domain/plans/timeline';
 import { expectedStage, phaseWording } from '@ivf/domain/protocols/phases';
 import { isBadNews } from '@ivf/domain/results/outcomes';
 import { dateAt } from '@ivf/domain/time/zones';
+import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
+import { nightOf } from '@ivf/domain/triggers/night';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
 import { usePlan } from '../data/plan';
@@ -52,7 +54,9 @@ export function TimelineScreen(): ReactNode {
 
   function renderDay({ item: day }: { item: TimelineDay }): ReactNode {
     const cycle = plan && currentCycle(plan.cycles, day.date);
-    const stage = cycle && expectedStage(cycle, day.date);
+    const lapsed = plan && lapsedTrigger(plan, cycle?.id, now);
+    const unsure = lapsed && day.date >= nightOf(lapsed.scheduledAt, plan.timezone);
+    const stage = cycle && !unsure && expectedStage(cycle, day.date);
     // After bad news nothing is counted.
     const over = plan?.outcomes.some(
       (one) =>
@@ -92,6 +96,8 @@ export function TimelineScreen(): ReactNode {
           <FlashList
             key={filter}
             data={days}
+            // A row that is used again keeps its place in the page, and a screen reader would meet the days out of order.
+            maxItemsInRecyclePool={0}
             keyExtractor={({ date }) => date}
             initialScrollIndex={Math.min(past, days.length - 1)}
             renderItem={(row) => (

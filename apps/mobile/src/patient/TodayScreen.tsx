@@ -1,9 +1,10 @@
-import { currentCycle } from '@ivf/domain/plans/cycles';
+import { currentCycle, justCancelled } from '@ivf/domain/plans/cycles';
 import type { Plan } from '@ivf/domain/plans/records';
-import { isCriticalNow, todayOf } from '@ivf/domain/plans/today';
+import { isCriticalNow, pressingNews, todayOf } from '@ivf/domain/plans/today';
 import { type Phase, phaseOf } from '@ivf/domain/protocols/phases';
 import { isBadNews, presentOutcome } from '@ivf/domain/results/outcomes';
 import { addDays } from '@ivf/domain/time/dates';
+import type { Instant } from '@ivf/domain/time/instants';
 import type { ReactNode } from 'react';
 import { useArticles } from '../data/articles';
 import { usePlan } from '../data/plan';
@@ -14,6 +15,8 @@ import { useWording } from '../ui/language';
 import { Section } from '../ui/layout';
 import { Empty, LoadState, Screen } from '../ui/Screen';
 import { Hint } from '../ui/Text';
+import { AfterAMiss } from './AfterAMiss';
+import { CancelledCard } from './CancelledCard';
 import { CycleStrip } from './CycleStrip';
 import { LastUpdated, Stale } from './freshness';
 import { DayLines } from './lines';
@@ -31,23 +34,26 @@ import { herResultWording } from './results/wording';
 import { LowSupplies } from './supplies/LowSupplies';
 import { TodayLinks } from './TodayLinks';
 import { TriggerCountdown } from './trigger/TriggerCountdown';
+import { Unheard } from './Unheard';
 import { UpdateCard } from './UpdateCard';
+import { useBackToTop } from './useBackToTop';
 import { WentWrong } from './WentWrong';
 import { patientWording } from './wording';
 
 /** From these on, news can come that she may want to hear from a person. */
 const BEFORE_NEWS: (Phase | null)[] = ['retrieval', 'insemination', 'progesterone', 'transfer'];
 
-function Day({ plan, notices }: { plan: Plan; notices: ReactNode }): ReactNode {
+function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactNode }): ReactNode {
   const [words, { support }, formats] = [
     useWording(patientWording),
     useWording(herResultWording),
     useFormats('own'),
   ];
-  const [{ role }, articles, now] = [useUser(), useArticles().data?.items ?? [], useNow()];
+  const [{ role }, articles] = [useUser(), useArticles().data?.items ?? []];
   const { date, doses, tonight, events, morning, tomorrow } = todayOf(plan, now);
   const [outcome, cycle] = [presentOutcome(plan, date), currentCycle(plan.cycles, date)];
-  const [quiet, isEmpty] = [isBadNews(outcome), doses.length + events.length === 0];
+  const cancelled = !outcome && justCancelled(plan.cycles, now);
+  const [quiet, isEmpty] = [isBadNews(outcome) || cancelled, doses.length + events.length === 0];
   const asks =
     role === 'patient' &&
     !plan.resultChoice &&
@@ -65,6 +71,7 @@ function Day({ plan, notices }: { plan: Plan; notices: ReactNode }): ReactNode {
       {doses.map((dose) => (
         <WentWrong key={dose.id} dose={dose} now={now} />
       ))}
+      <Unheard doses={near} now={now} />
       {pressing && next}
       {role === 'partner' ? <PartnerNews plan={plan} now={now} /> : <UpdateCard plan={plan} />}
       {notices}
@@ -73,9 +80,13 @@ function Day({ plan, notices }: { plan: Plan; notices: ReactNode }): ReactNode {
       ) : (
         <CycleStrip plan={plan} now={now} />
       )}
+      {cancelled && <CancelledCard />}
       <TriggerCountdown plan={plan} now={now} />
       <DoseQuestions plan={plan} now={now} />
       {!pressing && next}
+      {doses.map(
+        (dose) => !dose.critical && <AfterAMiss key={dose.id} plan={plan} dose={dose} now={now} />,
+      )}
       <LowSupplies plan={plan} now={now} />
       {(!isEmpty || (tonight.length === 0 && !quiet)) && (
         <Section title={formats.date(date)}>
@@ -113,7 +124,8 @@ function Day({ plan, notices }: { plan: Plan; notices: ReactNode }): ReactNode {
 
 export function TodayScreen(): ReactNode {
   const [words, { planOf }] = [useWording(patientWording), useWording(partnerWording)];
-  const [{ plan, query }, { patientName }] = [usePlan(), useUser()];
+  const [{ plan, query }, { patientName }, now] = [usePlan(), useUser(), useNow()];
+  const scrollRef = useBackToTop(plan ? pressingNews(plan, now) : []);
   const notices = (
     <>
       <LoadState query={query} />
@@ -124,10 +136,11 @@ export function TodayScreen(): ReactNode {
   return (
     <Screen
       title={words.today}
+      scrollRef={scrollRef}
       onRefresh={query.refetch}
       action={patientName !== null && <Hint>{planOf(patientName)}</Hint>}
     >
-      {plan ? <Day plan={plan} notices={notices} /> : notices}
+      {plan ? <Day {...{ plan, now, notices }} /> : notices}
       {plan && <LastUpdated at={query.dataUpdatedAt} />}
     </Screen>
   );

@@ -5,6 +5,7 @@ import type { Plan } from '@ivf/domain/plans/records';
 import { earliest } from '@ivf/domain/time/instants';
 import { isWaiting, openChanges } from '@ivf/domain/updates/confirming';
 import type { Change } from '@ivf/domain/updates/records';
+import { openVisits } from '@ivf/domain/updates/visits';
 import { catalogue } from '@ivf/domain/wording';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useConnection } from '../data/session';
@@ -17,6 +18,7 @@ import { Banner } from '../ui/notices';
 import { Hint, Text } from '../ui/Text';
 import { radius, space, useColours } from '../ui/theme';
 import { useChangeText } from '../ui/useChangeText';
+import { useVisitText } from '../ui/useVisitText';
 import { PickTheTime } from './trigger/PickTheTime';
 import { triggerWording } from './trigger/wording';
 import { patientWording } from './wording';
@@ -27,7 +29,7 @@ const updateWording = catalogue({
     update: 'Your update from the clinic',
     noChange: 'No change to your medication.',
     starting: (when: string) => `Starting ${when}`,
-    nextVisit: 'Next visit',
+    firstLeftOut: (when: string) => `The first dose to leave out: ${when}`,
     confirm: 'I have read this',
   },
   es: {
@@ -35,7 +37,7 @@ const updateWording = catalogue({
     update: 'Actualización de tu clínica',
     noChange: 'Tu medicación no cambia.',
     starting: (when) => `A partir del ${when}`,
-    nextVisit: 'Próxima visita',
+    firstLeftOut: (when) => `La primera dosis que no toca: ${when}`,
     confirm: 'Lo he leído',
   },
 });
@@ -77,7 +79,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
     useNow(),
     useConnection(),
   ];
-  const textOf = useChangeText('own', now);
+  const [textOf, visitText] = [useChangeText('own', now), useVisitText('own')];
   const waiting = plan.updates.filter((update) => isWaiting(update, now));
   const newest = waiting.at(-1)?.id;
   const [readable, setReadable] = useState(newest);
@@ -89,9 +91,8 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   if (waiting.length === 0) return null;
 
   const changes = waiting.flatMap((update) => openChanges(update, now));
-  const visits = plan.events.filter(
-    ({ id, status }) => status === 'scheduled' && waiting.some(({ visitId }) => visitId === id),
-  );
+  const visits = waiting.flatMap((update) => openVisits(update, now));
+  const hasChanged = changes.length > 0 || visits.some(({ was }) => was !== null);
   const doseOf = ({ medicationId, dose: told }: Change): PlanDose | undefined =>
     plan.doses.find(
       (one) => one.medicationId === medicationId && one.scheduledAt === told?.at && isOnPlan(one),
@@ -110,6 +111,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   function timingOf(change: Change): unknown[] {
     const [{ kind, dose: told, was }, dose] = [change, doseOf(change)];
     if (!told || kind === 'stop') return [];
+    if (kind === 'end' || kind === 'hold') return [words.firstLeftOut(formats.moment(told.at))];
     if (kind === 'trigger') {
       return [
         told.at !== firstAt && trigger.repeat,
@@ -146,7 +148,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
       }}
     >
       <Text role="heading" aria-level={2} size="heading" colour="accent">
-        {changes.length > 0 ? words.changed : words.update}
+        {hasChanged ? words.changed : words.update}
       </Text>
       {waiting.every((update) => update.changes.length === 0) && <Text>{words.noChange}</Text>}
       {changes.map((change, index) => (
@@ -156,12 +158,12 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
           hints={[...timingOf(change), instructionsOf(change)]}
         />
       ))}
-      {visits.map(({ id, at, title, preparation }) => (
+      {visits.map((visit) => (
         <Item
-          key={id}
-          title={words.nextVisit}
-          text={formats.moment(at)}
-          hints={[title, preparation]}
+          key={visit.eventId}
+          title={visit.title}
+          text={visitText(visit)}
+          hints={[visit.at && plan.events.find(({ id }) => id === visit.eventId)?.preparation]}
         />
       ))}
       {waiting.map(

@@ -38,6 +38,7 @@ export const patientWording = catalogue({
     snooze: (minutes: number) => `Snooze ${minutes} min`,
     undo: 'Undo',
     dismiss: 'Dismiss',
+    open: 'Open',
     save: 'Save',
     reason: 'Reason',
     date: 'Date',
@@ -70,6 +71,8 @@ export const patientWording = catalogue({
     },
     unheard: (name: string, time: string) =>
       `Your clinic has not heard about ${name} yet, and after ${time} will think that it was missed. If this message stays, please phone them.`,
+    stillUnheard: (name: string) =>
+      `Your clinic has not heard about ${name}, and thinks that it was missed. Please phone them.`,
     offPlan: (name: string) =>
       `Your clinic had changed ${name} before this was logged. They can see it. Please ask them what to do.`,
     also: (dose: string) => `Also at this time: ${dose}`,
@@ -120,6 +123,7 @@ export const patientWording = catalogue({
     snooze: (minutes) => `Posponer ${minutes} min`,
     undo: 'Deshacer',
     dismiss: 'Descartar',
+    open: 'Abrir',
     save: 'Guardar',
     reason: 'Motivo',
     date: 'Fecha',
@@ -152,6 +156,8 @@ export const patientWording = catalogue({
     },
     unheard: (name, time) =>
       `Tu clínica aún no ha recibido el registro de ${name}, y después de las ${time} creerá que no se tomó. Si este aviso sigue aquí, llámales.`,
+    stillUnheard: (name) =>
+      `Tu clínica no ha recibido el registro de ${name} y cree que no se tomó. Llámales, por favor.`,
     offPlan: (name) =>
       `Tu clínica había cambiado ${name} antes de este registro. Pueden verlo. Pregúntales qué hacer.`,
     also: (dose) => `También a esta hora: ${dose}`,

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, KeyboardAvoidingView, RefreshControl, ScrollView } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import {
+  ActivityIndicator,
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  type ScrollViewInstance,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { commonWording, useWording } from './language';
@@ -17,6 +23,7 @@ interface Props {
   wide?: boolean;
   /** The children scroll by themselves. */
   fixed?: boolean;
+  scrollRef?: Ref<ScrollViewInstance>;
   children: ReactNode;
 }
 
@@ -27,6 +34,7 @@ export function Screen({
   onRefresh,
   wide,
   fixed,
+  scrollRef,
   children,
 }: Props): ReactNode {
   const [colours, insets, words] = [useColours(), useSafeAreaInsets(), useWording(commonWording)];
@@ -64,7 +72,7 @@ export function Screen({
       {fixed ? (
         column
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refresh}>
+        <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" refreshControl={refresh}>
           {column}
         </ScrollView>
       )}

@@ -25,6 +25,7 @@ const changeWording = catalogue({
     start: (amount: string, when: string) => `New: ${amount} ${when}`,
     putOff: (amount: string, when: string) => `Do not start yet. It is now ${amount} ${when}`,
     extra: (amount: string, when: string) => `Added: ${amount} ${when}`,
+    goesOn: (amount: string, when: string) => `Keep taking ${amount} ${when}`,
     hold: (when: string) => `No dose ${when}`,
     end: (when: string) => `No more doses ${when}`,
     details: (when: string) => `New instructions ${when}`,
@@ -46,6 +47,7 @@ const changeWording = catalogue({
     start: (amount, when) => `Nuevo: ${amount} ${when}`,
     putOff: (amount, when) => `No empieces todavía. Ahora es ${amount} ${when}`,
     extra: (amount, when) => `Se añade: ${amount} ${when}`,
+    goesOn: (amount, when) => `Sigue con ${amount} ${when}`,
     hold: (when) => `Sin dosis ${when}`,
     end: (when) => `No hay más dosis ${when}`,
     details: (when) => `Nuevas instrucciones ${when}`,
@@ -102,11 +104,14 @@ export function useChangeText(
       case 'details':
         return formerName === null ? words.details(when) : words.replaces(formerName, when);
       case 'start':
-      case 'extra':
-        return words[was ? 'putOff' : kind](
+      case 'extra': {
+        // "Added" is for another time of day. Of whole days it would read as a second dose.
+        const told = kind === 'extra' && change.onlyAt.length === 0 ? 'goesOn' : kind;
+        return words[was ? 'putOff' : told](
           amount,
           everyDays > 1 ? `${when}, ${words.every(everyDays)}` : when,
         );
+      }
       case 'interval': {
         const text = words.interval(words.every(everyDays), dayOf(dose.at));
         return was && was.at < dose.at ? `${words.hold(dayOf(was.at))}. ${text}` : text;

@@ -1,4 +1,5 @@
 import { daysBetween, type PlainDate } from '../time/dates';
+import { DAY_MIN, type Instant, latest, minutesBetween } from '../time/instants';
 import type { Cycle, CycleStatus } from './records';
 
 type Dated = Pick<Cycle, 'startDate' | 'closedAs'>;
@@ -18,4 +19,21 @@ export function currentCycle<C extends Dated>(cycles: readonly C[], today: Plain
     .filter((cycle) => cycle.closedAs === null)
     .sort((one, other) => daysBetween(other.startDate, one.startDate));
   return open.findLast((cycle) => cycle.startDate <= today) ?? open[0] ?? null;
+}
+
+const CANCELLED_IS_NEWS_MIN = 14 * DAY_MIN;
+
+/** She has no open cycle, and the last to end was cancelled within a fortnight. */
+export function justCancelled(
+  cycles: readonly Pick<Cycle, 'closedAs' | 'closedAt'>[],
+  now: Instant,
+): boolean {
+  const endedAt = latest(cycles.map(({ closedAt }) => closedAt));
+  return (
+    endedAt !== null &&
+    minutesBetween(endedAt, now) < CANCELLED_IS_NEWS_MIN &&
+    cycles.every(({ closedAs, closedAt }) =>
+      closedAt === endedAt ? closedAs === 'cancelled' : closedAs,
+    )
+  );
 }

@@ -1,6 +1,7 @@
 import type { Dose } from '../doses/records';
 import { isLogged, isOnPlan } from '../doses/standing';
-import { standingReport } from '../results/embryos';
+import type { AnchorDate } from '../protocols/anchors';
+import { leavesNoEmbryo, standingReport } from '../results/embryos';
 import type { PlainDate } from '../time/dates';
 import { earliest } from '../time/instants';
 import { dateAt } from '../time/zones';
@@ -18,6 +19,9 @@ export function nextUp(
 ): NextUp | undefined {
   const visits = plan.events
     .filter(({ status }) => status === 'scheduled')
+    .filter(
+      ({ cycleId, estimated }) => !estimated || !leavesNoEmbryo(standingReport(plan, cycleId)),
+    )
     .map((event): NextUp => ({ kind: 'visit', event, date: dateAt(event.at, plan.timezone) }));
   const doses = plan.doses
     .filter((dose) => isOnPlan(dose) && !isLogged(dose))
@@ -29,4 +33,17 @@ export function nextUp(
   const ahead = [...news, ...[...visits, ...doses].filter(({ date }) => date > today)];
   const soonest = earliest(ahead.map(({ date }) => date));
   return ahead.find(({ date }) => date === soonest);
+}
+
+/** A key day is not held out to her once its visit is cancelled, or no embryo is left for it. */
+export function isStillExpected(
+  plan: Pick<Plan, 'timezone' | 'cycles' | 'events' | 'embryoReports'>,
+  cycleId: string,
+  { date }: Pick<AnchorDate, 'date'>,
+): boolean {
+  const visits = plan.events.filter(
+    (event) => event.cycleId === cycleId && dateAt(event.at, plan.timezone) === date,
+  );
+  const calledOff = visits.length > 0 && visits.every(({ status }) => status === 'cancelled');
+  return !calledOff && !leavesNoEmbryo(standingReport(plan, cycleId));
 }

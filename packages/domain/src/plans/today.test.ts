@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { at, course, ZONE } from '../../test/orders';
-import { cycleDay, cycleStatus } from './cycles';
-import { nextDoseOf, todayOf } from './today';
+import { cycleDay, cycleStatus, justCancelled } from './cycles';
+import { nextDoseOf, pressingNews, todayOf } from './today';
 
 const cycle = { id: 'cycle', startDate: '2027-05-10', closedAs: null };
 const times = (doses) => doses.map(({ scheduledAt }) => scheduledAt);
@@ -62,4 +62,33 @@ test('a critical dose goes before an earlier one, but only inside its window', (
       (time) => nextDoseOf([usual, trigger], at(`05-10 ${time}`)).critical,
     ),
   ).toEqual([false, true, true, false]);
+});
+
+test('a cancelled cycle is said for a fortnight, unless she has another', () => {
+  const ended = (closedAs, day) => ({ closedAs, closedAt: day && at(`${day} 12:00`) });
+  const cancelled = ended('cancelled', '05-10');
+  const said = (cycles, now = '05-24 11:59') => justCancelled(cycles, at(now));
+  expect([
+    said([ended('completed', '04-01'), cancelled]),
+    said([cancelled], '05-24 12:00'),
+    said([cancelled, ended(null, null)]),
+    said([cancelled, ended('completed', '05-20')]),
+    said([]),
+  ]).toEqual([true, false, false, false, false]);
+});
+
+test('a waiting update and a critical dose that is due or has gone wrong must not be scrolled past', () => {
+  const [trigger] = course({ critical: true, endDate: '2027-05-10' }).doses();
+  const doses = [
+    trigger,
+    { ...trigger, id: 'stopped', withdrawnAt: at('05-10 06:00') },
+    ...course().doses(),
+  ];
+  const update = (id, closedAs) => ({ id, closedAs, changes: [], visits: [], message: null });
+  const updates = [update('new', null), update('read', 'app')];
+  expect(
+    ['06:59', '07:00', '09:01'].map((time) =>
+      pressingNews({ doses, updates }, at(`05-10 ${time}`)),
+    ),
+  ).toEqual([['new'], ['new', `due ${trigger.id}`], ['new', `wrong ${trigger.id}`]]);
 });

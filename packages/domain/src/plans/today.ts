@@ -6,6 +6,7 @@ import { isOver } from '../doses/state';
 import { addDays, type PlainDate } from '../time/dates';
 import { addMinutes, HOUR_MIN, type Instant } from '../time/instants';
 import { dateAt, instantAt, startOfDay } from '../time/zones';
+import { isWaiting } from '../updates/confirming';
 import type { ClinicEvent, Plan } from './records';
 
 const MISSED_STAYS_MIN = 12 * HOUR_MIN;
@@ -70,4 +71,14 @@ export function isCriticalNow(dose: Dose, now: Instant): boolean {
 export function nextDoseOf<D extends Dose>(doses: readonly D[], now: Instant): D | undefined {
   const ahead = doses.filter((dose) => isAhead(dose, now));
   return ahead.find((dose) => isCriticalNow(dose, now)) ?? ahead[0];
+}
+
+/** Names each thing that stands at the top of Today and must not be scrolled past. */
+export function pressingNews(plan: Pick<Plan, 'doses' | 'updates'>, now: Instant): string[] {
+  const critical = plan.doses.filter((dose) => dose.critical && isOnPlan(dose));
+  return [
+    ...plan.updates.filter((update) => isWaiting(update, now)).map(({ id }) => id),
+    ...critical.filter((dose) => isCriticalNow(dose, now)).map(({ id }) => `due ${id}`),
+    ...critical.filter((dose) => needsReview(dose, now)).map(({ id }) => `wrong ${id}`),
+  ];
 }

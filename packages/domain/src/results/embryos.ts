@@ -51,6 +51,14 @@ export function funnelOf({ counts, embryos }: Counted): { step: FunnelStep; coun
   return steps.flatMap(([step, count]) => (count === null ? [] : { step, count }));
 }
 
+export function leavesNoEmbryo(report: Counted | undefined): boolean {
+  if (!report) return false;
+  const { counts, embryos } = report;
+  return embryos.length > 0
+    ? embryos.every(({ fate }) => fate === 'stopped')
+    : [counts.eggs, counts.mature, counts.fertilised, counts.blastocysts].includes(0);
+}
+
 /** No step holds more than the one that it came from: that is a slip of the finger. */
 export function countFaults({ counts, embryos }: Counted): Fault[] {
   const ripe = counts.mature ?? counts.eggs;

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { doseOf, may, takenDose } from '../../test/records';
 import { fitFor, guideOf } from '../library/browse';
-import { nextUp } from '../plans/next-up';
+import { isStillExpected, nextUp } from '../plans/next-up';
 import { addDays } from '../time/dates';
-import { carriedOver, countFaults, funnelOf, hasNewGenetics } from './embryos';
+import { carriedOver, countFaults, funnelOf, hasNewGenetics, leavesNoEmbryo } from './embryos';
 import { gardnerGrade } from './grades';
 import { callConcerns, isPregnancyTest, wantsCall } from './holding';
 import { isBadNews, isUnderWay, pregnancyOn, presentOutcome } from './outcomes';
@@ -230,4 +230,57 @@ test('articles on pregnancy show only during one, and a guide needs the whole na
     articles[1],
     undefined,
   ]);
+});
+
+test.each([
+  [{ eggs: 0 }, [], true],
+  [{ eggs: 5, mature: 0 }, [], true],
+  [{ eggs: 5, fertilised: 0 }, [], true],
+  [{ fertilised: 3, blastocysts: 0 }, [], true],
+  [{ eggs: 5 }, [], false],
+  [{ fertilised: 2 }, ['stopped', 'stopped'], true],
+  [{ blastocysts: 0 }, ['stopped', 'growing'], false],
+])('%j with embryos %j leaves none: %s', (counts, fates, none) => {
+  expect(
+    leavesNoEmbryo(
+      counted(
+        counts,
+        fates.map((fate) => ({ fate })),
+      ),
+    ),
+  ).toBe(none);
+});
+
+test('a transfer is not held out to her with no embryo left, or once its visit is cancelled', () => {
+  const transfer = { cycleId: 'ivf', at: may('15 12:00'), status: 'scheduled', estimated: true };
+  const [cancelled, none] = [
+    { ...transfer, status: 'cancelled' },
+    [{ cycleId: 'ivf', ...counted({ fertilised: 0 }) }],
+  ];
+  const planOf = (events, embryoReports = []) => ({
+    timezone: 'UTC',
+    cycles: [],
+    doses: [],
+    events,
+    embryoReports,
+  });
+  expect(
+    [
+      planOf([]),
+      planOf([transfer, cancelled]),
+      planOf([
+        { ...cancelled, at: may('14 12:00') },
+        { ...cancelled, cycleId: 'old' },
+      ]),
+      planOf([cancelled]),
+      planOf([transfer], none),
+    ].map((plan) => isStillExpected(plan, 'ivf', { date: '2027-05-15' })),
+  ).toEqual([true, true, true, false, false]);
+  expect(
+    [
+      planOf([transfer]),
+      planOf([transfer], none),
+      planOf([{ ...transfer, estimated: false }], none),
+    ].map((plan) => nextUp(plan, '2027-05-10')?.kind),
+  ).toEqual(['visit', undefined, 'visit']);
 });

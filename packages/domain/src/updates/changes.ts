@@ -2,9 +2,8 @@ import { currentTerms } from '../doses/outcome';
 import type { PlanDose } from '../doses/records';
 import { isAhead } from '../doses/standing';
 import type { Moment } from '../orders/generate';
-import type { Hold, Medication } from '../orders/records';
-import { fallsOn, isFinished, regimenOf, segmentsFrom } from '../orders/schedule';
-import type { PlainDate } from '../time/dates';
+import type { Medication } from '../orders/records';
+import { fallsOn, holdOver, isFinished, regimenOf, segmentsFrom } from '../orders/schedule';
 import { earliest } from '../time/instants';
 import { dateAt, instantAt, wallClock, type Zone } from '../time/zones';
 import { type Change, CHANGE_KINDS, type ChangeKind } from './records';
@@ -96,22 +95,18 @@ function runs(
   return (dose) => applies(dose) && String(others.filter((date) => date < dose.date).length);
 }
 
-function holdOver({ schedule }: Medication, date: PlainDate): Hold | undefined {
-  return schedule.holds?.find(({ from, to }) => from <= date && date <= to);
-}
-
 /** An order with no end has doses only so far ahead, and where that falls is no news. */
 function isDecided({ medication, doses }: Course, { date }: PlanDose): boolean {
   const reaches =
     regimenOf(medication.schedule).endDate !== null || doses.some((one) => one.date >= date);
-  return reaches || holdOver(medication, date) !== undefined;
+  return reaches || holdOver(medication.schedule, date) !== undefined;
 }
 
 /** A hold is told with its last day, even where that is beyond the doses made so far. */
 function withLastDay(change: Change, medication: Medication, zone: Zone): Change {
   if (change.until !== null || !change.dose) return change;
   const { date, time } = wallClock(change.dose.at, zone);
-  const hold = holdOver(medication, date);
+  const hold = holdOver(medication.schedule, date);
   return hold ? { ...change, until: instantAt(hold.to, time, zone) } : change;
 }
 

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { doseOf, may, takenDose } from '../../test/records';
 import { isPressing, NOTICE_KINDS } from '../notices/records';
-import { afterLater, afterLog, asSent, isWaiting, unconfirmedConcerns } from './confirming';
+import { afterLog, asSent, isWaiting, unconfirmedConcerns } from './confirming';
 import { noticeOf } from './notice';
 import { CHANGE_KINDS } from './records';
+import * as replacing from './replacing';
 
 const NOW = may('10 12:00');
 const from = (day) => ({ dose: 150, unit: 'IU', at: may(`${day} 20:00`) });
@@ -24,10 +25,12 @@ const update = (changes, fields = {}) => ({
   id: 'u',
   changes,
   message: null,
-  visitId: null,
+  visits: [],
   closedAs: null,
   ...fields,
 });
+const afterLater = (older, changes, afternoon, now, doses = undefined) =>
+  replacing.afterLater(older, { changes, visits: [], afternoon }, now, doses);
 const replaces = (later, older) =>
   afterLater(update([older]), [change('stop', { medicationId: 'other' }), later], false, NOW)
     .closedAs === 'replaced';
@@ -82,7 +85,10 @@ test('a taken dose confirms the very amount that it showed, and no words', () =>
     { logState: 'skipped' },
   ])
     expect(closed(change('amount'), dose)).toBeNull();
-  for (const more of [{ message: 'Hello' }, { visitId: 'v' }])
+  for (const more of [
+    { message: 'Hello' },
+    { visits: [{ at: may('12 08:00'), was: null, replaced: false }] },
+  ])
     expect(closed(change('amount'), {}, more)).toBeNull();
   expect(closed(change('amount', { dose: null }))).toBeNull();
 });
@@ -124,10 +130,7 @@ test('the notice always says a stop, and no setting holds it back', () => {
   const stopped = 'Your clinic stopped Gonal-f';
   expect(
     [[], ['amount'], ['stop'], ['amount', 'stop']].map((kinds) =>
-      noticeOf(
-        kinds.map((kind) => change(kind)),
-        'en',
-      ),
+      noticeOf({ changes: kinds.map((kind) => change(kind)), visits: [] }, 'en'),
     ),
   ).toMatchObject([
     { title: 'Your clinic sent your update' },

@@ -1,5 +1,5 @@
 import { catalogue, type Language } from '../wording';
-import type { Change } from './records';
+import type { Change, VisitChange } from './records';
 
 export const stopNotice = catalogue({
   en: (name: string) => `Your clinic stopped ${name}`,
@@ -23,18 +23,17 @@ const noticeWording = catalogue({
 
 /** The one notice of an update. A stop is always said in it, since a dose may be minutes away. */
 export function noticeOf(
-  changes: readonly Change[],
+  { changes, visits }: { changes: readonly Change[]; visits: readonly VisitChange[] },
   language: Language,
 ): { title: string; body: string } {
   const words = noticeWording[language];
   const stops = changes
     .filter(({ kind }) => kind === 'stop')
     .map(({ name }) => stopNotice[language](name));
-  const [title] = stops;
-  if (!title)
-    return { title: changes.length > 0 ? words.changed : words.unchanged, body: words.confirm };
+  const [[title], count] = [stops, changes.length + visits.length];
+  if (!title) return { title: count > 0 ? words.changed : words.unchanged, body: words.confirm };
   return {
     title,
-    body: [...stops, ...(stops.length < changes.length ? [words.more] : [])].join('. '),
+    body: [...stops, ...(stops.length < count ? [words.more] : [])].join('. '),
   };
 }

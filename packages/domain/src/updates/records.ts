@@ -45,6 +45,20 @@ export interface SentChange extends Change {
   settled: 'log' | 'replaced' | null;
 }
 
+/** A visit that was booked, moved or cancelled. */
+export interface VisitChange {
+  eventId: string;
+  title: string;
+  /** Null once it is cancelled. */
+  at: Instant | null;
+  /** Null for a new booking. */
+  was: Instant | null;
+  /** From then on the clinic has to phone her. A new booking has none: its reminders tell her. */
+  deadline: Instant | null;
+  /** A later change to the same visit took its place. */
+  replaced: boolean;
+}
+
 export const CLOSINGS = ['app', 'phone', 'log', 'replaced'] as const;
 
 /** All that one act of the clinic told her. With no changes, it says "carry on". */
@@ -53,9 +67,8 @@ export interface Update {
   publishedAt: Instant;
   authorName: string;
   changes: SentChange[];
+  visits: VisitChange[];
   message: string | null;
-  /** The visit that was booked with it. */
-  visitId: string | null;
   /** How it stopped waiting for her, or null while it waits. */
   closedAs: (typeof CLOSINGS)[number] | null;
   closedAt: Instant | null;

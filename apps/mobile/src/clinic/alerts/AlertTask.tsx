@@ -47,7 +47,7 @@ function PeriodSheet({ plan, onClose }: Props): ReactNode {
 type Task = ComponentType<Props>;
 
 const TASKS: Partial<Record<AlertKind, [label: string, Task]>> = {
-  held_result: ['Release', ReleaseSheet],
+  held_result: ['Release result', ReleaseSheet],
   period_started: ['Move her plan', PeriodSheet],
 };
 

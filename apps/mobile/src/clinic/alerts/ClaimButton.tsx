@@ -9,7 +9,7 @@ import { Hint } from '../../ui/Text';
 export function ClaimButton({ alert }: { alert: Alert }): ReactNode {
   const [claim, release] = [useAction(claimAlert), useAction(releaseAlert)];
   const [mine, taken] = [alert.claimedBy === useUser().id, alert.claimedBy !== null];
-  const label = mine ? 'Release' : taken ? 'Take over' : 'Claim';
+  const label = mine ? 'Unclaim' : taken ? 'Take over' : 'Claim';
   const { error, isPending } = mine ? release : claim;
   const params = { id: alert.id };
   return (

@@ -4,23 +4,26 @@ import type { ReactNode } from 'react';
 import { useAction, useRoute } from '../../data/queries';
 import { useBack } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { Line, Section, Stack } from '../../ui/layout';
+import { Line, Row, Section, Stack } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
 import { Empty, LoadState, Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
+import { TARGET } from '../../ui/theme';
 import { COVER_WARNINGS } from './Cover';
 
 function Person({ person, children }: { person: Clinician; children: ReactNode }): ReactNode {
   const ways = [person.byPush && 'push', person.byEmail && 'email'].filter(Boolean);
   return (
     <Line>
-      <Stack grow gap="none">
-        <Text strong>{person.displayName}</Text>
-        <Hint colour={ways.length > 0 ? 'muted' : 'amber'}>
-          {ways.length > 0 ? `By ${ways.join(' and ')}` : 'Only while the hub is open'}
-        </Hint>
-      </Stack>
-      {children}
+      <Row grow wrap>
+        <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 4 * TARGET }}>
+          <Text strong>{person.displayName}</Text>
+          <Hint colour={ways.length > 0 ? 'muted' : 'amber'}>
+            {ways.length > 0 ? `By ${ways.join(' and ')}` : 'Only while the hub is open'}
+          </Hint>
+        </Stack>
+        {children}
+      </Row>
     </Line>
   );
 }
@@ -51,7 +54,7 @@ export function OnCallScreen(): ReactNode {
       {cover === 'unreachable' && (
         <Banner
           tone="amber"
-          text={`${COVER_WARNINGS[cover]} Have her turn on notifications in her Profile, or have your administrator set a mail relay.`}
+          text={`${COVER_WARNINGS[cover]} Have them turn on notifications in their Profile, or have your administrator set a mail relay.`}
         />
       )}
       {query.data && (

@@ -24,10 +24,11 @@ export function StatusList({ query, filters, openId, onOpen }: Props): ReactNode
   const { width, fontScale } = useWindowDimensions();
   const tabular =
     openId === null && width >= COLUMNS_NEED.width && fontScale <= COLUMNS_NEED.fontScale;
+  const shape = tabular ? 'columns' : openId === null ? 'stacked' : 'brief';
   const { level, ...others } = filters;
   const unfiltered = level
     ? `Nobody is ${level}.`
-    : 'No patients yet. They appear here once the manager invites them.';
+    : 'No patients yet. A manager invites or imports them under Clinic.';
   const nobody = Object.values(others).some(Boolean) ? 'No patient matches.' : unfiltered;
 
   return (
@@ -37,7 +38,7 @@ export function StatusList({ query, filters, openId, onOpen }: Props): ReactNode
         data={rows}
         keyExtractor={({ patientId }) => patientId}
         renderItem={({ item }) => (
-          <StatusRow {...{ tabular, onOpen }} status={item} selected={item.patientId === openId} />
+          <StatusRow {...{ shape, onOpen }} status={item} selected={item.patientId === openId} />
         )}
         ItemSeparatorComponent={Hairline}
         ListHeaderComponent={

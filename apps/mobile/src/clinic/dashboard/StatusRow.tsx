@@ -34,16 +34,18 @@ export function ColumnHeadings(): ReactNode {
 
 interface Props {
   status: PatientStatus;
-  /** In columns, where there is room for them. */
-  tabular: boolean;
+  /** Columns need room. Beside an open patient a row is brief, so that more of them fit. */
+  shape: 'columns' | 'stacked' | 'brief';
   selected: boolean;
   onOpen: (patientId: string) => void;
 }
 
 export const StatusRow = memo(function StatusRow(props: Props): ReactNode {
-  const { status, tabular, selected, onOpen } = props;
+  const { status, shape, selected, onOpen } = props;
+  const tabular = shape === 'columns';
   const { moment } = useFormats();
   const { cycleDay, displayName, recordNumber, dateOfBirth, lastActivityAt } = status;
+  const activity = lastActivityAt === null ? 'No activity yet' : moment(lastActivityAt);
   const day = cycleDay === null ? null : `Day ${cycleDay}`;
   // Enough to tell two patients of the same name apart.
   const mark = recordNumber ? `No. ${recordNumber}` : dateOfBirth && `Born ${dateOfBirth}`;
@@ -76,9 +78,7 @@ export const StatusRow = memo(function StatusRow(props: Props): ReactNode {
           <Text size="small" style={COLUMNS.adherence}>
             {adherenceText(status)}
           </Text>
-          <Hint style={COLUMNS.activity}>
-            {lastActivityAt === null ? 'No activity yet' : moment(lastActivityAt)}
-          </Hint>
+          <Hint style={COLUMNS.activity}>{activity}</Hint>
         </>
       ) : (
         <Stack grow gap="none">
@@ -88,7 +88,7 @@ export const StatusRow = memo(function StatusRow(props: Props): ReactNode {
           </Row>
           <Reasons status={status} />
           <Hint>
-            {[day, status.adherence !== null && `Adherence ${adherenceText(status)}`].map(
+            {[day, `Adherence ${adherenceText(status)}`, shape === 'stacked' && activity].map(
               (part) => part && `${part} · `,
             )}
             <ReachNote {...status.reach} />

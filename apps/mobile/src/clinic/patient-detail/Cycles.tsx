@@ -80,6 +80,9 @@ function EndCycle({ chart, cycle, onClose }: Props & { cycle: Cycle }): ReactNod
       {events.map(({ id, title, at }) => (
         <Text key={id}>{`${title} on ${formats.moment(at)} is cancelled`}</Text>
       ))}
+      {plan.outcomes.some((one) => one.cycleId === cycle.id && one.kind === 'pregnant') && (
+        <Hint>Her Today stops showing the weeks of her pregnancy once this cycle ends.</Hint>
+      )}
       {!next && medications.length > 0 && (
         <Hint>To carry a medication on, start her next cycle first.</Hint>
       )}

@@ -8,6 +8,7 @@ import { useFormats } from '../../ui/formats';
 import { TextField } from '../../ui/forms/fields';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Line, Row, Section, Stack } from '../../ui/layout';
+import { Banner } from '../../ui/notices';
 import { Empty } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { scheduleLines } from '../editor/describe';
@@ -44,6 +45,12 @@ function StopSheet({
       <Text>
         Her open and future doses are withdrawn, and she is told at once. This cannot be undone.
       </Text>
+      {medication.schedule.at && (
+        <Banner
+          tone="amber"
+          text="This is part of her trigger. Her retrieval stays booked, and the drugs that the trigger ended stay ended. To put the trigger off, close this and use Change trigger."
+        />
+      )}
       <TextField
         label="Reason"
         hint="Part of her own record, which she may see."

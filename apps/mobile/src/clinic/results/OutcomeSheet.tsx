@@ -13,6 +13,7 @@ import { Row } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { type Chart, inCycle } from '../patient-detail/chart';
 import { visitOf } from '../updates/VisitFields';
+import { LastHcg } from './LastHcg';
 
 export const OUTCOME_NAMES = {
   pregnant: 'Pregnancy confirmed',
@@ -101,6 +102,7 @@ export function OutcomeSheet({
       submit="Save and show her"
       onClose={onClose}
     >
+      <LastHcg plan={plan} cycleId={cycle.id} />
       <ChoiceField label="Outcome" options={OUTCOME_NAMES} {...form.field('kind')} />
       {kind === 'pregnant' && (
         <>

@@ -8,6 +8,7 @@ import { ChoiceField } from '../../ui/forms/fields';
 import { type Bound, FormSheet, useForm } from '../../ui/forms/useForm';
 import { Banner } from '../../ui/notices';
 import { Text } from '../../ui/Text';
+import { LastHcg } from './LastHcg';
 
 function heldNames(held: readonly HeldResult[]): string {
   return [...new Set(held.map(({ kind }) => HELD_NAMES[kind]))].join(' and ');
@@ -66,6 +67,7 @@ export function ReleaseSheet({ plan, onClose }: { plan: Plan; onClose: () => voi
       submit="I have called her: release"
       onClose={onClose}
     >
+      <LastHcg plan={plan} />
       <Text>
         She gets a notice and sees it in the app, as does a partner with whom she shares results.
       </Text>

@@ -1,8 +1,9 @@
 import { confirmByPhone, listUpdates } from '@ivf/contract/updates';
 import { isClinician } from '@ivf/domain/people';
 import { earliest } from '@ivf/domain/time/instants';
-import { isWaiting, openChanges } from '@ivf/domain/updates/confirming';
+import { hasOpenChanges, isWaiting, openChanges } from '@ivf/domain/updates/confirming';
 import type { TrackedUpdate } from '@ivf/domain/updates/records';
+import { openVisits } from '@ivf/domain/updates/visits';
 import type { ReactNode } from 'react';
 import { useAction, useList } from '../../data/queries';
 import { useUser } from '../../data/session';
@@ -16,6 +17,7 @@ import { Hint, Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme';
 import { useChangeText } from '../../ui/useChangeText';
 import { useConfirm } from '../../ui/useConfirm';
+import { useVisitText } from '../../ui/useVisitText';
 
 const LEAST_TEXT_WIDTH = 240;
 
@@ -42,16 +44,26 @@ function stageOf(
 function UpdateLine({ update }: { update: TrackedUpdate }): ReactNode {
   const [formats, now, { role }] = [useFormats(), useNow(), useUser()];
   const [record, [confirm, dialog]] = [useAction(confirmByPhone), useConfirm()];
-  const { id, changes, message, closedAt, recordedByName, publishedAt, authorName } = update;
+  const { id, changes, visits, message, closedAt, recordedByName, publishedAt, authorName } =
+    update;
   // "Tonight" is only true on the day.
   const textOf = useChangeText('clinic', isWaiting(update, now) ? now : publishedAt);
-  const deadline = earliest(openChanges(update, now).map((change) => change.deadline));
+  const visitText = useVisitText('clinic');
+  const open = [...openChanges(update, now), ...openVisits(update, now)];
+  const deadline = earliest(open.map((change) => change.deadline));
   const said = changes.map((change) => {
     const { title, text } = textOf(change);
     const line = change.kind === 'stop' ? `${change.name}: stopped` : `${title}: ${text}`;
     return change.settled && !closedAt ? line + SETTLED[change.settled] : line;
   });
-  const lines = [...(said.length > 0 ? said : ['No change']), ...(message ? [`“${message}”`] : [])];
+  const lines = [
+    ...(said.length > 0 ? said : ['No change to her medication']),
+    ...visits.map(
+      (one) =>
+        `${one.title}: ${visitText(one)}${one.replaced && !closedAt ? SETTLED.replaced : ''}`,
+    ),
+    ...(message ? [`“${message}”`] : []),
+  ];
   const times = [
     `Sent ${formats.moment(publishedAt)} by ${authorName}`,
     deadline && `due by ${formats.moment(deadline)}`,
@@ -97,7 +109,7 @@ export function WaitingUpdates({ patientId }: { patientId: string }): ReactNode 
     useList(listUpdates, { params: { id: patientId }, query: {} }),
     useNow(),
   ];
-  const waiting = data.filter((update) => openChanges(update, now).length > 0);
+  const waiting = data.filter((update) => hasOpenChanges(update, now));
   return (
     waiting.length > 0 && (
       <Section>
@@ -116,7 +128,7 @@ export function UpdateHistory({ patientId }: { patientId: string }): ReactNode {
       <LoadState query={list} />
       <Section title="What she has been told">
         {list.data?.length === 0 && (
-          <Empty text="Nothing yet. Every change to her medications appears here." />
+          <Empty text="Nothing yet. Every change to her medications or visits appears here." />
         )}
         {list.data?.map((update) => (
           <UpdateLine key={update.id} update={update} />

@@ -60,16 +60,21 @@ export function VisitFields({
   field,
 }: { chart: Chart } & Pick<Form<TypedVisit>, 'field'>): ReactNode {
   const [formats, date] = [useFormats(), field('visitDate')];
-  const days = DAYS_AHEAD.map((days) => addDays(chart.today, days));
-  const booked = inCycle(chart, chart.plan.events).find(
+  const booked = inCycle(chart, chart.plan.events).filter(
     ({ kind, status, at, estimated }) =>
       kind !== 'milestone' && !estimated && status === 'scheduled' && at > chart.now,
   );
+  const days = DAYS_AHEAD.map((days) => addDays(chart.today, days)).filter(
+    (day) => !booked.some(({ at }) => wallClock(at, chart.plan.timezone).date === day),
+  );
+  const listed = booked
+    .slice(0, DAYS_AHEAD.length)
+    .map(({ title, at }) => `${title}, ${formats.moment(at)}`);
   return (
     <>
       <ChoiceField<string>
         label="Book her next visit"
-        hint={booked && `Already booked: ${booked.title}, ${formats.moment(booked.at)}`}
+        hint={listed.length > 0 ? `Already booked: ${listed.join('; ')}` : undefined}
         options={{ '': 'None', ...Object.fromEntries(days.map((day) => [day, formats.date(day)])) }}
         value={date.value}
         onChange={date.onChange}

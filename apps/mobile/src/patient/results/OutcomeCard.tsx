@@ -10,11 +10,14 @@ import { herResultWording } from './wording';
 
 /** A pregnancy's age and due date, or a few kind words. */
 export function OutcomeCard({
-  outcome: { transfer, comment },
+  outcome: { kind, transfer, comment },
   today,
+  plainly,
 }: {
   outcome: CycleOutcome;
   today: PlainDate;
+  /** Says what the bad news is. Today does not, since others may see her screen, and she sees it daily. */
+  plainly?: boolean;
 }): ReactNode {
   const [words, formats] = [useWording(herResultWording), useFormats()];
   const pregnancy = transfer && pregnancyOn(today, transfer);
@@ -26,6 +29,7 @@ export function OutcomeCard({
           <Text size={pregnancy ? 'title' : 'heading'}>
             {pregnancy ? words.age(pregnancy.weeks, pregnancy.days) : words.sorry}
           </Text>
+          {plainly && kind !== 'pregnant' && <Text strong>{words.outcomes[kind]}</Text>}
           <Text>
             {pregnancy ? words.due(formats.fullDate(pregnancy.dueDate)) : words.sorryAbout}
           </Text>

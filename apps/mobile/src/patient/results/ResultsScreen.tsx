@@ -40,7 +40,7 @@ function Results({ plan }: { plan: Plan }): ReactNode {
       {plan.cycles.length > 1 && (
         <Chips label={words.cycle} options={cycles} value={cycle.id} onChange={choose} />
       )}
-      {outcome && <OutcomeCard outcome={outcome} today={today} />}
+      {outcome && <OutcomeCard outcome={outcome} today={today} plainly />}
       {isEmpty && <Text colour="muted">{words.nothingYet}</Text>}
       {report && <Embryos title={words.embryos} report={report} />}
       {carried.map((one) => (

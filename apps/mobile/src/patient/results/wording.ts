@@ -30,6 +30,10 @@ export const herResultWording = catalogue({
     age: (weeks: number, days: number) => `${weeks} weeks, ${days} ${days === 1 ? 'day' : 'days'}`,
     due: (date: string) => `Estimated due date: ${date}`,
     sorry: 'We are so sorry',
+    outcomes: {
+      negative: 'Your pregnancy test was negative.',
+      loss: 'Your pregnancy has ended.',
+    },
     sorryAbout: 'Take the time that you need. Your team is here whenever you want to talk.',
     support: 'If you would like to read',
     nextUp: 'What comes next',
@@ -64,6 +68,10 @@ export const herResultWording = catalogue({
     age: (weeks, days) => `${weeks} semanas y ${days} ${days === 1 ? 'día' : 'días'}`,
     due: (date) => `Fecha probable de parto: ${date}`,
     sorry: 'Lo sentimos mucho',
+    outcomes: {
+      negative: 'Tu prueba de embarazo ha dado negativo.',
+      loss: 'Tu embarazo no ha seguido adelante.',
+    },
     sorryAbout: 'Tómate el tiempo que necesites. Tu equipo está aquí cuando quieras hablar.',
     support: 'Por si quieres leer',
     nextUp: 'Lo que viene',

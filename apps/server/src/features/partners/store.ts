@@ -1,3 +1,4 @@
+import type { Later } from '@ivf/domain/updates/replacing';
 import { catalogue } from '@ivf/domain/wording';
 import type { Db } from '../../platform/database/database';
 import { anyOf } from '../../platform/database/statements';
@@ -16,14 +17,17 @@ export function joinedPartners(db: Db, patientIds: string[]): Promise<Tables['pa
 
 const wording = catalogue({
   en: {
-    changed: { title: 'The plan has changed', body: 'Open the app before you give the next dose.' },
+    changed: { title: 'The plan has changed', body: 'Open the app before the next dose or visit.' },
     welcome: (name: string) => ({
       title: 'Your sign-in name',
       body: `Next time, sign in as ${name} in place of an email address.`,
     }),
   },
   es: {
-    changed: { title: 'El plan ha cambiado', body: 'Abre la app antes de poner la próxima dosis.' },
+    changed: {
+      title: 'El plan ha cambiado',
+      body: 'Abre la app antes de la próxima dosis o cita.',
+    },
     welcome: (name) => ({
       title: 'Tu nombre de acceso',
       body: `La próxima vez, inicia sesión como ${name} en lugar de con un correo.`,
@@ -31,10 +35,15 @@ const wording = catalogue({
   },
 });
 
-/** Whoever is reminded of her doses may be the one who gives the next. */
-export async function tellPartners(work: Work, patientId: string): Promise<void> {
+/** Whoever is reminded of her doses may be the one who gives the next, and of her visits, who drives her. */
+export async function tellPartners(
+  work: Work,
+  patientId: string,
+  { changes, visits }: Later,
+): Promise<void> {
   const reminded = (await joinedPartners(work.db, [patientId])).filter(
-    ({ doseReminders }) => doseReminders !== 'none',
+    ({ doseReminders, visitReminders }) =>
+      (changes.length > 0 && doseReminders !== 'none') || (visits.length > 0 && visitReminders),
   );
   const text = { en: wording.en.changed, es: wording.es.changed };
   notify(

@@ -3,7 +3,8 @@ import type { Cycle } from '@ivf/domain/plans/records';
 import type { OfPatient } from '../../platform/database/tables';
 import type { PatientRow } from '../../platform/patient-row';
 import { missing, Refusal } from '../../platform/refusal';
-import type { Work } from '../../platform/work';
+import type { CallerWork, Work } from '../../platform/work';
+import { openDraft } from '../updates/draft';
 
 type PartOfPlan = 'cycles' | 'events' | 'medications' | 'doses';
 
@@ -21,8 +22,9 @@ export function ofPatient({ id, clinicId }: PatientRow): OfPatient {
   return { patientId: id, clinicId };
 }
 
+/** She is told of what the transaction goes on to do to her orders and visits. */
 export async function changeOpenCycle(
-  work: Work,
+  work: CallerWork,
   id: string,
 ): Promise<{ patient: PatientRow; cycle: Cycle }> {
   const patient = await work.changePlan(await ownerOf(work, 'cycles', id));
@@ -32,5 +34,6 @@ export async function changeOpenCycle(
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   if (cycle.closedAs) throw new Refusal(cycleClosed);
+  await openDraft(work, patient.id);
   return { patient, cycle };
 }

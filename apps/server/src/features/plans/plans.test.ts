@@ -155,7 +155,7 @@ test('closing a cycle stops its drugs and cancels its events, but for what is ca
 
   expect((await read(getToday)).doses).toMatchObject([{ name: 'Estradiol', cycleId: next.id }]);
   expect((await read(getPlan)).events).toMatchObject([{ status: 'cancelled' }]);
-  expect((await read(listNotifications)).items[0].body).toBe('Your clinic stopped Gonal-f');
+  expect((await read(listNotifications)).items[0].title).toBe('Your clinic stopped Gonal-f');
   await expect(order()).rejects.toThrow('cycle_closed');
 });
 

@@ -13,6 +13,7 @@ import { stop } from '../medications/stop';
 import { saveEdit } from '../medications/store';
 import { ofPatient } from '../plans/owner';
 import { assign } from '../questionnaires/assign';
+import { openDraft } from '../updates/draft';
 
 export async function appliedProtocolOf(db: Db, cycleId: string): Promise<AppliedProtocol | null> {
   const row = await db
@@ -97,6 +98,7 @@ export async function follow(
   anchors: Anchors,
 ): Promise<Cycle> {
   const { db, now } = work;
+  await openDraft(work, patient.id);
   const startDate = anchors.start?.date ?? cycle.startDate;
   await db
     .updateTable('cycles')

@@ -1,7 +1,7 @@
 import { listAlerts } from '@ivf/contract/alerts';
 import { deleteArticle } from '@ivf/contract/articles';
 import { closeCycle, updateEvent } from '@ivf/contract/cycles';
-import { updateMedication } from '@ivf/contract/medications';
+import { stopMedication, updateMedication } from '@ivf/contract/medications';
 import { getPlan } from '@ivf/contract/plan';
 import {
   applyProtocol,
@@ -346,4 +346,17 @@ describe('a protocol', () => {
     });
     expect(refusal(revived)).toEqual([409, 'cycle_closed']);
   });
+});
+
+test('a stopped trigger alerts while its retrieval is booked, and a new one takes up the drugs that it ended', async () => {
+  const { nurse, order, trigger, alerts, span, confirm } = await newClinic();
+  const ending = [{ medicationId: (await order({ times: ['20:00'] })).id, takesThatDay: true }];
+  const [id] = (await trigger('12 09:30', { ending })).json().medicationIds;
+  await server.call(nurse, stopMedication, { params: { id }, body: { reason: 'Too early' } });
+  await confirm();
+  expect(await alerts()).toEqual(['no_trigger']);
+  await server.travel('2027-05-12 08:00');
+  await trigger('15 09:30', { ending });
+  expect(await alerts()).not.toContain('no_trigger');
+  expect(await span('Gonal-f')).toEqual(['05-10', '05-13']);
 });

@@ -25,7 +25,7 @@ const newResult = catalogue({
 });
 
 export function tellOfResult(work: Work, patientId: string): void {
-  notify(work, [patientId], { kind: 'news', text: newResult, link: '/results' });
+  notify(work, [patientId], { kind: 'news', text: newResult, link: '/results', pinned: true });
 }
 
 export async function waitsForCall(db: Db, patientId: string): Promise<boolean> {

@@ -10,6 +10,7 @@ import type { CallerWork } from '../../platform/work';
 import { stop } from '../medications/stop';
 import { addEvent } from '../plans/diary';
 import { ofPatient, ownerOf } from '../plans/owner';
+import { openDraft } from '../updates/draft';
 import { release, tellOfResult, waitsForCall } from './holding';
 
 type Recording = ParsedOf<typeof recordOutcome>;
@@ -21,6 +22,7 @@ async function followUp(
   { params, body }: Recording,
 ): Promise<void> {
   const { db } = work;
+  await openDraft(work, patient.id);
   const [stopIds, cancelIds] = [new Set(body.stopMedicationIds), new Set(body.cancelEventIds)];
 
   const stopping = await db

@@ -65,7 +65,7 @@ export const publish = handle(publishUpdate, async (work, { params, body }) => {
   for (const [index, added] of orders.entries()) {
     await part(`orders.${index}`, added.name, order(work, { params, body: added }));
   }
-  const booked = visit && (await part('visit', 'Visit', addEvent(work, { params, body: visit })));
+  if (visit) await part('visit', 'Visit', addEvent(work, { params, body: visit }));
   if (message !== null) {
     // The update leaves Today once she confirms it; the line stays on her Timeline.
     const note = {
@@ -77,6 +77,6 @@ export const publish = handle(publishUpdate, async (work, { params, body }) => {
   }
 
   const id = clientId ?? draft.id;
-  Object.assign(draft, { id, afternoon: true, message, visitId: booked?.id ?? null });
+  Object.assign(draft, { id, afternoon: true, message });
   return { id };
 });

@@ -1,12 +1,14 @@
 import { changesBetween } from '@ivf/domain/updates/changes';
-import { afterLater, asSent } from '@ivf/domain/updates/confirming';
+import { asSent } from '@ivf/domain/updates/confirming';
 import { noticeOf } from '@ivf/domain/updates/notice';
+import { afterLater } from '@ivf/domain/updates/replacing';
+import { visitsBetween } from '@ivf/domain/updates/visits';
 import type { PatientRow } from '../../platform/patient-row';
 import type { Work } from '../../platform/work';
 import { notify } from '../notifications/notify';
 import { tellPartners } from '../partners/store';
 import { ofPatient } from '../plans/owner';
-import { draftOf, readOrders } from './draft';
+import { draftOf, readArranged } from './draft';
 import { reviseWaiting } from './store';
 
 /** Tells her, as one update and one notice, all that staff changed in this transaction. */
@@ -14,39 +16,35 @@ export async function sendDraft(work: Work, patient: PatientRow): Promise<void> 
   const draft = draftOf(work, patient.id);
   if (!draft) return;
   const { db, now } = work;
-  const { id, before, authorId, message, visitId } = draft;
+  const { id, before, authorId, message } = draft;
+  const [after, { authorName, hours }] = await Promise.all([
+    readArranged(work, patient.id),
+    db
+      .selectFrom('users')
+      .innerJoin('clinics', 'clinics.id', 'users.clinicId')
+      .select(['displayName as authorName', 'hours'])
+      .where('users.id', '=', authorId)
+      .executeTakeFirstOrThrow(),
+  ]);
   const moment = { now, zone: patient.timezone };
-  const changes = changesBetween(before, await readOrders(work, patient.id), moment);
+  const changes = changesBetween(before, after, moment);
+  const visits = visitsBetween(before.events, after.events, hours, moment);
   // Ordering the trigger is that day's update.
   const afternoon = draft.afternoon || changes.some(({ kind }) => kind === 'trigger');
-  if (changes.length === 0 && !afternoon) return;
+  if (changes.length + visits.length === 0 && !afternoon) return;
 
-  const { authorName, hours } = await db
-    .selectFrom('users')
-    .innerJoin('clinics', 'clinics.id', 'users.clinicId')
-    .select(['displayName as authorName', 'hours'])
-    .where('users.id', '=', authorId)
-    .executeTakeFirstOrThrow();
-  await reviseWaiting(db, patient.id, (older) =>
-    afterLater(older, changes, afternoon, now, before.doses),
-  );
+  const news = { changes, visits, afternoon };
+  await reviseWaiting(db, patient.id, (older) => afterLater(older, news, now, before.doses));
   await db
     .insertInto('updates')
     .values({
       ...ofPatient(patient),
-      ...{
-        id,
-        afternoon,
-        message,
-        visitId,
-        authorName,
-        publishedAt: now,
-        revision: patient.revision,
-      },
+      ...{ id, afternoon, message, authorName, publishedAt: now, revision: patient.revision },
       changes: JSON.stringify(changes.map((change) => asSent(change, hours, moment))),
+      visits: JSON.stringify(visits),
     })
     .execute();
-  const text = { en: noticeOf(changes, 'en'), es: noticeOf(changes, 'es') };
+  const text = { en: noticeOf(news, 'en'), es: noticeOf(news, 'es') };
   notify(work, [patient.id], { kind: 'plan', text, link: '/today' });
-  if (changes.length > 0) await tellPartners(work, patient.id);
+  await tellPartners(work, patient.id, news);
 }

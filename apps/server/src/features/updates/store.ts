@@ -26,10 +26,15 @@ export async function reviseWaiting(
   const { waiting } = await readWaiting(db, { ids: [patientId] });
   const revised = waiting.map(revise).filter((update) => !waiting.includes(update));
   await Promise.all(
-    revised.map(({ id, changes, closedAs, closedAt }) =>
+    revised.map(({ id, changes, visits, closedAs, closedAt }) =>
       db
         .updateTable('updates')
-        .set({ changes: JSON.stringify(changes), closedAs, closedAt })
+        .set({
+          changes: JSON.stringify(changes),
+          visits: JSON.stringify(visits),
+          closedAs,
+          closedAt,
+        })
         .where('id', '=', id)
         .execute(),
     ),

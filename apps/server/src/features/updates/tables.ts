@@ -1,4 +1,4 @@
-import type { SentChange, Update } from '@ivf/domain/updates/records';
+import type { SentChange, Update, VisitChange } from '@ivf/domain/updates/records';
 import type { JSONColumnType } from 'kysely';
 import {
   CALLER_CLINIC,
@@ -14,9 +14,10 @@ import type { Migration } from '../../platform/feature';
 
 declare module '../../platform/database/tables' {
   interface Tables {
-    updates: Omit<Update, 'changes'> &
+    updates: Omit<Update, 'changes' | 'visits'> &
       OfPatient & {
         changes: JSONColumnType<SentChange[]>;
+        visits: JSONColumnType<VisitChange[]>;
         /** The first revision of her plan that holds it. */
         revision: number;
         /** It was published as the day's update, and does not merely follow from an edit. */
@@ -37,8 +38,8 @@ export const updateSchema: Migration = {
       published_at timestamptz not null,
       author_name text not null,
       changes jsonb not null,
+      visits jsonb not null,
       message text,
-      visit_id uuid,
       closed_as text,
       closed_at timestamptz,
       recorded_by_name text,

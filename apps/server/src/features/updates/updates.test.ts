@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listAlerts } from '@ivf/contract/alerts';
-import { createCycle, createEvent } from '@ivf/contract/cycles';
+import { closeCycle, createCycle, createEvent, updateEvent } from '@ivf/contract/cycles';
 import { reportDevice } from '@ivf/contract/devices';
 import { reportDose } from '@ivf/contract/doses';
 import { createMedication, stopMedication, updateMedication } from '@ivf/contract/medications';
@@ -82,7 +82,7 @@ describe('the afternoon update', () => {
       {
         authorName: 'Nora Nurse',
         message: 'Growing nicely',
-        visitId: after.events[0].id,
+        visits: [{ eventId: after.events[0].id, was: null, deadline: null }],
         changes: [
           { kind: 'stop', name: 'Menopur', deadline: at('2027-05-10 16:30') },
           {
@@ -193,14 +193,23 @@ test('support that runs out after a transfer alerts three days ahead; the dashbo
     endDate: '2027-05-13',
   });
   expect(await alerts()).toMatchObject([{ kind: 'support_lapsing' }]);
+  const inPhase = async (phase) => (await asNurse(getDashboard, { query: { phase } })).items.length;
+  expect([await inPhase('transfer'), await inPhase('stimulation')]).toEqual([1, 0]);
+
+  const next = await asNurse(createCycle, {
+    params: { id: cycle.patientId },
+    body: { name: 'Early pregnancy', startDate: '2027-05-10' },
+  });
+  await asNurse(closeCycle, {
+    params: { id: cycle.id },
+    body: { status: 'completed', carryOn: { cycleId: next.id, medicationIds: [id] } },
+  });
+  expect(await alerts()).toMatchObject([{ kind: 'support_lapsing' }]);
   await asNurse(updateMedication, {
     params: { id },
     body: { baseVersion: 1, endDate: '2027-05-14' },
   });
   expect(await alerts()).toEqual([]);
-
-  const inPhase = async (phase) => (await asNurse(getDashboard, { query: { phase } })).items.length;
-  expect([await inPhase('transfer'), await inPhase('stimulation')]).toEqual([1, 0]);
 });
 
 describe('values', () => {
@@ -334,4 +343,37 @@ describe('confirmation', () => {
     });
     expect((await status()).level).toBe('green');
   });
+});
+
+test('a moved visit is told to her and her partner, and staff phone her if she has not read it', async () => {
+  const { cycle, patient, asNurse, plan, alerts, confirm, addPartner } = await afternoon();
+  const partner = await addPartner({ doseReminders: 'none' });
+  const { id } = await asNurse(createEvent, {
+    params: { id: cycle.id },
+    body: { kind: 'test', title: 'Scan', at: at('2027-05-11 09:45') },
+  });
+  await confirm();
+  await asNurse(updateEvent, { params: { id }, body: { at: at('2027-05-11 08:45') } });
+  expect((await plan()).updates).toMatchObject([
+    { visits: [{ title: 'Scan', at: at('2027-05-11 08:45'), was: at('2027-05-11 09:45') }] },
+  ]);
+  const titles = async (who) =>
+    (await server.call(who, listNotifications, {})).items.map(({ title }) => title);
+  expect(await titles(patient)).toContain('Your clinic changed your plan');
+  expect(await titles(partner)).toContain('The plan has changed');
+  await server.travel('2027-05-11 07:45');
+  expect(await alerts()).toMatchObject([{ reasons: ['Not confirmed: Scan moved'] }]);
+  await confirm();
+  expect(await alerts()).toEqual([]);
+});
+
+test('an amount alone is refused where a later step has other times', async () => {
+  const { nurse, order } = await afternoon();
+  const steps = [{ from: '2027-05-14', dose: 2, times: ['08:00', '14:00', '20:00'] }];
+  const { id } = await order({ ...EVENINGS, name: 'Estradiol', dose: 2, unit: 'mg', steps });
+  const reply = await server.send(nurse, updateMedication, {
+    params: { id },
+    body: { baseVersion: 1, dose: 4 },
+  });
+  expect(reply.json().errors).toMatchObject([{ field: 'times' }]);
 });

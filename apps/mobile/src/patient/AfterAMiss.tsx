@@ -1,0 +1,48 @@
+import { pauseOf } from '@ivf/domain/doses/paused';
+import type { Dose } from '@ivf/domain/doses/records';
+import { stateAt } from '@ivf/domain/doses/state';
+import type { Plan } from '@ivf/domain/plans/records';
+import type { Instant } from '@ivf/domain/time/instants';
+import { catalogue } from '@ivf/domain/wording';
+import type { ReactNode } from 'react';
+import { useFormats } from '../ui/formats';
+import { useWording } from '../ui/language';
+import { Banner } from '../ui/notices';
+
+const wording = catalogue({
+  en: {
+    held: (name: string) => `Your clinic has put ${name} on hold. Do not make up this dose.`,
+    stopped: (name: string) => `Your clinic stopped ${name}. Do not make up this dose.`,
+    missed: (name: string, time: string, advice: string) =>
+      `${name} at ${time} is not logged. If you missed it, your clinic says: ${advice}`,
+  },
+  es: {
+    held: (name) => `Tu clínica ha puesto ${name} en pausa. No recuperes esta dosis.`,
+    stopped: (name) => `Tu clínica suspendió ${name}. No recuperes esta dosis.`,
+    missed: (name, time, advice) =>
+      `${name} de las ${time} no está registrada. Si la olvidaste, tu clínica indica: ${advice}`,
+  },
+});
+
+/** What her clinic has said about a dose that she did not take. A hold or a stop outranks the order's own words. */
+export function AfterAMiss({
+  plan,
+  dose,
+  now,
+}: {
+  plan: Plan;
+  dose: Dose;
+  now: Instant;
+}): ReactNode {
+  const [words, formats, state] = [useWording(wording), useFormats('own'), stateAt(dose, now)];
+  const order = plan.medications.find(({ id }) => id === dose.medicationId);
+  if (!order || (state !== 'missed' && state !== 'skipped')) return null;
+  const pause = pauseOf(order, now, plan.timezone);
+  if (pause) return <Banner tone="amber" text={words[pause](dose.name)} />;
+  return (
+    state === 'missed' &&
+    !!order.ifMissed && (
+      <Banner text={words.missed(dose.name, formats.time(dose.scheduledAt), order.ifMissed)} />
+    )
+  );
+}

@@ -1,0 +1,127 @@
+import { expect, test } from 'vitest';
+import { doseOf, may } from '../../test/records';
+import { isWaiting, unconfirmedConcerns } from './confirming';
+import { noticeOf } from './notice';
+import { afterLater } from './replacing';
+import { openVisits, visitsBetween } from './visits';
+
+const NOW = may('10 12:00');
+const scan = (moment, fields = {}) => ({
+  ...{ id: 'scan', title: 'Scan', kind: 'test', at: may(moment) },
+  ...{ status: 'scheduled', estimated: false, ...fields },
+});
+const told = (before, after) =>
+  visitsBetween(before ? [scan('20 08:00', { id: 'other' }), before] : [], [after], null, {
+    now: NOW,
+    zone: 'UTC',
+  });
+const update = (visits, fields = {}) => ({
+  id: 'u',
+  changes: [],
+  visits,
+  message: null,
+  closedAs: null,
+  ...fields,
+});
+const [MOVED, CANCELLED] = [scan('11 07:00'), scan('11 08:00', { status: 'cancelled' })].map(
+  (after) => told(scan('11 08:00'), after),
+);
+
+test.each([
+  ['booked', null, scan('11 08:00'), '11 08:00', null, null],
+  [
+    'no longer an estimate',
+    scan('12 08:00', { estimated: true }),
+    scan('11 08:00'),
+    '11 08:00',
+    null,
+    null,
+  ],
+  ['brought forward', scan('11 08:00'), scan('11 07:00'), '11 07:00', '11 08:00', '11 06:00'],
+  ['put off', scan('11 08:00'), scan('12 08:00'), '12 08:00', '11 08:00', '11 07:00'],
+  [
+    'cancelled',
+    scan('11 08:00'),
+    scan('11 08:00', { status: 'cancelled' }),
+    null,
+    '11 08:00',
+    '11 07:00',
+  ],
+])('she is told of a visit that is %s', (_, before, after, ...moments) => {
+  const [at, was, deadline] = moments.map((moment) => moment && may(moment));
+  expect(told(before, after)).toEqual([
+    { eventId: 'scan', title: 'Scan', at, was, deadline, replaced: false },
+  ]);
+});
+
+test.each([
+  ['unmoved', scan('11 08:00'), scan('11 08:00', { title: 'Scan and bloods' })],
+  ['an estimate', scan('11 08:00', { estimated: true }), scan('12 08:00', { estimated: true })],
+  ['a milestone', null, scan('11 08:00', { kind: 'milestone' })],
+  ['not ahead', null, scan('10 12:00')],
+  ['moved into the past', scan('11 08:00'), scan('10 08:00')],
+])('and not of one that is %s', (_, before, after) => {
+  expect(told(before, after)).toEqual([]);
+});
+
+test('a move waits for her until both of its times have passed, or she confirms', () => {
+  expect(['11 07:59', '11 08:00'].map((now) => isWaiting(update(MOVED), may(now)))).toEqual([
+    true,
+    false,
+  ]);
+  expect(openVisits(update(MOVED, { closedAs: 'app' }), NOW)).toEqual([]);
+  expect(noticeOf(update(MOVED), 'en').title).toBe('Your clinic changed your plan');
+});
+
+test('staff phone her about a move or a cancellation, but not about a booking', () => {
+  const concerns = (visits) => unconfirmedConcerns([update(visits)], NOW);
+  expect(concerns(told(null, scan('11 08:00')))).toEqual([]);
+  expect(concerns(CANCELLED)).toMatchObject([{ reason: 'Not confirmed: Scan cancelled' }]);
+  expect(concerns(MOVED)).toEqual([
+    {
+      ...{ level: 'amber', reason: 'Not confirmed: Scan moved', alert: 'unconfirmed_change' },
+      ...{ since: may('11 06:00'), until: may('11 08:00'), cause: 'u scan' },
+    },
+  ]);
+});
+
+test('a later change to the same visit takes its place, and no other update does', () => {
+  const after = (visits, afternoon) =>
+    afterLater(update(MOVED), { changes: [], visits, afternoon }, NOW).closedAs;
+  const another = [{ ...CANCELLED[0], eventId: 'other' }];
+  expect([
+    after([...another, ...CANCELLED], false),
+    after(another, false),
+    after([], true),
+  ]).toEqual(['replaced', null, null]);
+});
+
+test.each([
+  ['its last days', { from: 11, to: 12 }, 10],
+  ['its last day', { from: 12, to: null }, 11],
+  ['days in its middle', { from: 11, to: 11 }, 12],
+  ['days after it', { from: 13, to: 14 }, 12],
+  ['days of another drug', { from: 11, to: 12, medicationId: 'other' }, 12],
+])(
+  'a hold through the 12th, when %s are given back',
+  (_, { from, to, medicationId = 'fsh' }, last) => {
+    const evening = (day) => day && may(`${day} 20:00`);
+    const change = (kind, first, until) => ({
+      ...{ kind, medicationId: 'fsh', onlyAt: [], settled: null },
+      ...{ dose: { at: evening(first) }, until: evening(until) },
+    });
+    const doses = [10, 11, 12, 13].map((day) => doseOf(`${day} 20:00`));
+    const later = {
+      changes: [{ ...change('extra', from, to), medicationId }],
+      visits: [],
+      afternoon: false,
+    };
+    const { changes } = afterLater(
+      update([], { changes: [change('hold', 10, 12)] }),
+      later,
+      NOW,
+      doses,
+    );
+    expect(changes).toMatchObject([{ settled: null, until: evening(last) }]);
+  },
+);

@@ -1,0 +1,61 @@
+import type { Moment } from '../orders/generate';
+import type { OpeningHours } from '../people';
+import type { ClinicEvent } from '../plans/records';
+import type { Concern } from '../status/concern';
+import { earliest, type Instant, latest } from '../time/instants';
+import { deadlineOf } from './deadline';
+import type { Update, VisitChange } from './records';
+
+/** When she is expected. An estimate is no booking, and a milestone no visit. */
+function bookedAt(event: ClinicEvent | undefined, now: Instant): Instant | null {
+  if (!event || event.estimated || event.kind === 'milestone') return null;
+  return event.status !== 'cancelled' && event.at > now ? event.at : null;
+}
+
+/** The visits ahead that were booked, moved or cancelled between two readings of her events. */
+export function visitsBetween(
+  before: readonly ClinicEvent[],
+  after: readonly ClinicEvent[],
+  hours: OpeningHours | null,
+  moment: Moment,
+): VisitChange[] {
+  return after.flatMap((event) => {
+    const old = before.find(({ id }) => id === event.id);
+    const [was, at] = [bookedAt(old, moment.now), bookedAt(event, moment.now)];
+    // One that is moved into the past has taken place.
+    if (was === at || (at === null && event.status !== 'cancelled')) return [];
+    const deadline = was && deadlineOf(earliest([was, at]) ?? was, hours, moment);
+    return { eventId: event.id, title: event.title, at, was, deadline, replaced: false };
+  });
+}
+
+/** Once both of its times are behind her, there is nothing left that she could do differently. */
+const lapsesAt = ({ at, was }: VisitChange): Instant | null => latest([at, was]);
+
+export function openVisits({ visits, closedAs }: Update, now: Instant): VisitChange[] {
+  return closedAs ? [] : visits.filter((one) => !one.replaced && now < (lapsesAt(one) ?? now));
+}
+
+export function withVisitsReplaced(
+  older: readonly VisitChange[],
+  later: readonly VisitChange[],
+): VisitChange[] {
+  return older.map((one) =>
+    later.some(({ eventId }) => eventId === one.eventId) ? { ...one, replaced: true } : one,
+  );
+}
+
+export function visitConcerns(update: Update, now: Instant): Concern[] {
+  return openVisits(update, now).flatMap((visit): Concern | [] =>
+    visit.deadline === null
+      ? []
+      : {
+          level: 'amber',
+          reason: `Not confirmed: ${visit.title} ${visit.at ? 'moved' : 'cancelled'}`,
+          since: visit.deadline,
+          until: lapsesAt(visit),
+          alert: 'unconfirmed_change',
+          cause: `${update.id} ${visit.eventId}`,
+        },
+  );
+}
