@@ -49,7 +49,7 @@ test('a missed dose is not offered under a hold, and her partner is told to leav
   });
   await confirm();
   await press(page, /Gonal-f.*Missed/);
-  await expect(shown(page, /on hold. Do not make up this dose/)).toBeVisible();
+  await expect(shown(page, /on hold. Do not take the 0?8:00 dose late/)).toBeVisible();
   await expect(page.getByText(/Take it when you remember|Mark as taken/)).toHaveCount(0);
   await expectAccessible(page);
   const his = await desk.signIn(partner);

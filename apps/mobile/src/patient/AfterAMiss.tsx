@@ -11,14 +11,17 @@ import { Banner } from '../ui/notices';
 
 const wording = catalogue({
   en: {
-    held: (name: string) => `Your clinic has put ${name} on hold. Do not make up this dose.`,
-    stopped: (name: string) => `Your clinic stopped ${name}. Do not make up this dose.`,
+    held: (name: string, time: string) =>
+      `Your clinic has put ${name} on hold. Do not take the ${time} dose late.`,
+    stopped: (name: string, time: string) =>
+      `Your clinic stopped ${name}. Do not take the ${time} dose late.`,
     missed: (name: string, time: string, advice: string) =>
       `${name} at ${time} is not logged. If you missed it, your clinic says: ${advice}`,
   },
   es: {
-    held: (name) => `Tu clínica ha puesto ${name} en pausa. No recuperes esta dosis.`,
-    stopped: (name) => `Tu clínica suspendió ${name}. No recuperes esta dosis.`,
+    held: (name, time) =>
+      `Tu clínica ha puesto ${name} en pausa. No recuperes la dosis de las ${time}.`,
+    stopped: (name, time) => `Tu clínica suspendió ${name}. No recuperes la dosis de las ${time}.`,
     missed: (name, time, advice) =>
       `${name} de las ${time} no está registrada. Si la olvidaste, tu clínica indica: ${advice}`,
   },
@@ -37,12 +40,10 @@ export function AfterAMiss({
   const [words, formats, state] = [useWording(wording), useFormats('own'), stateAt(dose, now)];
   const order = plan.medications.find(({ id }) => id === dose.medicationId);
   if (!order || (state !== 'missed' && state !== 'skipped')) return null;
-  const pause = pauseOf(order, now, plan.timezone);
-  if (pause) return <Banner tone="amber" text={words[pause](dose.name)} />;
+  const [pause, time] = [pauseOf(order, now, plan.timezone), formats.time(dose.scheduledAt)];
+  if (pause) return <Banner tone="amber" text={words[pause](dose.name, time)} />;
   return (
     state === 'missed' &&
-    !!order.ifMissed && (
-      <Banner text={words.missed(dose.name, formats.time(dose.scheduledAt), order.ifMissed)} />
-    )
+    !!order.ifMissed && <Banner text={words.missed(dose.name, time, order.ifMissed)} />
   );
 }
