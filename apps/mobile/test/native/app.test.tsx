@@ -2,16 +2,19 @@ import { getThread } from '@ivf/contract/chat';
 import { logDose } from '@ivf/contract/doses';
 import { getPlan } from '@ivf/contract/plan';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { authenticateAsync } from 'expo-local-authentication';
 import { AndroidNotificationVisibility } from 'expo-notifications';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { getItemAsync } from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { createMMKV, disk } from 'react-native-mmkv';
 import { App } from '../../src/App';
 import { syncUnseen } from '../../src/data/session';
 import { syncInBackground } from '../../src/device/background';
+import { saveFile } from '../../src/device/files';
 import { answer, system } from './notifications';
 import {
   becomes,
@@ -123,9 +126,14 @@ test('a patient confirms, logs, writes and signs out, with her data encrypted me
   expect(createMMKV).toHaveBeenCalledWith(
     expect.objectContaining({ encryptionKey: await getItemAsync('storage-key') }),
   );
+  await saveFile({ name: 'plan.pdf', type: 'application/pdf', bytes: new Uint8Array([1]) });
+  const shared = () => new File(shareAsync.mock.calls[0][0]).exists;
+  expect(shared()).toBe(true);
   await openTab('Profile');
   await press('Sign out');
-  await waitFor(() => expect([stored().includes('Gonal-f'), alarms()]).toEqual([false, []]));
+  await waitFor(() =>
+    expect([stored().includes('Gonal-f'), alarms(), shared()]).toEqual([false, [], false]),
+  );
 });
 
 test('the unlock gate hides her screens and their preview', async () => {

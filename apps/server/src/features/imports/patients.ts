@@ -112,7 +112,8 @@ export const patientImport = handleRaw(
   async ({ services, caller }, { query, file }) => {
     const deed = { action: actionOf(importPatients), writes: true };
     const table = await tableIn(file, PATIENT_SPELLINGS, query.columns);
-    const preview = await asCaller(services, caller(), deed, async (work) => {
+    const looking = { ...deed, action: 'previewed an import of patients' };
+    const preview = await asCaller(services, caller(), looking, async (work) => {
       const read = readPatients(table, dateAt(work.now, await clinicZone(work)), query.dateOrder);
       const valid = sift(read.rows, checked);
       const { rows, problems } = await matched(work, valid.rows);

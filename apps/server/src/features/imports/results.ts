@@ -72,7 +72,9 @@ export const resultImport = handleRaw(
       const { rows, problems } = fileResults(valid.rows, { ...files, zone });
       // Even a preview shows these patients' earlier results.
       const seen = files.patients.map(({ id }) => id);
-      await work.privileged(() => audit(work, deed, work.caller, seen));
+      await work.privileged(() =>
+        audit(work, { action: 'previewed an import of results' }, work.caller, seen),
+      );
       return { ...previewOf(table, read, [...valid.problems, ...problems]), rows };
     });
     if (query.dryRun) return preview;
