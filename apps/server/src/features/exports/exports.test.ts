@@ -13,7 +13,7 @@ import {
 import { chooseCallFirst } from '@ivf/contract/held-results';
 import { stopMedication, updateMedication } from '@ivf/contract/medications';
 import { recordMonitoring } from '@ivf/contract/monitoring';
-import { createQuestionnaire } from '@ivf/contract/questionnaires';
+import { createQuestionnaire, updateQuestionnaire } from '@ivf/contract/questionnaires';
 import { recordOutcome, reportEmbryos } from '@ivf/contract/results';
 import { QUANTITY_KINDS } from '@ivf/domain/monitoring/records';
 import { unitsOf } from '@ivf/domain/monitoring/units';
@@ -256,6 +256,15 @@ describe('the FHIR record', () => {
         body: { clientId: randomUUID(), cycleId: params.id, answers: { yesno: false, scale } },
       });
     }
+    // She is given a later version, which she has not answered.
+    await call(nurse, updateQuestionnaire, {
+      params: { id },
+      body: { baseVersion: 1, questions: [{ id: 'yesno', type: 'yesno', text: 'The opposite' }] },
+    });
+    await call(nurse, assignQuestionnaire, {
+      params,
+      body: { questionnaireId: id, dueAt: '2027-05-13' },
+    });
     const read = async (caller) =>
       JSON.parse(textOf(await call(caller, getFhirRecord, { params: clinic.her })));
     return { ...clinic, read };
@@ -316,11 +325,51 @@ describe('the FHIR record', () => {
     ]);
     const [response, ...others] = all('QuestionnaireResponse');
     expect(others).toEqual([]);
+    expect(response.item[0].item[0].text).toBe('yesno');
     expect(response.item[0].item.map(({ answer }) => answer)).toEqual([
       [{ valueBoolean: false }],
       [{ valueInteger: 4 }],
       undefined,
     ]);
+  });
+
+  test('keeps the doses before a change of unit in a request of their own', async () => {
+    const { nurse, patient, order } = await server.newClinic();
+    const { id } = await order({
+      name: 'Ganirelix',
+      dose: 0.25,
+      unit: 'mg',
+      endDate: '2027-05-14',
+    });
+    await travel('2027-05-11 12:00');
+    await call(nurse, updateMedication, {
+      params: { id },
+      body: { baseVersion: 1, dose: 250, unit: 'mcg' },
+    });
+    const bundle = JSON.parse(
+      textOf(await call(nurse, getFhirRecord, { params: { id: patient.userId } })),
+    );
+    const [former, present, ...given] = bundle.entry
+      .map(({ resource }) => resource)
+      .filter(({ resourceType }) => resourceType.startsWith('Medication'));
+    expect([former, present].map(({ dosageInstruction }) => dosageInstruction)).toMatchObject([
+      [
+        {
+          timing: { event: [at('2027-05-10 08:00'), at('2027-05-11 08:00')] },
+          doseAndRate: [{ doseQuantity: { value: 0.25, unit: 'mg' } }],
+        },
+      ],
+      [
+        {
+          timing: { repeat: { boundsPeriod: { start: '2027-05-12' } } },
+          doseAndRate: [{ doseQuantity: { value: 250, unit: 'mcg' } }],
+        },
+      ],
+    ]);
+    expect(given.map(({ request }) => request.reference)).toEqual(
+      Array(2).fill(`urn:uuid:${former.id}`),
+    );
+    expect(faultsOf(former)).toEqual([]);
   });
 
   test('holds no hidden note and no held result, whoever asks', async () => {

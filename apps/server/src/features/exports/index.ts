@@ -6,6 +6,7 @@ import {
 } from '@ivf/contract/exports';
 import type { FileData } from '@ivf/contract/files';
 import { type Feature, handle } from '../../platform/feature';
+import { selectRevisions } from '../questionnaires/reading';
 import { calendarFile } from './calendar-file';
 import { doseLogFile } from './dose-log';
 import { bundleOf } from './fhir/bundle';
@@ -35,7 +36,9 @@ export const exported: Feature = {
     ),
 
     handle(getFhirRecord, async (work, { params }) => {
-      const bundle = JSON.stringify(bundleOf(await readSubject(work, params.id)));
+      const subject = await readSubject(work, params.id);
+      const revisions = await selectRevisions(work.db, subject.patient.id).execute();
+      const bundle = JSON.stringify(bundleOf(subject, revisions));
       return textFile('record.fhir.json', 'application/fhir+json', bundle);
     }),
   ],

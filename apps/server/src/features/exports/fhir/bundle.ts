@@ -2,9 +2,10 @@ import { cycleStatus } from '@ivf/domain/plans/cycles';
 import { addMinutes } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import type { Appointment, Bundle, CarePlan, Patient, Resource } from '@medplum/fhirtypes';
+import type { ReadRevision } from '../../questionnaires/reading';
 import { type Subject, VISIT_MIN } from '../subject';
 import { coded, to, unlessEmpty, urlOf } from './codes';
-import { observationOf, responsesOf } from './findings';
+import { observationOf, questionnaireResponses } from './findings';
 import { journeyObservations } from './journey';
 import { administrations, medicationRequests } from './medications';
 
@@ -85,7 +86,7 @@ function appointments({ plan }: Subject): Appointment[] {
   );
 }
 
-export function bundleOf(subject: Subject): Bundle {
+export function bundleOf(subject: Subject, revisions: readonly ReadRevision[]): Bundle {
   const { patientId, assignments, measurements } = subject.plan;
   const resources: Resource[] = [
     demographics(subject),
@@ -95,7 +96,9 @@ export function bundleOf(subject: Subject): Bundle {
     ...appointments(subject),
     ...measurements.map((measurement) => observationOf(patientId, measurement)),
     ...journeyObservations(subject),
-    ...assignments.flatMap((assignment) => responsesOf(patientId, assignment)),
+    ...assignments.flatMap((assignment) =>
+      questionnaireResponses(patientId, assignment, revisions),
+    ),
   ];
   return {
     resourceType: 'Bundle',

@@ -1,10 +1,12 @@
 import { FINDING_NAMES, type Measurement } from '@ivf/domain/monitoring/records';
 import type { Answer, Assignment, Question } from '@ivf/domain/questionnaires/records';
+import { responsesOf } from '@ivf/domain/questionnaires/responses';
 import type {
   Observation,
   QuestionnaireResponse,
   QuestionnaireResponseItemAnswer,
 } from '@medplum/fhirtypes';
+import type { ReadRevision } from '../../questionnaires/reading';
 import { coded, loincOf, quantity, to, unlessEmpty } from './codes';
 
 const CATEGORIES = 'http://terminology.hl7.org/CodeSystem/observation-category';
@@ -54,15 +56,18 @@ function answerOf({ type, unit }: Question, answer: Answer): QuestionnaireRespon
     : { valueDecimal: answer };
 }
 
-/** One response for each day answered, as she last left it. It keeps the id of her first try. */
-export function responsesOf(patientId: string, assignment: Assignment): QuestionnaireResponse[] {
-  const { revisions, questions, title, cycleId } = assignment;
-  return [...new Set(revisions.map(({ date }) => date))].flatMap((date) => {
-    const tries = revisions.filter((revision) => revision.date === date);
-    const [first, last] = [tries[0], tries.at(-1)];
-    if (!first || !last) return [];
+/** One response for each day answered, as she last left it and by the questions that she read. It keeps the id of her first try. */
+export function questionnaireResponses(
+  patientId: string,
+  assignment: Assignment,
+  hers: readonly ReadRevision[],
+): QuestionnaireResponse[] {
+  const { title, cycleId } = assignment;
+  const revisions = hers.filter(({ assignmentId }) => assignmentId === assignment.id);
+  return responsesOf(revisions).map(({ date, revisions: tries }) => {
+    const [first, last = first] = [tries[0], tries.at(-1)];
     const answers = new Map(Object.entries(last.answers));
-    const item = questions.map((question) => {
+    const item = last.questions.map((question) => {
       const answer = answers.get(question.id) ?? '';
       return {
         linkId: question.id,

@@ -1,3 +1,5 @@
+import type { Dose } from '@ivf/domain/doses/records';
+import { isOnPlan } from '@ivf/domain/doses/standing';
 import type { Hold, Medication, Segment } from '@ivf/domain/orders/records';
 import { isFinished } from '@ivf/domain/orders/schedule';
 import { addDays, daysBetween, type PlainDate } from '@ivf/domain/time/dates';
@@ -10,6 +12,7 @@ import type {
   MedicationRequest,
   Timing,
 } from '@medplum/fhirtypes';
+import { v5 as uuidFromName } from 'uuid';
 import { happeningsOf } from '../dose-log';
 import type { Subject } from '../subject';
 import { coded, quantity, to, unlessEmpty } from './codes';
@@ -37,10 +40,12 @@ function partsOf(segment: Segment, holds: Hold[], lastDay: PlainDate | null): Se
     .filter((part) => part.to === null || part.from <= part.to);
 }
 
-function dosagesOf(medication: Medication, zone: string): Dosage[] {
+function dosagesOf(medication: Medication, zone: string, since: PlainDate | null): Dosage[] {
   const { schedule, unit, method, route, instructions, stoppedAt } = medication;
   const lastDay = stoppedAt && dateAt(stoppedAt, zone);
-  const parts = schedule.segments.flatMap((one) => partsOf(one, schedule.holds ?? [], lastDay));
+  const parts = schedule.segments
+    .map((one) => ({ ...one, from: latest([one.from, since]) ?? one.from }))
+    .flatMap((one) => partsOf(one, schedule.holds ?? [], lastDay));
   return parts.flatMap(({ from, to: end, amounts, every }, index) =>
     [...new Set(amounts.map(({ dose }) => dose))].map((dose) => {
       const times = amounts.filter((one) => one.dose === dose).map(({ time }) => time);
@@ -63,12 +68,47 @@ function dosagesOf(medication: Medication, zone: string): Dosage[] {
   );
 }
 
-export function medicationRequests({ plan, now }: Subject): MedicationRequest[] {
-  return plan.medications.map((medication) => {
+/** An edit can change an order's drug or unit. Its doses before that belong to a request of their own. */
+function requestIdOf({ medicationId, name, unit }: Dose, order: Medication | undefined): string {
+  const isPresent = order?.name === name && order.unit === unit;
+  return isPresent ? medicationId : uuidFromName(`${name}/${unit}`, medicationId);
+}
+
+function formerRequests(order: Medication, doses: Dose[], patientId: string): MedicationRequest[] {
+  const ids = doses.map((dose) => requestIdOf(dose, order));
+  return doses.flatMap((first, index): MedicationRequest | [] => {
+    const id = ids[index];
+    if (id === order.id || ids.findIndex((one) => one === id) < index) return [];
+    const own = doses.filter((_, place) => ids[place] === id);
+    return {
+      resourceType: 'MedicationRequest',
+      ...{ id, status: 'stopped', intent: 'order' },
+      medicationCodeableConcept: drug(first.name, first.name === order.name ? order.rxcui : null),
+      subject: to(patientId),
+      basedOn: [to(first.cycleId)],
+      dosageInstruction: [...new Set(own.map(({ dose }) => dose))].map((amount) => ({
+        timing: { event: own.filter(({ dose }) => dose === amount).map((one) => one.scheduledAt) },
+        route: { text: first.method ?? first.route },
+        doseAndRate: [{ doseQuantity: quantity(amount, first.unit) }],
+      })),
+    };
+  });
+}
+
+export function medicationRequests(subject: Subject): MedicationRequest[] {
+  const { plan, now } = subject;
+  const happened = happeningsOf(subject).map(({ dose }) => dose);
+  return plan.medications.flatMap((medication) => {
     const { id, cycleId, name, rxcui, schedule, stoppedAt, stopReason } = medication;
     // Closing a cycle also stops the courses that she had finished.
     const finished = isFinished(schedule, dateAt(stoppedAt ?? now, plan.timezone));
-    return {
+    const doses = plan.doses.filter(
+      (dose) =>
+        dose.medicationId === id && (isOnPlan(dose) || happened.some((one) => one.id === dose.id)),
+    );
+    const former = doses.findLast((dose) => requestIdOf(dose, medication) !== id);
+    const since = former && (doses[doses.indexOf(former) + 1]?.date ?? addDays(former.date, 1));
+    const present: MedicationRequest = {
       resourceType: 'MedicationRequest',
       id,
       status: finished ? 'completed' : medication.status,
@@ -77,8 +117,9 @@ export function medicationRequests({ plan, now }: Subject): MedicationRequest[] 
       medicationCodeableConcept: drug(name, rxcui),
       subject: to(plan.patientId),
       basedOn: [to(cycleId)],
-      dosageInstruction: unlessEmpty(dosagesOf(medication, plan.timezone)),
+      dosageInstruction: unlessEmpty(dosagesOf(medication, plan.timezone, since ?? null)),
     };
+    return [...formerRequests(medication, doses, plan.patientId), present];
   });
 }
 
@@ -96,18 +137,17 @@ export function administrations(subject: Subject): MedicationAdministration[] {
     if (state === 'due' || state === 'snoozed') return [];
     const status = STATUSES[state];
     // The code is the order's present one, which is not this dose's if the drug was changed since.
-    const order = medications.find(
-      ({ id, name }) => id === dose.medicationId && name === dose.name,
-    );
+    const order = medications.find(({ id }) => id === dose.medicationId);
+    const rxcui = order?.name === dose.name ? order.rxcui : null;
     return {
       resourceType: 'MedicationAdministration',
       id: dose.id,
       status,
       statusReason: dose.skipReason ? [{ text: dose.skipReason }] : undefined,
-      medicationCodeableConcept: drug(dose.name, order?.rxcui),
+      medicationCodeableConcept: drug(dose.name, rxcui),
       subject: to(patientId),
       effectiveDateTime: status === 'completed' && loggedAt ? loggedAt : dose.scheduledAt,
-      request: to(dose.medicationId),
+      request: to(requestIdOf(dose, order)),
       note: state === 'taken after stop' ? [{ text: 'Taken after it was stopped' }] : undefined,
       performer: loggedBy
         ? [{ function: { text: 'Logged it' }, actor: { display: loggedBy } }]
