@@ -1,8 +1,7 @@
 import { createApiKey, listApiKeys, revokeApiKey } from '@ivf/contract/api-keys';
 import { id, instant } from '@ivf/contract/values';
 import { sql } from 'kysely';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../platform/database/pages';
+import { readPage } from '../../platform/database/pages';
 import { type Feature, handle } from '../../platform/feature';
 import { missing } from '../../platform/refusal';
 import { endSession } from '../accounts/sessions';
@@ -13,17 +12,9 @@ export const apiKeys: Feature = {
   migrations: [apiKeySchema],
   identify: callerOfKey,
   routes: [
-    handle(listApiKeys, async ({ db, caller }, { query: { limit, cursor } }) => {
-      const before = readCursor(cursor, z.tuple([instant, id]));
-      let rows = db
-        .selectFrom('apiKeys')
-        .selectAll()
-        .where('clinicId', '=', caller.clinicId)
-        .orderBy('createdAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(limit + 1);
-      if (before) rows = rows.where(sql`(created_at, id)`, '<', sql`(${sql.join(before)})`);
-      return toPage(await rows.execute(), limit, (row) => [row.createdAt, row.id]);
+    handle(listApiKeys, async ({ db, caller }, { query }) => {
+      const rows = db.selectFrom('apiKeys').selectAll().where('clinicId', '=', caller.clinicId);
+      return readPage(rows, query, { createdAt: instant, id }, 'desc');
     }),
 
     handle(createApiKey, (work, { body }) => makeKey(work, body)),

@@ -1,9 +1,8 @@
 import { inviteImported, listUninvited } from '@ivf/contract/imports';
 import type { Patient } from '@ivf/contract/patients';
 import { freeText, id } from '@ivf/contract/values';
-import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../platform/database/pages';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { readPage } from '../../platform/database/pages';
 import type { Tables } from '../../platform/database/tables';
 import { handle, type Services } from '../../platform/feature';
 import type { CallerWork } from '../../platform/work';
@@ -48,14 +47,9 @@ export async function inviteUninvited(
 }
 
 export const inviteRoutes = [
-  handle(listUninvited, async (work, { query: { limit, cursor } }) => {
-    const after = readCursor(cursor, z.tuple([freeText(2000), id]));
-    let rows = uninvited(work)
-      .orderBy('searchText')
-      .orderBy('id')
-      .limit(limit + 1);
-    if (after) rows = rows.where(sql`(search_text, id)`, '>', sql`(${sql.join(after)})`);
-    return toPage(await rows.execute(), limit, (row) => [row.searchText, row.id]);
+  handle(listUninvited, async (work, { query }) => {
+    const rows = uninvited(work);
+    return readPage(rows, query, { searchText: freeText(2000), id });
   }),
 
   handle(inviteImported, async (work, { body }, services) => ({

@@ -10,9 +10,8 @@ import type { ReplyOf } from '@ivf/contract/route';
 import { id, instant } from '@ivf/contract/values';
 import { addMinutes, DAY_MIN } from '@ivf/domain/time/instants';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { audit } from '../../platform/audit';
-import { readCursor, toPage } from '../../platform/database/pages';
+import { readPage } from '../../platform/database/pages';
 import { handle } from '../../platform/feature';
 import { publicUrl, type Settings } from '../../platform/settings';
 import type { CallerWork, Work } from '../../platform/work';
@@ -94,19 +93,14 @@ export const requestRoutes = [
     return undefined;
   }),
 
-  handle(listDataRequests, async ({ db, caller }, { query: { limit, cursor } }) => {
-    const after = readCursor(cursor, z.tuple([instant, id]));
+  handle(listDataRequests, async ({ db, caller }, { query }) => {
     const inTreatment = sql<boolean>`
       exists (select from cycles where cycles.patient_id = patients.id and closed_as is null)`;
-    let page = db
+    const rows = db
       .selectFrom('dataRequests')
       .innerJoin('patients', 'patients.id', 'dataRequests.patientId')
       .select(['patientId', 'displayName', 'kind', 'requestedAt', inTreatment.as('inTreatment')])
-      .where('dataRequests.clinicId', '=', caller.clinicId)
-      .orderBy('requestedAt')
-      .orderBy('patientId')
-      .limit(limit + 1);
-    if (after) page = page.where(sql`(requested_at, patient_id)`, '>', sql`(${sql.join(after)})`);
-    return toPage(await page.execute(), limit, (row) => [row.requestedAt, row.patientId]);
+      .where('dataRequests.clinicId', '=', caller.clinicId);
+    return readPage(rows, query, { requestedAt: instant, patientId: id });
   }),
 ];

@@ -12,8 +12,7 @@ import { freeText, id } from '@ivf/contract/values';
 import { templateFaults } from '@ivf/domain/protocols/faults';
 import type { Protocol, Template } from '@ivf/domain/protocols/records';
 import { sql, type Updateable } from 'kysely';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../platform/database/pages';
+import { readPage } from '../../platform/database/pages';
 import type { Tables } from '../../platform/database/tables';
 import { handle } from '../../platform/feature';
 import { invalidField, invalidFields, missing, Refusal } from '../../platform/refusal';
@@ -76,18 +75,13 @@ async function change(
 }
 
 export const protocolRoutes = [
-  handle(listProtocols, async ({ db, caller }, { query: { limit, cursor } }) => {
-    const after = readCursor(cursor, z.tuple([freeText(100), id]));
-    let rows = db
+  handle(listProtocols, async ({ db, caller }, { query }) => {
+    const rows = db
       .selectFrom('protocols')
       .selectAll()
       .where('clinicId', '=', caller.clinicId)
-      .where('retiredAt', 'is', null)
-      .orderBy('name')
-      .orderBy('id')
-      .limit(limit + 1);
-    if (after) rows = rows.where(sql`(name, id)`, '>', sql`(${sql.join(after)})`);
-    return toPage(await rows.execute(), limit, (row) => [row.name, row.id]);
+      .where('retiredAt', 'is', null);
+    return readPage(rows, query, { name: freeText(100), id });
   }),
 
   handle(getProtocol, (work, { params }) => readProtocol(work, params.id)),

@@ -10,10 +10,9 @@ import {
 } from '@ivf/contract/questionnaires';
 import { freeText, id } from '@ivf/contract/values';
 import type { Form, Questionnaire } from '@ivf/domain/questionnaires/records';
-import { type SelectQueryBuilder, sql } from 'kysely';
-import { z } from 'zod';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../platform/database/database';
-import { readCursor, toPage } from '../../platform/database/pages';
+import { readPage } from '../../platform/database/pages';
 import type { Tables } from '../../platform/database/tables';
 import { handle } from '../../platform/feature';
 import { missing, Refusal } from '../../platform/refusal';
@@ -74,15 +73,9 @@ async function changeQuestionnaire(
 }
 
 export const formRoutes = [
-  handle(listQuestionnaires, async ({ db, caller }, { query: { limit, cursor } }) => {
-    const after = readCursor(cursor, z.tuple([freeText(200), id]));
-    let rows = selectQuestionnaires(db)
-      .where('questionnaires.clinicId', '=', caller.clinicId)
-      .orderBy('title')
-      .orderBy('id')
-      .limit(limit + 1);
-    if (after) rows = rows.where(sql`(title, id)`, '>', sql`(${sql.join(after)})`);
-    return toPage(await rows.execute(), limit, (row) => [row.title, row.id]);
+  handle(listQuestionnaires, async ({ db, caller }, { query }) => {
+    const rows = selectQuestionnaires(db).where('questionnaires.clinicId', '=', caller.clinicId);
+    return readPage(rows, query, { title: freeText(200), id });
   }),
 
   handle(getQuestionnaire, ({ db }, { params }) =>

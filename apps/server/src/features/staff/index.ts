@@ -11,9 +11,8 @@ import {
 import { freeText, id } from '@ivf/contract/values';
 import { isClinician, STAFF } from '@ivf/domain/people';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { z } from 'zod';
 import { audit } from '../../platform/audit';
-import { readCursor, toPage } from '../../platform/database/pages';
+import { readPage } from '../../platform/database/pages';
 import type { Tables } from '../../platform/database/tables';
 import { type Feature, handle } from '../../platform/feature';
 import { missing, Refusal } from '../../platform/refusal';
@@ -74,16 +73,9 @@ async function update(
 export const staff: Feature = {
   migrations: [{ name: '091-staff', sql: 'create index on users (clinic_id, role)' }],
   routes: [
-    handle(listStaff, async (work, { query: { limit, cursor } }) => {
-      const after = readCursor(cursor, z.tuple([freeText(254), id]));
-      let page = selectStaff(work)
-        .orderBy('displayName')
-        .orderBy('id')
-        .limit(limit + 1);
-      if (after) page = page.where(sql`(display_name, id)`, '>', sql`(${sql.join(after)})`);
-      const rows = await work.privileged(() => page.execute());
-      return toPage(rows, limit, (row) => [row.displayName, row.id]);
-    }),
+    handle(listStaff, (work, { query }) =>
+      work.privileged(() => readPage(selectStaff(work), query, { displayName: freeText(254), id })),
+    ),
 
     handle(updateStaff, (work, input) => work.privileged(() => update(work, input))),
 

@@ -4,22 +4,17 @@ import { type Level, LEVELS } from '@ivf/domain/status/concern';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../../platform/database/database';
-import { readCursor, toPage } from '../../platform/database/pages';
+import { readPage } from '../../platform/database/pages';
 import { handle, type Services } from '../../platform/feature';
 import { matches } from '../patients/search';
 
-const rowKey = z.tuple([z.int().min(0).max(LEVELS.length), freeText(1000), id]);
+const SORT = { rank: z.int().min(0).max(LEVELS.length), sortName: freeText(1000), patientId: id };
 
 export const dashboard = handle(getDashboard, async ({ db, caller }, { query }) => {
-  const after = readCursor(query.cursor, rowKey);
   let rows = db
     .selectFrom('statuses')
     .select(['status', 'rank', 'sortName', 'patientId'])
-    .where('clinicId', '=', caller.clinicId)
-    .orderBy('rank')
-    .orderBy('sortName')
-    .orderBy('patientId')
-    .limit(query.limit + 1);
+    .where('clinicId', '=', caller.clinicId);
   if (query.level) rows = rows.where('rank', '=', LEVELS.indexOf(query.level));
   if (query.nurseId) rows = rows.where('nurseId', '=', query.nurseId);
   if (query.phase) rows = rows.where('phase', '=', query.phase);
@@ -28,13 +23,9 @@ export const dashboard = handle(getDashboard, async ({ db, caller }, { query }) 
     const hers = db.selectFrom('patients').select('id').where('clinicId', '=', caller.clinicId);
     rows = rows.where('patientId', 'in', hers.where(matches(query.q)));
   }
-  if (after) rows = rows.where(sql`(rank, sort_name, patient_id)`, '>', sql`(${sql.join(after)})`);
-
-  const [found, counts] = await Promise.all([rows.execute(), levelCounts(db, caller.clinicId)]);
-  const { items, next } = toPage(found, query.limit, (row) => [
-    row.rank,
-    row.sortName,
-    row.patientId,
+  const [{ items, next }, counts] = await Promise.all([
+    readPage(rows, query, SORT),
+    levelCounts(db, caller.clinicId),
   ]);
   return { items: items.map(({ status }) => status), next, counts };
 });

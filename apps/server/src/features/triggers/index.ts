@@ -2,9 +2,7 @@ import { listTriggers, orderTrigger } from '@ivf/contract/triggers';
 import { id, instant } from '@ivf/contract/values';
 import { nightOf, spanOfNight } from '@ivf/domain/triggers/night';
 import { dosesOfTrigger } from '@ivf/domain/triggers/state';
-import { sql } from 'kysely';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../platform/database/pages';
+import { readPage } from '../../platform/database/pages';
 import { type Feature, handle } from '../../platform/feature';
 import { withState } from '../doses/store';
 import { selectWaiting } from '../updates/store';
@@ -18,8 +16,7 @@ const triggersOfNight = handle(listTriggers, async ({ db, now, caller }, { query
     .where('id', '=', caller.clinicId)
     .executeTakeFirstOrThrow();
   const { from, before } = spanOfNight(query.date ?? nightOf(now, timezone), timezone);
-  const after = readCursor(query.cursor, z.tuple([instant, id]));
-  let rows = db
+  const rows = db
     .selectFrom('triggers')
     .innerJoin('patients', 'patients.id', 'triggers.patientId')
     .innerJoin('cycles', 'cycles.id', 'triggers.cycleId')
@@ -28,15 +25,8 @@ const triggersOfNight = handle(listTriggers, async ({ db, now, caller }, { query
     .where('triggers.clinicId', '=', caller.clinicId)
     .where('closedAs', 'is', null)
     .where('scheduledAt', '>=', from)
-    .where('scheduledAt', '<', before)
-    .orderBy('scheduledAt')
-    .orderBy('cycleId')
-    .limit(query.limit + 1);
-  if (after) rows = rows.where(sql`(scheduled_at, cycle_id)`, '>', sql`(${sql.join(after)})`);
-  const { items, next } = toPage(await rows.execute(), query.limit, (row) => [
-    row.scheduledAt,
-    row.cycleId,
-  ]);
+    .where('scheduledAt', '<', before);
+  const { items, next } = await readPage(rows, query, { scheduledAt: instant, cycleId: id });
   if (items.length === 0) return { items: [], next };
 
   const patientIds = items.map(({ patientId }) => patientId);
