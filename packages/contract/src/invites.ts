@@ -52,6 +52,16 @@ export const invitePatientAgain = route({
   problems: [emailTaken],
 });
 
+export const changePatientEmail = route({
+  method: 'PUT',
+  path: '/patients/:id/email',
+  summary: 'Change the address that a patient signs in with; she stays signed in',
+  who: ['manager'],
+  params: idParams,
+  body: z.object({ email }),
+  problems: [emailTaken],
+});
+
 export const revokeInvite = route({
   method: 'DELETE',
   path: '/invites/:id',

@@ -105,6 +105,7 @@ export const ACCESS = {
   'POST /patients/:id/cycles': CLINICIANS,
   'GET /patients/:id/data-request': STAFF,
   'GET /patients/:id/doses.csv': ALL,
+  'PUT /patients/:id/email': MANAGER,
   'POST /patients/:id/erase': MANAGER,
   'POST /patients/:id/invite-again': MANAGER,
   'GET /patients/:id/fhir': ALL,

@@ -36,7 +36,7 @@ export function ResendSheet({ invite, patient, onClose }: Props): ReactNode {
       {patient?.joined && (
         <Banner
           tone="amber"
-          text="Whoever uses this account is signed out, and its password and partners are removed. Her plan stays, but no change to it reaches her until she joins again. Tell her nurse."
+          text="Whoever uses this account is signed out, and its password and partners are removed. Her plan stays, as does whatever they logged or confirmed. Have her nurse go through it with her."
         />
       )}
       <TextField

@@ -1,20 +1,19 @@
 import type { Patient } from '@ivf/contract/patients';
-import { erasePatient, getDataRequest } from '@ivf/contract/privacy';
+import { getDataRequest } from '@ivf/contract/privacy';
 import { issuePatientResetCode } from '@ivf/contract/staff';
 import { type ReactNode, useState } from 'react';
 import { useAction, useRoute } from '../../data/queries';
 import { useUser } from '../../data/session';
 import { useGo } from '../../navigation/routes';
 import { useFormats } from '../../ui/formats';
-import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Section } from '../../ui/layout';
 import { LinkLine } from '../../ui/LinkLine';
 import { Banner } from '../../ui/notices';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
 import { ResendSheet } from '../patients/ResendSheet';
 import { ResetCodeNote } from '../staff/ResetCodeNote';
-import { ASKED, KEEP_BY_LAW, TypeHerName } from './RequestSheet';
+import { EmailSheet, EraseSheet } from './account-sheets';
+import { ASKED } from './RequestSheet';
 
 export function DataRequestBanner({ patientId: id }: { patientId: string }): ReactNode {
   const [{ data }, formats] = [useRoute(getDataRequest, { params: { id } }), useFormats()];
@@ -24,24 +23,10 @@ export function DataRequestBanner({ patientId: id }: { patientId: string }): Rea
   return <Banner tone="amber" text={`${ASKED[kind]}, ${formats.moment(requestedAt)}. ${next}`} />;
 }
 
-function EraseSheet({ patient, onClose }: { patient: Patient; onClose: () => void }): ReactNode {
-  const [erase, go] = [useAction(erasePatient), useGo()];
-  const form = useForm({ displayName: '' }, async (values) => {
-    await erase.mutateAsync({ params: { id: patient.id }, body: erasePatient.body.parse(values) });
-    go.reset({ routes: [{ name: 'Tabs' }] });
-  });
-  return (
-    <FormSheet title="Erase her record?" form={form} submit="Erase for good" onClose={onClose}>
-      <Text>{KEEP_BY_LAW}</Text>
-      <TypeHerName {...form.field('displayName')} />
-    </FormSheet>
-  );
-}
-
 /** What only a manager does for a patient. */
 export function PatientAccount({ patient }: { patient: Patient }): ReactNode {
   const [reset, go, { role }] = [useAction(issuePatientResetCode), useGo(), useUser()];
-  const [open, setOpen] = useState<'invite' | 'erase' | null>(null);
+  const [open, setOpen] = useState<'email' | 'invite' | 'erase' | null>(null);
   if (role !== 'manager') return null;
   const [joined, close] = [patient.joinedAt !== null, (): void => setOpen(null)];
   return (
@@ -54,9 +39,10 @@ export function PatientAccount({ patient }: { patient: Patient }): ReactNode {
             onPress={() => reset.mutate({ params: { id: patient.id } })}
           />
         )}
+        {joined && <LinkLine title="Change her email address" onPress={() => setOpen('email')} />}
         <LinkLine
-          title={joined ? 'Invite her again' : 'Send her a new invite'}
-          about={joined ? 'If the wrong person joined, or she has a new email address' : undefined}
+          title={joined ? 'The wrong person joined' : 'Send her a new invite'}
+          about={joined ? 'Sign them out, and invite her again' : undefined}
           onPress={() => setOpen('invite')}
         />
         <LinkLine
@@ -67,6 +53,7 @@ export function PatientAccount({ patient }: { patient: Patient }): ReactNode {
         {!joined && <LinkLine title="Erase her record" onPress={() => setOpen('erase')} />}
       </Section>
       {open === 'invite' && <ResendSheet invite={patient} patient={{ joined }} onClose={close} />}
+      {open === 'email' && <EmailSheet patient={patient} onClose={close} />}
       {open === 'erase' && <EraseSheet patient={patient} onClose={close} />}
       {reset.error && <Banner tone="red" text={reset.error.message} />}
       {reset.data && (

@@ -1,5 +1,6 @@
 import { emailTaken } from '@ivf/contract/auth';
 import {
+  changePatientEmail,
   inviteAccepted,
   invitePatientAgain,
   listInvites,
@@ -9,8 +10,7 @@ import {
 } from '@ivf/contract/invites';
 import { id, instant } from '@ivf/contract/values';
 import { type Selectable, sql } from 'kysely';
-import { z } from 'zod';
-import { readCursor, toPage } from '../../platform/database/pages';
+import { readPage } from '../../platform/database/pages';
 import type { Tables } from '../../platform/database/tables';
 import { actionOf, handle, type Handler, handleRaw } from '../../platform/feature';
 import { missing, Refusal } from '../../platform/refusal';
@@ -21,6 +21,7 @@ import { shutOut } from '../accounts/shut-out';
 import { deliver } from '../mail/delivery';
 import { cancelMail } from '../mail/queue';
 import { changeIdentity } from '../patients/identity';
+import { dropResetCodes } from '../security/reset-codes';
 
 type Invitee = Selectable<Tables['users']>;
 
@@ -50,19 +51,27 @@ async function readdress(work: Work, { id, role, ...old }: Invitee, email: strin
   const displayName = old.displayName === old.email ? email : old.displayName;
   await db.updateTable('users').set({ email, displayName }).where('id', '=', id).execute();
   if (role !== 'patient') return;
-  const { namedByClinic } = await work.changeRecord(id);
-  await changeIdentity(work, id, { email, ...(!namedByClinic && { displayName: email }) });
+  const { namedByClinic, joinedAt } = await work.changeRecord(id);
+  const unnamed = !namedByClinic && joinedAt === null;
+  await changeIdentity(work, id, { email, ...(unnamed && { displayName: email }) });
 }
 
-/** As the system. For an invite that reached the wrong person, or an address that is no longer hers. */
-async function takeBackAccount(work: CallerWork, id: string): Promise<Invitee> {
-  const user = await work.db
+function patientUser({ db, caller }: CallerWork, id: string): Promise<Invitee> {
+  return db
     .selectFrom('users')
     .selectAll()
-    .where((row) => row.and({ id, clinicId: work.caller.clinicId, role: 'patient' }))
+    .where((row) => row.and({ id, clinicId: caller.clinicId, role: 'patient' }))
     .executeTakeFirstOrThrow(missing);
+}
+
+/** As the system. For an invite that reached the wrong person, whose choices must not bind her. */
+async function takeBackAccount(work: CallerWork, id: string): Promise<Invitee> {
+  const user = await patientUser(work, id);
+  const { joinedAt } = await work.changeResults(user.id);
   await changeIdentity(work, user.id, { joinedAt: null });
   await shutOut(work, user.id);
+  for (const table of joinedAt ? (['resultChoices', 'dataRequests'] as const) : [])
+    await work.db.deleteFrom(table).where('patientId', '=', user.id).execute();
   return user;
 }
 
@@ -90,13 +99,12 @@ function sendingAgain(
 }
 
 export const openInviteRoutes = [
-  handle(listInvites, async ({ db, caller, now }, { query: { limit, cursor } }) => {
-    const before = readCursor(cursor, z.tuple([instant, id]));
-    let rows = db
+  handle(listInvites, async ({ db, caller, now }, { query }) => {
+    const rows = db
       .selectFrom('invites')
       .innerJoin('users', 'users.id', 'invites.userId')
       .leftJoin('patients', 'patients.id', 'users.id')
-      .select(['users.id', 'users.email', 'role', 'expiresAt'])
+      .select(['users.id', 'userId', 'users.email', 'role', 'expiresAt'])
       .select((row) => [
         row.fn.coalesce('patients.displayName', 'users.displayName').as('displayName'),
         sql<'waiting' | 'expired' | 'revoked'>`case
@@ -107,16 +115,29 @@ export const openInviteRoutes = [
       .where('invites.clinicId', '=', caller.clinicId)
       .where('usedAt', 'is', null)
       .where('partnerOf', 'is', null)
-      .$narrowType<{ role: OpenInvite['role'] }>()
-      .orderBy('expiresAt', 'desc')
-      .orderBy('userId', 'desc')
-      .limit(limit + 1);
-    if (before) rows = rows.where(sql`(expires_at, user_id)`, '<', sql`(${sql.join(before)})`);
-    return toPage(await rows.execute(), limit, (row) => [row.expiresAt, row.id]);
+      .$narrowType<{ role: OpenInvite['role'] }>();
+    return readPage(rows, query, { expiresAt: instant, userId: id }, 'desc');
   }),
 
   sendingAgain(resendInvite, changeInvite),
   sendingAgain(invitePatientAgain, takeBackAccount),
+
+  handle(changePatientEmail, (work, { params, body: { email } }) =>
+    work.privileged(async () => {
+      const user = await patientUser(work, params.id);
+      if (email === user.email) return undefined;
+      await readdress(work, user, email);
+      // Whoever reads the old mailbox must not get in by what was sent to it.
+      await dropResetCodes(work, user.id);
+      await work.db
+        .updateTable('invites')
+        .set({ codeSeal: null })
+        .where('userId', '=', user.id)
+        .execute();
+      await cancelMail(work, user.id, INVITE_MAIL);
+      return undefined;
+    }),
+  ),
 
   handle(revokeInvite, (work, { params }) =>
     work.privileged(async () => {
