@@ -163,6 +163,26 @@ describe('results', () => {
     );
 
   test.each([
+    ['Progesterone (17-OH)', 0],
+    ['Progesterone (17α-hydroxy)', 0],
+    ['Estradiol (free)', 0],
+    ['Estradiol (17-beta)', 1],
+    ['Progesterone (P4)', 1],
+  ])('a test named %s is read %i time(s), in a row or as a heading', (name, count) => {
+    expect(values(`MRN;Test;Result\n42;${name};3.1`, { units: 'si' })).toHaveLength(count);
+    expect(values(`MRN;${name}\n42;3.1`, { units: 'si' })).toHaveLength(count);
+  });
+
+  test('a column that may hold the dates is not passed over for today', () => {
+    const file = 'MRN;Date taken in;LH\n42;2027-05-08;3';
+    expect(read(file).doubts).toMatchObject([
+      { message: 'No column is matched to the sample date.' },
+    ]);
+    expect(read(file, { date: '2027-05-08' }).rows).toMatchObject([{ date: '2027-05-08' }]);
+    expect(read('MRN;Note;LH\n42;x;3').rows).toMatchObject([{ date: TODAY }]);
+  });
+
+  test.each([
     [
       'MRN;Test;Result;Unit\n1;Serum E2;850;pg/mL\n1;LH, plasma;4',
       ['estradiol 850 pg/mL', 'lh 4 IU/L'],

@@ -32,8 +32,8 @@ export const RESULT_SPELLINGS: Spellings<ResultField> = {
   recordNumber: RECORD_NUMBER_SPELLINGS,
   dateOfBirth: BIRTH_SPELLINGS,
   date: [
-    'collected', 'collection date', 'date collected', 'collected at', 'sample date', 'specimen date',
-    'draw date', 'drawn', 'date', 'test date', 'result date', 'fecha', 'Datum',
+    'collected', 'collection date', 'date collected', 'collected at', 'collection date/time', 'sample date', 'specimen date',
+    'draw date', 'drawn', 'date', 'date/time', 'test date', 'result date', 'fecha', 'Datum',
   ],
   test: ['test', 'test name', 'analyte', 'assay', 'parameter', 'component', 'prueba', 'test code', 'LOINC'],
   result: ['result', 'value', 'result value', 'resultado', 'Ergebnis', 'Wert'],
@@ -76,6 +76,7 @@ interface Written {
 }
 
 const NUMBER = /\d[\d.,]*|[.,]\d+/;
+const ABOUT_A_DATE = /date|time|collect|fecha|datum/i;
 const IN_BRACKETS = /[([]([^()[\]]*\/[^()[\]]*)[)\]]/;
 
 const unitIn = (heading: string): string | undefined =>
@@ -130,6 +131,11 @@ export function readResults(
   if (!TESTS.some(has) && !(has('test') && has('result'))) {
     return missingColumn(table, 'a test and its result');
   }
+  // Its results would otherwise all be filed under today.
+  const mayBeDated = table.columns.some(
+    ({ field, heading }) => !field && ABOUT_A_DATE.test(heading),
+  );
+  if (!has('date') && !options.date && mayBeDated) return missingColumn(table, 'the sample date');
   const dates = datesIn(table, 'date', today, options.dateOrder);
   const written = writtenIn(table);
   const numberOf = ({ text }: Written): string => NUMBER.exec(text)?.[0] ?? '';

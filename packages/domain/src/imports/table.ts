@@ -50,12 +50,14 @@ function cleaned(cell: string): string {
 /** A concentration's unit in a heading, such as `pg/mL`. */
 export const PER_VOLUME = /\p{L}+ ?\/ ?[md]?l(?!\p{L})/iu;
 
+/** In brackets, these make a hormone's name that of another test. */
+const OTHER_TEST = /17\W?(oh|a|α)|hydroxy|\b(free|urin|saliva|qualitative|ratio)/i;
+
 /** `E-mail`, `e_mail` and `EMail (work)` are one heading, and so are `E2` and `E2 pg/mL`. */
 export function keyOf(heading: string): string {
-  return fold(heading.replace(PER_VOLUME, '').replaceAll('#', 'no')).replace(
-    /[([].*?[)\]]|[^\p{L}\p{N}]/gu,
-    '',
-  );
+  return fold(heading.replace(PER_VOLUME, '').replaceAll('#', 'no'))
+    .replace(/[([].*?[)\]]/g, (aside) => (OTHER_TEST.test(aside) ? aside : ''))
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 function matched<Field extends string>(

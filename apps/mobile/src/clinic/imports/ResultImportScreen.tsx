@@ -41,7 +41,7 @@ function SampleDate({
     <PickerField
       mode="date"
       label="Sample date"
-      hint="The file has no column of dates."
+      hint="No column is matched to the sample date, so every result gets this one."
       value={typed}
       onChange={(date) => {
         setTyped(date);
