@@ -128,7 +128,7 @@ test('one couple, from retrieval to a released result', async ({ server, desk })
     await choose(nurse, 'Plan');
     await press(nurse, 'Stop Prolutex');
     await expect(
-      shown(nurse, /not yet heard her pregnancy test, and this change will tell her/),
+      shown(nurse, /not yet heard her pregnancy test, and this change could tell her/),
     ).toBeVisible();
     await expectAccessible(nurse);
     await press(nurse, 'Close');

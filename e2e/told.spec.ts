@@ -24,7 +24,7 @@ test('a moved visit comes into view wherever she had scrolled, and a cancelled c
   await expectAccessible(page);
 
   await server.call(nurse, closeCycle, { params: { id: cycle.id }, body: { status: 'cancelled' } });
-  await expect(shown(page, /Cancelled. Do not come on Tue.*8:45/)).toBeVisible();
+  await expect(shown(page, /Cancelled. It was to be on Tue.*8:45/)).toBeVisible();
   await expect(page.getByText(/Moved to/)).toHaveCount(0);
   await press(page, 'I have read this');
   await expect(shown(page, 'This cycle has been cancelled')).toBeInViewport();
@@ -126,7 +126,11 @@ test('a manager invites a patient again at her right address, and erases one who
   const { userId } = await join('patient', 'Ida Mistake');
   const hub = await desk.signIn(manager);
   await hub.goto(`${server.url}/patients/${userId}`);
-  await press(hub, /^Invite her again/);
+  await press(hub, 'Change her email address');
+  await fill(hub, { Email: 'ida.new@example.org' });
+  await press(hub, 'Save');
+  await expect(shown(hub, 'ida.new@example.org')).toBeVisible();
+  await press(hub, /^The wrong person joined/);
   await fill(hub, { 'Send to': 'ida.right@example.org' });
   await expectAccessible(hub);
   await press(hub, 'Sign out and send new code');

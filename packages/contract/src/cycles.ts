@@ -89,10 +89,10 @@ export const createEvent = route({
   summary: 'Add a test, appointment or milestone',
   who: CLINICIANS,
   params: idParams,
-  body: eventFields,
+  body: eventFields.extend(whileHeld),
   reply: clinicEvent,
   creates: true,
-  problems: [cycleClosed],
+  problems: [cycleClosed, resultHeld],
 });
 
 export const updateEvent = route({

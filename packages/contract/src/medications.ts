@@ -142,9 +142,10 @@ export const updateMedication = route({
     from: plainDate.optional(),
     /** With a start that moves to today: she takes a dose now, though its time is over. */
     pastDoses: z.literal('now').optional(),
+    ...whileHeld,
   }),
   reply: medicationReply,
-  problems: [staleVersion, medicationStopped],
+  problems: [staleVersion, medicationStopped, resultHeld],
 });
 
 export const stopMedication = route({

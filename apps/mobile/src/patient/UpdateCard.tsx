@@ -4,7 +4,7 @@ import { stateAt } from '@ivf/domain/doses/state';
 import type { Plan } from '@ivf/domain/plans/records';
 import { earliest } from '@ivf/domain/time/instants';
 import { isWaiting, openChanges } from '@ivf/domain/updates/confirming';
-import type { Change } from '@ivf/domain/updates/records';
+import type { Change, VisitChange } from '@ivf/domain/updates/records';
 import { openVisits } from '@ivf/domain/updates/visits';
 import { catalogue } from '@ivf/domain/wording';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -30,6 +30,7 @@ const updateWording = catalogue({
     noChange: 'No change to your medication.',
     starting: (when: string) => `Starting ${when}`,
     firstLeftOut: (when: string) => `The first dose to leave out: ${when}`,
+    orderedAgain: 'That was an earlier order. You have another for the same drug: follow that one.',
     confirm: 'I have read this',
   },
   es: {
@@ -38,6 +39,7 @@ const updateWording = catalogue({
     noChange: 'Tu medicación no cambia.',
     starting: (when) => `A partir del ${when}`,
     firstLeftOut: (when) => `La primera dosis que no toca: ${when}`,
+    orderedAgain: 'Esa era una indicación anterior. Tienes otra del mismo medicamento: sigue esa.',
     confirm: 'Lo he leído',
   },
 });
@@ -127,6 +129,13 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
     ['start', 'details', 'trigger'].includes(kind)
       ? plan.medications.find(({ id }) => id === medicationId)?.instructions
       : null;
+  function aboutVisit({ eventId, at, was }: VisitChange): unknown[] {
+    const event = at ? plan.events.find(({ id }) => id === eventId) : undefined;
+    return [event?.location, event?.preparation, at === was && event?.instructions];
+  }
+  // "Do not take any more" must not stand beside another order for the same drug.
+  const isOrderedAgain = ({ kind, name }: Change): boolean =>
+    kind === 'stop' && plan.doses.some((dose) => dose.name === name && isAhead(dose, now));
 
   async function confirm(): Promise<void> {
     const stored = await Promise.allSettled(
@@ -155,6 +164,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
         <Item
           key={index}
           {...textOf(change)}
+          {...(isOrderedAgain(change) && { text: words.orderedAgain })}
           hints={[...timingOf(change), instructionsOf(change)]}
         />
       ))}
@@ -163,7 +173,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
           key={visit.eventId}
           title={visit.title}
           text={visitText(visit)}
-          hints={[visit.at && plan.events.find(({ id }) => id === visit.eventId)?.preparation]}
+          hints={aboutVisit(visit)}
         />
       ))}
       {waiting.map(

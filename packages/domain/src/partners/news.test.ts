@@ -59,5 +59,6 @@ test('only a critical dose that is still ahead and has a new time has moved', ()
   expect(moved({ critical: true }, { times: ['22:00'] })).toEqual([at('05-10 22:00')]);
   expect(moved({ critical: true }, { times: ['22:00'] }, '05-10 23:01')).toEqual([]);
   expect(moved({ critical: true }, { dose: 75 })).toEqual([]);
+  expect(moved({ critical: true, endDate: null }, { times: ['22:00'] })).toHaveLength(1);
   expect(moved({}, { times: ['22:00'] })).toEqual([]);
 });

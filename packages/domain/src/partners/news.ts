@@ -21,6 +21,9 @@ export function differentLastTime(
   return last && (last.dose !== dose.dose || last.unit !== dose.unit) ? last : undefined;
 }
 
+const firstOfEach = (doses: PlanDose[]): PlanDose[] =>
+  doses.filter((dose) => doses.find(({ name }) => name === dose.name) === dose);
+
 /** A partner who gives a drug by habit has to hear of its stop, but not for weeks. */
 const STOP_IS_NEWS_MIN = 2 * DAY_MIN;
 
@@ -44,15 +47,16 @@ export function calledOff(
         (one) => one.name === dose.name && one.scheduledAt === dose.scheduledAt && isOnPlan(one),
       ),
   );
-  return gone.filter((dose) => gone.find(({ name }) => name === dose.name) === dose);
+  return firstOfEach(gone);
 }
 
-/** The critical doses ahead that were once due at another time. */
+/** For each drug, the next critical dose that was once due at another time. */
 export function movedCritical(doses: readonly PlanDose[], now: Instant): PlanDose[] {
-  return doses.filter(
+  const moved = doses.filter(
     (dose) =>
       dose.critical &&
       isAhead(dose, now) &&
       dose.history.some(({ scheduledAt }) => scheduledAt !== dose.scheduledAt),
   );
+  return firstOfEach(moved);
 }

@@ -38,7 +38,18 @@ export function templateFaults(template: Template): Fault[] {
     daysBetween(dateOf(anchors, on).date, dateOf(anchors, until ?? on).date),
   );
   const badRun = runs.some((days) => days < 0 || days >= LONGEST_RUN_DAYS);
+  // A cycle holds each questionnaire once, so a second run would take the place of the first.
+  const ids = template.questionnaires.map(({ questionnaireId }) => questionnaireId);
+  const repeated = new Set(ids).size < ids.length;
   return [
+    ...(repeated
+      ? [
+          {
+            field: 'questionnaires',
+            message: 'List each questionnaire once. To ask one twice, make a second like it',
+          },
+        ]
+      : []),
     ...template.drugs.flatMap((drug) =>
       faultsOf({ route: drug.route, method: drug.method, ...regimenFor(drug, anchors) }).map(
         ({ message }) => ({

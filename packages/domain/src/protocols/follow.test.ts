@@ -4,7 +4,7 @@ import { doseOf, may, takenDose } from '../../test/records';
 import { regimenOf } from '../orders/schedule';
 import { cautionsOfMove } from './cautions';
 import { templateFaults } from './faults';
-import { stepsToFollow, unapplied } from './follow';
+import { stepsToFollow, unapplied, visitsLeftBehind } from './follow';
 
 const date = (day) => `2027-05-${String(day).padStart(2, '0')}`;
 /** A negative day is an estimate. */
@@ -280,12 +280,20 @@ describe('a template', () => {
     const daily = (days) =>
       faults({
         questionnaires: [
-          { on: on('start'), until: null },
-          { on: on('start'), until: on('start', days) },
+          { questionnaireId: 'once', on: on('start'), until: null },
+          { questionnaireId: 'daily', on: on('start'), until: on('start', days) },
         ],
       });
     const wrong = ['questionnaires: Ask daily for 1 to 60 days'];
     expect([-1, 0, 59, 60].map(daily)).toEqual([wrong, [], [], wrong]);
+    const twice = [1, 9].map((day) => ({
+      questionnaireId: 'a',
+      on: on('start', day),
+      until: null,
+    }));
+    expect(faults({ questionnaires: twice })).toEqual([
+      'questionnaires: List each questionnaire once. To ask one twice, make a second like it',
+    ]);
   });
 });
 
@@ -336,4 +344,26 @@ test('a drug that takes over today is questioned if she has already had the one 
       takenDose('10 08:00', { medicationId: 'other' }),
     ].map(asked),
   ).toEqual([1, 0, 0, 0]);
+});
+
+test.each([
+  ['would move into the past', 11, 10, '11 07:45', [], 1],
+  ['was put on its new day by hand', 12, 14, '14 07:45', [], 0],
+  ['moves', 12, 11, '12 07:45', [may('11 07:45')], 0],
+  ['is past', 9, 8, '09 07:45', [], 0],
+  ['hangs on a day that stays', 12, 12, '13 07:45', [], 0],
+])('a booked visit that %s', (_, from, to, moment, movesTo, left) => {
+  const applied = {
+    ...unapplied('Sample', templateOf({ visits: [{ on: on('transfer'), time: '07:45' }] })),
+    eventIds: ['visit'],
+  };
+  const events = [{ id: 'visit', at: may(moment), status: 'scheduled', estimated: false }];
+  const [before, after] = [from, to].map((transfer) => anchorsOf({ start: 1, transfer }));
+  const given = [
+    applied,
+    { medications: [], doses: [], events },
+    { before, after, now: may('10 12:00'), zone: 'UTC' },
+  ];
+  expect(stepsToFollow(...given).map(({ at }) => at)).toEqual(movesTo);
+  expect(visitsLeftBehind(...given)).toHaveLength(left);
 });

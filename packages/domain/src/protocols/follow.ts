@@ -150,12 +150,30 @@ function visitSteps(applied: AppliedProtocol, { events }: Records, move: Move): 
     }
     const event = events.find(({ id }) => id === applied.eventIds[index]);
     if (event?.status !== 'scheduled' || (event.at <= now && !event.estimated)) return [];
-    const days = shiftOf(visit.on.anchor, before, after);
-    if (days === 0 && estimated === event.estimated) return [];
     const wall = wallClock(event.at, zone);
-    return [
-      { step: 'move', event, at: instantAt(addDays(wall.date, days), wall.time, zone), estimated },
-    ];
+    // One that was put on its new day by hand is not moved a second time.
+    const days = wall.date === date ? 0 : shiftOf(visit.on.anchor, before, after);
+    const at = instantAt(addDays(wall.date, days), wall.time, zone);
+    const isLost = !event.estimated && at <= now;
+    if (isLost || (days === 0 && estimated === event.estimated)) return [];
+    return [{ step: 'move', event, at, estimated }];
+  });
+}
+
+/** The booked visits that stay where they are, because they would have moved into the past. */
+export function visitsLeftBehind(
+  applied: AppliedProtocol,
+  records: Records,
+  move: Move,
+): ClinicEvent[] {
+  const steps = visitSteps(applied, records, move);
+  return applied.template.visits.flatMap(({ on }, index) => {
+    const event = records.events.find(({ id }) => id === applied.eventIds[index]);
+    if (event?.status !== 'scheduled' || event.at <= move.now) return [];
+    const isDue =
+      shiftOf(on.anchor, move.before, move.after) !== 0 &&
+      dateAt(event.at, move.zone) !== dateOf(move.after, on).date;
+    return isDue && !steps.some((step) => 'event' in step && step.event === event) ? event : [];
   });
 }
 

@@ -45,7 +45,7 @@ export interface SentChange extends Change {
   settled: 'log' | 'replaced' | null;
 }
 
-/** A visit that was booked, moved or cancelled. */
+/** A visit that was booked, moved, given another place or instructions, or cancelled. */
 export interface VisitChange {
   eventId: string;
   title: string;

@@ -1,7 +1,7 @@
 import type { Dose } from '../doses/records';
 import { isLogged } from '../doses/standing';
 import { isOver } from '../doses/state';
-import type { Instant } from '../time/instants';
+import { earliest, type Instant } from '../time/instants';
 import { hasOpenChanges, isWaiting, openChanges } from './confirming';
 import type { Change, ChangeKind, SentChange, Update } from './records';
 import { withVisitsReplaced } from './visits';
@@ -41,6 +41,9 @@ function reachOf(change: Change, all: readonly Change[]): Change {
   return isPart(change) ? { ...change, until: (all.findLast(isPart) ?? change).until } : change;
 }
 
+const leftOf = (doses: readonly Dose[], now: Instant): Dose[] =>
+  doses.filter((dose) => !isLogged(dose) && !isOver(dose, now));
+
 /** A hold whose later days have been given back. */
 function shortened(
   older: SentChange,
@@ -74,9 +77,8 @@ export function afterLater(
   doses: readonly Dose[] = [],
 ): Update {
   if (update.closedAs) return update;
-  const left = doses.filter((dose) => !isLogged(dose) && !isOver(dose, now));
   const isReplaced = (older: Change): boolean =>
-    changes.some((one) => replaces(reachOf(one, changes), older, left));
+    changes.some((one) => replaces(reachOf(one, changes), older, leftOf(doses, now)));
   const open = openChanges(update, now);
   const after = {
     ...update,
@@ -92,4 +94,36 @@ export function afterLater(
     ? !hasOpenChanges(after, now)
     : isWaiting(update, now) && !isWaiting(after, now);
   return stale ? { ...after, closedAs: 'replaced', closedAt: now } : after;
+}
+
+/** What tells the old from the new, for the kinds that say what was before. */
+const ASPECT: Partial<Record<ChangeKind, 'at' | 'dose'>> = {
+  trigger: 'at',
+  start: 'at',
+  time: 'at',
+  amount: 'dose',
+};
+
+/**
+ * Later changes, as news to someone who has not confirmed the `waiting` ones that they replace. She
+ * may still go by the plan before those, so their deadline stands, and so does what "was".
+ */
+export function takingOver(
+  changes: readonly SentChange[],
+  waiting: readonly Update[],
+  now: Instant,
+  doses: readonly Dose[],
+): SentChange[] {
+  const open = waiting.flatMap((update) => openChanges(update, now));
+  return changes.map((change) => {
+    const older = open.filter((one) => replaces(reachOf(change, changes), one, leftOf(doses, now)));
+    const aspect = ASPECT[change.kind];
+    const believed = older.find(({ kind }) => kind === change.kind)?.was;
+    const differs = aspect && believed && believed[aspect] !== change.dose?.[aspect];
+    return {
+      ...change,
+      was: differs ? believed : change.was,
+      deadline: earliest([change, ...older].map(({ deadline }) => deadline)),
+    };
+  });
 }

@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { doseOf, may } from '../../test/records';
 import { isWaiting, unconfirmedConcerns } from './confirming';
 import { noticeOf } from './notice';
-import { afterLater } from './replacing';
-import { openVisits, visitsBetween } from './visits';
+import { afterLater, takingOver } from './replacing';
+import { openVisits, takingOverVisits, visitKind, visitsBetween } from './visits';
 
 const NOW = may('10 12:00');
 const scan = (moment, fields = {}) => ({
@@ -38,6 +38,15 @@ test.each([
     null,
   ],
   ['brought forward', scan('11 08:00'), scan('11 07:00'), '11 07:00', '11 08:00', '11 06:00'],
+  ['moved into the past', scan('11 08:00'), scan('10 08:00'), '10 08:00', '11 08:00', '11 07:00'],
+  [
+    'at another place',
+    scan('11 08:00'),
+    scan('11 08:00', { location: 'Annex' }),
+    '11 08:00',
+    '11 08:00',
+    '11 07:00',
+  ],
   ['put off', scan('11 08:00'), scan('12 08:00'), '12 08:00', '11 08:00', '11 07:00'],
   [
     'cancelled',
@@ -59,7 +68,6 @@ test.each([
   ['an estimate', scan('11 08:00', { estimated: true }), scan('12 08:00', { estimated: true })],
   ['a milestone', null, scan('11 08:00', { kind: 'milestone' })],
   ['not ahead', null, scan('10 12:00')],
-  ['moved into the past', scan('11 08:00'), scan('10 08:00')],
 ])('and not of one that is %s', (_, before, after) => {
   expect(told(before, after)).toEqual([]);
 });
@@ -123,5 +131,58 @@ test.each([
       doses,
     );
     expect(changes).toMatchObject([{ settled: null, until: evening(last) }]);
+  },
+);
+
+test('each kind of news about a visit has its word', () => {
+  const changed = told(scan('11 08:00'), scan('11 08:00', { preparation: 'Fast' }));
+  expect(
+    [...told(null, scan('11 08:00')), ...MOVED, ...changed, ...CANCELLED].map(visitKind),
+  ).toEqual(['booked', 'moved', 'changed', 'cancelled']);
+});
+
+test.each([
+  ['moved again', scan('13 10:00'), '11 08:00'],
+  ['moved back', scan('11 08:00'), '13 08:00'],
+  ['cancelled', scan('13 08:00', { status: 'cancelled' }), '13 08:00'],
+])(
+  'a visit that is put off, then %s before she confirms, keeps its first deadline',
+  (_, then, was) => {
+    const waiting = [
+      update([{ ...MOVED[0], eventId: 'other' }, ...told(scan('11 08:00'), scan('13 08:00'))]),
+    ];
+    expect(takingOverVisits(told(scan('13 08:00'), then), waiting, NOW)).toMatchObject([
+      { was: may(was), deadline: may('11 07:00') },
+    ]);
+  },
+);
+
+test.each([
+  ['trigger', { at: may('11 21:30') }, 'first'],
+  ['trigger', { at: may('10 21:00') }, 'second'],
+  ['start', { at: may('12 21:00') }, 'first'],
+  ['amount', { at: may('11 21:00'), dose: 300 }, 'first'],
+  ['amount', { at: may('11 21:00'), dose: 225 }, 'second'],
+  ['stop', { at: may('11 21:00') }, 'second'],
+])(
+  'a %s to %j, over a change that she has not confirmed, says that it was the %s',
+  (kind, dose, believed) => {
+    const shown = {
+      first: { at: may('10 21:00'), dose: 225 },
+      second: { at: may('11 21:00'), dose: 150 },
+    };
+    const common = { medicationId: 'fsh', name: 'Gonal-f', until: null, onlyAt: [], settled: null };
+    const older = {
+      ...common,
+      kind: kind === 'stop' ? 'amount' : kind,
+      was: shown.first,
+      dose: shown.second,
+      deadline: may('10 20:00'),
+    };
+    const other = { ...older, medicationId: 'other', name: 'Other', deadline: may('10 13:00') };
+    const later = { ...common, kind, was: shown.second, dose, deadline: may('11 20:00') };
+    expect(takingOver([later], [update([], { changes: [other, older] })], NOW, [])).toEqual([
+      { ...later, was: shown[believed], deadline: may('10 20:00') },
+    ]);
   },
 );

@@ -12,7 +12,10 @@ function bookedAt(event: ClinicEvent | undefined, now: Instant): Instant | null 
   return event.status !== 'cancelled' && event.at > now ? event.at : null;
 }
 
-/** The visits ahead that were booked, moved or cancelled between two readings of her events. */
+const detailsOf = (event: ClinicEvent | undefined): string =>
+  JSON.stringify([event?.location, event?.preparation, event?.instructions]);
+
+/** The visits ahead that were booked, moved, changed or cancelled between two readings of her events. */
 export function visitsBetween(
   before: readonly ClinicEvent[],
   after: readonly ClinicEvent[],
@@ -21,12 +24,19 @@ export function visitsBetween(
 ): VisitChange[] {
   return after.flatMap((event) => {
     const old = before.find(({ id }) => id === event.id);
-    const [was, at] = [bookedAt(old, moment.now), bookedAt(event, moment.now)];
-    // One that is moved into the past has taken place.
-    if (was === at || (at === null && event.status !== 'cancelled')) return [];
-    const deadline = was && deadlineOf(earliest([was, at]) ?? was, hours, moment);
+    const [was, booked] = [bookedAt(old, moment.now), bookedAt(event, moment.now)];
+    // One that is moved into the past is told too, or she would come at its old time.
+    const at = event.status === 'cancelled' ? null : event.at;
+    if ((was ?? booked) === null || (was === at && detailsOf(old) === detailsOf(event))) return [];
+    const deadline = was && deadlineOf(earliest([was, booked]) ?? was, hours, moment);
     return { eventId: event.id, title: event.title, at, was, deadline, replaced: false };
   });
+}
+
+export function visitKind({ at, was }: VisitChange): 'booked' | 'moved' | 'changed' | 'cancelled' {
+  if (at === null) return 'cancelled';
+  if (was === null) return 'booked';
+  return at === was ? 'changed' : 'moved';
 }
 
 /** Once both of its times are behind her, there is nothing left that she could do differently. */
@@ -45,13 +55,28 @@ export function withVisitsReplaced(
   );
 }
 
+/** Like `takingOver`, for visits. */
+export function takingOverVisits(
+  visits: readonly VisitChange[],
+  waiting: readonly Update[],
+  now: Instant,
+): VisitChange[] {
+  const open = waiting.flatMap((update) => openVisits(update, now));
+  return visits.map((visit) => {
+    const older = open.find(({ eventId }) => eventId === visit.eventId);
+    const believed = visit.at !== null && older?.was !== visit.at ? older?.was : null;
+    const deadline = earliest([visit.deadline, older?.deadline ?? null]);
+    return { ...visit, was: believed ?? visit.was, deadline };
+  });
+}
+
 export function visitConcerns(update: Update, now: Instant): Concern[] {
   return openVisits(update, now).flatMap((visit): Concern | [] =>
     visit.deadline === null
       ? []
       : {
           level: 'amber',
-          reason: `Not confirmed: ${visit.title} ${visit.at ? 'moved' : 'cancelled'}`,
+          reason: `Not confirmed: ${visit.title} ${visitKind(visit)}`,
           since: visit.deadline,
           until: lapsesAt(visit),
           alert: 'unconfirmed_change',

@@ -9,6 +9,7 @@ import { useFormats } from '../../ui/formats';
 import { PickerField } from '../../ui/forms/PickerField';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import type { Chart } from '../patient-detail/chart';
+import { HeldChoice, UNDECIDED } from '../results/held';
 import { clearedBy } from './cautions';
 import { ClockChangeNote } from './ClockChangeNote';
 import { dosingText } from './describe';
@@ -54,7 +55,7 @@ export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
   const initial = asTyped(medication, today);
   const moment = { now: chart.now, zone: plan.timezone };
 
-  const form = useForm({ ...initial, from: today }, async (values, confirm) => {
+  const form = useForm({ ...initial, from: today, ...UNDECIDED }, async (values, confirm) => {
     const [old, order] = [parseOrder(initial), parseOrder(values)];
     const changes = changesBetween(old, order);
     const later = values.from > today;
@@ -104,10 +105,12 @@ export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
     if (touches('times', 'everyDays', 'startDate', 'endDate'))
       lines.push(nextDoseText(nextDoseUnder(medication, schedule, chart), formats));
     if (!(await confirm({ title, lines, yes: 'Confirm change' }))) return;
-    await save(edit);
+    await save({ ...edit, heldResult: values.heldResult });
     onClose();
   });
 
+  const { endDate, untilStopped } = form.values;
+  const endMoves = endDate !== initial.endDate || untilStopped !== initial.untilStopped;
   const preview = previewOf(form.values, today);
   return (
     <FormSheet
@@ -124,6 +127,7 @@ export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
         {...form.field('from')}
       />
       {preview && <ClockChangeNote regimen={preview} moment={moment} />}
+      {endMoves && <HeldChoice plan={plan} {...form.field('heldResult')} />}
     </FormSheet>
   );
 }

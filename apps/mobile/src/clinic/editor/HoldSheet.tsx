@@ -9,6 +9,7 @@ import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Row } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import type { Chart } from '../patient-detail/chart';
+import { HeldChoice, UNDECIDED } from '../results/held';
 import { spanText } from './describe';
 import { firstToHold, nextDoseText, nextDoseUnder, resumeText } from './next-dose';
 import { useSaveEdit } from './useSaveEdit';
@@ -33,10 +34,16 @@ export function HoldSheet({ medication, chart, onClose }: Props): ReactNode {
   const current = holds.find(({ to }) => to >= chart.today);
   const others = holds.filter((hold) => hold !== current);
   const first = firstToHold(medication, chart);
-  const form = useForm({ from: first, to: first, ...current, lift: false }, async (values) => {
-    await save({ holds: values.lift ? others : [...others, typedHold.parse(values)] });
-    onClose();
-  });
+  const form = useForm(
+    { from: first, to: first, ...current, lift: false, ...UNDECIDED },
+    async (values) => {
+      await save({
+        holds: values.lift ? others : [...others, typedHold.parse(values)],
+        heldResult: values.heldResult,
+      });
+      onClose();
+    },
+  );
   const [{ lift }, typed] = [form.values, typedHold.safeParse(form.values).data];
   const after = lift ? others : typed && [...others, typed];
   const next =
@@ -67,6 +74,7 @@ export function HoldSheet({ medication, chart, onClose }: Props): ReactNode {
         </Row>
       )}
       {after && <Hint>{lift ? nextDoseText(next, formats) : resumeText(next, formats)}</Hint>}
+      <HeldChoice plan={chart.plan} {...form.field('heldResult')} />
     </FormSheet>
   );
 }

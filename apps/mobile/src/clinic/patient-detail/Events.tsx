@@ -56,11 +56,12 @@ function EventSheet({
     if (event)
       await update.mutateAsync({
         params: { id: event.id },
-        body: { ...body, status: values.status, heldResult: values.heldResult },
+        body: { ...body, status: values.status },
       });
     else await create.mutateAsync({ params: { id: await cycleId(date) }, body });
     onClose();
   });
+  const { status, date, time } = form.values;
   return (
     <FormSheet
       title={event?.title ?? 'Add visit'}
@@ -79,6 +80,9 @@ function EventSheet({
           <PickerField grow mode="time" label="Time" {...form.field('time')} />
         </Row>
       )}
+      {event?.estimated && (
+        <Hint>This stays an estimate, with no time for her, until you set its key day.</Hint>
+      )}
       <TextField label="Location (optional)" {...form.field('location')} />
       <TextField
         label="Preparation (optional)"
@@ -86,8 +90,12 @@ function EventSheet({
         {...form.field('preparation')}
       />
       <TextField label="Instructions (optional)" multiline {...form.field('instructions')} />
-      {form.values.status === 'cancelled' && (
-        <HeldChoice plan={chart.plan} refusal={update.error} {...form.field('heldResult')} />
+      {(status === 'cancelled' || date !== initial.date || time !== initial.time || !event) && (
+        <HeldChoice
+          plan={chart.plan}
+          refusal={update.error ?? create.error}
+          {...form.field('heldResult')}
+        />
       )}
     </FormSheet>
   );

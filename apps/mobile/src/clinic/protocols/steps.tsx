@@ -2,7 +2,13 @@ import type { Moment } from '@ivf/domain/orders/generate';
 import { pastDosesOf } from '@ivf/domain/orders/past-doses';
 import { regimenOf } from '@ivf/domain/orders/schedule';
 import { type Anchors, inOrder } from '@ivf/domain/protocols/anchors';
-import { hasBegun, type Move, type Step, stepsToFollow } from '@ivf/domain/protocols/follow';
+import {
+  hasBegun,
+  type Move,
+  type Step,
+  stepsToFollow,
+  visitsLeftBehind,
+} from '@ivf/domain/protocols/follow';
 import type { AppliedProtocol } from '@ivf/domain/protocols/records';
 import type { Plan } from '@ivf/domain/plans/records';
 import { dateAt } from '@ivf/domain/time/zones';
@@ -95,6 +101,10 @@ export function MovePreview({ applied, plan, move, hides }: Props): ReactNode {
         ]
       : [];
   });
+  const left = visitsLeftBehind(applied, plan, move).map(
+    ({ title, at }) =>
+      `${title} stays on ${formats.moment(at)}, since its new time has passed. Move or cancel it yourself.`,
+  );
   const lines = [
     ...anchorLines(move.before, move.after, formats),
     // Articles move with their days, which nobody needs to check.
@@ -102,7 +112,7 @@ export function MovePreview({ applied, plan, move, hides }: Props): ReactNode {
   ];
   return (
     <>
-      {[...begun, ...lateStarts(steps, move, formats)].map((text) => (
+      {[...begun, ...left, ...lateStarts(steps, move, formats)].map((text) => (
         <Banner key={text} tone="amber" text={text} />
       ))}
       <Section title="What this changes">

@@ -64,6 +64,12 @@ export function AssignSheet({ chart, assignment, onClose }: Props): ReactNode {
       {held && !assignment && (
         <Banner text="She already has this one in this cycle. Its dates move, and her answers stay." />
       )}
+      {!daily && held?.revisions.some(({ date }) => date === null) && (
+        <Banner
+          tone="amber"
+          text="She has answered it, and will not be asked again. To ask again, choose every day, with the same first and last day."
+        />
+      )}
       {newer && <Banner text="It has been edited since. She gets the new version." />}
       <CheckField label="Ask it every day" {...form.field('daily')} />
       <Row wrap gap="m">

@@ -25,7 +25,7 @@ export const UNDECIDED: { heldResult: WhileHeld } = { heldResult: undefined };
 interface ChoiceProps extends Bound<WhileHeld> {
   plan: Plan;
   /** The form's last refusal: it may itself hold the result. */
-  refusal: unknown;
+  refusal?: unknown;
 }
 
 /** Shows only while a result is held that this change could give away. */
@@ -36,7 +36,7 @@ export function HeldChoice({ plan, refusal, value, onChange }: ChoiceProps): Rea
     <>
       <Banner
         tone="amber"
-        text={`She has not yet heard her ${heldNames(unseen) || 'result'}, and this change will tell her. Call her first, then do both together.`}
+        text={`She has not yet heard her ${heldNames(unseen) || 'result'}, and this change could tell her. Call her first, then do both together.`}
       />
       <ChoiceField
         label="Her held result"

@@ -17,7 +17,7 @@ import { checkOrder } from './order';
 import { changeMedication, saveEdit } from './store';
 
 type Input = ParsedOf<typeof updateMedication>;
-type Changes = Omit<Input['body'], 'baseVersion' | 'from' | 'pastDoses'>;
+type Changes = Omit<Input['body'], 'baseVersion' | 'from' | 'pastDoses' | 'heldResult'>;
 
 const MAY_START_LATER = ['dose', 'doseAt', 'times', 'everyDays', 'steps', 'holds', 'endDate'];
 const SET_BY_TRIGGER = ['times', 'everyDays', 'steps', 'holds', 'startDate', 'endDate', 'critical'];
@@ -68,7 +68,7 @@ function checkChanges(
 
 export async function edit(work: CallerWork, { params, body }: Input): Promise<Medication> {
   const { patient, medication } = await changeMedication(work, params.id);
-  const { baseVersion, from: chosen, pastDoses, ...changes } = body;
+  const { baseVersion, from: chosen, pastDoses, heldResult, ...changes } = body;
   if (medication.status === 'stopped') throw new Refusal(medicationStopped);
   if (baseVersion !== medication.version) {
     const seen = await work.db

@@ -36,7 +36,13 @@ export const medications: Feature = {
   sweeps: [topUp],
   routes: [
     handle(createMedication, async (work, input) => described(await order(work, input))),
-    handle(updateMedication, async (work, input) => described(await edit(work, input))),
+    handle(updateMedication, async (work, input) => {
+      const { endDate, holds, heldResult } = input.body;
+      if (endDate !== undefined || holds) {
+        await guardHeld(work, (await changeMedication(work, input.params.id)).patient, heldResult);
+      }
+      return described(await edit(work, input));
+    }),
     handle(stopMedication, async (work, { params, body }) => {
       const { patient, medication } = await changeMedication(work, params.id);
       if (medication.status === 'active') await guardHeld(work, patient, body.heldResult);

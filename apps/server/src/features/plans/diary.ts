@@ -20,7 +20,7 @@ export function checkNear({ now }: Work, field: string, date: PlainDate): void {
 
 export async function addEvent(
   work: CallerWork,
-  { params, body }: ParsedOf<typeof createEvent>,
+  { params, body: { heldResult, ...body } }: ParsedOf<typeof createEvent>,
 ): Promise<ClinicEvent> {
   const { patient, cycle } = await changeOpenCycle(work, params.id);
   checkNear(work, 'at', dateAt(body.at, patient.timezone));
@@ -56,19 +56,22 @@ export async function addNote(
 }
 
 export const diaryRoutes = [
-  handle(createEvent, addEvent),
+  handle(createEvent, async (work, input) => {
+    const { patient } = await changeOpenCycle(work, input.params.id);
+    await guardHeld(work, patient, input.body.heldResult);
+    return addEvent(work, input);
+  }),
 
   handle(updateEvent, async (work, { params, body: { heldResult, ...body } }) => {
-    const { cycleId } = await work.db
+    const { cycleId, at } = await work.db
       .selectFrom('events')
-      .select('cycleId')
+      .select(['cycleId', 'at'])
       .where('id', '=', params.id)
       .executeTakeFirstOrThrow(missing);
     const { patient, cycle } = await changeOpenCycle(work, cycleId);
-    if (body.status === 'cancelled') {
-      await guardRetrieval(work, cycle, params.id);
+    if (body.status === 'cancelled') await guardRetrieval(work, cycle, params.id);
+    if (body.status === 'cancelled' || (body.at ?? at) !== at)
       await guardHeld(work, patient, heldResult);
-    }
     if (body.at) {
       checkNear(work, 'at', dateAt(body.at, patient.timezone));
       await followRetrieval(work, cycle, params.id, body.at);

@@ -360,3 +360,14 @@ test('a stopped trigger alerts while its retrieval is booked, and a new one take
   expect(await alerts()).not.toContain('no_trigger');
   expect(await span('Gonal-f')).toEqual(['05-10', '05-13']);
 });
+
+test('a trigger that is put off twice alerts by the time that she last confirmed', async () => {
+  const { trigger, confirm, alerts, plan } = await newClinic();
+  await trigger('12 09:00');
+  await confirm();
+  await trigger('13 09:00');
+  await trigger('13 09:30');
+  await server.travel('2027-05-10 20:00');
+  expect(await alerts()).toContain('unconfirmed_change');
+  expect((await plan()).updates).toMatchObject([{ changes: [{ was: { at: may('10 21:00') } }] }]);
+});

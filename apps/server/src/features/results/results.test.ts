@@ -4,7 +4,7 @@ import { closeCycle, createEvent, updateEvent } from '@ivf/contract/cycles';
 import { listReminders } from '@ivf/contract/devices';
 import { getFhirRecord } from '@ivf/contract/exports';
 import { chooseCallFirst, openResults, releaseResults } from '@ivf/contract/held-results';
-import { stopMedication } from '@ivf/contract/medications';
+import { stopMedication, updateMedication } from '@ivf/contract/medications';
 import { recordMonitoring } from '@ivf/contract/monitoring';
 import { listNotifications } from '@ivf/contract/notifications';
 import { getPatientPlan, getPlan, getTimeline, getToday } from '@ivf/contract/plan';
@@ -172,6 +172,14 @@ test('whatever would tell her is refused while a result is held, until staff say
     [closeCycle, params.id, { status: 'completed' }],
     [publishUpdate, params.id, { message: 'So sorry' }],
     [updateEvent, visit.id, { status: 'cancelled' }],
+    [updateEvent, visit.id, { at: at('2027-05-21 09:00') }],
+    [createEvent, params.id, { kind: 'test', title: 'Pregnancy scan', at: at('2027-05-31 09:00') }],
+    [updateMedication, first.id, { baseVersion: 1, endDate: '2027-05-10' }],
+    [
+      updateMedication,
+      first.id,
+      { baseVersion: 1, holds: [{ from: '2027-05-11', to: '2027-05-12' }] },
+    ],
   ]) {
     await expect(server.call(nurse, route, { params: { id }, body })).rejects.toThrow(
       'result_held',

@@ -28,13 +28,7 @@ export async function readArranged({ db, now }: Work, patientId: string): Promis
       .orderBy('name')
       .execute(),
     readDoses(db, patientId, (row) => row('dueUntil', '>', addMinutes(now, -1))),
-    db
-      .selectFrom('events')
-      .selectAll()
-      .where('patientId', '=', patientId)
-      .where('at', '>', now)
-      .orderBy('at')
-      .execute(),
+    db.selectFrom('events').selectAll().where('patientId', '=', patientId).orderBy('at').execute(),
   ]);
   return { medications, doses, events };
 }

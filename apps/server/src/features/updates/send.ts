@@ -1,8 +1,8 @@
 import { changesBetween } from '@ivf/domain/updates/changes';
 import { asSent } from '@ivf/domain/updates/confirming';
 import { noticeOf } from '@ivf/domain/updates/notice';
-import { afterLater } from '@ivf/domain/updates/replacing';
-import { visitsBetween } from '@ivf/domain/updates/visits';
+import { afterLater, takingOver } from '@ivf/domain/updates/replacing';
+import { takingOverVisits, visitsBetween } from '@ivf/domain/updates/visits';
 import type { PatientRow } from '../../platform/patient-row';
 import type { Work } from '../../platform/work';
 import { notify } from '../notifications/notify';
@@ -34,14 +34,17 @@ export async function sendDraft(work: Work, patient: PatientRow): Promise<void> 
   if (changes.length + visits.length === 0 && !afternoon) return;
 
   const news = { changes, visits, afternoon };
-  await reviseWaiting(db, patient.id, (older) => afterLater(older, news, now, before.doses));
+  const waiting = await reviseWaiting(db, patient.id, (older) =>
+    afterLater(older, news, now, before.doses),
+  );
+  const sent = changes.map((change) => asSent(change, hours, moment));
   await db
     .insertInto('updates')
     .values({
       ...ofPatient(patient),
       ...{ id, afternoon, message, authorName, publishedAt: now, revision: patient.revision },
-      changes: JSON.stringify(changes.map((change) => asSent(change, hours, moment))),
-      visits: JSON.stringify(visits),
+      changes: JSON.stringify(takingOver(sent, waiting, now, before.doses)),
+      visits: JSON.stringify(takingOverVisits(visits, waiting, now)),
     })
     .execute();
   const text = { en: noticeOf(news, 'en'), es: noticeOf(news, 'es') };

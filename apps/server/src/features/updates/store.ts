@@ -17,12 +17,12 @@ const readWaiting = gather((db, { ids }: Blanks<{ ids: string[] }>) => ({
   waiting: selectWaiting(db, ids),
 }));
 
-/** Stores what `revise` makes of each update that waits for her. Her row must be locked. */
+/** Stores what `revise` makes of each update that waits for her. Gives them as they were. Her row must be locked. */
 export async function reviseWaiting(
   db: Db,
   patientId: string,
   revise: (update: Update) => Update,
-): Promise<void> {
+): Promise<Update[]> {
   const { waiting } = await readWaiting(db, { ids: [patientId] });
   const revised = waiting.map(revise).filter((update) => !waiting.includes(update));
   await Promise.all(
@@ -39,4 +39,5 @@ export async function reviseWaiting(
         .execute(),
     ),
   );
+  return waiting;
 }
