@@ -20,7 +20,7 @@ export function Tabs({
   badges,
 }: {
   tabs: Tab[];
-  badges: Partial<Record<Tab['name'], number>>;
+  badges: Partial<Record<Tab['name'], number | string>>;
 }): ReactNode {
   const [colours, insets, phone] = [useColours(), useSafeAreaInsets(), useWidth() === 'phone'];
   return (

@@ -1,9 +1,11 @@
 import { cautionsOf } from '../orders/cautions';
 import type { Medication } from '../orders/records';
-import { editedSchedule, regimenOf } from '../orders/schedule';
+import { editedSchedule, regimenOf, scheduleOf } from '../orders/schedule';
 import { dateAt } from '../time/zones';
-import { type Move, type Records, stepsToFollow } from './follow';
-import type { AppliedProtocol } from './records';
+import { firstAnchors } from './anchors';
+import { ANY_DAY } from './faults';
+import { type Move, type Records, regimenFor, stepsToFollow } from './follow';
+import type { AppliedProtocol, Template } from './records';
 
 /** What staff must confirm about the drugs that a move orders, beside hers as it leaves them. */
 export function cautionsOfMove(applied: AppliedProtocol, records: Records, move: Move): string[] {
@@ -30,5 +32,13 @@ export function cautionsOfMove(applied: AppliedProtocol, records: Records, move:
     step.step === 'prescribe'
       ? cautionsOf({ rxcui: null, ...step.drug, schedule: step.schedule }, hers, today)
       : [],
+  );
+}
+
+/** What a doctor must confirm about a protocol's amounts before it is used for anyone. */
+export function cautionsOfTemplate({ anchors, drugs }: Template): string[] {
+  const days = firstAnchors(anchors, ANY_DAY);
+  return drugs.flatMap((drug) =>
+    cautionsOf({ rxcui: null, ...drug, schedule: scheduleOf(regimenFor(drug, days)) }, [], ANY_DAY),
   );
 }

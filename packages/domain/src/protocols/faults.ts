@@ -5,7 +5,7 @@ import { regimenFor } from './follow';
 import type { Template } from './records';
 
 /** Faults do not depend on the day that a cycle starts. */
-const ANY_DAY = '2000-01-01';
+export const ANY_DAY = '2000-01-01';
 const LONGEST_RUN_DAYS = 60;
 
 function anchorFaults({ anchors, drugs, visits, questionnaires, articles }: Template): Fault[] {

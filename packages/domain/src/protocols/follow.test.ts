@@ -2,9 +2,9 @@ import { describe, expect, test } from 'vitest';
 import { medicationOf } from '../../test/orders';
 import { doseOf, may, takenDose } from '../../test/records';
 import { regimenOf } from '../orders/schedule';
-import { cautionsOfMove } from './cautions';
+import { cautionsOfMove, cautionsOfTemplate } from './cautions';
 import { templateFaults } from './faults';
-import { stepsToFollow, unapplied, visitsLeftBehind } from './follow';
+import { keyDayOf, stepsToFollow, unapplied, visitsLeftBehind } from './follow';
 
 const date = (day) => `2027-05-${String(day).padStart(2, '0')}`;
 /** A negative day is an estimate. */
@@ -366,4 +366,30 @@ test.each([
   ];
   expect(stepsToFollow(...given).map(({ at }) => at)).toEqual(movesTo);
   expect(visitsLeftBehind(...given)).toHaveLength(left);
+});
+
+test('only the appointment on a key day is that day', () => {
+  const visits = [
+    ['appointment', 0],
+    ['appointment', 1],
+    ['test', 0],
+  ].map(([kind, days]) => ({ kind, on: on('transfer', days) }));
+  const applied = { template: { visits }, eventIds: ['transfer', 'talk', 'scan'] };
+  expect([...applied.eventIds, 'other'].map((id) => keyDayOf(applied, id))).toEqual([
+    'transfer',
+    null,
+    null,
+    null,
+  ]);
+});
+
+test('a protocol is questioned about an amount that is ten times off', () => {
+  const asked = (dose) =>
+    cautionsOfTemplate(
+      templateOf({ drugs: [drugOf(on('start'), null, { name: 'Gonal-f', unit: 'IU', dose })] }),
+    );
+  expect([asked(225), asked(2250)]).toEqual([
+    [],
+    [expect.stringContaining('may be ten times off')],
+  ]);
 });

@@ -7,7 +7,7 @@ import type { ClinicEvent, Plan } from '../plans/records';
 import { addDays, type PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
 import { dateAt, instantAt, wallClock } from '../time/zones';
-import { type Anchors, dateOf, type Point, shiftOf } from './anchors';
+import { type Anchor, type Anchors, dateOf, type Point, shiftOf } from './anchors';
 import type { AppliedProtocol, ProtocolDrug, ProtocolVisit, Template } from './records';
 
 /** One thing to do so that a plan follows its anchors. The preview lists them; the server does them. */
@@ -222,4 +222,10 @@ export function unapplied(name: string, template: Template): AppliedProtocol {
     medicationIds: template.drugs.map(none),
     eventIds: template.visits.map(none),
   };
+}
+
+/** The key day that this visit is, such as the transfer. It moves by that day, so that all else moves with it. */
+export function keyDayOf({ template, eventIds }: AppliedProtocol, eventId: string): Anchor | null {
+  const visit = template.visits[eventIds.indexOf(eventId)];
+  return visit?.kind === 'appointment' && visit.on.days === 0 ? visit.on.anchor : null;
 }

@@ -112,8 +112,9 @@ function criticalConcern(dose: WatchedDose): Concern[] {
   return [{ level: 'red', reason, since, until: null, alert: 'critical_dose', cause: dose.id }];
 }
 
-function whatWentWrong({ logState, minutesOutside }: WatchedDose): string {
-  if (logState === 'taken') return `taken ${minutesOutside} min outside its window`;
+function whatWentWrong({ logState, minutesOutside, loggedAt, scheduledAt }: WatchedDose): string {
+  const side = loggedAt !== null && loggedAt < scheduledAt ? 'early' : 'late';
+  if (logState === 'taken') return `taken ${side}, ${minutesOutside} min outside its window`;
   return logState === 'skipped' ? 'skipped' : 'missed';
 }
 

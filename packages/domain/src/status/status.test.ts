@@ -110,7 +110,8 @@ describe('a critical dose', () => {
   test.each([
     ['missed', {}],
     ['skipped', { logState: 'skipped', loggedAt: at(0) }],
-    ['taken 30 min outside its window', late],
+    ['taken late, 30 min outside its window', late],
+    ['taken early, 30 min outside its window', { ...late, loggedAt: at(-45) }],
   ])('%s is red alone, however long ago', (words, changes) => {
     expect(status([trigger(0, changes)], at(30 * DAY))).toMatchObject({
       level: 'red',

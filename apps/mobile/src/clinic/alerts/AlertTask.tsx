@@ -10,7 +10,7 @@ import { useRoute } from '../../data/queries';
 import { useNow } from '../../data/useNow';
 import { Button } from '../../ui/Button';
 import { LoadState } from '../../ui/Screen';
-import { Sheet } from '../../ui/Sheet';
+import { Sheet, SubjectContext } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { MoveSheet } from '../protocols/MoveSheet';
 import { ReleaseSheet } from '../results/held';
@@ -80,7 +80,11 @@ export function AlertTask({
   return (
     <>
       <Button label={label} spoken={`${label}: ${displayName}`} onPress={() => setOpen(true)} />
-      {open && <WithPlan {...{ patientId, task }} onClose={() => setOpen(false)} />}
+      {open && (
+        <SubjectContext value={displayName}>
+          <WithPlan {...{ patientId, task }} onClose={() => setOpen(false)} />
+        </SubjectContext>
+      )}
     </>
   );
 }

@@ -17,9 +17,10 @@ const EMPTY = {
 };
 
 /** For the tab's badge. It counts the first page, which holds the most urgent. */
-export function useUnclaimed(): number {
-  const { data = [] } = useList(listAlerts, { query: {} });
-  return data.filter(({ claimedBy }) => claimedBy === null).length;
+export function useUnclaimed(): number | string {
+  const { data = [], hasNextPage } = useList(listAlerts, { query: {} });
+  const count = data.filter(({ claimedBy }) => claimedBy === null).length;
+  return hasNextPage ? `${count}+` : count;
 }
 
 export function WorklistScreen(): ReactNode {

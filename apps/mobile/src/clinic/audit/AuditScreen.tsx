@@ -14,6 +14,8 @@ import { Hint, Text } from '../../ui/Text';
 import { PersonFilter } from './PersonFilter';
 import { byVisit } from './visits';
 
+/** The export has each of them. */
+const LISTED_PARTS = 2;
 const VERBS = { view: 'viewed', change: 'changed', event: 'about' };
 
 function whoOf({
@@ -109,7 +111,11 @@ export function AuditScreen({ route }: { route: { params?: RootParams['Audit'] }
                 <Text size="small" strong>
                   {whoOf(entry)}
                 </Text>
-                <Hint>{what.join(' · ')}</Hint>
+                <Hint>
+                  {what.length > LISTED_PARTS
+                    ? `Read ${what.length} parts of her record`
+                    : what.join(' · ')}
+                </Hint>
               </Stack>
             </Line>
           ))}

@@ -1,6 +1,8 @@
 import { reportDose } from '@ivf/contract/doses';
 import { plainDate, wallTime } from '@ivf/contract/values';
+import { isEarly } from '@ivf/domain/doses/questions';
 import type { Dose } from '@ivf/domain/doses/records';
+import { HOUR_MIN, type Instant, minutesBetween } from '@ivf/domain/time/instants';
 import { instantAt } from '@ivf/domain/time/zones';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
@@ -11,28 +13,42 @@ import { ChoiceField, TextField } from '../../ui/forms/fields';
 import { PickerField } from '../../ui/forms/PickerField';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Row } from '../../ui/layout';
+import { Banner } from '../../ui/notices';
 import { Text } from '../../ui/Text';
 
 const SAID = { taken: 'She took it', skipped: 'She did not' };
 
+function distanceText(due: Instant, at: Instant): string {
+  const minutes = Math.abs(minutesBetween(due, at));
+  const hours = minutes >= HOUR_MIN ? `${Math.floor(minutes / HOUR_MIN)} h ` : '';
+  return minutes === 0
+    ? 'on the minute'
+    : `${hours}${minutes % HOUR_MIN} min ${at < due ? 'early' : 'late'}`;
+}
+
 export function PhonedDoseSheet({ dose, onClose }: { dose: Dose; onClose: () => void }): ReactNode {
   const [report, formats, { device }] = [useAction(reportDose), useFormats(), useConnection()];
   const [clientId] = useState(device.randomId);
+  const said = (at: Instant): string =>
+    `${formats.moment(at)} is ${distanceText(dose.scheduledAt, at)}`;
+  const typedTime = z
+    .object({ date: plainDate, time: wallTime })
+    .transform(({ date, time }) => instantAt(date, time, formats.zone))
+    .refine((at) => at <= device.now(), { path: ['time'], error: 'Give a time that has passed' });
   // The time starts blank: for a trigger, the true minute is the point of the call.
   const form = useForm(
     { state: 'taken', date: dose.date, time: '', skipReason: '' },
-    async (values) => {
-      const when = z
-        .object({ date: plainDate, time: wallTime })
-        .transform(({ date, time }) => instantAt(date, time, formats.zone))
-        .refine((at) => at <= device.now(), {
-          path: ['time'],
-          error: 'Give a time that has passed',
-        });
+    async (values, confirm) => {
+      const loggedAt = values.state === 'taken' ? typedTime.parse(values) : undefined;
+      // After midnight, the dose's own date makes a late dose a day early.
+      if (loggedAt && isEarly(dose, loggedAt)) {
+        const lines = [`${said(loggedAt)}. If she took it after midnight, change the date.`];
+        if (!(await confirm({ title: 'Did she take it early?', lines, yes: 'Yes, early' }))) return;
+      }
       const body = reportDose.body.parse({
         ...values,
         clientId,
-        loggedAt: values.state === 'taken' ? when.parse(values) : undefined,
+        loggedAt,
         shownVersion: dose.version,
         supersedes: dose.logClientId ?? undefined,
       });
@@ -40,6 +56,7 @@ export function PhonedDoseSheet({ dose, onClose }: { dose: Dose; onClose: () => 
       onClose();
     },
   );
+  const typed = typedTime.safeParse(form.values).data;
   return (
     <FormSheet title="Reported by phone" form={form} submit="Save log" onClose={onClose}>
       <Text
@@ -60,6 +77,7 @@ export function PhonedDoseSheet({ dose, onClose }: { dose: Dose; onClose: () => 
       ) : (
         <TextField label="Reason" {...form.field('skipReason')} />
       )}
+      {form.values.state === 'taken' && typed && <Banner text={said(typed)} />}
     </FormSheet>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '@ivf/domain/protocols/anchors';
 import { phaseWording, stageOf } from '@ivf/domain/protocols/phases';
 import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
+import { triggerState } from '@ivf/domain/triggers/state';
 import { type ReactNode, useState } from 'react';
 import { Pressable } from 'react-native';
 import { useRoute } from '../../data/queries';
@@ -73,8 +74,9 @@ function CycleDays({
   const [open, setOpen] = useState<Day | 'trigger'>();
   const trigger = plan.triggers.find(({ cycleId }) => cycleId === cycle.id);
   const stage = cycle.closedAs ? null : stageOf(cycle, today);
-  const phase = lapsedTrigger(plan, cycle.id, chart.now)
-    ? 'Trigger not taken'
+  const lapsed = lapsedTrigger(plan, cycle.id, chart.now);
+  const phase = lapsed
+    ? `Trigger ${triggerState(lapsed, plan.doses, chart.now) === 'missed' ? 'not taken' : 'stopped'}`
     : stage && phaseWording.en.stages[stage.phase](stage.days);
   const source = plan.cycles.find(({ id }) => id === cycle.followsCycleId);
   const waiting =

@@ -1,5 +1,6 @@
 import { approveProtocol, getProtocol, retireProtocol } from '@ivf/contract/protocols';
 import { isClinician } from '@ivf/domain/people';
+import { cautionsOfTemplate } from '@ivf/domain/protocols/cautions';
 import type { Protocol, Template } from '@ivf/domain/protocols/records';
 import { type ReactNode, useState } from 'react';
 import { useAction, useRoute } from '../../data/queries';
@@ -12,6 +13,7 @@ import { Banner } from '../../ui/notices';
 import { LoadState, Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { useConfirm } from '../../ui/useConfirm';
+import { clearedBy } from '../editor/cautions';
 import { TriggerDrugList } from '../triggers/TriggerDrugList';
 import { AnchorList } from './AnchorList';
 import { DrugList } from './DrugList';
@@ -76,6 +78,11 @@ function SavedProtocol({ id, onOpen }: { id: string; onOpen: (id: string) => voi
     }
   }
 
+  async function check({ template, version }: Protocol): Promise<void> {
+    if (await clearedBy(confirm, cautionsOfTemplate(template)))
+      approve.mutate({ params, body: { version } });
+  }
+
   if (editing)
     return (
       <ProtocolEditor {...editing} onClose={close} onSaved={editing.copying ? onOpen : close} />
@@ -91,7 +98,7 @@ function SavedProtocol({ id, onOpen }: { id: string; onOpen: (id: string) => voi
               kind="main"
               label="Approve"
               busy={approve.isPending}
-              onPress={() => approve.mutate({ params, body: { version: protocol.version } })}
+              onPress={() => check(protocol)}
             />
           )}
           <Button label="Edit" onPress={() => setEditing({ protocol, copying: false })} />

@@ -7,7 +7,7 @@ import { useFormats } from '../../ui/formats';
 import { ChoiceField, TextField } from '../../ui/forms/fields';
 import { PickerField } from '../../ui/forms/PickerField';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
-import { EVENT_KIND_NAMES } from '../patient-detail/Events';
+import { EVENT_KIND_NAMES } from '../patient-detail/EventSheet';
 import type { ListProps } from './DrugList';
 import { ItemList, type ItemSheetProps } from './ItemList';
 import { pointAsTyped, PointField, typedPoint } from './points';

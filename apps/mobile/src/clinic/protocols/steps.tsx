@@ -116,7 +116,7 @@ export function MovePreview({ applied, plan, move, hides }: Props): ReactNode {
         <Banner key={text} tone="amber" text={text} />
       ))}
       <Section title="What this changes">
-        {lines.length === 0 && <Empty text="No key day, other drug or visit moves." />}
+        {lines.length === 0 && <Empty text="Nothing else moves." />}
         {lines.map(([label, value], index) => (
           <Fact key={index} label={label} value={value} />
         ))}

@@ -9,8 +9,9 @@ import { movedAnchors } from '@ivf/domain/protocols/anchors';
 import { cautionsOfMove } from '@ivf/domain/protocols/cautions';
 import type { Move } from '@ivf/domain/protocols/follow';
 import type { AppliedProtocol } from '@ivf/domain/protocols/records';
+import { daysBetween } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
-import { instantAt, wallClock } from '@ivf/domain/time/zones';
+import { dateAt, instantAt, wallClock } from '@ivf/domain/time/zones';
 import { injectionsOf } from '@ivf/domain/triggers/injections';
 import { hoursApart, nightOf, triggerAt } from '@ivf/domain/triggers/night';
 import { TRIGGER_WINDOW_MIN, USUAL_HOURS_BEFORE } from '@ivf/domain/triggers/records';
@@ -47,6 +48,9 @@ interface Props {
   applied: AppliedProtocol | null;
   onClose: () => void;
 }
+
+/** A test that is booked for later than this after the retrieval is no leftover of her monitoring. */
+const MONITORING_DAYS = 7;
 
 const typedTimes = z.object({ date: plainDate, time: wallTime, hours: typedNumber(hoursBefore) });
 
@@ -155,6 +159,17 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
   const { data } = typedTimes.safeParse(form.values);
   const times = data && isNear(data.date, today) ? timesOf(data) : null;
   const name = ANCHOR_NAMES[procedure];
+  const scansAfter = inCycle(chart, plan.events)
+    .filter(
+      ({ kind, status, estimated }) => kind === 'test' && status === 'scheduled' && !estimated,
+    )
+    .filter(
+      ({ at }) =>
+        times &&
+        at > times.scheduledAt &&
+        daysBetween(dateAt(times.retrievalAt, zone), dateAt(at, zone)) < MONITORING_DAYS,
+    )
+    .map(({ title, at }) => `${title}, ${formats.moment(at)}`);
   return (
     <FormSheet
       title={before ? 'Change trigger' : 'Order trigger'}
@@ -214,6 +229,11 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
             />
           )}
         </>
+      )}
+      {scansAfter.length > 0 && (
+        <Banner
+          text={`Still booked after the trigger, unless you cancel: ${scansAfter.join('; ')}`}
+        />
       )}
       {applied && times && (
         <MovePreview

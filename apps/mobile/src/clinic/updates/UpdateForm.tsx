@@ -1,7 +1,7 @@
 import type { WhileHeld } from '@ivf/contract/held-results';
 import type { Monitoring } from '@ivf/contract/monitoring';
 import { publishUpdate } from '@ivf/contract/updates';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import { useAction } from '../../data/queries';
 import { useConnection } from '../../data/session';
 import { useAskToLeave } from '../../navigation/useAskToLeave';
@@ -12,7 +12,8 @@ import { useForm } from '../../ui/forms/useForm';
 import { Line, Section } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
 import { Empty } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { SubjectContext } from '../../ui/Sheet';
+import { Hint, Text } from '../../ui/Text';
 import { OrderSheet } from '../editor/OrderSheet';
 import type { OrderBody } from '../editor/typed-order';
 import { changedValues, type TypedValues, typedValues } from '../monitoring/typed-values';
@@ -149,6 +150,7 @@ export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): 
         onSubmit={undefined}
       />
       <HeldChoice plan={chart.plan} refusal={publish.error} {...form.field('heldResult')} />
+      <Hint>{`This goes to ${use(SubjectContext) ?? 'her'}.`}</Hint>
       {form.footer('Publish update')}
       {adding && (
         <OrderSheet
