@@ -1,8 +1,9 @@
 import { closeCycle, createEvent, updateEvent } from '@ivf/contract/cycles';
 import { stopMedication, updateMedication } from '@ivf/contract/medications';
+import { recordMonitoring } from '@ivf/contract/monitoring';
 import { orderTrigger } from '@ivf/contract/triggers';
 import { at } from '../apps/server/test/harness';
-import { expect, expectAccessible, fill, openTab, press, shown, test } from './support';
+import { choose, expect, expectAccessible, fill, openTab, press, shown, test } from './support';
 
 test('a moved visit comes into view wherever she had scrolled, and a cancelled cycle says so', async ({
   server,
@@ -41,7 +42,7 @@ test('a missed dose is not offered under a hold, and her partner is told to leav
   await server.travel('2027-05-10 14:00');
   const page = await desk.signIn(patient);
   await expect(
-    shown(page, /Gonal-f at 0?8:00 is not logged.*Take it when you remember/),
+    shown(page, /Gonal-f \(Mon.*8:00\) is not logged.*Take it when you remember/),
   ).toBeVisible();
   await server.call(nurse, updateMedication, {
     params: { id },
@@ -53,7 +54,7 @@ test('a missed dose is not offered under a hold, and her partner is told to leav
   await expect(page.getByText(/Take it when you remember|Mark as taken/)).toHaveCount(0);
   await expectAccessible(page);
   const his = await desk.signIn(partner);
-  await expect(shown(his, /Do not give Gonal-f tomorrow, Tuesday, 0?8:00/)).toBeVisible();
+  await expect(shown(his, /do not give Gonal-f tomorrow, Tuesday, 0?8:00/)).toBeVisible();
   await expectAccessible(his);
 });
 
@@ -76,7 +77,7 @@ test('no screen counts days from a trigger that was stopped', async ({ server, d
   await expect(shown(page, /Your trigger is no longer in your plan/)).toBeVisible();
   await press(hub, /Pat Doe.*her trigger was stopped/);
   await hub.reload();
-  await expect(hub.getByRole('heading', { name: 'Trigger not taken' })).toBeVisible();
+  await expect(hub.getByRole('heading', { name: 'Trigger stopped' })).toBeVisible();
   for (const one of [page, hub]) {
     await expect(one.getByText('after the trigger')).toHaveCount(0);
     await expectAccessible(one);
@@ -141,4 +142,71 @@ test('a manager invites a patient again at her right address, and erases one who
   await press(hub, 'Erase for good');
   await expect(hub.getByRole('button', { name: /^1 Green/ })).toBeVisible();
   await expectAccessible(hub);
+});
+
+test('a trigger that is phoned in after midnight is not taken for a day early', async ({
+  server,
+  desk,
+}) => {
+  const { nurse, patient, order, doses } = await server.newClinic();
+  await order({ name: 'Ovidrel', times: ['19:30'], critical: true, endDate: '2027-05-10' });
+  await server.travel('2027-05-11 00:50');
+  const hub = await desk.signIn(nurse);
+  await hub.goto(`${server.url}/patients/${patient.userId}`);
+  await choose(hub, 'Dose log');
+  await press(hub, /By phone/);
+  await fill(hub, { 'Time taken': '00:45' });
+  await press(hub, 'Save log');
+  await expect(shown(hub, /18 h 45 min early. If she took it after midnight/)).toBeVisible();
+  await press(hub, 'Cancel');
+  await fill(hub, { 'Date taken': '2027-05-11' });
+  await expect(shown(hub, /5 h 15 min late/)).toBeVisible();
+  await press(hub, 'Save log');
+  await expect.poll(async () => (await doses())[0].loggedAt).toBe(at('2027-05-11 00:45'));
+});
+
+test('a held result is released under her name, and one that she opens comes into view', async ({
+  server,
+  desk,
+}) => {
+  const { nurse, patient, cycle } = await server.newClinic();
+  const record = (day, finding) =>
+    server.call(nurse, recordMonitoring, {
+      params: { id: cycle.id },
+      body: { date: `2027-05-${day}`, findings: [finding] },
+    });
+  for (const day of ['06', '07', '08', '09'])
+    await record(day, { kind: 'estradiol', value: 400, unit: 'pg/mL' });
+  await record('10', { kind: 'hcg', value: 184, unit: 'mIU/mL' });
+  const hub = await desk.signIn(nurse);
+  await openTab(hub, 'worklist');
+  await press(hub, 'Release result: Pat Doe');
+  await expect(hub.getByRole('dialog')).toContainText(/Pat Doe.*hCG 184/);
+
+  const page = await desk.signIn(patient);
+  await press(page, 'Results');
+  await press(page, 'Don’t wait for the call');
+  await press(page, 'Open it now');
+  await expect(shown(page, /is now on this page/)).toBeInViewport();
+  await expectAccessible(page);
+});
+
+test.describe('abroad', () => {
+  test.use({ timezoneId: 'Europe/Madrid' });
+
+  test('a visit is told with the clinic’s time, and its date where that differs', async ({
+    server,
+    desk,
+  }) => {
+    const { nurse, patient, cycle } = await server.newClinic();
+    for (const time of ['09:30', '19:30']) {
+      await server.call(nurse, createEvent, {
+        params: { id: cycle.id },
+        body: { kind: 'test', title: 'Scan', at: at(`2027-05-12 ${time}`) },
+      });
+    }
+    const page = await desk.signIn(patient);
+    await expect(shown(page, /Booked for Wed.*15:30 \(0?9:30 at the clinic\)/)).toBeVisible();
+    await expect(shown(page, /Booked for Thu.*1:30 \(Wed.*19:30 at the clinic\)/)).toBeVisible();
+  });
 });

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
 import { Banner } from '../ui/notices';
+import { PhoneClinic } from './PhoneClinic';
 
 const wording = catalogue({
   en: {
@@ -16,14 +17,14 @@ const wording = catalogue({
     stopped: (name: string, time: string) =>
       `Your clinic stopped ${name}. Do not take the ${time} dose late.`,
     missed: (name: string, time: string, advice: string) =>
-      `${name} at ${time} is not logged. If you missed it, your clinic says: ${advice}`,
+      `${name} (${time}) is not logged. If you missed it, your clinic says: ${advice}`,
   },
   es: {
     held: (name, time) =>
       `Tu clínica ha puesto ${name} en pausa. No recuperes la dosis de las ${time}.`,
     stopped: (name, time) => `Tu clínica suspendió ${name}. No recuperes la dosis de las ${time}.`,
     missed: (name, time, advice) =>
-      `${name} de las ${time} no está registrada. Si la olvidaste, tu clínica indica: ${advice}`,
+      `${name} (${time}) no está registrada. Si la olvidaste, tu clínica indica: ${advice}`,
   },
 });
 
@@ -44,6 +45,11 @@ export function AfterAMiss({
   if (pause) return <Banner tone="amber" text={words[pause](dose.name, time)} />;
   return (
     state === 'missed' &&
-    !!order.ifMissed && <Banner text={words.missed(dose.name, time, order.ifMissed)} />
+    !!order.ifMissed && (
+      <PhoneClinic
+        tone="accent"
+        text={() => words.missed(dose.name, formats.moment(dose.scheduledAt), order.ifMissed ?? '')}
+      />
+    )
   );
 }

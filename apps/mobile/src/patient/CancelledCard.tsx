@@ -13,7 +13,7 @@ const wording = catalogue({
   es: {
     title: 'Este ciclo se ha cancelado',
     about:
-      'Sus medicamentos se han suspendido y sus citas no tendrán lugar. Tu equipo está aquí para hablar de los próximos pasos.',
+      'Los medicamentos de este ciclo se han suspendido y las citas no tendrán lugar. Tu equipo está aquí para hablar de los próximos pasos.',
   },
 });
 

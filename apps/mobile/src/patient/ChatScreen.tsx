@@ -32,7 +32,7 @@ export function ChatScreen(): ReactNode {
     opening &&
     (opening.open
       ? words.openUntil(formats.time(opening.until))
-      : words.closedUntil(formats.moment(opening.until)));
+      : words.closedUntil(formats.beside(opening.until)));
   const week = Array.from({ length: 7 }, (_, day) => addDays(dateAt(now, timezone), day));
 
   const actions = (

@@ -4,6 +4,7 @@ import type { Plan } from '@ivf/domain/plans/records';
 import { timelineOf } from '@ivf/domain/plans/timeline';
 import { inOrder } from '@ivf/domain/protocols/anchors';
 import { phaseWording, stageOf } from '@ivf/domain/protocols/phases';
+import { daysBetween } from '@ivf/domain/time/dates';
 import { type Instant, latest } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
@@ -16,6 +17,9 @@ import { Hint, Text } from '../ui/Text';
 import { space, useColours } from '../ui/theme';
 import { estimateWording } from './estimates';
 import { patientWording } from './wording';
+
+/** An estimate that has come and is still not set stays in view for so long. */
+const AWAITED_DAYS = 3;
 
 /** Her phase and day, how far through the cycle she is, and its next key day. */
 export function CycleStrip({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
@@ -30,7 +34,11 @@ export function CycleStrip({ plan, now }: { plan: Plan; now: Instant }): ReactNo
   const day = cycle && cycleDay(cycle, date);
   if (!cycle || day === null || lapsedTrigger(plan, cycle.id, now)) return null;
   const [stage, keyDays] = [stageOf(cycle, date), inOrder(cycle.anchors)];
-  const ahead = keyDays.find((one) => one.date > date);
+  const lastSet = keyDays.findLastIndex(({ estimated }) => !estimated);
+  const ahead = keyDays.find(
+    (one, index) =>
+      one.date > date || (index > lastSet && daysBetween(one.date, date) <= AWAITED_DAYS),
+  );
   const next = ahead && isStillExpected(plan, cycle.id, ahead) ? ahead : undefined;
   const lastDate = latest(keyDays.map((one) => one.date));
   const lastDay =
@@ -54,7 +62,13 @@ export function CycleStrip({ plan, now }: { plan: Plan; now: Instant }): ReactNo
           <View style={{ flex: Math.max(0, lastDay - day) }} />
         </Row>
       )}
-      {next && <Hint>{say(phases.anchors[next.anchor], formats.date(next.date))}</Hint>}
+      {next && (
+        <Hint>
+          {next.date > date
+            ? say(phases.anchors[next.anchor], formats.date(next.date))
+            : estimates.awaited(phases.anchors[next.anchor])}
+        </Hint>
+      )}
     </Stack>
   );
 }

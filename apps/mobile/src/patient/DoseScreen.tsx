@@ -129,7 +129,7 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
       </Section>
       {dose.route === 'injection' && <SitePicker plan={plan} dose={dose} />}
       {sheet === 'skip' && <SkipSheet log={log} onClose={close} />}
-      {sheet === 'earlier' && <EarlierSheet log={log} onClose={close} />}
+      {sheet === 'earlier' && <EarlierSheet dose={dose} log={log} onClose={close} />}
     </Screen>
   );
 }

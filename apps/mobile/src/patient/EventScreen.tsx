@@ -30,7 +30,7 @@ export function EventScreen({ route }: { route: { params: RootParams['Event'] } 
             value={
               event.estimated
                 ? `${formats.date(dateAt(event.at, formats.zone))}. ${mayMove}`
-                : [formats.moment(event.at), formats.atClinic(event.at)].filter(Boolean).join(' · ')
+                : formats.beside(event.at)
             }
           />
           <Fact

@@ -1,6 +1,8 @@
 import { plainDate, text, wallTime } from '@ivf/contract/values';
+import type { Dose } from '@ivf/domain/doses/records';
+import { isOver } from '@ivf/domain/doses/state';
 import { toInstant } from '@ivf/domain/time/instants';
-import { instantAt, wallClock } from '@ivf/domain/time/zones';
+import { dateAt, instantAt, wallClock } from '@ivf/domain/time/zones';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import type { Logging } from '../data/log-body';
@@ -30,9 +32,14 @@ export function SkipSheet({ log, onClose }: Props): ReactNode {
   );
 }
 
-export function EarlierSheet({ log, onClose }: Props): ReactNode {
+export function EarlierSheet({ log, dose, onClose }: Props & { dose: Dose }): ReactNode {
   const [words, { zone }] = [useWording(patientWording), useFormats('own')];
-  const form = useForm(wallClock(useNow(), zone), (values, ask) => {
+  const now = useNow();
+  // Past its window the present time is no guess at when she took it.
+  const initial = isOver(dose, now)
+    ? { date: dateAt(dose.scheduledAt, zone), time: '' }
+    : wallClock(now, zone);
+  const form = useForm(initial, (values, ask) => {
     const { date, time } = z.object({ date: plainDate, time: wallTime }).parse(values);
     const loggedAt = instantAt(date, time, zone);
     if (loggedAt > toInstant(Date.now())) throw new Error(words.future);

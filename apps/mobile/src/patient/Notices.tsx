@@ -1,18 +1,17 @@
 import { medicationStopped } from '@ivf/contract/medications';
-import { listNotifications } from '@ivf/contract/notifications';
 import { useLinkTo } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useThread } from '../chat/useThread';
 import { chatWording } from '../chat/wording';
 import { useQueued } from '../data/plan';
-import { useList } from '../data/queries';
 import { useConnection, useUser } from '../data/session';
 import { useStuck } from '../data/useStuck';
-import { ofKind, type WriteKind } from '../data/writes';
+import type { WriteKind } from '../data/writes';
 import { useGo } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { useMessages, useWording } from '../ui/language';
 import { Banner } from '../ui/notices';
+import { useNews } from './news';
 import { ReminderBanner } from './ReminderBanner';
 import { patientWording } from './wording';
 
@@ -41,35 +40,30 @@ export function Notices(): ReactNode {
     useStuck(),
     useConnection(),
   ];
-  const notices = useList(listNotifications, { query: { pinned: 'true' } }).data ?? [];
-  const dismissed = ofKind(queued, 'dismiss').map(({ input }) => input.params.id);
-  const pinned = notices.filter(({ id }) => !dismissed.includes(id));
-  const news = pinned.filter((one) => pinned.find(({ body }) => body === one.body) === one);
+  const news = useNews();
+  const unread = news.find(({ link }) => link !== '/today');
 
   const closer = (onPress: () => unknown): ReactNode => (
     <Button kind="quiet" icon="close" iconOnly label={words.dismiss} onPress={onPress} />
   );
   return (
     <>
-      {news.map((notice) => {
-        const twins = pinned.filter(({ body }) => body === notice.body);
-        const dismiss = (): void => {
-          for (const { id } of twins) void write('dismiss', { params: { id } });
-        };
-        const open = (): void => {
-          dismiss();
-          linkTo(notice.link);
-        };
-        return notice.link === '/today' ? (
-          <Banner key={notice.id} text={notice.body} action={closer(dismiss)} />
-        ) : (
-          <Banner
-            key={notice.id}
-            text={notice.title}
-            action={<Button kind="quiet" label={words.open} onPress={open} />}
-          />
-        );
-      })}
+      {news.map(
+        ({ id, link, body }) =>
+          link === '/today' && (
+            <Banner
+              key={id}
+              text={body}
+              action={closer(() => write('dismiss', { params: { id } }))}
+            />
+          ),
+      )}
+      {unread && (
+        <Banner
+          text={unread.title}
+          action={<Button kind="quiet" label={words.open} onPress={() => linkTo(unread.link)} />}
+        />
+      )}
       {queued.map(
         ({ clientId, kind, outcome }) =>
           SHOWN_HERE.includes(kind) &&

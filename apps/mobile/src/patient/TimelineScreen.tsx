@@ -94,7 +94,7 @@ export function TimelineScreen(): ReactNode {
       {days.length > 0 && (
         <WhenSized>
           <FlashList
-            key={filter}
+            key={`${filter} ${today}`}
             data={days}
             // A row that is used again keeps its place in the page, and a screen reader would meet the days out of order.
             maxItemsInRecyclePool={0}

@@ -1,3 +1,4 @@
+import { calledOff, movedCritical } from '@ivf/domain/partners/news';
 import { currentCycle, justCancelled } from '@ivf/domain/plans/cycles';
 import type { Plan } from '@ivf/domain/plans/records';
 import { isCriticalNow, pressingNews, todayOf } from '@ivf/domain/plans/today';
@@ -125,7 +126,14 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
 export function TodayScreen(): ReactNode {
   const [words, { planOf }] = [useWording(patientWording), useWording(partnerWording)];
   const [{ plan, query }, { patientName }, now] = [usePlan(), useUser(), useNow()];
-  const scrollRef = useBackToTop(plan ? pressingNews(plan, now) : []);
+  const forPartner =
+    plan && patientName !== null
+      ? [...movedCritical(plan.doses, now), ...calledOff(plan, now)]
+      : [];
+  const scrollRef = useBackToTop([
+    ...(plan ? pressingNews(plan, now) : []),
+    ...forPartner.map(({ id }) => id),
+  ]);
   const notices = (
     <>
       <LoadState query={query} />

@@ -26,20 +26,24 @@ import { patientWording } from './wording';
 const updateWording = catalogue({
   en: {
     changed: 'Your plan has changed',
+    added: 'New in your plan',
     update: 'Your update from the clinic',
     noChange: 'No change to your medication.',
     starting: (when: string) => `Starting ${when}`,
     firstLeftOut: (when: string) => `The first dose to leave out: ${when}`,
     orderedAgain: 'That was an earlier order. You have another for the same drug: follow that one.',
+    timesADay: (count: number, times: string) => `${count} times a day: ${times}`,
     confirm: 'I have read this',
   },
   es: {
     changed: 'Tu plan ha cambiado',
+    added: 'Novedades en tu plan',
     update: 'Actualización de tu clínica',
     noChange: 'Tu medicación no cambia.',
     starting: (when) => `A partir del ${when}`,
     firstLeftOut: (when) => `La primera dosis que no toca: ${when}`,
     orderedAgain: 'Esa era una indicación anterior. Tienes otra del mismo medicamento: sigue esa.',
+    timesADay: (count, times) => `${count} veces al día: ${times}`,
     confirm: 'Lo he leído',
   },
 });
@@ -94,7 +98,9 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
 
   const changes = waiting.flatMap((update) => openChanges(update, now));
   const visits = waiting.flatMap((update) => openVisits(update, now));
-  const hasChanged = changes.length > 0 || visits.some(({ was }) => was !== null);
+  const hasChanged =
+    changes.some(({ kind, was }) => kind !== 'start' || was) ||
+    visits.some(({ was }) => was !== null);
   const doseOf = ({ medicationId, dose: told }: Change): PlanDose | undefined =>
     plan.doses.find(
       (one) => one.medicationId === medicationId && one.scheduledAt === told?.at && isOnPlan(one),
@@ -113,22 +119,33 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   function timingOf(change: Change): unknown[] {
     const [{ kind, dose: told, was }, dose] = [change, doseOf(change)];
     if (!told || kind === 'stop') return [];
-    if (kind === 'end' || kind === 'hold') return [words.firstLeftOut(formats.moment(told.at))];
+    if (kind === 'end' || kind === 'hold') return [words.firstLeftOut(formats.beside(told.at))];
     if (kind === 'trigger') {
       return [
         told.at !== firstAt && trigger.repeat,
-        was && trigger.moved(formats.moment(was.at)),
+        was && trigger.moved(formats.beside(was.at)),
         dose && !isToCome(change) && dosing.states[stateAt(dose, now)],
       ];
     }
     return dose && isToCome(change) && told.at <= now
       ? [`${dosing.dueNow}, ${dosing.until(formats.time(dose.dueUntil))}`]
-      : [words.starting(formats.moment(told.at))];
+      : [words.starting(formats.beside(told.at))];
   }
   const instructionsOf = ({ kind, medicationId }: Change): string | null | undefined =>
     ['start', 'details', 'trigger'].includes(kind)
       ? plan.medications.find(({ id }) => id === medicationId)?.instructions
       : null;
+  function timesOf(change: Change): string | false {
+    const first = change.kind === 'start' && doseOf(change);
+    const own = first
+      ? plan.doses.filter((one) => one.medicationId === first.medicationId && isOnPlan(one))
+      : [];
+    // Its first day may be under way, and lack a dose.
+    const secondDay = own.find(({ date }) => first && date > first.date)?.date;
+    const day = own.filter(({ date }) => date === secondDay);
+    const times = day.map((one) => `${formats.time(one.scheduledAt)} (${formats.amount(one)})`);
+    return day.length > 1 && words.timesADay(day.length, times.join(', '));
+  }
   function aboutVisit({ eventId, at, was }: VisitChange): unknown[] {
     const event = at ? plan.events.find(({ id }) => id === eventId) : undefined;
     return [event?.location, event?.preparation, at === was && event?.instructions];
@@ -157,7 +174,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
       }}
     >
       <Text role="heading" aria-level={2} size="heading" colour="accent">
-        {hasChanged ? words.changed : words.update}
+        {words[hasChanged ? 'changed' : changes.length > 0 ? 'added' : 'update']}
       </Text>
       {waiting.every((update) => update.changes.length === 0) && <Text>{words.noChange}</Text>}
       {changes.map((change, index) => (
@@ -165,7 +182,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
           key={index}
           {...textOf(change)}
           {...(isOrderedAgain(change) && { text: words.orderedAgain })}
-          hints={[...timingOf(change), instructionsOf(change)]}
+          hints={[timesOf(change), ...timingOf(change), instructionsOf(change)]}
         />
       ))}
       {visits.map((visit) => (

@@ -13,6 +13,7 @@ export const estimateWording = catalogue({
     mayMove: 'This day may change. Your clinic will confirm it.',
     notYet: 'Do not inject it until your clinic gives you the exact time.',
     around: (what: string, date: string) => `${what}: around ${date}`,
+    awaited: (what: string) => `${what}: your clinic will tell you when`,
     embryosFrom: (cycle: string) => `Embryos from ${cycle}`,
   },
   es: {
@@ -20,6 +21,7 @@ export const estimateWording = catalogue({
     mayMove: 'Este día puede cambiar. Tu clínica lo confirmará.',
     notYet: 'No te la pongas hasta que tu clínica te dé la hora exacta.',
     around: (what, date) => `${what}: hacia el ${date}`,
+    awaited: (what) => `${what}: tu clínica te dirá cuándo`,
     embryosFrom: (cycle) => `Embriones de ${cycle}`,
   },
 });

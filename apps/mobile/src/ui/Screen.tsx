@@ -53,7 +53,7 @@ export function Screen({
     >
       <Row style={{ minHeight: TARGET }}>
         {onBack && <Button kind="quiet" icon="back" iconOnly label={words.back} onPress={onBack} />}
-        <Text role="heading" size="title" style={{ flex: 1 }}>
+        <Text role="heading" size="title" style={{ flex: 1, minWidth: 0 }}>
           {title}
         </Text>
         {action}

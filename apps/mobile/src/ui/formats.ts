@@ -23,6 +23,8 @@ export interface Formats {
   moment: (at: Instant) => string;
   /** "20:00 at the clinic", or null where its clock reads the same. */
   atClinic: (at: Instant) => string | null;
+  /** `said`, or else the moment, with the clinic's time after it where that differs, and its date where that does. */
+  beside: (at: Instant, said?: string) => string;
   amount: (of: { dose: number; unit: string }) => string;
 }
 
@@ -42,14 +44,22 @@ function formatsFor(language: Language, zone: Zone, clinicZone: Zone): Formats {
   const wallTime = (time: WallTime): string =>
     times.format(new Date(`2000-01-01T${time}:00Z`)).replaceAll(' ', '\u00a0');
   const time = (at: Instant, where = zone): string => wallTime(wallClock(at, where).time);
+  const moment = (at: Instant, where = zone): string =>
+    `${date(wallClock(at, where).date)}, ${time(at, where)}`;
+  function beside(at: Instant, said = moment(at)): string {
+    if (moment(at) === moment(at, clinicZone)) return said;
+    const sameDay = wallClock(at, zone).date === wallClock(at, clinicZone).date;
+    return `${said} (${commonWording[language].atClinic((sameDay ? time : moment)(at, clinicZone))})`;
+  }
   return {
     zone,
+    beside,
     date,
     fullDate: (day) =>
       new Date(day).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' }),
     wallTime,
     time: (at) => time(at),
-    moment: (at) => `${date(wallClock(at, zone).date)}, ${time(at)}`,
+    moment: (at) => moment(at),
     atClinic: (at) =>
       time(at) === time(at, clinicZone)
         ? null

@@ -100,7 +100,7 @@ export function useChangeText(
       case 'time':
         return `${formats.time(was?.at ?? dose.at)} → ${formats.time(dose.at)} ${spanOf({ ...change, onlyAt: [] }, dose.at)}`;
       case 'trigger':
-        return words.trigger(amount, triggerTime(dose.at));
+        return words.trigger(amount, formats.beside(dose.at, triggerTime(dose.at)));
       case 'details':
         return formerName === null ? words.details(when) : words.replaces(formerName, when);
       case 'start':

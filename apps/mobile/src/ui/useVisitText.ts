@@ -14,15 +14,15 @@ const visitWording = catalogue({
   },
   es: {
     booked: (at) => `Reservada para el ${at}`,
-    moved: (at, was) => `Pasa al ${at}. Antes era el ${was}.`,
-    changed: (at) => `Cambian el lugar o las instrucciones. Sigue siendo el ${at}.`,
-    cancelled: (_at, was) => `Cancelada. Iba a ser el ${was}.`,
+    moved: (at, was) => `Pasa al ${at}; antes era el ${was}`,
+    changed: (at) => `Cambian el lugar o las instrucciones. Sigue siendo el ${at}`,
+    cancelled: (_at, was) => `Cancelada. Iba a ser el ${was}`,
   },
 });
 
 /** A change to a visit in the words that she reads, which are also what staff say to her on the phone. */
 export function useVisitText(clock: 'clinic' | 'own'): (visit: VisitChange) => string {
-  const [words, { moment }] = [useWording(visitWording), useFormats(clock)];
-  const said = (at: Instant | null): string => (at ? moment(at) : '');
+  const [words, { beside }] = [useWording(visitWording), useFormats(clock)];
+  const said = (at: Instant | null): string => (at ? beside(at) : '');
   return (visit) => words[visitKind(visit)](said(visit.at), said(visit.was));
 }

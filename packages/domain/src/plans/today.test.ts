@@ -87,8 +87,13 @@ test('a waiting update and a critical dose that is due or has gone wrong must no
   const update = (id, closedAs) => ({ id, closedAs, changes: [], visits: [], message: null });
   const updates = [update('new', null), update('read', 'app')];
   expect(
-    ['06:59', '07:00', '09:01'].map((time) =>
+    ['06:59', '07:00', '08:00', '09:01'].map((time) =>
       pressingNews({ doses, updates }, at(`05-10 ${time}`)),
     ),
-  ).toEqual([['new'], ['new', `due ${trigger.id}`], ['new', `wrong ${trigger.id}`]]);
+  ).toEqual([
+    ['new'],
+    ['new', `due ${trigger.id}`],
+    ['new', `due ${trigger.id}`, `now ${trigger.id}`, `now ${trigger.id}`],
+    ['new', `wrong ${trigger.id}`],
+  ]);
 });

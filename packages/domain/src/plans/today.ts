@@ -79,6 +79,9 @@ export function pressingNews(plan: Pick<Plan, 'doses' | 'updates'>, now: Instant
   return [
     ...plan.updates.filter((update) => isWaiting(update, now)).map(({ id }) => id),
     ...critical.filter((dose) => isCriticalNow(dose, now)).map(({ id }) => `due ${id}`),
+    ...plan.doses
+      .filter((dose) => dose.scheduledAt <= now && isAhead(dose, now))
+      .map(({ id }) => `now ${id}`),
     ...critical.filter((dose) => needsReview(dose, now)).map(({ id }) => `wrong ${id}`),
   ];
 }

@@ -218,6 +218,8 @@ export function changesBetween(before: Orders, after: Orders, moment: Moment): C
   const isRestated = (change: Change): boolean =>
     isInjection(change) && restated.some(({ name }) => name === change.name);
   return [...changes.filter((change) => !isRestated(change)), ...restated].sort(
-    (one, other) => CHANGE_KINDS.indexOf(one.kind) - CHANGE_KINDS.indexOf(other.kind),
+    (one, other) =>
+      CHANGE_KINDS.indexOf(one.kind) - CHANGE_KINDS.indexOf(other.kind) ||
+      (one.dose?.at ?? '').localeCompare(other.dose?.at ?? ''),
   );
 }

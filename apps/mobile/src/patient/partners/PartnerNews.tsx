@@ -1,7 +1,9 @@
+import type { PlanDose } from '@ivf/domain/doses/records';
 import { calledOff, movedCritical } from '@ivf/domain/partners/news';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import type { ReactNode } from 'react';
+import { useFormats } from '../../ui/formats';
 import { useWording } from '../../ui/language';
 import { Banner } from '../../ui/notices';
 import { useTriggerTime } from '../../ui/useTriggerTime';
@@ -9,10 +11,16 @@ import { partnerWording } from './wording';
 
 /** For a partner whom she has chosen to remind of doses, and who may give the next. */
 export function PartnerNews({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
-  const [words, say] = [useWording(partnerWording), useTriggerTime(now, 'own')];
-  if (plan.partners[0]?.doseReminders === 'none') return null;
-  return [
-    ...movedCritical(plan.doses, now).map((dose) => words.moved(dose.name, say(dose.scheduledAt))),
-    ...calledOff(plan, now).map((dose) => words.calledOff(dose.name, say(dose.scheduledAt))),
-  ].map((text) => <Banner key={text} tone="amber" text={text} />);
+  const [words, formats, triggerTime] = [
+    useWording(partnerWording),
+    useFormats('own'),
+    useTriggerTime(now, 'own'),
+  ];
+  const say = ({ scheduledAt: at }: PlanDose): string => formats.beside(at, triggerTime(at));
+  const lines = [
+    ...movedCritical(plan.doses, now).map((dose) => words.moved(dose.name, say(dose))),
+    ...calledOff(plan, now).map((dose) => words.calledOff(dose.name, say(dose))),
+  ];
+  const reminded = plan.partners[0]?.doseReminders !== 'none';
+  return reminded && lines.length > 0 && <Banner tone="amber" text={lines.join('\n')} />;
 }

@@ -35,9 +35,8 @@ export const partnerWording = catalogue({
     helping: 'You are helping',
     planOf: (name: string) => `${name}’s plan`,
     loggedBy: 'Logged by',
-    moved: (name: string, when: string) => `${name} has moved. It is now due ${when}.`,
-    calledOff: (name: string, when: string) =>
-      `Do not give ${name} ${when}. The clinic took that dose off the plan.`,
+    moved: (name: string, when: string) => `${name} has moved. It is now due ${when}`,
+    calledOff: (name: string, when: string) => `Taken off the plan: do not give ${name} ${when}`,
   },
   es: {
     partners: 'Pareja y acompañantes',
@@ -73,7 +72,7 @@ export const partnerWording = catalogue({
     helping: 'Acompañas a',
     planOf: (name) => `Plan de ${name}`,
     loggedBy: 'Registrada por',
-    moved: (name, when) => `${name} ha cambiado de hora. Ahora toca ${when}.`,
-    calledOff: (name, when) => `No le des ${name} ${when}. La clínica quitó esa dosis del plan.`,
+    moved: (name, when) => `${name} ha cambiado de hora. Ahora toca ${when}`,
+    calledOff: (name, when) => `Ya no está en el plan: no le des ${name} ${when}`,
   },
 });

@@ -32,7 +32,13 @@ export function AskCallFirst(): ReactNode {
 }
 
 /** The button is there whether or not anything is held, so that it gives nothing away. */
-export function CallFirstSetting({ plan }: { plan: Plan }): ReactNode {
+export function CallFirstSetting({
+  plan,
+  onOpened,
+}: {
+  plan: Plan;
+  onOpened: () => void;
+}): ReactNode {
   const [words, say, [choose, failure]] = [
     useWording(herResultWording),
     useMessages(),
@@ -42,7 +48,7 @@ export function CallFirstSetting({ plan }: { plan: Plan }): ReactNode {
 
   async function openNow(): Promise<void> {
     if (await confirm({ title: words.openTitle, lines: [words.openAbout], yes: words.openNow }))
-      open.mutate({});
+      open.mutate({}, { onSuccess: ({ opened }) => opened > 0 && onOpened() });
   }
 
   return (

@@ -10,8 +10,11 @@ import { useNow } from '../../data/useNow';
 import { useBack } from '../../navigation/routes';
 import { Chips } from '../../ui/Chips';
 import { useWording } from '../../ui/language';
+import { Banner } from '../../ui/notices';
 import { LoadState, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useReadNews } from '../news';
+import { useBackToTop } from '../useBackToTop';
 import { CallFirstSetting } from './CallFirst';
 import { Embryos } from './Embryos';
 import { OutcomeCard } from './OutcomeCard';
@@ -53,11 +56,22 @@ function Results({ plan }: { plan: Plan }): ReactNode {
 
 export function ResultsScreen(): ReactNode {
   const [words, { plan, query }, { role }] = [useWording(herResultWording), usePlan(), useUser()];
+  const [opened, setOpened] = useState(0);
+  const scrollRef = useBackToTop([String(opened)]);
+  useReadNews('/results');
   return (
-    <Screen title={words.results} onBack={useBack()} onRefresh={query.refetch}>
+    <Screen
+      title={words.results}
+      onBack={useBack()}
+      onRefresh={query.refetch}
+      scrollRef={scrollRef}
+    >
       <LoadState query={query} />
+      {opened > 0 && <Banner text={words.opened} />}
       {plan && <Results plan={plan} />}
-      {plan && role === 'patient' && <CallFirstSetting plan={plan} />}
+      {plan && role === 'patient' && (
+        <CallFirstSetting plan={plan} onOpened={() => setOpened(opened + 1)} />
+      )}
     </Screen>
   );
 }

@@ -25,7 +25,8 @@ export const herResultWording = catalogue({
     openAbout:
       'If a result is waiting, you will see it before anyone has explained it. Your team will still call you.',
     openNow: 'Open it now',
-    noneWaiting: 'No result is waiting at the moment.',
+    opened: 'The result that was waiting is now on this page. Your team will still call you.',
+    noneWaiting: 'No result is waiting at the moment. All that you can read is on this page.',
     pregnant: 'Your pregnancy',
     age: (weeks: number, days: number) => `${weeks} weeks, ${days} ${days === 1 ? 'day' : 'days'}`,
     due: (date: string) => `Estimated due date: ${date}`,
@@ -63,7 +64,9 @@ export const herResultWording = catalogue({
     openAbout:
       'Si hay un resultado esperando, lo verás antes de que nadie te lo explique. Tu equipo te llamará igualmente.',
     openNow: 'Abrirlo ahora',
-    noneWaiting: 'Ahora mismo no hay ningún resultado esperando.',
+    opened: 'El resultado que esperaba ya está en esta página. Tu equipo te llamará igualmente.',
+    noneWaiting:
+      'Ahora mismo no hay ningún resultado esperando. Todo lo que puedes leer está en esta página.',
     pregnant: 'Tu embarazo',
     age: (weeks, days) => `${weeks} semanas y ${days} ${days === 1 ? 'día' : 'días'}`,
     due: (date) => `Fecha probable de parto: ${date}`,

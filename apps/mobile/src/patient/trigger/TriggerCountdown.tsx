@@ -22,7 +22,7 @@ export function TriggerCountdown({ plan, now }: { plan: Plan; now: Instant }): R
       ({ id, status }) => id === trigger.eventId && status === 'scheduled',
     );
     if (visit && visit.at > now && triggerState(trigger, plan.doses, now) === 'withdrawn') {
-      const text = words.stopped(visit.title, formats.moment(visit.at));
+      const text = words.stopped(visit.title, formats.beside(visit.at));
       return <PhoneClinic key={trigger.cycleId} tone="amber" text={() => text} />;
     }
     if (!at) return null;
@@ -51,7 +51,7 @@ export function TriggerCountdown({ plan, now }: { plan: Plan; now: Instant }): R
             : words.now}
         </Text>
         <Text>{doses.map((dose) => `${dose.name} ${formats.amount(dose)}`).join('\n')}</Text>
-        {visit && <Hint>{words.procedure(visit.title, formats.moment(visit.at))}</Hint>}
+        {visit && <Hint>{words.procedure(visit.title, formats.beside(visit.at))}</Hint>}
       </Stack>
     );
   });

@@ -11,7 +11,7 @@ import {
 import { freeText, id } from '@ivf/contract/values';
 import { templateFaults } from '@ivf/domain/protocols/faults';
 import type { Protocol, Template } from '@ivf/domain/protocols/records';
-import { sql, type Updateable } from 'kysely';
+import type { Updateable } from 'kysely';
 import { readPage } from '../../platform/database/pages';
 import type { Tables } from '../../platform/database/tables';
 import { handle } from '../../platform/feature';

@@ -45,7 +45,7 @@ function stimulated(idOf: IdOf, { anchors, drugs, visits }: Parts): Template {
       procedure(
         'Egg retrieval',
         'retrieval',
-        'Nothing to eat or drink from midnight. Bring someone to take you home',
+        'Nothing to eat or drink from midnight on the night before it. Bring someone to take you home',
       ),
     ],
     questionnaires: [
