@@ -4,6 +4,7 @@ import type { AppliedProtocol, Protocol, Template } from '@ivf/domain/protocols/
 import { z } from 'zod';
 import { anchor, anchorDate, anchors, point } from './anchors';
 import { cycleClosed, cycleReply } from './cycles';
+import { resultHeld, whileHeld } from './held-results';
 import { pageOf, pageQuery } from './lists';
 import { dosing, drugFields } from './medications';
 import { problem } from './problems';
@@ -168,8 +169,8 @@ export const moveAnchor = route({
   summary: 'Move or set a key day, with all that hangs on it and is still ahead',
   who: CLINICIANS,
   params: idParams,
-  body: anchorDate.extend({ anchor }),
+  body: anchorDate.extend({ anchor, ...whileHeld }),
   reply: cycleReply,
   repeatable: true,
-  problems: [cycleClosed],
+  problems: [cycleClosed, resultHeld],
 });

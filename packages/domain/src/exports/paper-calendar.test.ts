@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { course, medicationOf } from '../../test/orders';
-import { may } from '../../test/records';
-import { paperCalendarOf, usualPaper } from './paper-calendar';
+import { doseOf, may } from '../../test/records';
+import { isPrinted, isTrigger, paperCalendarOf, usualPaper } from './paper-calendar';
 
-const cycle = { id: 'cycle', startDate: '2027-05-10', closedAs: null };
+const cycle = { id: 'cycle', startDate: '2027-05-10', closedAs: null, anchors: {} };
 
 function printed(orders, { paper = 'a4', events = [] } = {}) {
   const fields = orders.map((order) => ({ id: randomUUID(), ...order }));
@@ -60,4 +60,25 @@ test('a trigger is a critical order of one dose, and a stopped or foreign drug i
     ...[{ cycleId: 'other' }, { status: 'stopped' }],
   ]);
   expect([trigger.map(({ name }) => name), medications.length]).toEqual([['Ovidrel'], 4]);
+});
+
+test('where the cycle has a day for its trigger, no other critical dose is taken for it', () => {
+  const once = medicationOf({ critical: true, endDate: '2027-05-10' });
+  const ordered = { ...once, schedule: { ...once.schedule, at: may('10 21:00') } };
+  const stimulated = { ...cycle, anchors: { trigger: { date: '2027-05-20', estimated: true } } };
+  expect([once, ordered].map((one) => isTrigger(one, stimulated))).toEqual([false, true]);
+});
+
+test.each([
+  [{ logState: 'due' }, null, true],
+  [{ logState: 'skipped' }, null, false],
+  [{ logState: 'due', withdrawnAt: may('10 07:00') }, null, false],
+  [{ logState: 'due' }, may('10 23:00'), false],
+  [{ logState: 'taken' }, may('10 23:00'), true],
+])('a dose %j of an order stopped at %s is printed: %s', (fields, stoppedAt, printed) => {
+  const medications = [
+    { id: 'other', stoppedAt: may('09 12:00') },
+    { id: 'fsh', stoppedAt },
+  ];
+  expect(isPrinted(doseOf('10 21:00', fields), { medications })).toBe(printed);
 });

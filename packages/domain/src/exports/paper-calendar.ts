@@ -34,10 +34,17 @@ export function isOpenEnded({ schedule }: Medication): boolean {
   return regimenOf(schedule).endDate === null;
 }
 
-/** A critical order with one time on one day is a trigger, however it was entered. */
-export function isTrigger({ critical, schedule }: Medication): boolean {
+/** In a cycle with no day for a trigger, such as a natural frozen transfer, it is a critical order of one dose. */
+export function isTrigger({ critical, schedule }: Medication, { anchors }: Cycle): boolean {
   const { startDate, endDate, times } = regimenOf(schedule);
-  return critical && startDate === endDate && times.length === 1;
+  return anchors.trigger ? !!schedule.at : critical && startDate === endDate && times.length === 1;
+}
+
+/** On paper or in a calendar, a dose that she skipped or that a stop has left behind would read as one to take. */
+export function isPrinted(dose: PlanDose, { medications }: Pick<Plan, 'medications'>): boolean {
+  if (dose.logState === 'taken') return true;
+  const isStopped = medications.some(({ id, stoppedAt }) => id === dose.medicationId && stoppedAt);
+  return isOnPlan(dose) && dose.logState !== 'skipped' && !isStopped;
 }
 
 /** Two months of an order with no end would read as a plan to take it for two months. */
@@ -57,12 +64,12 @@ export function paperCalendarOf(
   cycle: Cycle,
   { today, paper }: { today: PlainDate; paper: Paper },
 ): PaperCalendar {
+  const doses = plan.doses.filter((dose) => dose.cycleId === cycle.id && isPrinted(dose, plan));
   const days = new Map(
-    timelineOf(plan, cycle.id)
+    timelineOf({ ...plan, doses }, cycle.id)
       .filter(({ doses, events }) => doses.length + events.length > 0)
       .map((day) => [day.date, day]),
   );
-  const doses = plan.doses.filter((dose) => dose.cycleId === cycle.id && isOnPlan(dose));
   const ordered = plan.medications.filter(({ id }) => doses.some((one) => one.medicationId === id));
   const end = latest([
     today,
@@ -72,7 +79,7 @@ export function paperCalendarOf(
       .map(({ at }) => dateAt(at, plan.timezone)),
   ]);
   const starts = new Set([...days.keys()].map((date) => weekStartOf(date, paper)));
-  const triggers = new Set(ordered.filter(isTrigger).map(({ id }) => id));
+  const triggers = new Set(ordered.filter((one) => isTrigger(one, cycle)).map(({ id }) => id));
   return {
     weeks: [...starts]
       .filter((start) => start <= (end ?? today))

@@ -374,9 +374,11 @@ test('only the appointment on a key day is that day', () => {
     ['appointment', 1],
     ['test', 0],
   ].map(([kind, days]) => ({ kind, on: on('transfer', days) }));
-  const applied = { template: { visits }, eventIds: ['transfer', 'talk', 'scan'] };
+  visits.push({ kind: 'appointment', on: on('stimulation') });
+  const applied = { template: { visits }, eventIds: ['transfer', 'talk', 'scan', 'teaching'] };
   expect([...applied.eventIds, 'other'].map((id) => keyDayOf(applied, id))).toEqual([
     'transfer',
+    null,
     null,
     null,
     null,

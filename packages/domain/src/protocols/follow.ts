@@ -224,8 +224,11 @@ export function unapplied(name: string, template: Template): AppliedProtocol {
   };
 }
 
+const PROCEDURES: Anchor[] = ['retrieval', 'insemination', 'transfer'];
+
 /** The key day that this visit is, such as the transfer. It moves by that day, so that all else moves with it. */
 export function keyDayOf({ template, eventIds }: AppliedProtocol, eventId: string): Anchor | null {
   const visit = template.visits[eventIds.indexOf(eventId)];
-  return visit?.kind === 'appointment' && visit.on.days === 0 ? visit.on.anchor : null;
+  if (visit?.kind !== 'appointment' || visit.on.days !== 0) return null;
+  return PROCEDURES.find((anchor) => anchor === visit.on.anchor) ?? null;
 }

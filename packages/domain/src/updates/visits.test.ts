@@ -67,6 +67,7 @@ test.each([
   ['unmoved', scan('11 08:00'), scan('11 08:00', { title: 'Scan and bloods' })],
   ['an estimate', scan('11 08:00', { estimated: true }), scan('12 08:00', { estimated: true })],
   ['a milestone', null, scan('11 08:00', { kind: 'milestone' })],
+  ['over, earlier than booked', scan('10 13:00'), scan('10 11:00', { status: 'done' })],
   ['not ahead', null, scan('10 12:00')],
 ])('and not of one that is %s', (_, before, after) => {
   expect(told(before, after)).toEqual([]);
@@ -186,3 +187,10 @@ test.each([
     ]);
   },
 );
+
+test('a visit that is brought forward and then cancelled is told until the time that she confirmed', () => {
+  const waiting = [update(told(scan('14 09:00'), scan('11 08:00')))];
+  expect(takingOverVisits(CANCELLED, waiting, NOW)).toMatchObject([
+    { at: null, was: may('14 09:00') },
+  ]);
+});

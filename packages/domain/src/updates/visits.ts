@@ -23,6 +23,7 @@ export function visitsBetween(
   moment: Moment,
 ): VisitChange[] {
   return after.flatMap((event) => {
+    if (event.status === 'done') return [];
     const old = before.find(({ id }) => id === event.id);
     const [was, booked] = [bookedAt(old, moment.now), bookedAt(event, moment.now)];
     // One that is moved into the past is told too, or she would come at its old time.
@@ -64,9 +65,11 @@ export function takingOverVisits(
   const open = waiting.flatMap((update) => openVisits(update, now));
   return visits.map((visit) => {
     const older = open.find(({ eventId }) => eventId === visit.eventId);
-    const believed = visit.at !== null && older?.was !== visit.at ? older?.was : null;
+    // A cancellation stands until the later of the times at which she might come.
+    const first = older?.was ?? null;
+    const believed = visit.at === null ? latest([first, visit.was]) : first !== visit.at && first;
     const deadline = earliest([visit.deadline, older?.deadline ?? null]);
-    return { ...visit, was: believed ?? visit.was, deadline };
+    return { ...visit, was: believed || visit.was, deadline };
   });
 }
 

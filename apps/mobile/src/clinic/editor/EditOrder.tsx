@@ -109,9 +109,8 @@ export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
     onClose();
   });
 
-  const { endDate, untilStopped } = form.values;
-  const endMoves = endDate !== initial.endDate || untilStopped !== initial.untilStopped;
   const preview = previewOf(form.values, today);
+  const endMoves = preview && preview.endDate !== regimenOf(medication.schedule).endDate;
   return (
     <FormSheet
       title={`Edit ${medication.name}`}

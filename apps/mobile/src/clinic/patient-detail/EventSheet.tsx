@@ -66,7 +66,6 @@ export function EventSheet({
     else await create.mutateAsync({ params: { id: await cycleId(date) }, body });
     onClose();
   });
-  const { status, date, time } = form.values;
   return (
     <FormSheet
       title={event?.title ?? 'Add visit'}
@@ -98,7 +97,7 @@ export function EventSheet({
         {...form.field('preparation')}
       />
       <TextField label="Instructions (optional)" multiline {...form.field('instructions')} />
-      {(status === 'cancelled' || date !== initial.date || time !== initial.time || !event) && (
+      {form.values.status !== 'done' && (
         <HeldChoice
           plan={chart.plan}
           refusal={update.error ?? create.error}

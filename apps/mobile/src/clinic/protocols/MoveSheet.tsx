@@ -18,6 +18,7 @@ import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Hint } from '../../ui/Text';
 import { clearedBy } from '../editor/cautions';
 import type { Chart } from '../patient-detail/chart';
+import { HeldChoice, UNDECIDED } from '../results/held';
 import { ANCHOR_NAMES } from './points';
 import { MovePreview } from './steps';
 
@@ -45,12 +46,15 @@ export function MoveSheet({ chart, cycle, applied, day, onClose }: Props): React
     const after = movedAnchors(applied.template.anchors, cycle.anchors, set, today);
     return { before: cycle.anchors, after, now, zone: plan.timezone };
   }
-  const form = useForm({ date: day.date, certain: !day.estimated }, async (values, confirm) => {
-    const body = moveAnchor.body.parse(bodyOf(values));
-    if (!(await clearedBy(confirm, cautionsOfMove(applied, plan, moveTo(values))))) return;
-    await save.mutateAsync({ params: { id: cycle.id }, body });
-    onClose();
-  });
+  const form = useForm(
+    { date: day.date, certain: !day.estimated, ...UNDECIDED },
+    async (values, confirm) => {
+      const body = moveAnchor.body.parse({ ...bodyOf(values), heldResult: values.heldResult });
+      if (!(await clearedBy(confirm, cautionsOfMove(applied, plan, moveTo(values))))) return;
+      await save.mutateAsync({ params: { id: cycle.id }, body });
+      onClose();
+    },
+  );
   const byTrigger = SET_BY_TRIGGER.includes(anchor);
   return (
     <FormSheet
@@ -65,6 +69,7 @@ export function MoveSheet({ chart, cycle, applied, day, onClose }: Props): React
         <CheckField label="This day is now certain" {...form.field('certain')} />
       )}
       <MovePreview {...{ applied, plan }} move={moveTo(form.values)} />
+      <HeldChoice plan={plan} refusal={save.error} {...form.field('heldResult')} />
     </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { isOnPlan } from '@ivf/domain/doses/standing';
-import { isTrigger } from '@ivf/domain/exports/paper-calendar';
+import { isPrinted, isTrigger } from '@ivf/domain/exports/paper-calendar';
 import { addMinutes, type Instant } from '@ivf/domain/time/instants';
 import { formatAmount } from '@ivf/domain/typing/amounts';
 import calendar, { ICalAlarmType, ICalEventClass, ICalEventStatus } from 'ical-generator';
@@ -40,7 +40,7 @@ function visitsOf({ plan, cycle, language }: CycleSubject): Entry[] {
 /** A trigger goes by its medication's id, because its dose gets a new one when it changes date. */
 function triggersOf({ plan, cycle, language }: CycleSubject): Entry[] {
   return plan.medications
-    .filter((medication) => medication.cycleId === cycle.id && isTrigger(medication))
+    .filter((medication) => medication.cycleId === cycle.id && isTrigger(medication, cycle))
     .flatMap(({ id, instructions }) => {
       const doses = plan.doses.filter(({ medicationId }) => medicationId === id);
       const dose = doses.findLast(isOnPlan) ?? doses.at(-1);
@@ -48,7 +48,7 @@ function triggersOf({ plan, cycle, language }: CycleSubject): Entry[] {
       return {
         id,
         at: dose.scheduledAt,
-        cancelled: !isOnPlan(dose),
+        cancelled: !isPrinted(dose, plan),
         alarmsMin: TRIGGER_ALARMS_MIN,
         discreetTitle: calendarWording[language].timedReminder,
         full: {

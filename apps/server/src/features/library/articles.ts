@@ -11,7 +11,7 @@ import {
 } from '@ivf/contract/articles';
 import { id } from '@ivf/contract/values';
 import type { Article } from '@ivf/domain/library/records';
-import { readCursor, toPage } from '../../platform/database/pages';
+import { readPage } from '../../platform/database/pages';
 import { handle } from '../../platform/feature';
 import { everyoneAt } from '../../platform/realtime/signals';
 import { missing, Refusal } from '../../platform/refusal';
@@ -42,17 +42,11 @@ async function change(
 
 export const articleRoutes = [
   // Row security keeps drafts from a patient.
-  handle(listArticles, async ({ db, caller }, { query: { limit, cursor } }) => {
-    const after = readCursor(cursor, id);
-    let rows = db
-      .selectFrom('articles')
-      .selectAll()
-      .where('clinicId', '=', caller.clinicId)
-      .orderBy('id')
-      .limit(limit + 1);
-    if (after) rows = rows.where('id', '>', after);
-    return toPage(await rows.execute(), limit, (row) => row.id);
-  }),
+  handle(listArticles, ({ db, caller }, { query }) =>
+    readPage(db.selectFrom('articles').selectAll().where('clinicId', '=', caller.clinicId), query, {
+      id,
+    }),
+  ),
 
   handle(createArticle, async (work, { body }) => {
     const [{ db, now }, { clinicId }] = [work, work.caller];

@@ -63,15 +63,15 @@ export const diaryRoutes = [
   }),
 
   handle(updateEvent, async (work, { params, body: { heldResult, ...body } }) => {
-    const { cycleId, at } = await work.db
+    const { cycleId } = await work.db
       .selectFrom('events')
-      .select(['cycleId', 'at'])
+      .select('cycleId')
       .where('id', '=', params.id)
       .executeTakeFirstOrThrow(missing);
     const { patient, cycle } = await changeOpenCycle(work, cycleId);
     if (body.status === 'cancelled') await guardRetrieval(work, cycle, params.id);
-    if (body.status === 'cancelled' || (body.at ?? at) !== at)
-      await guardHeld(work, patient, heldResult);
+    // That a visit has taken place is no news to her.
+    if (body.status !== 'done') await guardHeld(work, patient, heldResult);
     if (body.at) {
       checkNear(work, 'at', dateAt(body.at, patient.timezone));
       await followRetrieval(work, cycle, params.id, body.at);

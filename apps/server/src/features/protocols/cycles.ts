@@ -23,6 +23,7 @@ import type { Work } from '../../platform/work';
 import { openCycle, withStatus } from '../plans/cycles';
 import { checkNear } from '../plans/diary';
 import { changeOpenCycle, ownerOf } from '../plans/owner';
+import { guardHeld } from '../results/holding';
 import { appliedProtocolOf, follow } from './follow';
 import { checkTemplate, readProtocol } from './library';
 
@@ -74,7 +75,7 @@ export const protocolCycleRoutes = [
     return { protocol: await appliedProtocolOf(work.db, params.id) };
   }),
 
-  handle(moveAnchor, async (work, { params, body: { anchor, ...to } }) => {
+  handle(moveAnchor, async (work, { params, body: { anchor, heldResult, ...to } }) => {
     const { patient, cycle } = await changeOpenCycle(work, params.id);
     const fault = anchorFault(cycle.anchors, anchor, to);
     if (fault) throw invalidField('anchor', fault);
@@ -87,6 +88,7 @@ export const protocolCycleRoutes = [
       dateAt(work.now, patient.timezone),
     );
     checkAnchors(work, 'date', rules, anchors);
+    await guardHeld(work, patient, heldResult);
     return withStatus(work, patient, await follow(work, patient, cycle, applied, anchors));
   }),
 ];

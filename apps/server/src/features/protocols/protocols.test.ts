@@ -2,6 +2,7 @@ import { listAlerts } from '@ivf/contract/alerts';
 import { deleteArticle } from '@ivf/contract/articles';
 import { closeCycle, updateEvent } from '@ivf/contract/cycles';
 import { stopMedication, updateMedication } from '@ivf/contract/medications';
+import { recordMonitoring } from '@ivf/contract/monitoring';
 import { getPlan } from '@ivf/contract/plan';
 import {
   applyProtocol,
@@ -370,4 +371,15 @@ test('a trigger that is put off twice alerts by the time that she last confirmed
   await server.travel('2027-05-10 20:00');
   expect(await alerts()).toContain('unconfirmed_change');
   expect((await plan()).updates).toMatchObject([{ changes: [{ was: { at: may('10 21:00') } }] }]);
+});
+
+test('a key day is not moved past a held result without a word', async () => {
+  const { nurse, start, move } = await newClinic();
+  const { id } = await start('Frozen transfer, programmed');
+  const findings = [{ kind: 'hcg', value: 2, unit: 'IU/L' }];
+  await server.call(nurse, recordMonitoring, {
+    params: { id },
+    body: { date: '2027-05-10', findings },
+  });
+  expect(refusal(await move('progesterone', '05-25'))).toEqual([409, 'result_held']);
 });

@@ -117,6 +117,7 @@ export function contentOf(subject: CycleSubject, calendar: PaperCalendar, locale
       {
         text: listed(
           cycle.name,
+          words.countedFrom(day(cycle.startDate)),
           patient.dateOfBirth && words.born(longDate(patient.dateOfBirth)),
           patient.recordNumber && words.record(patient.recordNumber),
         ),
