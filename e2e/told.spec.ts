@@ -1,9 +1,20 @@
 import { closeCycle, createEvent, updateEvent } from '@ivf/contract/cycles';
 import { stopMedication, updateMedication } from '@ivf/contract/medications';
 import { recordMonitoring } from '@ivf/contract/monitoring';
+import { createInvite } from '@ivf/contract/patients';
 import { orderTrigger } from '@ivf/contract/triggers';
 import { at } from '../apps/server/test/harness';
-import { choose, expect, expectAccessible, fill, openTab, press, shown, test } from './support';
+import {
+  choose,
+  expect,
+  expectAccessible,
+  fill,
+  openTab,
+  PASSWORD,
+  press,
+  shown,
+  test,
+} from './support';
 
 test('a moved visit comes into view wherever she had scrolled, and a cancelled cycle says so', async ({
   server,
@@ -54,7 +65,7 @@ test('a missed dose is not offered under a hold, and her partner is told to leav
   await expect(page.getByText(/Take it when you remember|Mark as taken/)).toHaveCount(0);
   await expectAccessible(page);
   const his = await desk.signIn(partner);
-  await expect(shown(his, /do not give Gonal-f tomorrow, Tuesday, 0?8:00/)).toBeVisible();
+  await expect(shown(his, /Do not give:\sGonal-f, Tue.*8:00/)).toBeVisible();
   await expectAccessible(his);
 });
 
@@ -208,5 +219,22 @@ test.describe('abroad', () => {
     const page = await desk.signIn(patient);
     await expect(shown(page, /Booked for Wed.*15:30 \(0?9:30 at the clinic\)/)).toBeVisible();
     await expect(shown(page, /Booked for Thu.*1:30 \(Wed.*19:30 at the clinic\)/)).toBeVisible();
+  });
+});
+
+test.describe('in a Spanish browser', () => {
+  test.use({ locale: 'es-ES' });
+
+  test('she joins in Spanish, and stays in it', async ({ server, desk }) => {
+    const { manager } = await server.newClinic();
+    const body = { email: 'lucia.joins@example.org', role: 'patient' };
+    const page = await desk.open(
+      `/invite?code=${(await server.call(manager, createInvite, { body })).code}`,
+    );
+    await fill(page, { 'Tu nombre': 'Lucía' });
+    await page.locator('input[type=password]').fill(PASSWORD);
+    await page.getByRole('checkbox').click();
+    await press(page, 'Crear cuenta');
+    await expect(page.getByRole('heading', { name: 'Hoy' })).toBeVisible();
   });
 });

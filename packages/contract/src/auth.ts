@@ -122,6 +122,7 @@ export const register = route({
     password: newPassword,
     displayName: text(100),
     consent: z.literal(true, 'Your consent is needed to create the account'),
+    language: z.enum(LANGUAGES).default('en'),
     cookie,
   }),
   reply: signedIn,

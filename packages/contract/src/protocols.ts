@@ -140,10 +140,11 @@ export const applyProtocol = route({
     anchors: anchors.optional().describe('Key days to put elsewhere than the protocol does'),
     template: template.optional().describe("The protocol's template, adjusted for her"),
     followsCycleId: id.nullish().describe('For a frozen transfer, the cycle that made the embryos'),
+    ...whileHeld,
   }),
   reply: cycleReply,
   creates: true,
-  problems: [protocolUnapproved, protocolChanged],
+  problems: [protocolUnapproved, protocolChanged, resultHeld],
 });
 
 const appliedProtocol = z.object({

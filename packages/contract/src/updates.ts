@@ -40,6 +40,7 @@ const change = z.object({
   was: doseShown.nullable(),
   everyDays: z.int(),
   until: instant.nullable(),
+  lastAt: instant.nullable(),
   onlyAt: z.array(instant),
   deadline: instant.nullable(),
   settled: z.enum(['log', 'replaced']).nullable(),

@@ -1,8 +1,8 @@
 import { register } from '@ivf/contract/auth';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { type RootParams, useGo } from '../navigation/routes';
 import { CheckField, TextField } from '../ui/forms/fields';
-import { useWording } from '../ui/language';
+import { LanguageContext, useWording } from '../ui/language';
 import { Screen } from '../ui/Screen';
 import { NewPasswordField, ServerField, useEntrance } from './entrance';
 import { type InviteLink, readInviteLink } from './invite-link';
@@ -14,7 +14,7 @@ export function AcceptInviteScreen({
 }: {
   route: { params?: RootParams['AcceptInvite'] };
 }): ReactNode {
-  const [words, go] = [useWording(accountWording), useGo()];
+  const [words, go, language] = [useWording(accountWording), useGo(), use(LanguageContext)];
   const form = useEntrance(
     {
       server: route.params?.server ?? '',
@@ -23,7 +23,7 @@ export function AcceptInviteScreen({
       password: '',
       consent: false,
     },
-    (api, body) => api(register, { body: register.body.parse(body) }),
+    (api, body) => api(register, { body: register.body.parse({ ...body, language }) }),
   );
   const [server, code] = [form.field('server'), form.field('code')];
   function take(invite: InviteLink): void {

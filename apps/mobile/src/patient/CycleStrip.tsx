@@ -8,6 +8,7 @@ import { daysBetween } from '@ivf/domain/time/dates';
 import { type Instant, latest } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
+import { countedDate } from '@ivf/domain/triggers/night';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormats } from '../ui/formats';
@@ -33,7 +34,10 @@ export function CycleStrip({ plan, now }: { plan: Plan; now: Instant }): ReactNo
   const cycle = currentCycle(plan.cycles, date);
   const day = cycle && cycleDay(cycle, date);
   if (!cycle || day === null || lapsedTrigger(plan, cycle.id, now)) return null;
-  const [stage, keyDays] = [stageOf(cycle, date), inOrder(cycle.anchors)];
+  const [stage, keyDays] = [
+    stageOf(cycle, countedDate(plan, cycle.id, date)),
+    inOrder(cycle.anchors),
+  ];
   const lastSet = keyDays.findLastIndex(({ estimated }) => !estimated);
   const ahead = keyDays.find(
     (one, index) =>

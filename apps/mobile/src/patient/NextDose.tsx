@@ -50,6 +50,12 @@ export function NextDose({
     (dose) => dose !== next && dose.scheduledAt === next?.scheduledAt && isAhead(dose, now),
   );
 
+  function leadOf({ scheduledAt, snoozeUntil }: PlanDose): string {
+    if (snoozeUntil && now < snoozeUntil)
+      return `${words.states.snoozed} ${words.until(formats.time(snoozeUntil))}`;
+    return `${now < scheduledAt ? words.next : words.dueNow} · ${formats.time(scheduledAt)}`;
+  }
+
   async function take(dose: PlanDose): Promise<void> {
     setSettling(true);
     await actions.log(dose, { state: 'taken' });
@@ -62,10 +68,7 @@ export function NextDose({
       {actions.prompts}
       {next && before && <Banner text={words.newAmount(next.name, formats.amount(before))} />}
       {next && (
-        <DoseCard
-          dose={next}
-          lead={`${now < next.scheduledAt ? words.next : words.dueNow} · ${formats.time(next.scheduledAt)}`}
-        >
+        <DoseCard dose={next} lead={leadOf(next)}>
           {alongside.map((dose) => (
             <Text key={dose.id} strong colour="onAccent">
               {words.also(`${dose.name} ${formats.amount(dose)}`)}

@@ -4,7 +4,7 @@ import { expectedStage, phaseWording } from '@ivf/domain/protocols/phases';
 import { isBadNews } from '@ivf/domain/results/outcomes';
 import { dateAt } from '@ivf/domain/time/zones';
 import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
-import { nightOf } from '@ivf/domain/triggers/night';
+import { countedDate, nightOf } from '@ivf/domain/triggers/night';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
 import { usePlan } from '../data/plan';
@@ -56,7 +56,7 @@ export function TimelineScreen(): ReactNode {
     const cycle = plan && currentCycle(plan.cycles, day.date);
     const lapsed = plan && lapsedTrigger(plan, cycle?.id, now);
     const unsure = lapsed && day.date >= nightOf(lapsed.scheduledAt, plan.timezone);
-    const stage = cycle && !unsure && expectedStage(cycle, day.date);
+    const stage = cycle && !unsure && expectedStage(cycle, countedDate(plan, cycle.id, day.date));
     // After bad news nothing is counted.
     const over = plan?.outcomes.some(
       (one) =>

@@ -1,3 +1,5 @@
+import { isEarly } from '@ivf/domain/doses/questions';
+import { isAhead } from '@ivf/domain/doses/standing';
 import { calledOff, movedCritical } from '@ivf/domain/partners/news';
 import { currentCycle, justCancelled } from '@ivf/domain/plans/cycles';
 import type { Plan } from '@ivf/domain/plans/records';
@@ -65,6 +67,11 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
   const near = [...doses, ...tonight];
   const next = <NextDose plan={plan} doses={near} now={now} />;
   const pressing = near.some((dose) => isCriticalNow(dose, now));
+  const misses = doses.map(
+    (dose) => !dose.critical && <AfterAMiss key={dose.id} plan={plan} dose={dose} now={now} />,
+  );
+  // What to do about a miss comes before a dose that is hours away.
+  const isDue = near.some((dose) => isAhead(dose, now) && !isEarly(dose, now));
   const hasTomorrow = tomorrow !== null || morning.length > 0;
 
   return (
@@ -84,10 +91,9 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
       {cancelled && <CancelledCard />}
       <TriggerCountdown plan={plan} now={now} />
       <DoseQuestions plan={plan} now={now} />
+      {!isDue && misses}
       {!pressing && next}
-      {doses.map(
-        (dose) => !dose.critical && <AfterAMiss key={dose.id} plan={plan} dose={dose} now={now} />,
-      )}
+      {isDue && misses}
       <LowSupplies plan={plan} now={now} />
       {(!isEmpty || (tonight.length === 0 && !quiet)) && (
         <Section title={formats.date(date)}>
@@ -142,12 +148,8 @@ export function TodayScreen(): ReactNode {
     </>
   );
   return (
-    <Screen
-      title={words.today}
-      scrollRef={scrollRef}
-      onRefresh={query.refetch}
-      action={patientName !== null && <Hint>{planOf(patientName)}</Hint>}
-    >
+    <Screen title={words.today} scrollRef={scrollRef} onRefresh={query.refetch}>
+      {patientName !== null && <Hint>{planOf(patientName)}</Hint>}
       {plan ? <Day {...{ plan, now, notices }} /> : notices}
       {plan && <LastUpdated at={query.dataUpdatedAt} />}
     </Screen>

@@ -101,6 +101,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   const hasChanged =
     changes.some(({ kind, was }) => kind !== 'start' || was) ||
     visits.some(({ was }) => was !== null);
+  const hasDrugs = plan.medications.some(({ status }) => status === 'active');
   const doseOf = ({ medicationId, dose: told }: Change): PlanDose | undefined =>
     plan.doses.find(
       (one) => one.medicationId === medicationId && one.scheduledAt === told?.at && isOnPlan(one),
@@ -146,9 +147,9 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
     const times = day.map((one) => `${formats.time(one.scheduledAt)} (${formats.amount(one)})`);
     return day.length > 1 && words.timesADay(day.length, times.join(', '));
   }
-  function aboutVisit({ eventId, at, was }: VisitChange): unknown[] {
+  function aboutVisit({ eventId, at }: VisitChange): unknown[] {
     const event = at ? plan.events.find(({ id }) => id === eventId) : undefined;
-    return [event?.location, event?.preparation, at === was && event?.instructions];
+    return [event?.location, event?.preparation, event?.instructions];
   }
   // "Do not take any more" must not stand beside another order for the same drug.
   const isOrderedAgain = ({ kind, name }: Change): boolean =>
@@ -174,9 +175,19 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
       }}
     >
       <Text role="heading" aria-level={2} size="heading" colour="accent">
-        {words[hasChanged ? 'changed' : changes.length > 0 ? 'added' : 'update']}
+        {
+          words[
+            hasChanged
+              ? 'changed'
+              : changes.length > 0 || (!hasDrugs && visits.length > 0)
+                ? 'added'
+                : 'update'
+          ]
+        }
       </Text>
-      {waiting.every((update) => update.changes.length === 0) && <Text>{words.noChange}</Text>}
+      {hasDrugs && waiting.every((update) => update.changes.length === 0) && (
+        <Text>{words.noChange}</Text>
+      )}
       {changes.map((change, index) => (
         <Item
           key={index}

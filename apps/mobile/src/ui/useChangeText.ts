@@ -78,7 +78,8 @@ export function useChangeText(
     return date === addDays(today, 1) ? words.tomorrow : words.on(formats.date(date));
   }
 
-  function spanOf({ kind, until, onlyAt }: Change, first: Instant): string {
+  function spanOf({ kind, onlyAt, ...change }: Change, first: Instant): string {
+    const until = change.until ?? (kind === 'extra' ? change.lastAt : null);
     const times = onlyAt.length > 0 ? words.onlyAt(onlyAt.map(formats.time).join(', ')) : '';
     const day = dayOf(first);
     if (until === null) return words.from(day) + times;

@@ -58,6 +58,7 @@ function flagsOf(dose: PlanDose, log: DoseLog, { order, zone, doses }: LogContex
     ['early', isEarly({ ...dose, ...shown }, log.loggedAt)],
     ['too_soon', takenTooClose(dose, doses, log.loggedAt) !== undefined],
     ['outdated', changed || moved],
+    ['heard_after_stop', current.critical && order.stoppedAt !== null],
     [
       'withdrawn',
       madeUpInHold || (dose.withdrawnAt !== null && dose.withdrawnAt !== order.stoppedAt),

@@ -64,6 +64,7 @@ export const LOG_FLAGS = [
   'outdated',
   'withdrawn',
   'after_stop',
+  'heard_after_stop',
   'by_phone',
   'doubled',
 ] as const;

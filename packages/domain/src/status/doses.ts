@@ -2,7 +2,7 @@ import type { Dose } from '../doses/records';
 import { reviewDueAt, wentWrongAt } from '../doses/review';
 import { isLogged } from '../doses/standing';
 import { isOver, missedAt, stateAt } from '../doses/state';
-import { addMinutes, DAY_MIN, earliest, type Instant } from '../time/instants';
+import { addMinutes, DAY_MIN, earliest, type Instant, minutesBetween } from '../time/instants';
 import { ADHERENCE_GOAL, adherenceOf, isBelowGoal, percentOf } from './adherence';
 import type { Concern } from './concern';
 
@@ -112,9 +112,19 @@ function criticalConcern(dose: WatchedDose): Concern[] {
   return [{ level: 'red', reason, since, until: null, alert: 'critical_dose', cause: dose.id }];
 }
 
-function whatWentWrong({ logState, minutesOutside, loggedAt, scheduledAt }: WatchedDose): string {
-  const side = loggedAt !== null && loggedAt < scheduledAt ? 'early' : 'late';
-  if (logState === 'taken') return `taken ${side}, ${minutesOutside} min outside its window`;
+/** A dose that she took by a time since moved reads as she saw it, so its own times cannot tell the side. */
+function sideOf({ loggedAt, scheduledAt, dueUntil, minutesOutside }: WatchedDose): string {
+  const opens = addMinutes(scheduledAt, -minutesBetween(scheduledAt, dueUntil));
+  if (loggedAt && minutesBetween(dueUntil, loggedAt) === minutesOutside) return 'late';
+  return loggedAt && minutesBetween(loggedAt, opens) === minutesOutside
+    ? 'early'
+    : 'by an old time';
+}
+
+function whatWentWrong(dose: WatchedDose): string {
+  const { logState, minutesOutside } = dose;
+  if (logState === 'taken')
+    return `taken ${sideOf(dose)}, ${minutesOutside} min outside its window`;
   return logState === 'skipped' ? 'skipped' : 'missed';
 }
 

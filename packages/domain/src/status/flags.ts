@@ -1,5 +1,5 @@
 import { unsuperseded } from '../doses/doubled';
-import type { DoseLog } from '../doses/records';
+import type { Dose, DoseLog } from '../doses/records';
 import type { Concern } from './concern';
 
 /** A log, with the name of its drug. */
@@ -28,6 +28,25 @@ export function offPlanConcerns(logs: readonly NamedLog[]): Concern[] {
       until: null,
       alert: fault.alert,
       cause: clientId,
+    };
+  });
+}
+
+/** Staff stopped a critical dose in the belief that she had not taken it, and may have ordered it again. */
+export function heardLateConcerns(
+  logs: readonly NamedLog[],
+  doses: readonly Pick<Dose, 'id' | 'reviewedAt'>[],
+): Concern[] {
+  return unsuperseded(logs).flatMap(({ doseId, name, receivedAt, flags }) => {
+    const reviewedAt = doses.find(({ id }) => id === doseId)?.reviewedAt;
+    if (!flags.includes('heard_after_stop') || (reviewedAt && reviewedAt >= receivedAt)) return [];
+    return {
+      level: 'red',
+      reason: `She did take ${name}, before it was stopped. Check any that is still ordered`,
+      since: receivedAt,
+      until: null,
+      alert: 'critical_dose',
+      cause: doseId,
     };
   });
 }

@@ -111,6 +111,7 @@ describe('a critical dose', () => {
     ['missed', {}],
     ['skipped', { logState: 'skipped', loggedAt: at(0) }],
     ['taken late, 30 min outside its window', late],
+    ['taken by an old time, 30 min outside its window', { ...late, loggedAt: at(1) }],
     ['taken early, 30 min outside its window', { ...late, loggedAt: at(-45) }],
   ])('%s is red alone, however long ago', (words, changes) => {
     expect(status([trigger(0, changes)], at(30 * DAY))).toMatchObject({

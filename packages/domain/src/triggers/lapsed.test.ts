@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { doseOf, may, takenDose } from '../../test/records';
 import { lapsedTrigger, untriggeredConcerns } from './lapsed';
+import { countedDate } from './night';
 
 const trigger = {
   cycleId: 'ivf',
@@ -59,4 +60,19 @@ test('a booked retrieval with no trigger is amber until its time', () => {
     },
   ];
   expect(concerns).toEqual([[], [], amber('stopped'), [], amber('not taken')]);
+});
+
+test('the date that holds a trigger after midnight is not yet a day after it', () => {
+  const triggers = [
+    { cycleId: 'old', scheduledAt: may('12 01:00') },
+    { cycleId: 'ivf', scheduledAt: may('11 01:00') },
+  ];
+  const counted = (day, cycleId = 'ivf') =>
+    countedDate({ triggers, timezone: 'UTC' }, cycleId, `2027-05-${day}`).slice(8);
+  expect([counted(10), counted(11), counted(12), counted(11, 'none')]).toEqual([
+    '10',
+    '10',
+    '12',
+    '11',
+  ]);
 });

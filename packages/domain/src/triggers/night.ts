@@ -1,3 +1,4 @@
+import type { Plan } from '../plans/records';
 import { addDays, type PlainDate } from '../time/dates';
 import { addMinutes, HOUR_MIN, type Instant } from '../time/instants';
 import { instantAt, wallClock, type Zone } from '../time/zones';
@@ -40,4 +41,14 @@ export function timesToPickFrom(at: Instant, repeats: readonly Instant[] = []): 
   return (MISTAKES[turn] ?? MISTAKES[0])
     .map((hours) => addMinutes(at, hours * HOUR_MIN))
     .filter((one) => !repeats.includes(one));
+}
+
+/** The date from which her phase is said. The one that holds a trigger after midnight is still its day. */
+export function countedDate(
+  { triggers, timezone }: Pick<Plan, 'triggers' | 'timezone'>,
+  cycleId: string,
+  date: PlainDate,
+): PlainDate {
+  const at = triggers.find((one) => one.cycleId === cycleId)?.scheduledAt;
+  return at && wallClock(at, timezone).date === date ? nightOf(at, timezone) : date;
 }

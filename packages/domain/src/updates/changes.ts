@@ -53,6 +53,7 @@ function changeOf(kind: ChangeKind, medication: Medication, first?: PlanDose): C
     was: null,
     everyDays: (first && segmentsFrom(schedule, first.date)[0]?.every?.days) ?? 1,
     until: null,
+    lastAt: null,
     onlyAt: [],
   };
 }
@@ -80,6 +81,7 @@ function spans(
       ...changeOf(kind, medication, first),
       was: shown(before?.get(first.id)),
       until: all.some(({ date }) => date > last.date) ? last.scheduledAt : null,
+      lastAt: regimenOf(medication.schedule).endDate && last.scheduledAt,
       onlyAt: partial ? times.map(({ scheduledAt }) => scheduledAt) : [],
     };
   });

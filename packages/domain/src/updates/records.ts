@@ -34,6 +34,8 @@ export interface Change {
   everyDays: number;
   /** The last dose that it affects, unless it holds to the end of the order. */
   until: Instant | null;
+  /** The last dose that it affects, if the order has an end. Added doses must not read as going on for good. */
+  lastAt: Instant | null;
   /** When it affects only some times of the day: a dose at each of them. */
   onlyAt: Instant[];
 }

@@ -1,10 +1,16 @@
 import type { Dose } from '../doses/records';
 import { isLogged } from '../doses/standing';
 import { isOver } from '../doses/state';
-import { earliest, type Instant } from '../time/instants';
+import { DAY_MIN, earliest, type Instant, minutesBetween } from '../time/instants';
 import { hasOpenChanges, isWaiting, openChanges } from './confirming';
 import type { Change, ChangeKind, SentChange, Update } from './records';
 import { withVisitsReplaced } from './visits';
+
+function coversTimes(later: Change, older: Change): boolean {
+  const isAmong = (at: Instant): boolean =>
+    later.onlyAt.some((one) => minutesBetween(at, one) % DAY_MIN === 0);
+  return later.onlyAt.length === 0 || (older.onlyAt.length > 0 && older.onlyAt.every(isAmong));
+}
 
 function replaces(later: Change, older: Change, left: readonly Dose[]): boolean {
   if (later.kind === 'trigger' && older.kind === 'trigger' && later.name === older.name)
@@ -12,7 +18,7 @@ function replaces(later: Change, older: Change, left: readonly Dose[]): boolean 
   if (later.medicationId !== older.medicationId) return false;
   if (later.kind === 'stop') return true;
   if (later.kind === older.kind && ['start', 'interval'].includes(later.kind)) return true;
-  if (!later.dose || !older.dose || later.onlyAt.length > 0) return false;
+  if (!later.dose || !older.dose || !coversTimes(later, older)) return false;
   const { at: first } = older.dose;
   const stillAhead = left.find(
     ({ medicationId, scheduledAt }) => medicationId === older.medicationId && scheduledAt >= first,
@@ -96,13 +102,18 @@ export function afterLater(
   return stale ? { ...after, closedAs: 'replaced', closedAt: now } : after;
 }
 
-/** What tells the old from the new, for the kinds that say what was before. */
-const ASPECT: Partial<Record<ChangeKind, 'at' | 'dose'>> = {
-  trigger: 'at',
-  start: 'at',
-  time: 'at',
-  amount: 'dose',
-};
+/** Whether what `was` says of the plan before an older change is still the thing to set against this one. */
+function stillContrasts(
+  { kind, dose }: Change,
+  was: NonNullable<Change['was']>,
+  now: Instant,
+): boolean {
+  if (!dose) return false;
+  if (kind === 'amount') return was.dose !== dose.dose;
+  // For these two it is a dose that she is told not to take.
+  if (kind === 'start' || kind === 'interval') return now < was.at && was.at < dose.at;
+  return was.at !== dose.at;
+}
 
 /**
  * Later changes, as news to someone who has not confirmed the `waiting` ones that they replace. She
@@ -117,12 +128,15 @@ export function takingOver(
   const open = waiting.flatMap((update) => openChanges(update, now));
   return changes.map((change) => {
     const older = open.filter((one) => replaces(reachOf(change, changes), one, leftOf(doses, now)));
-    const aspect = ASPECT[change.kind];
-    const believed = older.find(({ kind }) => kind === change.kind)?.was;
-    const differs = aspect && believed && believed[aspect] !== change.dose?.[aspect];
+    // A new amount for a drug that she may not know to be starting is still news of its start.
+    const starts = change.kind === 'amount' && older.some(({ kind }) => kind === 'start');
+    const told: SentChange = starts ? { ...change, kind: 'start', was: null } : change;
+    const alike = older.filter(({ kind }) => kind === told.kind);
+    const own = alike.filter(({ medicationId }) => medicationId === change.medicationId);
+    const was = (own[0] ?? alike[0])?.was;
     return {
-      ...change,
-      was: differs ? believed : change.was,
+      ...told,
+      was: was && stillContrasts(told, was, now) ? was : told.was,
       deadline: earliest([change, ...older].map(({ deadline }) => deadline)),
     };
   });

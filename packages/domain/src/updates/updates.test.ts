@@ -52,8 +52,9 @@ describe('what she is told', () => {
 
   test('doses that are added keep their interval, and a last one that is dropped is a hold', () => {
     expect(told(ordered({ everyDays: 2 }), { endDate: '2027-05-26' })).toMatchObject([
-      { kind: 'extra', everyDays: 2, dose: { at: at('05-16 20:00') } },
+      { kind: 'extra', everyDays: 2, dose: { at: at('05-16 20:00') }, lastAt: at('05-26 20:00') },
     ]);
+    expect(told(ordered(), { endDate: null })).toMatchObject([{ kind: 'extra', lastAt: null }]);
     expect(told(ordered({ everyDays: 3 }), { everyDays: 7 })).toMatchObject([
       { kind: 'hold', dose: { at: at('05-13 20:00') } },
     ]);

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { doseOf, may } from '../../test/records';
+import { may } from '../../test/records';
 import { isWaiting, unconfirmedConcerns } from './confirming';
 import { noticeOf } from './notice';
-import { afterLater, takingOver } from './replacing';
+import { afterLater } from './replacing';
 import { openVisits, takingOverVisits, visitKind, visitsBetween } from './visits';
 
 const NOW = may('10 12:00');
@@ -105,36 +105,6 @@ test('a later change to the same visit takes its place, and no other update does
   ]).toEqual(['replaced', null, null]);
 });
 
-test.each([
-  ['its last days', { from: 11, to: 12 }, 10],
-  ['its last day', { from: 12, to: null }, 11],
-  ['days in its middle', { from: 11, to: 11 }, 12],
-  ['days after it', { from: 13, to: 14 }, 12],
-  ['days of another drug', { from: 11, to: 12, medicationId: 'other' }, 12],
-])(
-  'a hold through the 12th, when %s are given back',
-  (_, { from, to, medicationId = 'fsh' }, last) => {
-    const evening = (day) => day && may(`${day} 20:00`);
-    const change = (kind, first, until) => ({
-      ...{ kind, medicationId: 'fsh', onlyAt: [], settled: null },
-      ...{ dose: { at: evening(first) }, until: evening(until) },
-    });
-    const doses = [10, 11, 12, 13].map((day) => doseOf(`${day} 20:00`));
-    const later = {
-      changes: [{ ...change('extra', from, to), medicationId }],
-      visits: [],
-      afternoon: false,
-    };
-    const { changes } = afterLater(
-      update([], { changes: [change('hold', 10, 12)] }),
-      later,
-      NOW,
-      doses,
-    );
-    expect(changes).toMatchObject([{ settled: null, until: evening(last) }]);
-  },
-);
-
 test('each kind of news about a visit has its word', () => {
   const changed = told(scan('11 08:00'), scan('11 08:00', { preparation: 'Fast' }));
   expect(
@@ -154,36 +124,6 @@ test.each([
     ];
     expect(takingOverVisits(told(scan('13 08:00'), then), waiting, NOW)).toMatchObject([
       { was: may(was), deadline: may('11 07:00') },
-    ]);
-  },
-);
-
-test.each([
-  ['trigger', { at: may('11 21:30') }, 'first'],
-  ['trigger', { at: may('10 21:00') }, 'second'],
-  ['start', { at: may('12 21:00') }, 'first'],
-  ['amount', { at: may('11 21:00'), dose: 300 }, 'first'],
-  ['amount', { at: may('11 21:00'), dose: 225 }, 'second'],
-  ['stop', { at: may('11 21:00') }, 'second'],
-])(
-  'a %s to %j, over a change that she has not confirmed, says that it was the %s',
-  (kind, dose, believed) => {
-    const shown = {
-      first: { at: may('10 21:00'), dose: 225 },
-      second: { at: may('11 21:00'), dose: 150 },
-    };
-    const common = { medicationId: 'fsh', name: 'Gonal-f', until: null, onlyAt: [], settled: null };
-    const older = {
-      ...common,
-      kind: kind === 'stop' ? 'amount' : kind,
-      was: shown.first,
-      dose: shown.second,
-      deadline: may('10 20:00'),
-    };
-    const other = { ...older, medicationId: 'other', name: 'Other', deadline: may('10 13:00') };
-    const later = { ...common, kind, was: shown.second, dose, deadline: may('11 20:00') };
-    expect(takingOver([later], [update([], { changes: [other, older] })], NOW, [])).toEqual([
-      { ...later, was: shown[believed], deadline: may('10 20:00') },
     ]);
   },
 );

@@ -21,6 +21,7 @@ const STATES = {
 
 const FLAGS: Record<LogFlag, string> = {
   early: 'before the window opened',
+  heard_after_stop: 'taken before the stop, heard of after it',
   too_soon: 'soon after another dose',
   outdated: 'her screen showed an outdated amount',
   withdrawn: 'the dose had been withdrawn',

@@ -117,5 +117,9 @@ export function VisitSheet(props: {
   const query = useRoute(getAppliedProtocol, { params: { id: props.event.cycleId } });
   if (!query.data) return <LoadState query={query} />;
   const { protocol } = query.data;
-  return <EventSheet {...props} keyDay={protocol && keyDayOf(protocol, props.event.id)} />;
+  const [{ chart, event }, anchor] = [props, protocol && keyDayOf(protocol, props.event.id)];
+  // One that has come apart from its key day can only be brought back to it here.
+  const isOnIt =
+    anchor && chart.cycle?.anchors[anchor]?.date === wallClock(event.at, chart.plan.timezone).date;
+  return <EventSheet {...props} keyDay={isOnIt ? anchor : null} />;
 }

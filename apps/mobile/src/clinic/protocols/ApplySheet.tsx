@@ -27,6 +27,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
 import { clearedBy } from '../editor/cautions';
 import type { Chart } from '../patient-detail/chart';
+import { HeldChoice, UNDECIDED } from '../results/held';
 import { DrugList } from './DrugList';
 import { ANCHOR_NAMES } from './points';
 import { ArticleList, QuestionnaireList } from './ReadingLists';
@@ -60,16 +61,21 @@ function Preview({
   const form = useForm(
     {
       ...lists,
+      ...UNDECIDED,
       name: protocol.name,
       startDate: today,
       anchors: NONE_CHOSEN,
       followsCycleId: sources.at(-1)?.id ?? '',
     },
-    async ({ name, startDate, anchors: chosen, followsCycleId, ...adjusted }, confirm) => {
+    async (
+      { name, startDate, anchors: chosen, followsCycleId, heldResult, ...adjusted },
+      confirm,
+    ) => {
       const body = applyProtocol.body.parse({
         ...{ protocolId: protocol.id, version: protocol.version, name, startDate, anchors: chosen },
         template: { ...protocol.template, ...adjusted },
         followsCycleId: followsCycleId || null,
+        heldResult,
       });
       const dated = firstAnchors(rules, startDate, chosen);
       const cautions = adjusted.drugs.flatMap((drug) => {
@@ -150,6 +156,7 @@ function Preview({
       <VisitList {...days} {...form.field('visits')} />
       <QuestionnaireList {...days} {...form.field('questionnaires')} />
       <ArticleList {...days} {...form.field('articles')} />
+      <HeldChoice plan={plan} refusal={apply.error} {...form.field('heldResult')} />
     </FormSheet>
   );
 }

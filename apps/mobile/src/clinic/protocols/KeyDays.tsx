@@ -8,6 +8,7 @@ import {
 } from '@ivf/domain/protocols/anchors';
 import { phaseWording, stageOf } from '@ivf/domain/protocols/phases';
 import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
+import { countedDate } from '@ivf/domain/triggers/night';
 import { triggerState } from '@ivf/domain/triggers/state';
 import { type ReactNode, useState } from 'react';
 import { Pressable } from 'react-native';
@@ -73,7 +74,7 @@ function CycleDays({
   const applied = query.data?.protocol ?? null;
   const [open, setOpen] = useState<Day | 'trigger'>();
   const trigger = plan.triggers.find(({ cycleId }) => cycleId === cycle.id);
-  const stage = cycle.closedAs ? null : stageOf(cycle, today);
+  const stage = cycle.closedAs ? null : stageOf(cycle, countedDate(plan, cycle.id, today));
   const lapsed = lapsedTrigger(plan, cycle.id, chart.now);
   const phase = lapsed
     ? `Trigger ${triggerState(lapsed, plan.doses, chart.now) === 'missed' ? 'not taken' : 'stopped'}`

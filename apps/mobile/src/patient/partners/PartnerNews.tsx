@@ -17,9 +17,11 @@ export function PartnerNews({ plan, now }: { plan: Plan; now: Instant }): ReactN
     useTriggerTime(now, 'own'),
   ];
   const say = ({ scheduledAt: at }: PlanDose): string => formats.beside(at, triggerTime(at));
+  const off = calledOff(plan, now);
   const lines = [
     ...movedCritical(plan.doses, now).map((dose) => words.moved(dose.name, say(dose))),
-    ...calledOff(plan, now).map((dose) => words.calledOff(dose.name, say(dose))),
+    ...(off.length > 0 ? [words.calledOff] : []),
+    ...off.map((dose) => `${dose.name}, ${formats.beside(dose.scheduledAt)}`),
   ];
   const reminded = plan.partners[0]?.doseReminders !== 'none';
   return reminded && lines.length > 0 && <Banner tone="amber" text={lines.join('\n')} />;

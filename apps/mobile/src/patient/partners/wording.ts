@@ -36,7 +36,7 @@ export const partnerWording = catalogue({
     planOf: (name: string) => `${name}’s plan`,
     loggedBy: 'Logged by',
     moved: (name: string, when: string) => `${name} has moved. It is now due ${when}`,
-    calledOff: (name: string, when: string) => `Taken off the plan: do not give ${name} ${when}`,
+    calledOff: 'Taken off the plan. Do not give:',
   },
   es: {
     partners: 'Pareja y acompañantes',
@@ -73,6 +73,6 @@ export const partnerWording = catalogue({
     planOf: (name) => `Plan de ${name}`,
     loggedBy: 'Registrada por',
     moved: (name, when) => `${name} ha cambiado de hora. Ahora toca ${when}`,
-    calledOff: (name, when) => `Ya no está en el plan: no le des ${name} ${when}`,
+    calledOff: 'Ya no está en el plan. No le des:',
   },
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { emailTaken, inviteExpired, inviteUnknown } from '@ivf/contract/auth';
 import { isStaff, type Role } from '@ivf/domain/people';
 import { addMinutes, DAY_MIN, type Instant } from '@ivf/domain/time/instants';
+import type { Language } from '@ivf/domain/wording';
 import { audit } from '../../platform/audit';
 import { Refusal } from '../../platform/refusal';
 import type { Tokens } from '../../platform/tokens';
@@ -63,10 +64,17 @@ export async function invite(
   return { userId, code, expiresAt: fresh.expiresAt };
 }
 
+interface Acceptance {
+  code: string;
+  passwordHash: string;
+  displayName: string;
+  language?: Language;
+}
+
 export async function acceptInvite(
   work: Work,
   tokens: Tokens,
-  { code, passwordHash, displayName }: { code: string; passwordHash: string; displayName: string },
+  { code, passwordHash, displayName, language = 'en' }: Acceptance,
   visitor: Visitor,
 ): Promise<Issued> {
   const { db, now } = work;
@@ -82,7 +90,7 @@ export async function acceptInvite(
   await db.insertInto('credentials').values({ userId, passwordHash, consentedAt: now }).execute();
   const { role, partnerOf } = await db
     .updateTable('users')
-    .set({ displayName })
+    .set({ displayName, language })
     .where('id', '=', userId)
     .returning(['role', 'partnerOf'])
     .executeTakeFirstOrThrow();

@@ -70,7 +70,6 @@ async function takeBackAccount(work: CallerWork, id: string): Promise<Invitee> {
   const { joinedAt } = await work.changeResults(user.id);
   await changeIdentity(work, user.id, { joinedAt: null });
   await shutOut(work, user.id);
-  await work.db.updateTable('users').set({ language: 'en' }).where('id', '=', user.id).execute();
   for (const table of joinedAt ? (['resultChoices', 'dataRequests'] as const) : [])
     await work.db.deleteFrom(table).where('patientId', '=', user.id).execute();
   return user;

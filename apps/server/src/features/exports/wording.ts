@@ -40,7 +40,7 @@ export const calendarWording = catalogue({
     visits: 'Tus citas',
     estimate: 'Fecha estimada',
     printed: (when, zone) =>
-      `Impreso el ${when}. Horas de la clínica (${zone}). Tu plan puede cambiar: la app tiene lo último.`,
+      `Impreso el ${when}  ·  Horas de la clínica (${zone}). Tu plan puede cambiar: la app tiene lo último.`,
     page: (page, of) => `Página ${page} de ${of}`,
     appointment: 'Cita',
     timedReminder: 'Recordatorio: hora exacta',

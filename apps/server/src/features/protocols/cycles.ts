@@ -62,6 +62,7 @@ export const protocolCycleRoutes = [
     checkNear(work, 'startDate', startDate);
     const anchors = firstAnchors(template.anchors, startDate, body.anchors);
     checkAnchors(work, 'anchors', template.anchors, anchors);
+    await guardHeld(work, patient, body.heldResult);
     const cycle = await openCycle(work, patient, { name, startDate, followsCycleId });
     return withStatus(
       work,

@@ -1,4 +1,4 @@
-import { listAlerts } from '@ivf/contract/alerts';
+import { listAlerts, resolveAlert } from '@ivf/contract/alerts';
 import { deleteArticle } from '@ivf/contract/articles';
 import { closeCycle, updateEvent } from '@ivf/contract/cycles';
 import { stopMedication, updateMedication } from '@ivf/contract/medications';
@@ -382,4 +382,26 @@ test('a key day is not moved past a held result without a word', async () => {
     body: { date: '2027-05-10', findings },
   });
   expect(refusal(await move('progesterone', '05-25'))).toEqual([409, 'result_held']);
+});
+
+test('a trigger that was given up, and whose log then arrives, pages until it is reviewed', async () => {
+  const { nurse, trigger, doses, log, status } = await newClinic();
+  const resolve = async () => {
+    const { items } = await server.call(nurse, listAlerts, { query: {} });
+    const { id, version } = items.find(({ kind }) => kind === 'critical_dose');
+    await server.call(nurse, resolveAlert, { params: { id }, body: { note: 'Phoned', version } });
+  };
+  await trigger('12 09:30');
+  const [first] = await doses();
+  await server.travel('2027-05-11 08:00');
+  await trigger('13 09:30', { confirmed: 'not_injected' });
+  await resolve();
+  await server.travel('2027-05-11 09:00');
+  await log(first, { loggedAt: may('10 21:31') });
+  expect(await status()).toMatchObject({
+    level: 'red',
+    reasons: expect.arrayContaining([expect.stringContaining('She did take Ovidrel')]),
+  });
+  await resolve();
+  expect((await status()).level).not.toBe('red');
 });
