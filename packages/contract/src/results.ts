@@ -10,7 +10,7 @@ import { id, idParams, instant, optionalText, plainDate, text } from './values';
 export const callNeeded = problem(
   'call_needed',
   409,
-  'She has asked to hear results from a person first. Call her, then record this.',
+  'She hears results from a person first. Call her, then record this.',
 );
 export const staleReport = problem(
   'stale_report',

@@ -53,10 +53,12 @@ export function Screen({
     >
       <Row style={{ minHeight: TARGET }}>
         {onBack && <Button kind="quiet" icon="back" iconOnly label={words.back} onPress={onBack} />}
-        <Text role="heading" size="title" style={{ flex: 1, minWidth: 0 }}>
-          {title}
-        </Text>
-        {action}
+        <Row grow wrap style={{ rowGap: 0 }}>
+          <Text role="heading" size="title" style={{ flexGrow: 1, maxWidth: '100%' }}>
+            {title}
+          </Text>
+          {action}
+        </Row>
       </Row>
       {children}
     </Stack>

@@ -26,6 +26,7 @@ const changeWording = catalogue({
     putOff: (amount: string, when: string) => `Do not start yet. It is now ${amount} ${when}`,
     extra: (amount: string, when: string) => `Added: ${amount} ${when}`,
     goesOn: (amount: string, when: string) => `Keep taking ${amount} ${when}`,
+    thenAsPlanned: ', then carry on as planned',
     hold: (when: string) => `No dose ${when}`,
     end: (when: string) => `No more doses ${when}`,
     details: (when: string) => `New instructions ${when}`,
@@ -48,6 +49,7 @@ const changeWording = catalogue({
     putOff: (amount, when) => `No empieces todavía. Ahora es ${amount} ${when}`,
     extra: (amount, when) => `Se añade: ${amount} ${when}`,
     goesOn: (amount, when) => `Sigue con ${amount} ${when}`,
+    thenAsPlanned: ', y después sigue con tu plan',
     hold: (when) => `Sin dosis ${when}`,
     end: (when) => `No hay más dosis ${when}`,
     details: (when) => `Nuevas instrucciones ${when}`,
@@ -108,10 +110,10 @@ export function useChangeText(
       case 'extra': {
         // "Added" is for another time of day. Of whole days it would read as a second dose.
         const told = kind === 'extra' && change.onlyAt.length === 0 ? 'goesOn' : kind;
-        return words[was ? 'putOff' : told](
-          amount,
-          everyDays > 1 ? `${when}, ${words.every(everyDays)}` : when,
-        );
+        const span = everyDays > 1 ? `${when}, ${words.every(everyDays)}` : when;
+        // Doses that a hold gives back end where the others go on, which is no end of the drug.
+        const after = told === 'goesOn' && change.until !== null ? words.thenAsPlanned : '';
+        return words[was ? 'putOff' : told](amount, span) + after;
       }
       case 'interval': {
         const text = words.interval(words.every(everyDays), dayOf(dose.at));

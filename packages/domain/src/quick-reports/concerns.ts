@@ -3,6 +3,7 @@ import type { Dose } from '../doses/records';
 import { isLogged } from '../doses/standing';
 import type { Concern } from '../status/concern';
 import type { NamedLog } from '../status/flags';
+import { dateText } from '../time/dates';
 import { addMinutes, type Instant } from '../time/instants';
 import { isAnswered } from './questions';
 import type { QuickReport } from './records';
@@ -28,7 +29,7 @@ function saidBy({ kind, date, name, text, authorName, critical }: ReportOnDose):
       return {
         level: 'amber',
         alert: 'period_started',
-        reason: `Period started on ${String(date)}${quoted}`,
+        reason: `Period started${date ? ` on ${dateText(date)}` : ''}${quoted}`,
       };
     case 'mistake':
       return {

@@ -28,7 +28,7 @@ test('each report says what happened, and one about a trigger pages until it is 
     report('given_once'),
   ];
   expect(said(reportedConcerns(reports))).toEqual([
-    'amber period_started: Period started on 2027-05-09: “Heavy”',
+    'amber period_started: Period started on 9 May: “Heavy”',
     'amber dose_mistake: Mistake with a dose: “Spilled” (Sam)',
     'red double_dose: Ovidrel may have been given twice',
   ]);

@@ -41,3 +41,10 @@ test('an urgent answer keeps her red after she edits it, until it is reviewed', 
   });
   expect(status(at(DAY)).level).toBe('green');
 });
+
+test('whoever is paged reads the figure that she gave', () => {
+  const questions = [{ ...pain, urgentWhen: { atLeast: 7 } }];
+  expect(urgentConcerns([{ questions, answers: { pain: 9 } }])).toMatchObject([
+    { reason: 'Urgent answer: Severe pain (9)' },
+  ]);
+});

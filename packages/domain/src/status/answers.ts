@@ -4,6 +4,8 @@ import type { Question, Revision } from '../questionnaires/records';
 import { startOfDay, type Zone } from '../time/zones';
 import type { Concern } from './concern';
 
+const figureOf = (answer: unknown): string => (typeof answer === 'number' ? ` (${answer})` : '');
+
 /** Every revision counts until it is reviewed, so editing an urgent answer does not clear it. */
 export function urgentConcerns(
   revisions: readonly (Revision & { questions: readonly Question[] })[],
@@ -11,7 +13,7 @@ export function urgentConcerns(
   return revisions.flatMap(({ clientId, questions, answers, receivedAt, reviewedAt }) =>
     urgentQuestions(questions, answers).map((question) => ({
       level: 'red',
-      reason: `Urgent answer: ${question.text}`,
+      reason: `Urgent answer: ${question.text}${figureOf(answers[question.id])}`,
       since: receivedAt,
       until: reviewedAt,
       alert: 'urgent_answer',

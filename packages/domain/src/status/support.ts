@@ -1,6 +1,6 @@
 import type { Medication } from '../orders/records';
 import { regimenOf } from '../orders/schedule';
-import { addDays, type PlainDate } from '../time/dates';
+import { addDays, dateText, type PlainDate } from '../time/dates';
 import { dateAt, startOfDay, type Zone } from '../time/zones';
 import type { Concern } from './concern';
 
@@ -39,7 +39,7 @@ export function supportConcerns(
     if (lastDay < transfer || lastDay >= neededUntil) return [];
     return {
       level: 'amber',
-      reason: `${last.name} ends on ${lastDay}, with nothing ordered after it`,
+      reason: `${last.name} ends on ${dateText(lastDay)}, with nothing ordered after it`,
       since: startOfDay(addDays(lastDay, -WARNING_DAYS), zone),
       until: startOfDay(neededUntil, zone),
       alert: 'support_lapsing',

@@ -22,3 +22,12 @@ export function eachDate(from: PlainDate, to: PlainDate): PlainDate[] {
 export function weekdayOf(date: PlainDate): number {
   return new Date(date).getUTCDay();
 }
+
+/** `9 May`, for text that is stored for staff and so cannot follow a reader's locale. */
+export function dateText(date: PlainDate): string {
+  return new Date(date).toLocaleDateString('en-GB', {
+    day: 'numeric',
+    month: 'long',
+    timeZone: 'UTC',
+  });
+}

@@ -1,4 +1,5 @@
 import { inviteImported, listUninvited } from '@ivf/contract/imports';
+import type { ReplyOf } from '@ivf/contract/route';
 import { setStringAsync } from 'expo-clipboard';
 import { type ReactNode, useState } from 'react';
 import { useAction, useList } from '../../data/queries';
@@ -13,7 +14,10 @@ const AT_ONCE = 200;
 
 /** The step after an import: choosing who is invited. */
 export function Uninvited(): ReactNode {
-  const [list, invite] = [useList(listUninvited, { query: {} }), useAction(inviteImported)];
+  const [list, invite] = [
+    useList(listUninvited, { query: { limit: AT_ONCE } }),
+    useAction(inviteImported),
+  ];
   const [ticked, setTicked] = useState<string[]>([]);
   const patients = list.data ?? [];
   const patientIds = patients
@@ -21,7 +25,10 @@ export function Uninvited(): ReactNode {
     .filter((id) => ticked.includes(id))
     .slice(0, AT_ONCE);
   const all = patientIds.length === Math.min(patients.length, AT_ONCE);
-  const made = invite.data;
+  // A code is shown only once, so those of an earlier batch stay.
+  const [made, setMade] = useState<ReplyOf<typeof inviteImported>>();
+  const keep = (batch: NonNullable<typeof made>): void =>
+    setMade({ ...batch, items: [...(made?.items ?? []), ...batch.items] });
   const codes = made?.items.map(({ email, code }) => `${email} ${code}`).join('\n') ?? '';
 
   return (
@@ -74,7 +81,7 @@ export function Uninvited(): ReactNode {
             <Button
               label={`Invite ${patientIds.length} selected`}
               busy={invite.isPending}
-              onPress={() => invite.mutate({ body: { patientIds } })}
+              onPress={() => invite.mutate({ body: { patientIds } }, { onSuccess: keep })}
             />
           )}
         </>

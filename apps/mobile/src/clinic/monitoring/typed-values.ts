@@ -2,6 +2,7 @@ import { type DayValues, dayValues, type Monitoring } from '@ivf/contract/monito
 import {
   type Finding,
   FINDING_KINDS,
+  FINDING_NAMES,
   type FindingKind,
   isFollicleKind,
 } from '@ivf/domain/monitoring/records';
@@ -46,4 +47,19 @@ export function changedValues(
     findings: Object.values(z.object(Object.fromEntries(fields)).parse(typed)),
     withdrawn: changed.filter((kind) => !given.includes(kind)),
   });
+}
+
+/** The values that a colleague or the laboratory has entered since the form opened, and that it would replace. */
+export function overwrittenValues(
+  typed: TypedValues,
+  shown: TypedValues,
+  stored: TypedValues,
+): string[] {
+  return FINDING_KINDS.filter(
+    (kind) =>
+      stored[kind] !== shown[kind] && ![shown[kind], stored[kind]].includes(typed[kind].trim()),
+  ).map(
+    (kind) =>
+      `${FINDING_NAMES[kind]} has since been entered as ${stored[kind] || 'blank'}. This replaces it with ${typed[kind] || 'a blank'}.`,
+  );
 }

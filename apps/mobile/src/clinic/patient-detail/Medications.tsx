@@ -17,6 +17,7 @@ import { HoldSheet } from '../editor/HoldSheet';
 import { NewOrder } from '../editor/NewOrder';
 import { HeldChoice, UNDECIDED } from '../results/held';
 import { type Chart, inCycle } from './chart';
+import { OtherCycles } from './OtherCycles';
 import { PlanGrid } from './PlanGrid';
 
 const ACTIONS = ['Edit', 'Hold', 'Stop'] as const;
@@ -80,6 +81,7 @@ export function Medications(chart: Chart): ReactNode {
     ACTIONS.filter((action) => chart.editable && !stoppedAt && (!schedule.at || action === 'Stop'));
   return (
     <>
+      <OtherCycles {...chart} />
       <Section title="Medications" action={add}>
         {medications.length === 0 && <Empty text="No medications ordered." />}
         {medications.map((one) => (

@@ -27,6 +27,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
 import { clearedBy } from '../editor/cautions';
 import type { Chart } from '../patient-detail/chart';
+import { OtherCycles } from '../patient-detail/OtherCycles';
 import { HeldChoice, UNDECIDED } from '../results/held';
 import { DrugList } from './DrugList';
 import { ANCHOR_NAMES } from './points';
@@ -149,6 +150,7 @@ function Preview({
       {lateStarts(steps, moment, formats).map((text) => (
         <Banner key={text} tone="amber" text={text} />
       ))}
+      <OtherCycles {...chart} cycle={null} />
       <DrugList {...days} {...form.field('drugs')} />
       <Hint>
         {`A drug that starts on an estimate waits until you set that day. One that ends on an estimate goes on until then.${trigger ? ' The trigger is no dose until you order it.' : ''}`}

@@ -63,7 +63,7 @@ export function OutcomeSheet({
 }): ReactNode {
   const [record, formats, { plan, today, now }] = [useAction(recordOutcome), useFormats(), chart];
   const { transfer, insemination } = cycle.anchors;
-  const medications = inCycle(chart, plan.medications).filter(
+  const medications = plan.medications.filter(
     ({ stoppedAt, schedule }) => !stoppedAt && !isFinished(schedule, today),
   );
   const visits = inCycle(chart, plan.events).filter(

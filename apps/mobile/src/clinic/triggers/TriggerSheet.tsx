@@ -37,6 +37,7 @@ import { Banner } from '../../ui/notices';
 import { useTriggerTime } from '../../ui/useTriggerTime';
 import { clearedBy } from '../editor/cautions';
 import { type Chart, inCycle } from '../patient-detail/chart';
+import { OtherCycles } from '../patient-detail/OtherCycles';
 import { ANCHOR_NAMES } from '../protocols/points';
 import { MovePreview } from '../protocols/steps';
 import { answersFor, EndingFields, typedEndings } from './EndingFields';
@@ -102,6 +103,9 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
     const after = movedAnchors(applied?.template.anchors ?? [], cycle.anchors, set, today);
     return { before: cycle.anchors, after, now, zone };
   };
+  // At night, with minutes to spare, what was settled for this very night is not asked again.
+  const isSettled = (at: Instant): boolean =>
+    state === 'missed' && !!before && nightOf(at, zone) === nightOf(before.scheduledAt, zone);
   const isPast = (at: Instant): boolean =>
     !injected && at < now && !(state === 'ahead' && at === before?.scheduledAt);
 
@@ -125,18 +129,20 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
       told: false,
     },
     async (values, confirm) => {
+      const given = typedTimes.safeParse(values).data;
+      const settled = given && isSettled(timesOf(given).scheduledAt);
       const typed = typedTimes
         .extend({
           windowMin: typedNumber(drugFields.shape.windowMin),
           medications: triggerDrugs,
-          ending: typedEndings(injected ? [] : running),
+          ending: typedEndings(injected || settled ? [] : running),
           checked: z
             .boolean()
             .refine((yes) => yes || (!injected && state !== 'missed'), 'Confirm this first'),
         })
         .parse(values);
       const { retrievalAt, scheduledAt } = timesOf(typed);
-      const { medications, windowMin, ending } = typed;
+      const [{ medications, windowMin }, ending] = [typed, settled ? before?.ending : typed.ending];
       const others = plan.medications.filter(({ id }) => !before?.medicationIds.includes(id));
       const cautions = injectionsOf(medications, scheduledAt, windowMin, zone).flatMap((one) =>
         cautionsOf(one, others, today),
@@ -214,8 +220,9 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
           {times && isPast(times.scheduledAt) && (
             <CheckField label="That has passed, but she was already told" {...form.field('told')} />
           )}
+          <OtherCycles {...chart} />
           <TriggerDrugList {...form.field('medications')} />
-          {times && (
+          {times && !isSettled(times.scheduledAt) && (
             <EndingFields
               medications={running}
               night={nightOf(times.scheduledAt, zone)}

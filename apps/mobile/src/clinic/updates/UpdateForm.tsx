@@ -16,9 +16,14 @@ import { SubjectContext } from '../../ui/Sheet';
 import { Hint, Text } from '../../ui/Text';
 import { OrderSheet } from '../editor/OrderSheet';
 import type { OrderBody } from '../editor/typed-order';
-import { changedValues, type TypedValues, typedValues } from '../monitoring/typed-values';
+import {
+  changedValues,
+  overwrittenValues,
+  type TypedValues,
+  typedValues,
+} from '../monitoring/typed-values';
 import { ValueFields } from '../monitoring/ValueFields';
-import { type Chart, inCycle } from '../patient-detail/chart';
+import type { Chart } from '../patient-detail/chart';
 import { HeldChoice, UNDECIDED } from '../results/held';
 import { DecisionLine } from './DecisionLine';
 import { choiceField, type Decisions, editOf, needsDecision, undecided } from './decisions';
@@ -41,9 +46,8 @@ const STOP_REASON = 'Stopped after monitoring';
 export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): ReactNode {
   const [publish, formats, { device }] = [useAction(publishUpdate), useFormats(), useConnection()];
   const [adding, setAdding] = useState(false);
-  const current = inCycle(chart, chart.plan.medications).filter((one) =>
-    needsDecision(one, chart.today),
-  );
+  // She takes the drugs of every open cycle.
+  const current = chart.plan.medications.filter((one) => needsDecision(one, chart.today));
   // Her decisions are about the orders that she saw, whatever a colleague has changed since.
   const [medications, setMedications] = useState(current);
   const [{ today, clientId, initial }] = useState(() => ({
@@ -78,8 +82,9 @@ export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): 
       heldResult: typed.heldResult,
     });
     const review = reviewOf(body, medications, chart, formats);
+    review.warnings.push(...overwrittenValues(typed, initial, typedValues(monitoring, today)));
     if (
-      review.lines.length > 0 &&
+      review.lines.length + review.warnings.length > 0 &&
       !(await confirm({ title: 'Send these changes?', ...review, yes: 'Send to her' }))
     )
       return;

@@ -14,12 +14,13 @@ import { LoadState, Screen } from '../../ui/Screen';
 import { SubjectContext } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
 import { useWidth } from '../../ui/theme';
+import { Unclaimed } from '../alerts/Unclaimed';
 import { DaySheet } from '../monitoring/DaySheet';
 import type { Chart } from '../patient-detail/chart';
 import { identityOf } from '../patients/identity';
 import { KeyDays } from '../protocols/KeyDays';
+import { PatientStatus } from '../status/PatientStatus';
 import { NextPatient } from './NextPatient';
-import { WaitingUpdates } from './SentUpdates';
 import { UpdateForm } from './UpdateForm';
 
 /** The form starts from what is on screen, which must not be an old copy. */
@@ -38,16 +39,17 @@ function Update({ chart, cycleId }: { chart: Chart; cycleId: string }): ReactNod
   return (
     <Stack gap="xl" style={{ flexDirection: beside ? 'row' : column }}>
       <Stack gap="l" style={beside && { flex: 3 }}>
+        <PatientStatus patientId={patientId} />
         <KeyDays chart={chart} mayStart={false} onStarted={() => undefined} />
         <DaySheet chart={chart} monitoring={monitoring} />
       </Stack>
       <Stack gap="l" style={beside && { flex: 2 }}>
         {published && <Banner tone="green" text="Published. She is asked to confirm it." />}
-        <WaitingUpdates patientId={patientId} />
         {!published && (
           <UpdateForm {...{ chart, cycleId, monitoring }} onPublished={() => setPublished(true)} />
         )}
         <NextPatient after={patientId} done={published} />
+        <Unclaimed />
       </Stack>
     </Stack>
   );

@@ -60,7 +60,7 @@ export function VisitFields({
   field,
 }: { chart: Chart } & Pick<Form<TypedVisit>, 'field'>): ReactNode {
   const [formats, date] = [useFormats(), field('visitDate')];
-  const booked = inCycle(chart, chart.plan.events).filter(
+  const booked = chart.plan.events.filter(
     ({ kind, status, at, estimated }) =>
       kind !== 'milestone' && !estimated && status === 'scheduled' && at > chart.now,
   );
