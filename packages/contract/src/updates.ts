@@ -51,6 +51,7 @@ const visitChange = z.object({
   title: z.string(),
   at: instant.nullable().describe('Null once it is cancelled'),
   was: instant.nullable().describe('Null for a new booking'),
+  until: instant,
   deadline: instant.nullable(),
   replaced: z.boolean(),
 });

@@ -1,7 +1,7 @@
 import { doubledLog } from '../doses/doubled';
 import type { Dose } from '../doses/records';
 import { isLogged } from '../doses/standing';
-import type { Concern } from '../status/concern';
+import { type Concern, newsOfDose } from '../status/concern';
 import type { NamedLog } from '../status/flags';
 import { dateText } from '../time/dates';
 import { addMinutes, type Instant } from '../time/instants';
@@ -55,7 +55,9 @@ export function reportedConcerns(reports: readonly ReportOnDose[]): Concern[] {
     const concern = { ...said, since, until: null, cause: clientId };
     // A trigger that went in wrongly cannot wait for the morning, even if it was logged on time.
     const pages = doseId !== null && critical && (reviewedAt === null || reviewedAt < since);
-    return pages ? [concern, { ...concern, alert: 'critical_dose', cause: doseId }] : concern;
+    return pages
+      ? [concern, { ...concern, alert: 'critical_dose', cause: newsOfDose(doseId, clientId) }]
+      : concern;
   });
 }
 

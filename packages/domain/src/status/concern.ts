@@ -59,6 +59,12 @@ export function causeOf(key: string): string {
   return key.slice(key.indexOf(':') + 1);
 }
 
+/** The cause of a later piece of news about a critical dose, which must page although the dose already has. */
+export const newsOfDose = (doseId: string, newsId: string): string => `${doseId}/${newsId}`;
+
+/** The dose behind the cause of a critical-dose alert. */
+export const doseIn = (cause: string): string => cause.replace(/\/.*/, '');
+
 export function worstOf(concerns: readonly Concern[]): Level {
   return LEVELS.find((level) => concerns.some((one) => one.level === level)) ?? 'green';
 }

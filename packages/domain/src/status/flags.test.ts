@@ -1,15 +1,22 @@
 import { expect, test } from 'vitest';
 import { at, course } from '../../test/orders';
-import { heardLateConcerns } from './flags';
+import { doseIn } from './concern';
+import { stoppedCriticalConcerns } from './flags';
 
 const HEARD = at('05-10 12:00');
 
-function concerns({ critical = true, stopped = true, reviewedAt = null }) {
+function concerns({
+  critical = true,
+  stopped = true,
+  reviewedAt = null,
+  at: taken = '08:00',
+  state = 'taken',
+}) {
   const order = course({ critical });
   if (stopped) order.stop(at('05-10 10:00'));
-  const dose = order.log(order.doses()[0], HEARD, { loggedAt: at('05-10 08:00') });
+  const dose = order.log(order.doses()[0], HEARD, { state, loggedAt: at(`05-10 ${taken}`) });
   const logs = dose.logs.map((log) => ({ ...log, name: 'Ovidrel' }));
-  return heardLateConcerns(logs, [
+  return stoppedCriticalConcerns(logs, [
     { id: 'other', reviewedAt: HEARD },
     { ...dose, reviewedAt },
   ]);
@@ -30,4 +37,16 @@ test('a critical dose that was taken before its stop, and heard of after, is red
       (one) => concerns(one).length,
     ),
   ).toEqual([1, 0, 0, 0]);
+});
+
+test('so is one that she took after its stop, and each is a cause of its own that names the dose', () => {
+  const [{ reason, cause }] = concerns({ at: '11:00' });
+  const [{ id }] = course().doses();
+  expect([reason, cause === id, doseIn(cause), doseIn(id)]).toEqual([
+    expect.stringContaining('after it was stopped'),
+    false,
+    id,
+    id,
+  ]);
+  expect(concerns({ at: '11:00', state: 'skipped' })).toEqual([]);
 });

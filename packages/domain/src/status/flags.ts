@@ -1,6 +1,6 @@
 import { unsuperseded } from '../doses/doubled';
 import type { Dose, DoseLog } from '../doses/records';
-import type { Concern } from './concern';
+import { type Concern, newsOfDose } from './concern';
 
 /** A log, with the name of its drug. */
 export type NamedLog = DoseLog & { name: string };
@@ -32,21 +32,28 @@ export function offPlanConcerns(logs: readonly NamedLog[]): Concern[] {
   });
 }
 
-/** Staff stopped a critical dose in the belief that she had not taken it, and may have ordered it again. */
-export function heardLateConcerns(
+/**
+ * She took a critical dose that staff have stopped, and may have ordered again for another time.
+ * Either the stop had not reached her, or her log had not reached them.
+ */
+export function stoppedCriticalConcerns(
   logs: readonly NamedLog[],
-  doses: readonly Pick<Dose, 'id' | 'reviewedAt'>[],
+  doses: readonly Pick<Dose, 'id' | 'critical' | 'reviewedAt'>[],
 ): Concern[] {
-  return unsuperseded(logs).flatMap(({ doseId, name, receivedAt, flags }) => {
-    const reviewedAt = doses.find(({ id }) => id === doseId)?.reviewedAt;
-    if (!flags.includes('heard_after_stop') || (reviewedAt && reviewedAt >= receivedAt)) return [];
+  return unsuperseded(logs).flatMap((log) => {
+    const { state, name, receivedAt, flags } = log;
+    const dose = doses.find(({ id }) => id === log.doseId);
+    const after = flags.includes('after_stop');
+    if (!dose?.critical || state !== 'taken' || !(after || flags.includes('heard_after_stop')))
+      return [];
+    if (dose.reviewedAt !== null && dose.reviewedAt >= receivedAt) return [];
     return {
       level: 'red',
-      reason: `She did take ${name}, before it was stopped. Check any that is still ordered`,
+      reason: `She did take ${name}, ${after ? 'after' : 'before'} it was stopped. Check any that is still ordered`,
       since: receivedAt,
       until: null,
       alert: 'critical_dose',
-      cause: doseId,
+      cause: newsOfDose(dose.id, log.clientId),
     };
   });
 }

@@ -87,7 +87,7 @@ test('a taken dose confirms the very amount that it showed, and no words', () =>
     expect(closed(change('amount'), dose)).toBeNull();
   for (const more of [
     { message: 'Hello' },
-    { visits: [{ at: may('12 08:00'), was: null, replaced: false }] },
+    { visits: [{ at: may('12 08:00'), until: may('12 08:00'), replaced: false }] },
   ])
     expect(closed(change('amount'), {}, more)).toBeNull();
   expect(closed(change('amount', { dose: null }))).toBeNull();

@@ -55,6 +55,8 @@ export interface VisitChange {
   at: Instant | null;
   /** Null for a new booking. */
   was: Instant | null;
+  /** The last of the times at which she might come. After it there is nothing that she could do differently. */
+  until: Instant;
   /** From then on the clinic has to phone her. A new booking has none: its reminders tell her. */
   deadline: Instant | null;
   /** A later change to the same visit took its place. */

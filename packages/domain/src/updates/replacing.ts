@@ -129,7 +129,9 @@ export function takingOver(
   return changes.map((change) => {
     const older = open.filter((one) => replaces(reachOf(change, changes), one, leftOf(doses, now)));
     // A new amount for a drug that she may not know to be starting is still news of its start.
-    const starts = change.kind === 'amount' && older.some(({ kind }) => kind === 'start');
+    const starts =
+      change.kind === 'amount' &&
+      older.some(({ kind, dose }) => kind === 'start' && dose && now < dose.at);
     const told: SentChange = starts ? { ...change, kind: 'start', was: null } : change;
     const alike = older.filter(({ kind }) => kind === told.kind);
     const own = alike.filter(({ medicationId }) => medicationId === change.medicationId);

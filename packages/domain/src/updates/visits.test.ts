@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { may } from '../../test/records';
+import { latest } from '../time/instants';
 import { isWaiting, unconfirmedConcerns } from './confirming';
 import { noticeOf } from './notice';
 import { afterLater } from './replacing';
@@ -59,7 +60,15 @@ test.each([
 ])('she is told of a visit that is %s', (_, before, after, ...moments) => {
   const [at, was, deadline] = moments.map((moment) => moment && may(moment));
   expect(told(before, after)).toEqual([
-    { eventId: 'scan', title: 'Scan', at, was, deadline, replaced: false },
+    {
+      eventId: 'scan',
+      title: 'Scan',
+      at,
+      was,
+      until: latest([at, was]),
+      deadline,
+      replaced: false,
+    },
   ]);
 });
 
@@ -115,7 +124,7 @@ test('each kind of news about a visit has its word', () => {
 test.each([
   ['moved again', scan('13 10:00'), '11 08:00'],
   ['moved back', scan('11 08:00'), '13 08:00'],
-  ['cancelled', scan('13 08:00', { status: 'cancelled' }), '13 08:00'],
+  ['cancelled', scan('13 08:00', { status: 'cancelled' }), '11 08:00'],
 ])(
   'a visit that is put off, then %s before she confirms, keeps its first deadline',
   (_, then, was) => {
@@ -123,7 +132,7 @@ test.each([
       update([{ ...MOVED[0], eventId: 'other' }, ...told(scan('11 08:00'), scan('13 08:00'))]),
     ];
     expect(takingOverVisits(told(scan('13 08:00'), then), waiting, NOW)).toMatchObject([
-      { was: may(was), deadline: may('11 07:00') },
+      { was: may(was), until: latest([then.at, may('13 08:00')]), deadline: may('11 07:00') },
     ]);
   },
 );
@@ -131,6 +140,6 @@ test.each([
 test('a visit that is brought forward and then cancelled is told until the time that she confirmed', () => {
   const waiting = [update(told(scan('14 09:00'), scan('11 08:00')))];
   expect(takingOverVisits(CANCELLED, waiting, NOW)).toMatchObject([
-    { at: null, was: may('14 09:00') },
+    { at: null, was: may('14 09:00'), until: may('14 09:00') },
   ]);
 });

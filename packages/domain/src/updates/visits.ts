@@ -23,14 +23,15 @@ export function visitsBetween(
   moment: Moment,
 ): VisitChange[] {
   return after.flatMap((event) => {
-    if (event.status === 'done') return [];
+    if (event.status === 'done' && event.at <= moment.now) return [];
     const old = before.find(({ id }) => id === event.id);
     const [was, booked] = [bookedAt(old, moment.now), bookedAt(event, moment.now)];
     // One that is moved into the past is told too, or she would come at its old time.
     const at = event.status === 'cancelled' ? null : event.at;
     if ((was ?? booked) === null || (was === at && detailsOf(old) === detailsOf(event))) return [];
     const deadline = was && deadlineOf(earliest([was, booked]) ?? was, hours, moment);
-    return { eventId: event.id, title: event.title, at, was, deadline, replaced: false };
+    const until = latest([at, was]) ?? event.at;
+    return { eventId: event.id, title: event.title, at, was, until, deadline, replaced: false };
   });
 }
 
@@ -40,11 +41,8 @@ export function visitKind({ at, was }: VisitChange): 'booked' | 'moved' | 'chang
   return at === was ? 'changed' : 'moved';
 }
 
-/** Once both of its times are behind her, there is nothing left that she could do differently. */
-const lapsesAt = ({ at, was }: VisitChange): Instant | null => latest([at, was]);
-
 export function openVisits({ visits, closedAs }: Update, now: Instant): VisitChange[] {
-  return closedAs ? [] : visits.filter((one) => !one.replaced && now < (lapsesAt(one) ?? now));
+  return closedAs ? [] : visits.filter((one) => !one.replaced && now < one.until);
 }
 
 export function withVisitsReplaced(
@@ -65,11 +63,13 @@ export function takingOverVisits(
   const open = waiting.flatMap((update) => openVisits(update, now));
   return visits.map((visit) => {
     const older = open.find(({ eventId }) => eventId === visit.eventId);
-    // A cancellation stands until the later of the times at which she might come.
-    const first = older?.was ?? null;
-    const believed = visit.at === null ? latest([first, visit.was]) : first !== visit.at && first;
-    const deadline = earliest([visit.deadline, older?.deadline ?? null]);
-    return { ...visit, was: believed || visit.was, deadline };
+    if (!older) return visit;
+    return {
+      ...visit,
+      was: older.was !== null && older.was !== visit.at ? older.was : visit.was,
+      until: older.until > visit.until ? older.until : visit.until,
+      deadline: earliest([visit.deadline, older.deadline]),
+    };
   });
 }
 
@@ -81,7 +81,7 @@ export function visitConcerns(update: Update, now: Instant): Concern[] {
           level: 'amber',
           reason: `Not confirmed: ${visit.title} ${visitKind(visit)}`,
           since: visit.deadline,
-          until: lapsesAt(visit),
+          until: visit.until,
           alert: 'unconfirmed_change',
           cause: `${update.id} ${visit.eventId}`,
         },

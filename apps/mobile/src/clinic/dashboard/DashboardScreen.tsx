@@ -43,7 +43,7 @@ export function DashboardScreen(): ReactNode {
             <Row wrap>
               <SearchField
                 label="Search"
-                placeholder="Name, email or record number"
+                placeholder="Name, email or number"
                 value={q}
                 onChange={setQ}
                 onSubmit={() => first && open(first.patientId)}

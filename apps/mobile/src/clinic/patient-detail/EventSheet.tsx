@@ -97,7 +97,7 @@ export function EventSheet({
         {...form.field('preparation')}
       />
       <TextField label="Instructions (optional)" multiline {...form.field('instructions')} />
-      {form.values.status !== 'done' && (
+      {(form.values.status !== 'done' || update.isError) && (
         <HeldChoice
           plan={chart.plan}
           refusal={update.error ?? create.error}

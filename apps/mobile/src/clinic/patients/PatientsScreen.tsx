@@ -19,7 +19,7 @@ export function PatientsScreen(): ReactNode {
         <Screen title="Patients" wide onRefresh={list.refetch}>
           <SearchField
             label="Search"
-            placeholder="Name, email or record number"
+            placeholder="Name, email or number"
             value={q}
             onChange={setQ}
             onSubmit={() => first && open(first.id)}

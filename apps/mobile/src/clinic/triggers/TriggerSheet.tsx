@@ -9,7 +9,7 @@ import { movedAnchors } from '@ivf/domain/protocols/anchors';
 import { cautionsOfMove } from '@ivf/domain/protocols/cautions';
 import type { Move } from '@ivf/domain/protocols/follow';
 import type { AppliedProtocol } from '@ivf/domain/protocols/records';
-import { daysBetween } from '@ivf/domain/time/dates';
+import { addDays, daysBetween } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
 import { dateAt, instantAt, wallClock } from '@ivf/domain/time/zones';
 import { injectionsOf } from '@ivf/domain/triggers/injections';
@@ -106,6 +106,15 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
   // At night, with minutes to spare, what was settled for this very night is not asked again.
   const isSettled = (at: Instant): boolean =>
     state === 'missed' && !!before && nightOf(at, zone) === nightOf(before.scheduledAt, zone);
+  // An end that staff have since changed by hand stays theirs.
+  const stillEnded = before?.ending.filter(({ medicationId, takesThatDay }) =>
+    running.some(
+      ({ id, schedule }) =>
+        id === medicationId &&
+        regimenOf(schedule).endDate ===
+          addDays(nightOf(before.scheduledAt, zone), takesThatDay ? 0 : -1),
+    ),
+  );
   const isPast = (at: Instant): boolean =>
     !injected && at < now && !(state === 'ahead' && at === before?.scheduledAt);
 
@@ -142,7 +151,7 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
         })
         .parse(values);
       const { retrievalAt, scheduledAt } = timesOf(typed);
-      const [{ medications, windowMin }, ending] = [typed, settled ? before?.ending : typed.ending];
+      const [{ medications, windowMin }, ending] = [typed, settled ? stillEnded : typed.ending];
       const others = plan.medications.filter(({ id }) => !before?.medicationIds.includes(id));
       const cautions = injectionsOf(medications, scheduledAt, windowMin, zone).flatMap((one) =>
         cautionsOf(one, others, today),

@@ -1,6 +1,6 @@
 import { alertChanged, alertClosed, releaseNeeded, resolveAlert } from '@ivf/contract/alerts';
 import { ALERT_RULES } from '@ivf/domain/status/alerts';
-import { type AlertKind, causeOf } from '@ivf/domain/status/concern';
+import { type AlertKind, causeOf, doseIn } from '@ivf/domain/status/concern';
 import { handle } from '../../platform/feature';
 import { missing, Refusal } from '../../platform/refusal';
 import type { Work } from '../../platform/work';
@@ -14,8 +14,12 @@ type Review = (work: Work, patientId: string, causes: string[]) => Promise<unkno
 
 /** What marks the records behind an alert as reviewed. */
 const REVIEWS: Partial<Record<AlertKind, Review>> = {
-  critical_dose: ({ db, now }, _, doseIds) =>
-    db.updateTable('doses').set({ reviewedAt: now }).where('id', 'in', doseIds).execute(),
+  critical_dose: ({ db, now }, _, causes) =>
+    db
+      .updateTable('doses')
+      .set({ reviewedAt: now })
+      .where('id', 'in', causes.map(doseIn))
+      .execute(),
   urgent_answer: reviewAnswers,
 };
 

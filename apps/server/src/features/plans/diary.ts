@@ -63,15 +63,16 @@ export const diaryRoutes = [
   }),
 
   handle(updateEvent, async (work, { params, body: { heldResult, ...body } }) => {
-    const { cycleId } = await work.db
+    const { cycleId, at } = await work.db
       .selectFrom('events')
-      .select('cycleId')
+      .select(['cycleId', 'at'])
       .where('id', '=', params.id)
       .executeTakeFirstOrThrow(missing);
     const { patient, cycle } = await changeOpenCycle(work, cycleId);
     if (body.status === 'cancelled') await guardRetrieval(work, cycle, params.id);
     // That a visit has taken place is no news to her.
-    if (body.status !== 'done') await guardHeld(work, patient, heldResult);
+    const movesAhead = body.at !== undefined && body.at !== at && body.at > work.now;
+    if (body.status !== 'done' || movesAhead) await guardHeld(work, patient, heldResult);
     if (body.at) {
       checkNear(work, 'at', dateAt(body.at, patient.timezone));
       await followRetrieval(work, cycle, params.id, body.at);

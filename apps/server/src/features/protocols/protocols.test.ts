@@ -405,3 +405,26 @@ test('a trigger that was given up, and whose log then arrives, pages until it is
   await resolve();
   expect((await status()).level).not.toBe('red');
 });
+
+test.each(['21:31', '22:05'])(
+  'an injection at %s, heard of after the trigger was given up at 22:00, cannot be resolved unseen',
+  async (time) => {
+    const { nurse, trigger, doses, log, status } = await newClinic();
+    const paged = async () =>
+      (await server.call(nurse, listAlerts, { query: {} })).items.find(
+        ({ kind }) => kind === 'critical_dose',
+      );
+    const resolve = ({ id, version }) =>
+      server.send(nurse, resolveAlert, { params: { id }, body: { note: 'Phoned', version } });
+    await trigger('12 09:30');
+    const [first] = await doses();
+    await server.travel('2027-05-10 22:00');
+    await trigger('13 09:30', { confirmed: 'not_injected' });
+    const seen = await paged();
+    await server.travel('2027-05-10 22:10');
+    await log(first, { loggedAt: may(`10 ${time}`) });
+    expect([(await resolve(seen)).statusCode, (await status()).level]).toEqual([409, 'red']);
+    await resolve(await paged());
+    expect((await status()).level).not.toBe('red');
+  },
+);

@@ -9,7 +9,7 @@ import {
 import { reachOf, unreachableConcerns } from '@ivf/domain/reminders/reach';
 import { callConcerns } from '@ivf/domain/results/holding';
 import { overdueConcerns, urgentConcerns } from '@ivf/domain/status/answers';
-import { heardLateConcerns, offPlanConcerns } from '@ivf/domain/status/flags';
+import { offPlanConcerns, stoppedCriticalConcerns } from '@ivf/domain/status/flags';
 import type { Facts } from '@ivf/domain/status/status';
 import { latest } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
@@ -60,7 +60,7 @@ export async function factsOf(
     doses,
     concerns: [
       ...offPlanConcerns(flaggedLogs),
-      ...heardLateConcerns(flaggedLogs, doses),
+      ...stoppedCriticalConcerns(flaggedLogs, records.doses),
       ...doubledConcerns(flaggedLogs, quickReports),
       ...reportedConcerns(quickReports),
       ...missingTriggerConcerns(quickReports, doses),
