@@ -42,6 +42,7 @@ const change = z.object({
   until: instant.nullable(),
   lastAt: instant.nullable(),
   onlyAt: z.array(instant),
+  knownVersion: z.int(),
   deadline: instant.nullable(),
   settled: z.enum(['log', 'replaced']).nullable(),
 });

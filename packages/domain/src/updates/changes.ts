@@ -48,7 +48,8 @@ function changeOf(kind: ChangeKind, medication: Medication, first?: PlanDose): C
     medicationId,
     name,
     formerName: null,
-    version,
+    // An amount that is told again is as old as the version that gave it.
+    version: kind === 'amount' && first ? currentTerms(first).version : version,
     dose: shown(first),
     was: null,
     everyDays: (first && segmentsFrom(schedule, first.date)[0]?.every?.days) ?? 1,
@@ -219,9 +220,12 @@ export function changesBetween(before: Orders, after: Orders, moment: Moment): C
     : [];
   const isRestated = (change: Change): boolean =>
     isInjection(change) && restated.some(({ name }) => name === change.name);
-  return [...changes.filter((change) => !isRestated(change)), ...restated].sort(
-    (one, other) =>
-      CHANGE_KINDS.indexOf(one.kind) - CHANGE_KINDS.indexOf(other.kind) ||
-      (one.dose?.at ?? '').localeCompare(other.dose?.at ?? ''),
+  return [...changes.filter((change) => !isRestated(change)), ...restated].sort(inOrderOfTelling);
+}
+
+export function inOrderOfTelling(one: Change, other: Change): number {
+  return (
+    CHANGE_KINDS.indexOf(one.kind) - CHANGE_KINDS.indexOf(other.kind) ||
+    (one.dose?.at ?? '').localeCompare(other.dose?.at ?? '')
   );
 }

@@ -1,9 +1,6 @@
 import type { Dose } from '../doses/records';
-import type { Moment } from '../orders/generate';
-import type { OpeningHours } from '../people';
 import type { Concern } from '../status/concern';
-import { addMinutes, DAY_MIN, earliest, type Instant } from '../time/instants';
-import { deadlineOf } from './deadline';
+import { addMinutes, DAY_MIN, type Instant } from '../time/instants';
 import type { Change, ChangeKind, SentChange, Update } from './records';
 import { openVisits, visitConcerns } from './visits';
 
@@ -22,12 +19,6 @@ const FOR_STAFF: Record<ChangeKind, string> = {
   extra: 'added doses',
   details: 'new instructions',
 };
-
-/** A dose that moved is affected from the earlier of its two times. */
-export function asSent(change: Change, hours: OpeningHours | null, moment: Moment): SentChange {
-  const first = earliest([change.dose?.at ?? null, change.was?.at ?? null]);
-  return { ...change, deadline: first && deadlineOf(first, hours, moment), settled: null };
-}
 
 /** A day after its last dose, there is nothing left that she could do differently. */
 function lapsesAt({ until }: Change): Instant | null {

@@ -41,6 +41,8 @@ export interface Change {
 }
 
 export interface SentChange extends Change {
+  /** The oldest version of the order that she may still go by. 0 is before it was ordered. */
+  knownVersion: number;
   /** From then on the clinic has to phone her. */
   deadline: Instant | null;
   /** It needs no confirming: she logged the amount, or a later change took its place. */

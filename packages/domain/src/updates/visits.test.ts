@@ -3,7 +3,7 @@ import { may } from '../../test/records';
 import { latest } from '../time/instants';
 import { isWaiting, unconfirmedConcerns } from './confirming';
 import { noticeOf } from './notice';
-import { afterLater } from './replacing';
+import { afterLater } from './restating';
 import { openVisits, takingOverVisits, visitKind, visitsBetween } from './visits';
 
 const NOW = may('10 12:00');
@@ -105,7 +105,11 @@ test('staff phone her about a move or a cancellation, but not about a booking', 
 
 test('a later change to the same visit takes its place, and no other update does', () => {
   const after = (visits, afternoon) =>
-    afterLater(update(MOVED), { changes: [], visits, afternoon }, NOW).closedAs;
+    afterLater(
+      update(MOVED),
+      { changes: [], eventIds: visits.map(({ eventId }) => eventId), afternoon },
+      NOW,
+    ).closedAs;
   const another = [{ ...CANCELLED[0], eventId: 'other' }];
   expect([
     after([...another, ...CANCELLED], false),

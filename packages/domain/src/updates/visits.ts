@@ -45,16 +45,7 @@ export function openVisits({ visits, closedAs }: Update, now: Instant): VisitCha
   return closedAs ? [] : visits.filter((one) => !one.replaced && now < one.until);
 }
 
-export function withVisitsReplaced(
-  older: readonly VisitChange[],
-  later: readonly VisitChange[],
-): VisitChange[] {
-  return older.map((one) =>
-    later.some(({ eventId }) => eventId === one.eventId) ? { ...one, replaced: true } : one,
-  );
-}
-
-/** Like `takingOver`, for visits. */
+/** Later changes to visits, for someone who may still go by the times before the `waiting` ones. */
 export function takingOverVisits(
   visits: readonly VisitChange[],
   waiting: readonly Update[],

@@ -1,4 +1,4 @@
-import type { Later } from '@ivf/domain/updates/replacing';
+import type { Update } from '@ivf/domain/updates/records';
 import { catalogue } from '@ivf/domain/wording';
 import type { Db } from '../../platform/database/database';
 import { anyOf } from '../../platform/database/statements';
@@ -39,7 +39,7 @@ const wording = catalogue({
 export async function tellPartners(
   work: Work,
   patientId: string,
-  { changes, visits }: Later,
+  { changes, visits }: Pick<Update, 'changes' | 'visits'>,
 ): Promise<void> {
   const reminded = (await joinedPartners(work.db, [patientId])).filter(
     ({ doseReminders, visitReminders }) =>

@@ -1,7 +1,6 @@
 import { changesBetween } from '@ivf/domain/updates/changes';
-import { asSent } from '@ivf/domain/updates/confirming';
 import { noticeOf } from '@ivf/domain/updates/notice';
-import { afterLater, takingOver } from '@ivf/domain/updates/replacing';
+import { afterLater, restated } from '@ivf/domain/updates/restating';
 import { takingOverVisits, visitsBetween } from '@ivf/domain/updates/visits';
 import type { PatientRow } from '../../platform/patient-row';
 import type { Work } from '../../platform/work';
@@ -31,20 +30,35 @@ export async function sendDraft(work: Work, patient: PatientRow): Promise<void> 
   const visits = visitsBetween(before.events, after.events, hours, moment);
   // Ordering the trigger is that day's update.
   const afternoon = draft.afternoon || changes.some(({ kind }) => kind === 'trigger');
+  const eventIds = [
+    ...visits.map(({ eventId }) => eventId),
+    ...after.events.filter(({ status }) => status === 'done').map((event) => event.id),
+  ];
+  const waiting = await reviseWaiting(db, patient.id, (older) =>
+    afterLater(older, { changes, eventIds, afternoon }, now),
+  );
   if (changes.length + visits.length === 0 && !afternoon) return;
 
-  const news = { changes, visits, afternoon };
-  const waiting = await reviseWaiting(db, patient.id, (older) =>
-    afterLater(older, news, now, before.doses),
-  );
-  const sent = changes.map((change) => asSent(change, hours, moment));
+  const versions =
+    waiting.length === 0
+      ? []
+      : await db
+          .selectFrom('medicationVersions')
+          .select(['medicationId', 'version', 'prescribed'])
+          .where('patientId', '=', patient.id)
+          .orderBy('version')
+          .execute();
+  const news = {
+    changes: restated(changes, waiting, { before, after, versions }, hours, moment),
+    visits: takingOverVisits(visits, waiting, now),
+  };
   await db
     .insertInto('updates')
     .values({
       ...ofPatient(patient),
       ...{ id, afternoon, message, authorName, publishedAt: now, revision: patient.revision },
-      changes: JSON.stringify(takingOver(sent, waiting, now, before.doses)),
-      visits: JSON.stringify(takingOverVisits(visits, waiting, now)),
+      changes: JSON.stringify(news.changes),
+      visits: JSON.stringify(news.visits),
     })
     .execute();
   const text = { en: noticeOf(news, 'en'), es: noticeOf(news, 'es') };
