@@ -1,5 +1,6 @@
 import { createCycle } from '@ivf/contract/cycles';
 import { recordMonitoring } from '@ivf/contract/monitoring';
+import { orderTrigger } from '@ivf/contract/triggers';
 import { at } from '../apps/server/test/harness';
 import { choose, expect, expectAccessible, fill, press, shown, test } from './support';
 
@@ -114,4 +115,38 @@ test('the afternoon update shows her alerts, the drugs of every open cycle, and 
   await expect(
     shown(hub, /Estradiol has since been entered as 640. This replaces it with 460/),
   ).toBeVisible();
+});
+
+test('a trigger that is put off asks about a lengthened drug whose time today has passed', async ({
+  server,
+  desk,
+}) => {
+  const { nurse, patient, cycle, order, doses } = await server.newClinic();
+  const { id } = await order({ name: 'Ganirelix', dose: 250, unit: 'mcg' });
+  await server.call(nurse, orderTrigger, {
+    params: { id: cycle.id },
+    body: {
+      ...{ retrievalAt: at('2027-05-12 09:30'), hoursBefore: 36 },
+      medications: [{ name: 'Ovidrel', dose: 250, unit: 'mcg' }],
+      ending: [{ medicationId: id, takesThatDay: true }],
+    },
+  });
+  await server.travel('2027-05-11 10:00');
+  const hub = await desk.signIn(nurse);
+  await hub.goto(`${server.url}/patients/${patient.userId}`);
+  await press(hub, 'Change trigger');
+  await fill(hub, { 'Egg retrieval date': '2027-05-13' });
+  await choose(hub, /^Last on Tue/);
+  await hub.getByRole('checkbox', { name: /did not inject/ }).click();
+  await press(hub, 'Save trigger');
+  await expect(shown(hub, /Ganirelix lasts longer, but she gets no dose/)).toBeVisible();
+  await press(hub, 'Cancel');
+  await hub.getByRole('checkbox', { name: /she takes Ganirelix now/ }).click();
+  await expectAccessible(hub);
+  await press(hub, 'Save trigger');
+  await expect
+    .poll(async () =>
+      (await doses()).find((one) => one.name === 'Ganirelix' && one.date === '2027-05-11'),
+    )
+    .toMatchObject({ withdrawnAt: null, dueUntil: at('2027-05-11 11:00') });
 });

@@ -53,9 +53,10 @@ export const createCycle = route({
   summary: 'Start a cycle',
   who: CLINICIANS,
   params: idParams,
-  body: z.object({ name: text(100), startDate: plainDate }),
+  body: z.object({ name: text(100), startDate: plainDate, ...whileHeld }),
   reply: cycleReply,
   creates: true,
+  problems: [resultHeld],
 });
 
 export const closeCycle = route({

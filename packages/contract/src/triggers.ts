@@ -80,6 +80,13 @@ export const orderTrigger = route({
       .max(50)
       .optional()
       .describe('The stimulation drugs that end. Left out: those that her protocol ends'),
+    takesNow: z
+      .array(id.toLowerCase())
+      .max(50)
+      .optional()
+      .describe(
+        "Of the drugs that `ending` makes last longer, those that she takes now if today's time has passed",
+      ),
     confirmed: z.enum(['taken', 'not_injected']).optional(),
     pastDoses: z
       .literal('keep')

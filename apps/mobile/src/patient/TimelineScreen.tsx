@@ -21,7 +21,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { WhenSized } from '../ui/WhenSized';
-import { ExpectedTrigger } from './estimates';
+import { ExpectedTrigger, TriggerTonight } from './estimates';
 import { OfflineSince } from './freshness';
 import { DayLines } from './lines';
 import { patientWording } from './wording';
@@ -81,6 +81,7 @@ export function TimelineScreen(): ReactNode {
       <Section title={title.filter(Boolean).join(' · ')} action={note}>
         <DayLines {...day} now={now} />
         {plan && <ExpectedTrigger plan={plan} date={day.date} />}
+        {plan && <TriggerTonight plan={plan} date={day.date} now={now} />}
       </Section>
     );
   }

@@ -82,13 +82,10 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
       <Unheard doses={near} now={now} />
       {pressing && next}
       {role === 'partner' ? <PartnerNews plan={plan} now={now} /> : <UpdateCard plan={plan} />}
-      {notices}
-      {outcome ? (
-        <OutcomeCard outcome={outcome} today={date} />
-      ) : (
-        <CycleStrip plan={plan} now={now} />
-      )}
+      {outcome && <OutcomeCard outcome={outcome} today={date} />}
       {cancelled && <CancelledCard />}
+      {notices}
+      {!outcome && <CycleStrip plan={plan} now={now} />}
       <TriggerCountdown plan={plan} now={now} />
       <DoseQuestions plan={plan} now={now} />
       {!isDue && misses}

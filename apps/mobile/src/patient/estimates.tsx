@@ -1,11 +1,15 @@
 import type { Plan } from '@ivf/domain/plans/records';
 import type { PlainDate } from '@ivf/domain/time/dates';
+import type { Instant } from '@ivf/domain/time/instants';
+import { nightOf } from '@ivf/domain/triggers/night';
+import { nextInjections } from '@ivf/domain/triggers/state';
 import { catalogue } from '@ivf/domain/wording';
 import { phaseWording } from '@ivf/domain/protocols/phases';
 import type { ReactNode } from 'react';
 import { useWording } from '../ui/language';
 import { Line, Stack } from '../ui/layout';
 import { Hint, Text } from '../ui/Text';
+import { useTriggerTime } from '../ui/useTriggerTime';
 
 export const estimateWording = catalogue({
   en: {
@@ -51,6 +55,29 @@ export function ExpectedTrigger({ plan, date }: { plan: Plan; date: PlainDate })
     isExpected && (
       <Line>
         <Estimate title={anchors.trigger} detail={words.notYet} />
+      </Line>
+    )
+  );
+}
+
+/** A trigger after midnight is listed under the next date, where it could be taken for that night's. */
+export function TriggerTonight({
+  plan,
+  date,
+  now,
+}: {
+  plan: Plan;
+  date: PlainDate;
+  now: Instant;
+}): ReactNode {
+  const [{ anchors }, say] = [useWording(phaseWording), useTriggerTime(now, 'own')];
+  const dose = plan.triggers
+    .flatMap((trigger) => nextInjections(trigger, plan.doses, now))
+    .find((one) => one.date > date && nightOf(one.scheduledAt, plan.timezone) === date);
+  return (
+    dose && (
+      <Line>
+        <Text strong>{`${anchors.trigger}: ${say(dose.scheduledAt)}`}</Text>
       </Line>
     )
   );

@@ -46,6 +46,11 @@ test('an order with no end is printed for two weeks, or up to her last visit', (
   expect(starts(open({ startDate: '2027-05-24' }))).toEqual(['05-24', '05-31']);
   expect(open({}, visit).weeks[3][0].events).toEqual([visit]);
   expect(starts(printed([{}], { events: [visit] }))).toEqual(['05-10', '05-31']);
+  expect(starts(printed([{}], { events: [{ ...visit, at: may('24 08:00') }] }))).toEqual([
+    '05-10',
+    '05-17',
+    '05-24',
+  ]);
 });
 
 test('a trigger is a critical order of one dose, and a stopped or foreign drug is not listed', () => {

@@ -18,7 +18,7 @@ const OPEN_ENDED_DAYS = 13;
 export type CalendarDay = Omit<TimelineDay, 'notes'>;
 
 export interface PaperCalendar {
-  /** Seven days each. A week with nothing in it is left out. */
+  /** Seven days each. Empty weeks are left out, but for a single one, whose lack would go unnoticed. */
   weeks: CalendarDay[][];
   /** The doses of the trigger, which are set apart. */
   trigger: PlanDose[];
@@ -82,6 +82,11 @@ export function paperCalendarOf(
   const triggers = new Set(ordered.filter((one) => isTrigger(one, cycle)).map(({ id }) => id));
   return {
     weeks: [...starts]
+      .flatMap((start) =>
+        starts.has(addDays(start, 14)) && !starts.has(addDays(start, 7))
+          ? [start, addDays(start, 7)]
+          : start,
+      )
       .filter((start) => start <= (end ?? today))
       .map((start) =>
         eachDate(start, addDays(start, 6)).map((date) => ({

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { doseOf, may, takenDose } from '../../test/records';
 import { lapsedTrigger, untriggeredConcerns } from './lapsed';
 import { countedDate } from './night';
+import { asInjected } from './state';
 
 const trigger = {
   cycleId: 'ivf',
@@ -75,4 +76,25 @@ test('the date that holds a trigger after midnight is not yet a day after it', (
     '12',
     '11',
   ]);
+});
+
+test('a trigger that was given up counts again once it turns out that she injected it', () => {
+  const order = (id, fields = {}) => ({ id, cycleId: 'ivf', schedule: { at: NOW }, ...fields });
+  const medications = [
+    order('fsh'),
+    order('first'),
+    order('old', { cycleId: 'old' }),
+    order('daily', { schedule: {} }),
+  ];
+  const counted = (...doses) => asInjected(trigger, { medications, doses });
+  const taken = (medicationId) => takenDose('09 21:00', { medicationId });
+  expect(counted(taken('first'), DOSES.ahead)).toEqual({
+    ...trigger,
+    medicationIds: ['first'],
+    scheduledAt: may('09 21:00'),
+  });
+  expect(counted(taken('old'), taken('daily'), doseOf('09 21:00', { medicationId: 'first' }))).toBe(
+    trigger,
+  );
+  expect(counted(taken('first'), DOSES.taken)).toBe(trigger);
 });

@@ -107,3 +107,21 @@ export function plannedVisit(
   );
   return eventIds[index] ?? null;
 }
+
+/** The trigger that counts: an earlier one that was given up, if it turns out that she injected it. */
+export function asInjected(
+  trigger: Trigger,
+  { medications, doses }: { medications: readonly Medication[]; doses: readonly PlanDose[] },
+): Trigger {
+  const injections = medications.filter(
+    (one) => one.cycleId === trigger.cycleId && one.schedule.at,
+  );
+  const taken = doses.filter(
+    ({ medicationId, logState }) =>
+      logState === 'taken' && injections.some(({ id }) => id === medicationId),
+  );
+  const medicationIds = taken.map(({ medicationId }) => medicationId);
+  const scheduledAt = earliest(taken.map((dose) => dose.scheduledAt));
+  const isPresent = medicationIds.some((id) => trigger.medicationIds.includes(id));
+  return scheduledAt && !isPresent ? { ...trigger, medicationIds, scheduledAt } : trigger;
+}

@@ -78,7 +78,7 @@ function Account({ alert, named }: { alert: Alert; named: boolean }): ReactNode 
         )}
       </Row>
       <Text size="small">{alert.reasons.join('\n')}</Text>
-      {alert.causeGone && <Text size="small">Her log has changed since. Check her dose log.</Text>}
+      {alert.causeGone && <Text size="small">Her log or her order has changed since.</Text>}
       <Hint>{`Raised ${moment(alert.openedAt)}${paged}`}</Hint>
       {closedAt === null && claimedByName !== null && (
         <Hint strong colour="accent">{`Claimed by ${claimedByName}`}</Hint>

@@ -1,5 +1,5 @@
 import type { Order, Schedule } from '@ivf/domain/orders/records';
-import { type Dosing, dosingOf, segmentsFrom } from '@ivf/domain/orders/schedule';
+import { type Dosing, dosingOf, regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import { orderWording } from '@ivf/domain/orders/wording';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import type { Formats } from '../../ui/formats';
@@ -25,14 +25,15 @@ export function spanText(from: PlainDate, to: PlainDate | null, formats: Formats
   return `${formats.date(from)} ${to ? `to ${formats.date(to)}` : 'until stopped'}`;
 }
 
-/** A line for each run of days, and each hold, that is not over. */
+/** A line for each run of days, and each hold, that is not over. A course that is over is given whole. */
 export function scheduleLines(
   { schedule, unit }: { schedule: Schedule; unit: string },
   today: PlainDate,
   formats: Formats,
 ): string[] {
   const { holds = [], expectedEnd } = schedule;
-  const runs = segmentsFrom(schedule, today).map((segment) => {
+  const from = (regimenOf(schedule).endDate ?? today) < today ? '' : today;
+  const runs = segmentsFrom(schedule, from).map((segment) => {
     const amounts = dosingText(
       { ...dosingOf(segment), everyDays: segment.every?.days },
       unit,
@@ -41,8 +42,8 @@ export function scheduleLines(
     const expected = expectedEnd && !segment.to ? `, about ${formats.date(expectedEnd)}` : '';
     return `${amounts} · ${spanText(segment.from, segment.to, formats)}${expected}`;
   });
-  const held = holds.filter(({ to }) => to >= today);
-  return [...runs, ...held.map(({ from, to }) => `On hold ${spanText(from, to, formats)}`)];
+  const held = holds.filter(({ to }) => to >= from);
+  return [...runs, ...held.map((hold) => `On hold ${spanText(hold.from, hold.to, formats)}`)];
 }
 
 export const ROUTE_NAMES = {

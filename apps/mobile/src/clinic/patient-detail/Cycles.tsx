@@ -22,13 +22,14 @@ interface Props {
 
 function NewCycle({ chart, onClose }: Props): ReactNode {
   const create = useAction(createCycle);
-  const form = useForm({ name: '', startDate: chart.today }, (body) =>
+  const form = useForm({ name: '', startDate: chart.today, ...UNDECIDED }, (body) =>
     create.mutateAsync({ params: { id: chart.plan.patientId }, body }).then(onClose),
   );
   return (
     <FormSheet title="New cycle" form={form} submit="Save cycle" onClose={onClose}>
       <TextField label="Cycle name" autoFocus {...form.field('name')} />
       <PickerField mode="date" label="Day 1" {...form.field('startDate')} />
+      <HeldChoice plan={chart.plan} refusal={create.error} {...form.field('heldResult')} />
     </FormSheet>
   );
 }

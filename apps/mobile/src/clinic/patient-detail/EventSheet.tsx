@@ -2,7 +2,7 @@ import { createEvent, updateEvent } from '@ivf/contract/cycles';
 import { getAppliedProtocol } from '@ivf/contract/protocols';
 import { plainDate, wallTime } from '@ivf/contract/values';
 import type { ClinicEvent } from '@ivf/domain/plans/records';
-import type { Anchor } from '@ivf/domain/protocols/anchors';
+import { type Anchor, SET_BY_TRIGGER } from '@ivf/domain/protocols/anchors';
 import { keyDayOf } from '@ivf/domain/protocols/follow';
 import { instantAt, wallClock } from '@ivf/domain/time/zones';
 import type { ReactNode } from 'react';
@@ -88,7 +88,7 @@ export function EventSheet({
         <Hint>{`It is on ${formats.date(initial.date)}. To change the day, press “${ANCHOR_NAMES[keyDay]}” among her key days: all that hangs on it moves too.`}</Hint>
       )}
       {event?.estimated && (
-        <Hint>This stays an estimate, with no time for her, until you set its key day.</Hint>
+        <Hint>{`This stays an estimate, with no time for her, until you ${keyDay && SET_BY_TRIGGER.includes(keyDay) ? 'order the trigger' : 'set its key day'}.`}</Hint>
       )}
       <TextField label="Location (optional)" {...form.field('location')} />
       <TextField

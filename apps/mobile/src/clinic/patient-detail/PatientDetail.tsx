@@ -131,10 +131,10 @@ export function PatientDetail({
         onBack={onBack}
         onRefresh={plan.refetch}
         action={
-          <>
+          <Row>
             {plan.data && <Downloads plan={plan.data} />}
             {patient && <Button kind="quiet" label="Details" onPress={() => setEditing(true)} />}
-          </>
+          </Row>
         }
       >
         <Row wrap style={{ justifyContent: 'space-between' }}>

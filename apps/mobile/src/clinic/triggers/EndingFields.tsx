@@ -1,12 +1,15 @@
+import type { PlanDose } from '@ivf/domain/doses/records';
 import type { Medication } from '@ivf/domain/orders/records';
 import { regimenOf } from '@ivf/domain/orders/schedule';
 import { addDays, type PlainDate } from '@ivf/domain/time/dates';
+import { gapUntil, lastDayOf } from '@ivf/domain/triggers/lengthening';
 import type { Ending } from '@ivf/domain/triggers/records';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useFormats } from '../../ui/formats';
-import { ChoiceField } from '../../ui/forms/fields';
+import { CheckField, ChoiceField } from '../../ui/forms/fields';
 import type { Bound } from '../../ui/forms/useForm';
+import type { Chart } from '../patient-detail/chart';
 
 const answers = z.record(z.string(), z.enum(['eve', 'day', 'on']));
 /** By medication: it ends the day before the trigger, ends that day, or goes on. */
@@ -54,4 +57,45 @@ export function EndingFields({ medications, night, value, onChange, error }: Pro
       onChange={(answer) => onChange({ ...value, [id]: answer })}
     />
   ));
+}
+
+export interface Gap {
+  medication: Medication;
+  catchUp: PlanDose | undefined;
+}
+
+/** The drugs that these answers make last over times that have already passed. */
+export function gapsOf(
+  medications: Medication[],
+  given: Answers,
+  night: PlainDate,
+  { plan, now }: Chart,
+): Gap[] {
+  return medications.flatMap((medication) => {
+    const answer = given[medication.id];
+    if (!answer || answer === 'on') return [];
+    const endDate = lastDayOf({ takesThatDay: answer === 'day' }, night);
+    const lasts = endDate >= regimenOf(medication.schedule).startDate;
+    const gap = lasts && gapUntil(medication, endDate, plan.doses, { now, zone: plan.timezone });
+    return gap ? { medication, ...gap } : [];
+  });
+}
+
+export function CatchUpFields({
+  gaps,
+  value,
+  onChange,
+}: { gaps: Gap[] } & Bound<string[]>): ReactNode {
+  const formats = useFormats();
+  return gaps.map(
+    ({ medication: { id, name }, catchUp }) =>
+      catchUp && (
+        <CheckField
+          key={id}
+          label={`Today’s ${formats.time(catchUp.scheduledAt)} has passed: she takes ${name} now`}
+          value={value.includes(id)}
+          onChange={(on) => onChange(on ? [...value, id] : value.filter((one) => one !== id))}
+        />
+      ),
+  );
 }

@@ -9,14 +9,16 @@ import { movedAnchors } from '@ivf/domain/protocols/anchors';
 import { cautionsOfMove } from '@ivf/domain/protocols/cautions';
 import type { Move } from '@ivf/domain/protocols/follow';
 import type { AppliedProtocol } from '@ivf/domain/protocols/records';
-import { addDays, daysBetween } from '@ivf/domain/time/dates';
+import { daysBetween } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
 import { dateAt, instantAt, wallClock } from '@ivf/domain/time/zones';
 import { injectionsOf } from '@ivf/domain/triggers/injections';
+import { lastDayOf } from '@ivf/domain/triggers/lengthening';
 import { hoursApart, nightOf, triggerAt } from '@ivf/domain/triggers/night';
 import { TRIGGER_WINDOW_MIN, USUAL_HOURS_BEFORE } from '@ivf/domain/triggers/records';
 import {
   anchorsSetBy,
+  asInjected,
   drugsOf,
   endingsOf,
   injectedAt,
@@ -40,7 +42,7 @@ import { type Chart, inCycle } from '../patient-detail/chart';
 import { OtherCycles } from '../patient-detail/OtherCycles';
 import { ANCHOR_NAMES } from '../protocols/points';
 import { MovePreview } from '../protocols/steps';
-import { answersFor, EndingFields, typedEndings } from './EndingFields';
+import { answersFor, CatchUpFields, EndingFields, gapsOf, typedEndings } from './EndingFields';
 import { TriggerDrugList } from './TriggerDrugList';
 
 interface Props {
@@ -64,8 +66,10 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
     procedureOf(cycle.anchors),
     applied?.template.trigger,
   ];
-  const before = plan.triggers.find(({ cycleId }) => cycleId === cycle.id);
+  const stored = plan.triggers.find(({ cycleId }) => cycleId === cycle.id);
+  const before = stored && asInjected(stored, plan);
   const state = before && triggerState(before, plan.doses, now);
+  const ordered = stored ? drugsOf(stored, plan.medications) : [];
   const injected = before && injectedAt(before, plan.doses);
   const standing = plan.medications.find(({ id }) => id === before?.medicationIds[0]);
   const endable = before?.ending ?? (applied ? endingsOf(applied) : []);
@@ -107,12 +111,11 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
   const isSettled = (at: Instant): boolean =>
     state === 'missed' && !!before && nightOf(at, zone) === nightOf(before.scheduledAt, zone);
   // An end that staff have since changed by hand stays theirs.
-  const stillEnded = before?.ending.filter(({ medicationId, takesThatDay }) =>
+  const stillEnded = before?.ending.filter((ending) =>
     running.some(
       ({ id, schedule }) =>
-        id === medicationId &&
-        regimenOf(schedule).endDate ===
-          addDays(nightOf(before.scheduledAt, zone), takesThatDay ? 0 : -1),
+        id === ending.medicationId &&
+        regimenOf(schedule).endDate === lastDayOf(ending, nightOf(before.scheduledAt, zone)),
     ),
   );
   const isPast = (at: Instant): boolean =>
@@ -129,11 +132,9 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
           : (usual?.hoursBefore ?? USUAL_HOURS_BEFORE),
       ),
       windowMin: String(standing?.windowMin ?? TRIGGER_WINDOW_MIN),
-      medications:
-        before && state !== 'withdrawn'
-          ? drugsOf(before, plan.medications)
-          : (usual?.medications ?? []),
+      medications: ordered.length > 0 ? ordered : (usual?.medications ?? []),
       ending: answersFor(suggested),
+      takesNow: [] as string[],
       checked: false,
       told: false,
     },
@@ -156,13 +157,21 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
       const cautions = injectionsOf(medications, scheduledAt, windowMin, zone).flatMap((one) =>
         cautionsOf(one, others, today),
       );
+      const gaps = settled ? [] : gapsOf(running, values.ending, nightOf(scheduledAt, zone), chart);
+      const takesNow = gaps.flatMap(({ medication: { id }, catchUp }) =>
+        catchUp && values.takesNow.includes(id) ? id : [],
+      );
+      for (const { medication } of gaps.filter((gap) => !takesNow.includes(gap.medication.id)))
+        cautions.push(
+          `${medication.name} lasts longer, but she gets no dose for the times that have passed.`,
+        );
       if (applied)
         cautions.push(...cautionsOfMove(applied, plan, moveTo({ retrievalAt, scheduledAt })));
       if (!injected && !(await clearedBy(confirm, cautions))) return;
       await save.mutateAsync({
         params: { id: cycle.id },
         body: {
-          ...{ retrievalAt, hoursBefore: typed.hours, medications, windowMin, ending },
+          ...{ retrievalAt, hoursBefore: typed.hours, medications, windowMin, ending, takesNow },
           ...(typed.checked && { confirmed: injected ? 'taken' : 'not_injected' }),
           ...(values.told && isPast(scheduledAt) && { pastDoses: 'keep' }),
         },
@@ -174,6 +183,7 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
   const { data } = typedTimes.safeParse(form.values);
   const times = data && isNear(data.date, today) ? timesOf(data) : null;
   const name = ANCHOR_NAMES[procedure];
+  const night = times && !isSettled(times.scheduledAt) && nightOf(times.scheduledAt, zone);
   const scansAfter = inCycle(chart, plan.events)
     .filter(
       ({ kind, status, estimated }) => kind === 'test' && status === 'scheduled' && !estimated,
@@ -195,7 +205,7 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
       {injected && (
         <Banner
           tone="red"
-          text={`She injected on ${formats.moment(injected)}. The trigger cannot move.`}
+          text={`She injected on ${formats.moment(injected)}. The trigger cannot move.${before === stored ? '' : ' Saving stops the later one that was ordered.'}`}
         />
       )}
       {state === 'missed' && (
@@ -231,12 +241,14 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
           )}
           <OtherCycles {...chart} />
           <TriggerDrugList {...form.field('medications')} />
-          {times && !isSettled(times.scheduledAt) && (
-            <EndingFields
-              medications={running}
-              night={nightOf(times.scheduledAt, zone)}
-              {...form.field('ending')}
-            />
+          {night && (
+            <>
+              <EndingFields medications={running} night={night} {...form.field('ending')} />
+              <CatchUpFields
+                gaps={gapsOf(running, form.values.ending, night, chart)}
+                {...form.field('takesNow')}
+              />
+            </>
           )}
           {state === 'missed' && (
             <CheckField

@@ -45,7 +45,7 @@ export function DecisionLine({ medication, chart, field }: Props): ReactNode {
   const isChanged = (one: SlotAmount): boolean =>
     field(amountField(medication, one)).value !== amountText(one.dose);
   const options: Record<string, string> = {
-    continue: asked.some(isChanged) ? 'Change' : 'Continue',
+    continue: held ? 'Stay on hold' : asked.some(isChanged) ? 'Change' : 'Continue',
     ...(startDate <= today && { hold: 'Hold' }),
     // An earlier start alone would lengthen a course that has an end or steps.
     ...(startDate > today &&

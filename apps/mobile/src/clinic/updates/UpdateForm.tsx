@@ -126,7 +126,7 @@ export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): 
         action={<Button kind="quiet" icon="add" label="Add drug" onPress={() => setAdding(true)} />}
       >
         {medications.length + orders.length === 0 && (
-          <Empty text="She has no medication at present." />
+          <Empty text="She has no daily medication at present." />
         )}
         {medications.map((medication) => (
           <DecisionLine

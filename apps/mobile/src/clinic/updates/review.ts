@@ -40,7 +40,8 @@ function editReview(edit: Edit, old: Medication, chart: Chart, formats: Formats)
     : `starts today. ${nextDoseText(next, formats)}`;
   return {
     lines: [
-      redosed && `${name}: ${amounts(old)} → ${amounts(edited)}, from her next dose`,
+      redosed &&
+        `${name}: ${amounts(old)} → ${amounts(edited)}, from her next dose${next ? `, on ${formats.moment(next.scheduledAt)}` : ''}`,
       edit.startDate && `${name}: ${start}`,
       heldTo &&
         `${name}: held from now through ${formats.date(heldTo)}. ${nextDoseText(next, formats)}`,

@@ -1,7 +1,7 @@
 import type { Plan } from '@ivf/domain/plans/records';
 import { liveAssignments, standingOf } from '@ivf/domain/questionnaires/asking';
 import type { Assignment } from '@ivf/domain/questionnaires/records';
-import type { PlainDate } from '@ivf/domain/time/dates';
+import { addDays, type PlainDate } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
 import type { ReactNode } from 'react';
 import { usePlan, useQueued } from '../../data/plan';
@@ -68,7 +68,9 @@ export function TodaysQuestionnaires({ plan, date }: { plan: Plan; date: PlainDa
   const [words, go] = [useWording(questionnaireWording), useGo()];
   const todays = liveAssignments(plan).filter((one) => {
     const { standing, date: asked } = standingOf(one, date);
-    return standing === 'overdue' || asked === date;
+    // A daily check-in is about its own days, and there is no use in asking for it long after them.
+    const isStale = one.until !== null && addDays(one.until, 2) < date;
+    return (standing === 'overdue' && !isStale) || asked === date;
   });
   const all = (
     <Button kind="quiet" label={words.all} onPress={() => go.navigate('Questionnaires')} />

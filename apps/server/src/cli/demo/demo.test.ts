@@ -49,7 +49,7 @@ test('a start keeps the stories for an hour, and then rebuilds those that nobody
   expect(before).toHaveLength(CAST.length);
   const [untouched, ...touched] = before;
   for (const { id } of touched) {
-    const body = { name: 'Next', startDate: '2027-07-01' };
+    const body = { name: 'Next', startDate: '2027-07-01', heldResult: 'keep' };
     await server.call(nurse, createCycle, { params: { id }, body });
   }
   now = at('2027-05-10 10:29');

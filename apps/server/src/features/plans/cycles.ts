@@ -49,8 +49,9 @@ export function withStatus(
 }
 
 export const cycleRoutes = [
-  handle(createCycle, async (work, { params, body }) => {
+  handle(createCycle, async (work, { params, body: { heldResult, ...body } }) => {
     const patient = await work.changePlan(params.id);
+    await guardHeld(work, patient, heldResult);
     return withStatus(work, patient, await openCycle(work, patient, body));
   }),
 

@@ -404,6 +404,13 @@ test('a trigger that was given up, and whose log then arrives, pages until it is
   });
   await resolve();
   expect((await status()).level).not.toBe('red');
+
+  expect(refusal(await trigger('12 09:30'))).toEqual([409, 'trigger_taken']);
+  expect((await trigger('12 09:30', { confirmed: 'taken' })).json()).toMatchObject({
+    scheduledAt: first.scheduledAt,
+    retrievalAt: may('12 09:30'),
+  });
+  expect(await doses()).toMatchObject([{ id: first.id, logState: 'taken' }]);
 });
 
 test.each(['21:31', '22:05'])(

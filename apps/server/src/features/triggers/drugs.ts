@@ -1,14 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { orderOf } from '@ivf/domain/orders/order';
 import type { Medication, Order } from '@ivf/domain/orders/records';
-import { editedSchedule, isFinished, regimenOf } from '@ivf/domain/orders/schedule';
-import { addDays } from '@ivf/domain/time/dates';
+import { isFinished, regimenOf } from '@ivf/domain/orders/schedule';
 import { dateAt } from '@ivf/domain/time/zones';
+import { endingOn, gapUntil, lastDayOf } from '@ivf/domain/triggers/lengthening';
 import { nightOf } from '@ivf/domain/triggers/night';
 import type { Ending, Trigger } from '@ivf/domain/triggers/records';
 import type { PatientRow } from '../../platform/patient-row';
 import { invalidField } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
+import { readDoses, saveDoses } from '../doses/store';
 import { prescribe } from '../medications/order';
 import { stop } from '../medications/stop';
 import { saveEdit } from '../medications/store';
@@ -42,11 +43,13 @@ export async function endStimulation(
   medications: Medication[],
   { scheduledAt, ending }: Pick<Trigger, 'scheduledAt' | 'ending'>,
   chosen: readonly Ending[],
+  takesNow: readonly string[] = [],
 ): Promise<void> {
   const [night, today] = [
     nightOf(scheduledAt, patient.timezone),
     dateAt(work.now, patient.timezone),
   ];
+  const moment = { now: work.now, zone: patient.timezone };
   if (new Set(ending.map(({ medicationId }) => medicationId)).size < ending.length) {
     throw invalidField('ending', 'A medication is listed twice');
   }
@@ -56,13 +59,19 @@ export async function endStimulation(
     const isChosen = chosen.some((one) => one.medicationId === medicationId);
     const isOver = isFinished(medication.schedule, today) && !isChosen;
     if (medication.status === 'stopped' || isOver) continue;
-    const endDate = takesThatDay ? night : addDays(night, -1);
+    const endDate = lastDayOf({ takesThatDay }, night);
     const { startDate, endDate: was } = regimenOf(medication.schedule);
     if (was !== null && (was === endDate || (was < endDate && !isChosen))) continue;
     if (endDate < startDate) await stop(work, patient, medication, 'Not needed before the trigger');
     else {
-      const schedule = editedSchedule(medication.schedule, { endDate }, startDate);
-      await saveEdit(work, patient, medication, { schedule });
+      const hers =
+        takesNow.includes(medicationId) &&
+        (await readDoses(work.db, patient.id, (row) => row('medicationId', '=', medicationId)));
+      const edited = await saveEdit(work, patient, medication, endingOn(medication, endDate));
+      const late =
+        hers &&
+        gapUntil({ ...edited, schedule: medication.schedule }, endDate, hers, moment)?.catchUp;
+      if (late) await saveDoses(work.db, patient, [late]);
     }
   }
 }

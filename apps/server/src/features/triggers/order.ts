@@ -13,6 +13,7 @@ import { hoursApart, triggerAt } from '@ivf/domain/triggers/night';
 import { type Trigger, TRIGGER_WINDOW_MIN, type TriggerDrug } from '@ivf/domain/triggers/records';
 import {
   anchorsSetBy,
+  asInjected,
   drugsOf,
   endingsOf,
   nextInjections,
@@ -24,6 +25,7 @@ import type { PatientRow } from '../../platform/patient-row';
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 import { readDoses } from '../doses/store';
+import { stop } from '../medications/stop';
 import { applyMedication } from '../medications/store';
 import { checkNear } from '../plans/diary';
 import { changeOpenCycle, ofPatient } from '../plans/owner';
@@ -109,17 +111,23 @@ export async function placeTrigger(
   const { patient, cycle } = await changeOpenCycle(work, cycleId);
   const { retrievalAt, confirmed } = body;
   checkNear(work, 'retrievalAt', dateAt(retrievalAt, patient.timezone));
-  const [before, applied, medications, doses] = await Promise.all([
+  const [stored, applied, medications, doses] = await Promise.all([
     db.selectFrom('triggers').selectAll().where('cycleId', '=', cycle.id).executeTakeFirst(),
     appliedProtocolOf(db, cycle.id),
     medicationsOf(work, cycle),
     readDoses(db, patient.id, (row) => row('critical', '=', true)),
   ]);
+  const before = stored && asInjected(stored, { medications, doses });
   const state = before && triggerState(before, doses, now);
-  if (before && state === 'taken') {
+  if (stored && before && state === 'taken') {
     if (confirmed !== 'taken') throw new Refusal(triggerTaken);
     if (retrievalAt <= before.scheduledAt)
       throw invalidField('retrievalAt', 'This is before her trigger');
+    const needless = medications.filter(
+      ({ id }) => stored.medicationIds.includes(id) && !before.medicationIds.includes(id),
+    );
+    for (const one of needless)
+      await stop(work, patient, one, 'She had injected the earlier trigger');
     return save(work, patient, cycle, applied, { ...before, retrievalAt });
   }
   if (state === 'missed' && confirmed !== 'not_injected') throw new Refusal(triggerMissed);
@@ -149,7 +157,14 @@ export async function placeTrigger(
     eventId: before?.eventId ?? (applied && plannedVisit(applied, cycle.anchors)) ?? randomUUID(),
     medicationIds: await orderInjections(work, patient, cycle.id, injections, anew ? [] : standing),
   };
-  await endStimulation(work, patient, medications, trigger, body.ending ?? before?.ending ?? []);
+  await endStimulation(
+    work,
+    patient,
+    medications,
+    trigger,
+    body.ending ?? before?.ending ?? [],
+    body.takesNow,
+  );
   return save(work, patient, cycle, applied, trigger);
 }
 
