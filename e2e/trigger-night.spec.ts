@@ -130,3 +130,42 @@ test('a dual trigger names both drugs, whole at twice the size, and once taken i
   await press(page, 'I have read this');
   await expect(page.getByText(/Your plan has changed|New in your plan/)).toHaveCount(0);
 });
+
+test('a trigger that turns out to have been taken warns her off the next, until staff stop that', async ({
+  server,
+  desk,
+}) => {
+  const { patient, nurse, cycle } = await triggerTonight(server);
+  await server.travel('2027-05-10 21:30');
+  const page = await desk.signIn(patient);
+  await page.route(/api\/doses/, (route) => route.abort());
+  await press(page, 'Mark as taken');
+  await desk.travel('2027-05-10 22:00');
+  await server.call(nurse, orderTrigger, {
+    params: { id: cycle.id },
+    body: {
+      ...{ retrievalAt: at('2027-05-12 11:00'), hoursBefore: 36, confirmed: 'not_injected' },
+      medications: [{ name: 'Pregnyl', dose: 10_000, unit: 'IU' }],
+    },
+  });
+  await page.unroute(/api\/doses/);
+  await desk.travel('2027-05-10 22:05');
+  await expect(
+    shown(page, /trigger injection on .*21:30, and your plan has another/),
+  ).toBeInViewport();
+  await expectAccessible(page);
+
+  const hub = await desk.signIn(nurse);
+  await openTab(hub, 'clinic');
+  await press(hub, /^Triggers tonight/);
+  await press(hub, /Pat Doe.*Use Change trigger/);
+  await press(hub, 'Change trigger');
+  await hub.getByLabel('Retrieval time').fill('09:30');
+  await hub
+    .getByRole('checkbox', { name: 'Book the egg retrieval 36 hours after her injection' })
+    .click();
+  await expectAccessible(hub);
+  await press(hub, 'Stop the later trigger and save');
+  await expect(hub.getByText(/Use Change trigger/)).toHaveCount(0);
+  await expect(page.getByText(/your plan has another/)).toHaveCount(0);
+});

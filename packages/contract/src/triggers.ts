@@ -64,6 +64,8 @@ export const triggerDrugs = z
     'A drug is listed twice. For a second dose, give the hours to its repeat',
   );
 
+const UNLESS_TAKEN = 'Needed unless she has injected';
+
 export const orderTrigger = route({
   method: 'POST',
   path: '/cycles/:id/trigger',
@@ -72,8 +74,8 @@ export const orderTrigger = route({
   params: idParams,
   body: z.object({
     retrievalAt: instant,
-    hoursBefore,
-    medications: triggerDrugs,
+    hoursBefore: hoursBefore.optional().describe(UNLESS_TAKEN),
+    medications: triggerDrugs.optional().describe(UNLESS_TAKEN),
     windowMin: drugFields.shape.windowMin.optional(),
     ending: z
       .array(ending)
@@ -108,6 +110,8 @@ const nightTrigger = z.object({
   /** She has picked the time back, or staff have recorded that she did by phone. */
   confirmed: z.boolean(),
   doses: z.array(dose),
+  /** Why she is red, if she is. */
+  redReasons: z.array(z.string()),
 });
 export type NightTrigger = z.infer<typeof nightTrigger>;
 
@@ -118,5 +122,5 @@ export const listTriggers = route({
   who: STAFF,
   query: pageQuery.extend({ date: plainDate.optional() }),
   reply: pageOf(nightTrigger),
-  refreshOn: ['plan.changed', 'record.changed'],
+  refreshOn: ['plan.changed', 'record.changed', 'status.changed'],
 });

@@ -36,6 +36,7 @@ import { OutcomeCard } from './results/OutcomeCard';
 import { herResultWording } from './results/wording';
 import { LowSupplies } from './supplies/LowSupplies';
 import { TodayLinks } from './TodayLinks';
+import { SecondTrigger } from './trigger/SecondTrigger';
 import { TriggerCountdown } from './trigger/TriggerCountdown';
 import { Unheard } from './Unheard';
 import { UpdateCard } from './UpdateCard';
@@ -79,6 +80,7 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
       {doses.map((dose) => (
         <WentWrong key={dose.id} dose={dose} now={now} />
       ))}
+      <SecondTrigger plan={plan} now={now} />
       <Unheard doses={near} now={now} />
       {pressing && next}
       {role === 'partner' ? <PartnerNews plan={plan} now={now} /> : <UpdateCard plan={plan} />}

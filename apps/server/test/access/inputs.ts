@@ -75,6 +75,9 @@ export const INPUTS = {
     return { params: { id }, body: { anchor: Object.keys(anchors).at(-1), date: '2027-06-10' } };
   },
   'POST /doses/:id/log': () => ({ body: { state: 'taken' } }),
+  'POST /cycles/:id/trigger': () => ({
+    body: { hoursBefore: 1, medications: [{ name: 'Ovidrel', dose: 250, unit: 'mcg' }] },
+  }),
   'POST /cycles/:id/embryos': () => ({ body: { called: true } }),
   'PUT /cycles/:id/outcome': () => ({
     body: { called: true, transfer: { date: '2027-05-01', embryoDays: 5 } },

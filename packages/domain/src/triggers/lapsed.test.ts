@@ -1,13 +1,14 @@
 import { expect, test } from 'vitest';
-import { doseOf, may, takenDose } from '../../test/records';
-import { lapsedTrigger, untriggeredConcerns } from './lapsed';
+import { doseOf, logOf, may, takenDose } from '../../test/records';
+import { bookedTriggerConcerns, injectedBefore, lapsedTrigger } from './lapsed';
 import { countedDate } from './night';
-import { asInjected } from './state';
+import { asInjected, injectedAt, triggerState } from './state';
 
 const trigger = {
   cycleId: 'ivf',
   medicationIds: ['fsh'],
   eventId: 'retrieval',
+  scheduledAt: may('10 21:00'),
   retrievalAt: may('12 09:00'),
 };
 const NOW = may('10 23:00');
@@ -20,7 +21,14 @@ const DOSES = {
 };
 const lapsed = (dose, fields = {}, cycleId = 'ivf') =>
   lapsedTrigger(
-    { triggers: [trigger], doses: [dose], events: [], embryoReports: [], ...fields },
+    {
+      triggers: [trigger],
+      medications: [],
+      doses: [dose],
+      events: [],
+      embryoReports: [],
+      ...fields,
+    },
     cycleId,
     NOW,
   );
@@ -52,7 +60,9 @@ test.each([
 });
 
 test('a booked retrieval with no trigger is amber until its time', () => {
-  const concerns = Object.values(DOSES).map((dose) => untriggeredConcerns([trigger], [dose], NOW));
+  const concerns = Object.values(DOSES).map((dose) =>
+    bookedTriggerConcerns([trigger], { medications: [], doses: [dose] }, NOW),
+  );
   const amber = (how) => [
     {
       level: 'amber',
@@ -96,5 +106,42 @@ test('a trigger that was given up counts again once it turns out that she inject
   expect(counted(taken('old'), taken('daily'), doseOf('09 21:00', { medicationId: 'first' }))).toBe(
     trigger,
   );
-  expect(counted(taken('first'), DOSES.taken)).toBe(trigger);
+  expect(counted(taken('first'), DOSES.taken)).toMatchObject({
+    medicationIds: ['first', 'fsh'],
+    scheduledAt: may('09 21:00'),
+  });
+  expect(counted({ ...DOSES.taken, medicationId: 'first' }, DOSES.taken)).toBe(trigger);
+});
+
+test('until its order is changed, she is red and is told to phone before she injects again', () => {
+  const medications = ['fsh', 'first'].map((id) => ({ id, cycleId: 'ivf', schedule: { at: NOW } }));
+  const first = takenDose('09 21:00', { medicationId: 'first' });
+  const plan = (...doses) => ({ triggers: [trigger], medications, doses });
+  expect(bookedTriggerConcerns([trigger], plan(first, DOSES.stopped), NOW)).toEqual([
+    {
+      level: 'red',
+      reason: 'She injected a trigger that was given up. Use Change trigger',
+      ...{ since: NOW, until: trigger.retrievalAt, alert: null },
+    },
+  ]);
+  expect(lapsed(first, plan(first, DOSES.stopped))).toBeUndefined();
+  expect(
+    [plan(first, DOSES.ahead), plan(first, DOSES.stopped), plan(DOSES.taken, DOSES.ahead)].map(
+      (one) => injectedBefore(one, NOW),
+    ),
+  ).toEqual([may('09 21:00'), undefined, undefined]);
+});
+
+test('an injection after its stop is in her all the same, unless she takes the log back', () => {
+  const stray = logOf('stray', 'her', { loggedAt: NOW, flags: ['after_stop'] });
+  const undo = logOf('undo', 'her', { state: 'due', supersedes: 'stray' });
+  const stopped = (...logs) => [{ ...DOSES.stopped, logs }];
+  expect(
+    [stopped(stray), stopped(stray, undo)].map((doses) => triggerState(trigger, doses, NOW)),
+  ).toEqual(['taken', 'withdrawn']);
+  expect(
+    [stopped(stray), [{ ...DOSES.taken, logs: [stray] }]].map((doses) =>
+      injectedAt(trigger, doses),
+    ),
+  ).toEqual([NOW, may('10 21:00')]);
 });

@@ -3,7 +3,15 @@ import type { Plan } from '../plans/records';
 import type { Concern } from '../status/concern';
 import type { Instant } from '../time/instants';
 import type { Trigger } from './records';
-import { dosesOfTrigger, type Injection, triggerState } from './state';
+import {
+  asInjected,
+  dosesOfTrigger,
+  injectedAt,
+  type Injections,
+  nextInjections,
+  type Ordered,
+  triggerState,
+} from './state';
 
 /**
  * The cycle's trigger, if it was stopped or missed and nothing shows that the retrieval went ahead.
@@ -12,16 +20,17 @@ import { dosesOfTrigger, type Injection, triggerState } from './state';
 export function lapsedTrigger(
   {
     triggers,
+    medications,
     doses,
     events,
     embryoReports,
-  }: Pick<Plan, 'triggers' | 'doses' | 'events' | 'embryoReports'>,
+  }: Pick<Plan, 'triggers' | 'medications' | 'doses' | 'events' | 'embryoReports'>,
   cycleId: string | undefined,
   now: Instant,
 ): Trigger | undefined {
   const trigger = triggers.find((one) => one.cycleId === cycleId);
-  if (!trigger || !['missed', 'withdrawn'].includes(triggerState(trigger, doses, now)))
-    return undefined;
+  const state = trigger && triggerState(asInjected(trigger, { medications, doses }), doses, now);
+  if (!trigger || state === 'ahead' || state === 'taken') return undefined;
   const wentAhead =
     events.some(({ id, status }) => id === trigger.eventId && status === 'done') ||
     embryoReports.some((report) => report.cycleId === cycleId);
@@ -29,22 +38,42 @@ export function lapsedTrigger(
 }
 
 /** `booked` are the triggers whose retrieval is still scheduled. A miss has its own alert until it is reviewed. */
-export function untriggeredConcerns(
-  booked: readonly Pick<Trigger, 'medicationIds' | 'retrievalAt'>[],
-  doses: readonly (Injection & Pick<Dose, 'reviewedAt'>)[],
+export function bookedTriggerConcerns(
+  booked: readonly (Ordered & Pick<Trigger, 'retrievalAt'>)[],
+  { medications, doses }: Injections<Pick<Dose, 'reviewedAt'>>,
   now: Instant,
 ): Concern[] {
-  return booked.flatMap((trigger) => {
+  return booked.flatMap((trigger): Concern | [] => {
+    const span = { since: now, until: trigger.retrievalAt };
+    // Her log has paged already. This has no alert to resolve, so that only a changed order ends it.
+    if (asInjected(trigger, { medications, doses }) !== trigger)
+      return {
+        level: 'red',
+        reason: 'She injected a trigger that was given up. Use Change trigger',
+        ...span,
+        alert: null,
+      };
     const state = triggerState(trigger, doses, now);
     const reviewed = dosesOfTrigger(trigger, doses).some(({ reviewedAt }) => reviewedAt !== null);
     if (state !== 'withdrawn' && !(state === 'missed' && reviewed)) return [];
     return {
       level: 'amber',
       reason: `Retrieval or insemination still booked, but her trigger was ${state === 'missed' ? 'not taken' : 'stopped'}`,
-      since: now,
-      until: trigger.retrievalAt,
+      ...span,
       alert: 'no_trigger',
       cause: trigger.medicationIds.join(),
     };
   });
+}
+
+/** When she injected a trigger that was given up, while her plan still asks her for another. */
+export function injectedBefore(
+  plan: Pick<Plan, 'triggers' | 'medications' | 'doses'>,
+  now: Instant,
+): Instant | undefined {
+  return plan.triggers.flatMap((trigger) => {
+    const counted = asInjected(trigger, plan);
+    const isAsked = counted !== trigger && nextInjections(trigger, plan.doses, now).length > 0;
+    return (isAsked && injectedAt(counted, plan.doses)) || [];
+  })[0];
 }

@@ -1,3 +1,4 @@
+import { unsuperseded } from '../doses/doubled';
 import type { Dose, PlanDose } from '../doses/records';
 import { isOnPlan } from '../doses/standing';
 import { stateAt } from '../doses/state';
@@ -13,15 +14,25 @@ import type { Ending, Trigger, TriggerDrug } from './records';
 
 export type TriggerState = 'ahead' | 'taken' | 'missed' | 'withdrawn';
 
-export type Injection = Pick<Dose, 'medicationId' | 'logState' | 'withdrawnAt' | 'dueUntil'>;
+export type Injection = Pick<Dose, 'medicationId' | 'logState' | 'withdrawnAt' | 'dueUntil'> &
+  Partial<Pick<PlanDose, 'logs'>>;
+
+/** A log from after its stop does not stand on the dose, but the drug is in her all the same. */
+function asInHer<D extends Injection>(dose: D): D {
+  const log = unsuperseded(dose.logs ?? []).find(({ state }) => state === 'taken');
+  return log && dose.logState !== 'taken'
+    ? { ...dose, logState: 'taken', loggedAt: log.loggedAt }
+    : dose;
+}
 
 export function dosesOfTrigger<D extends Injection>(
   trigger: Pick<Trigger, 'medicationIds'>,
   doses: readonly D[],
 ): D[] {
-  return doses.filter(
-    (dose) => trigger.medicationIds.includes(dose.medicationId) && isOnPlan(dose),
-  );
+  return doses
+    .filter((dose) => trigger.medicationIds.includes(dose.medicationId))
+    .map(asInHer)
+    .filter(isOnPlan);
 }
 
 /** One injection starts the clock, so a trigger of which any dose was taken counts as taken. */
@@ -108,20 +119,25 @@ export function plannedVisit(
   return eventIds[index] ?? null;
 }
 
-/** The trigger that counts: an earlier one that was given up, if it turns out that she injected it. */
-export function asInjected(
-  trigger: Trigger,
-  { medications, doses }: { medications: readonly Medication[]; doses: readonly PlanDose[] },
-): Trigger {
+export type Ordered = Pick<Trigger, 'cycleId' | 'medicationIds' | 'scheduledAt'>;
+
+export interface Injections<More = unknown> {
+  medications: readonly Pick<Medication, 'id' | 'cycleId' | 'schedule'>[];
+  doses: readonly (Injection & Pick<Dose, 'scheduledAt'> & More)[];
+}
+
+/** The trigger that counts: one that was given up, if it turns out that she injected it first or instead. */
+export function asInjected<T extends Ordered>(trigger: T, { medications, doses }: Injections): T {
   const injections = medications.filter(
     (one) => one.cycleId === trigger.cycleId && one.schedule.at,
   );
-  const taken = doses.filter(
-    ({ medicationId, logState }) =>
-      logState === 'taken' && injections.some(({ id }) => id === medicationId),
+  const taken = dosesOfTrigger({ medicationIds: injections.map(({ id }) => id) }, doses).filter(
+    ({ logState }) => logState === 'taken',
   );
   const medicationIds = taken.map(({ medicationId }) => medicationId);
   const scheduledAt = earliest(taken.map((dose) => dose.scheduledAt));
   const isPresent = medicationIds.some((id) => trigger.medicationIds.includes(id));
-  return scheduledAt && !isPresent ? { ...trigger, medicationIds, scheduledAt } : trigger;
+  return scheduledAt && (!isPresent || scheduledAt < trigger.scheduledAt)
+    ? { ...trigger, medicationIds, scheduledAt }
+    : trigger;
 }

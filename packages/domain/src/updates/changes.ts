@@ -162,6 +162,7 @@ function editsOf(old: Course, course: Course, moment: Moment): Change[] {
     isDecided(other, dose) && !interval?.doses.includes(dose);
   const isGone = (dose: PlanDose): boolean => !after.has(dose.id) && isNews(dose, course);
   const isAdded = (dose: PlanDose): boolean => !before.has(dose.id) && isNews(dose, old);
+  const addedRun = runs(doses, isAdded);
   const ends = (dose: PlanDose): boolean => is.endDate !== null && dose.date > is.endDate;
   const ended = old.doses.find(ends);
   const kept = old.doses.filter((dose) => !ends(dose));
@@ -172,7 +173,12 @@ function editsOf(old: Course, course: Course, moment: Moment): Change[] {
       withLastDay(hold, medication, moment.zone),
     ),
     ...(ended ? [changeOf('end', medication, ended)] : []),
-    ...spans('extra', course, runs(doses, isAdded), moment),
+    ...spans(
+      'extra',
+      course,
+      (dose) => isAdded(dose) && `${addedRun(dose)} ${amountOf(dose)}`,
+      moment,
+    ),
   ];
 }
 

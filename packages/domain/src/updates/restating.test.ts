@@ -14,6 +14,7 @@ const now = at('05-10 14:00');
 const moment = { now, zone: ZONE };
 const may = (day) => `2027-05-${day}`;
 const held = (from, to = from) => ({ holds: [{ from: may(from), to: may(to) }] });
+const step = (day, dose) => ({ from: may(day), dose, times: ['20:00'] });
 const STOP = { fields: { status: 'stopped', stoppedAt: now } };
 
 /** 225 IU each evening through the 15th, and what she is sent as staff change it. */
@@ -42,7 +43,13 @@ function hers(edits, { confirmed = true, ...order } = {}) {
   }
   save(medicationOf({ dose: 225, times: ['20:00'], ...order }));
   if (confirmed) updates = [];
-  for (const { fields, ...edit } of edits) {
+  for (const { fields, logs, ...edit } of edits) {
+    if (logs) {
+      updates = updates.map((update) =>
+        afterLog(update, { ...orders.doses[0], logState: 'taken' }, now),
+      );
+      continue;
+    }
     const [old] = orders.medications;
     save({
       ...old,
@@ -102,6 +109,10 @@ test.each([
     ['end 225@17-', 'extra 225@16-'],
   ],
   [[{ everyDays: 2 }, { everyDays: 3 }], ['interval 225@11 225@13-']],
+  [
+    [{ dose: 150 }, { dose: 150, steps: [step(11, 300), step(12, 150)] }],
+    ['amount 225@10 150@10-', 'amount 225@11 300@11-11'],
+  ],
   [[{ dose: 150 }, held(12), STOP], ['stop 225@10-']],
 ])('after %j, none of it confirmed, she reads %j', (edits, lines) => {
   expect(read(hers(edits))).toEqual(lines);
@@ -148,6 +159,13 @@ test('a log still confirms an amount that was told again', () => {
   expect(openChanges(after, now).map(({ kind }) => kind)).toEqual(['hold']);
 });
 
+test('an amount that she has logged is the one that a later amount is set against', () => {
+  expect(read(hers([{ dose: 300, ...held(14) }, { logs: true }, { dose: 250 }]))).toEqual([
+    'hold 225@14-14',
+    'amount 300@10 250@10-',
+  ]);
+});
+
 test('a trigger gives way to the same drug ordered anew, and another drug to nothing', () => {
   const older = (kind, name) => ({ kind, name, medicationId: 'old', until: null, settled: null });
   const update = {
@@ -167,7 +185,7 @@ test('a trigger gives way to the same drug ordered anew, and another drug to not
   ]);
 });
 
-test('however many changes she has not confirmed, each line of her card is true of her doses', () => {
+test('however many changes she has not confirmed, each line of her card is true of her doses, and no new amount goes untold', () => {
   const day = fc.integer({ min: 10, max: 17 });
   const edit = fc.oneof(
     fc.record({ dose: fc.constantFrom(75, 150, 225), from: fc.constantFrom(10, 11, 12).map(may) }),
@@ -175,6 +193,7 @@ test('however many changes she has not confirmed, each line of her card is true 
     fc.record({ endDate: fc.integer({ min: 12, max: 18 }).map(may) }),
     fc.tuple(day, fc.nat(2)).map(([from, more]) => held(from, from + more)),
     fc.constant({ holds: [] }),
+    fc.constant({ dose: 150, steps: [step(11, 300), step(12, 150)] }),
   );
   fc.assert(
     fc.property(
@@ -182,6 +201,12 @@ test('however many changes she has not confirmed, each line of her card is true 
       fc.boolean(),
       (edits, confirmed) => {
         const { card, doses } = hers(edits, { confirmed });
+        for (const { dose, scheduledAt } of confirmed
+          ? doses.filter((one) => one.dose !== 225)
+          : [])
+          expect(card.some(({ dose: told }) => told.dose === dose && told.at <= scheduledAt)).toBe(
+            true,
+          );
         for (const { kind, dose: told, until, onlyAt } of card) {
           const dose = doses.find(({ scheduledAt }) => scheduledAt === told.at);
           const within = doses.filter(

@@ -51,8 +51,14 @@ function differencesSince(
   );
 }
 
+const isAmount = ({ kind }: Change): boolean => kind === 'amount';
+const portionOf = ({ dose }: Change): string => [dose?.dose, dose?.unit, dose?.draw].join();
+
 /** Whether the one already tells her all that the other would. */
 function says(one: Change, other: Change): boolean {
+  if (other.kind === 'amount' || other.kind === 'extra') {
+    if (portionOf(one) !== portionOf(other)) return false;
+  }
   if (one.kind === 'start' && other.kind === 'amount')
     return one.dose?.at === other.dose?.at && other.until === null && other.onlyAt.length === 0;
   if (one.kind !== other.kind) return false;
@@ -95,9 +101,18 @@ export function restated(
       const unread = older.filter(({ medicationId }) => medicationId === id);
       const found = revision.before.medications.find((one) => one.id === id)?.version ?? 0;
       const knownVersion = Math.min(found, ...unread.map((one) => one.knownVersion));
+      // An amount that she has since logged is the one that she goes by.
+      const logged = waiting
+        .flatMap((update) => update.changes)
+        .filter((one) => one.medicationId === id && one.settled === 'log');
+      const since = (version: number): Change[] =>
+        unread.length > 0 ? differencesSince(id, version, revision, moment) : [];
+      const amounts = since(Math.max(knownVersion, ...logged.map(({ version }) => version))).filter(
+        isAmount,
+      );
       const told =
         unread.length > 0
-          ? distinct([...differencesSince(id, knownVersion, revision, moment), ...own])
+          ? distinct([...since(knownVersion).filter((one) => !isAmount(one)), ...amounts, ...own])
           : own;
       return told.map((change): SentChange => {
         // A dose that moved is affected from the earlier of its two times.

@@ -4,6 +4,7 @@ import { useFormats } from '../../ui/formats';
 import { Line, Row, Stack } from '../../ui/layout';
 import { Hint, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { bornOn } from '../patients/identity';
 import { LevelBadge } from '../status/LevelBadge';
 import { ReachNote } from '../status/ReachNote';
 import { adherenceText, Reasons } from '../status/Reasons';
@@ -48,7 +49,7 @@ export const StatusRow = memo(function StatusRow(props: Props): ReactNode {
   const activity = lastActivityAt === null ? 'No activity yet' : moment(lastActivityAt);
   const day = cycleDay === null ? null : `Day ${cycleDay}`;
   // Enough to tell two patients of the same name apart.
-  const mark = recordNumber ? `No. ${recordNumber}` : dateOfBirth && `Born ${dateOfBirth}`;
+  const mark = recordNumber ? `No. ${recordNumber}` : dateOfBirth && bornOn(dateOfBirth);
   const name = (
     <Row wrap gap="none" style={COLUMNS.name}>
       <Text size={tabular ? 'small' : 'body'} strong>

@@ -1,5 +1,6 @@
 import { stopMedication } from '@ivf/contract/medications';
 import type { Medication } from '@ivf/domain/orders/records';
+import { isFinished } from '@ivf/domain/orders/schedule';
 import type { Plan } from '@ivf/domain/plans/records';
 import { type ReactNode, useState } from 'react';
 import { useAction } from '../../data/queries';
@@ -67,7 +68,11 @@ export function Medications(chart: Chart): ReactNode {
   const formats = useFormats();
   const [adding, setAdding] = useState(false);
   const [open, setOpen] = useState<{ action: (typeof ACTIONS)[number]; medication: Medication }>();
-  const medications = inCycle(chart, chart.plan.medications);
+  const isOver = ({ stoppedAt, schedule }: Medication): boolean =>
+    stoppedAt !== null || isFinished(schedule, chart.today);
+  const medications = inCycle(chart, chart.plan.medications).sort(
+    (one, other) => Number(isOver(one)) - Number(isOver(other)),
+  );
   const sheet = open && { medication: open.medication, onClose: () => setOpen(undefined) };
   const add = chart.editable && (
     <Button kind="main" icon="add" label="Add medication" onPress={() => setAdding(true)} />
@@ -76,9 +81,12 @@ export function Medications(chart: Chart): ReactNode {
     one.stoppedAt
       ? [`Stopped ${formats.moment(one.stoppedAt)}: ${one.stopReason ?? ''}`]
       : scheduleLines(one, chart.today, formats);
-  // A trigger's drugs change with the trigger itself.
-  const actionsOf = ({ stoppedAt, schedule }: Medication): (typeof ACTIONS)[number][] =>
-    ACTIONS.filter((action) => chart.editable && !stoppedAt && (!schedule.at || action === 'Stop'));
+  const actionsOf = (one: Medication): readonly (typeof ACTIONS)[number][] => {
+    if (!chart.editable || one.stoppedAt) return [];
+    // A trigger's drugs change with the trigger itself.
+    if (one.schedule.at) return ['Stop'];
+    return isOver(one) ? ['Edit', 'Stop'] : ACTIONS;
+  };
   return (
     <>
       <OtherCycles {...chart} />

@@ -1,9 +1,15 @@
 import type { Patient } from '@ivf/contract/patients';
+import type { PlainDate } from '@ivf/domain/time/dates';
 import type { ReactNode } from 'react';
 import { TextField } from '../../ui/forms/fields';
 import { PickerField } from '../../ui/forms/PickerField';
 import type { Form } from '../../ui/forms/useForm';
 import { Row } from '../../ui/layout';
+
+// With the month as a word, no reader takes it for the day.
+const birthdays = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+
+export const bornOn = (date: PlainDate): string => `Born ${birthdays.format(new Date(date))}`;
 
 /** What tells two patients of the same name apart. */
 export function identityOf(
@@ -11,7 +17,7 @@ export function identityOf(
 ): string {
   const { dateOfBirth, recordNumber, phone, email, joinedAt, accountClosedAt } = patient;
   const parts = [
-    dateOfBirth && `Born ${dateOfBirth}`,
+    dateOfBirth && bornOn(dateOfBirth),
     recordNumber && `No. ${recordNumber}`,
     phone,
     email,

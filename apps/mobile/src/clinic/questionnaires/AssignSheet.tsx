@@ -4,6 +4,7 @@ import type { Assignment } from '@ivf/domain/questionnaires/records';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useAction, useList } from '../../data/queries';
+import { useFormats } from '../../ui/formats';
 import { CheckField, ChoiceField } from '../../ui/forms/fields';
 import { PickerField } from '../../ui/forms/PickerField';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
@@ -24,6 +25,7 @@ const typedAssignment = assignQuestionnaire.body.extend({
 
 export function AssignSheet({ chart, assignment, onClose }: Props): ReactNode {
   const [assign, cycleId] = [useAction(assignQuestionnaire), useCycleId(chart)];
+  const formats = useFormats();
   const list = useList(listQuestionnaires, { query: { limit: 200 } });
   const initial = {
     questionnaireId: assignment?.questionnaireId ?? '',
@@ -39,9 +41,16 @@ export function AssignSheet({ chart, assignment, onClose }: Props): ReactNode {
 
   const { daily, questionnaireId } = form.values;
   const offered = (list.data ?? []).filter(({ archived }) => !archived);
-  const held = inCycle(chart, chart.plan.assignments).find(
-    (one) => one.questionnaireId === questionnaireId,
-  );
+  const heldOf = (id: string): Assignment | undefined =>
+    inCycle(chart, chart.plan.assignments).find((one) => one.questionnaireId === id);
+  const held = heldOf(questionnaireId);
+  const choose = (id: string): void => {
+    const until = heldOf(id)?.until;
+    form.field('questionnaireId').onChange(id);
+    if (!until || until < chart.today) return;
+    form.field('daily').onChange(true);
+    form.field('until').onChange(until);
+  };
   const newer =
     held && list.data?.some((one) => one.id === questionnaireId && one.version > held.version);
   return (
@@ -59,10 +68,17 @@ export function AssignSheet({ chart, assignment, onClose }: Props): ReactNode {
             offered.map(({ id, title, sample }) => [id, sample ? `${title} (sample)` : title]),
           )}
           {...form.field('questionnaireId')}
+          onChange={choose}
         />
       )}
       {held && !assignment && (
         <Banner text="She already has this one in this cycle. Its dates move, and her answers stay." />
+      )}
+      {!daily && held?.until && held.until >= chart.today && (
+        <Banner
+          tone="amber"
+          text={`She is asked it every day until ${formats.date(held.until)}. Saving it as a single one ends that.`}
+        />
       )}
       {!daily && held?.revisions.some(({ date }) => date === null) && (
         <Banner

@@ -3,33 +3,25 @@ import { hoursBefore, orderTrigger, triggerDrugs } from '@ivf/contract/triggers'
 import { plainDate, wallTime } from '@ivf/contract/values';
 import { cautionsOf } from '@ivf/domain/orders/cautions';
 import { isFinished, regimenOf } from '@ivf/domain/orders/schedule';
-import type { Cycle } from '@ivf/domain/plans/records';
 import { isNear } from '@ivf/domain/plans/span';
-import { movedAnchors } from '@ivf/domain/protocols/anchors';
 import { cautionsOfMove } from '@ivf/domain/protocols/cautions';
-import type { Move } from '@ivf/domain/protocols/follow';
-import type { AppliedProtocol } from '@ivf/domain/protocols/records';
-import { daysBetween } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
-import { dateAt, instantAt, wallClock } from '@ivf/domain/time/zones';
+import { instantAt, wallClock } from '@ivf/domain/time/zones';
 import { injectionsOf } from '@ivf/domain/triggers/injections';
 import { lastDayOf } from '@ivf/domain/triggers/lengthening';
 import { hoursApart, nightOf, triggerAt } from '@ivf/domain/triggers/night';
-import { TRIGGER_WINDOW_MIN, USUAL_HOURS_BEFORE } from '@ivf/domain/triggers/records';
+import { type Trigger, TRIGGER_WINDOW_MIN, USUAL_HOURS_BEFORE } from '@ivf/domain/triggers/records';
 import {
-  anchorsSetBy,
   asInjected,
   drugsOf,
   endingsOf,
   injectedAt,
-  plannedVisit,
   procedureOf,
   triggerState,
 } from '@ivf/domain/triggers/state';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useAction } from '../../data/queries';
-import { useFormats } from '../../ui/formats';
 import { CheckField, TextField } from '../../ui/forms/fields';
 import { PickerField } from '../../ui/forms/PickerField';
 import { typedNumber } from '../../ui/forms/typed';
@@ -38,39 +30,32 @@ import { Row } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
 import { useTriggerTime } from '../../ui/useTriggerTime';
 import { clearedBy } from '../editor/cautions';
-import { type Chart, inCycle } from '../patient-detail/chart';
+import { inCycle } from '../patient-detail/chart';
 import { OtherCycles } from '../patient-detail/OtherCycles';
 import { ANCHOR_NAMES } from '../protocols/points';
-import { MovePreview } from '../protocols/steps';
+import { Consequences, moveTo, type Times, type Treatment } from './Consequences';
 import { answersFor, CatchUpFields, EndingFields, gapsOf, typedEndings } from './EndingFields';
+import { InjectedSheet } from './InjectedSheet';
 import { TriggerDrugList } from './TriggerDrugList';
 
-interface Props {
-  chart: Chart;
-  cycle: Cycle;
-  applied: AppliedProtocol | null;
+interface Props extends Treatment {
   onClose: () => void;
 }
 
-/** A test that is booked for later than this after the retrieval is no leftover of her monitoring. */
-const MONITORING_DAYS = 7;
-
 const typedTimes = z.object({ date: plainDate, time: wallTime, hours: typedNumber(hoursBefore) });
 
-/** Orders the trigger, or moves or replaces the one that she has. */
-export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNode {
-  const [save, formats, say] = [useAction(orderTrigger), useFormats(), useTriggerTime(chart.now)];
+/** Orders the trigger, or moves or replaces one that she has not injected. */
+function OrderSheet({ before, onClose, ...treatment }: Props & { before?: Trigger }): ReactNode {
+  const { chart, cycle, applied } = treatment;
+  const [save, say] = [useAction(orderTrigger), useTriggerTime(chart.now)];
   const { plan, now, today } = chart;
   const [zone, procedure, usual] = [
     plan.timezone,
     procedureOf(cycle.anchors),
     applied?.template.trigger,
   ];
-  const stored = plan.triggers.find(({ cycleId }) => cycleId === cycle.id);
-  const before = stored && asInjected(stored, plan);
   const state = before && triggerState(before, plan.doses, now);
-  const ordered = stored ? drugsOf(stored, plan.medications) : [];
-  const injected = before && injectedAt(before, plan.doses);
+  const ordered = before ? drugsOf(before, plan.medications) : [];
   const standing = plan.medications.find(({ id }) => id === before?.medicationIds[0]);
   const endable = before?.ending ?? (applied ? endingsOf(applied) : []);
   // An end that a drug already has is never changed by a suggestion.
@@ -91,21 +76,9 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
           (!!before || !isFinished(schedule, today)))),
   );
 
-  const timesOf = ({
-    date,
-    time,
-    hours,
-  }: z.output<typeof typedTimes>): { retrievalAt: Instant; scheduledAt: Instant } => {
+  const timesOf = ({ date, time, hours }: z.output<typeof typedTimes>): Times => {
     const retrievalAt = instantAt(date, time, zone);
-    return {
-      retrievalAt,
-      scheduledAt: before && injected ? before.scheduledAt : triggerAt(retrievalAt, hours),
-    };
-  };
-  const moveTo = (times: ReturnType<typeof timesOf>): Move => {
-    const set = anchorsSetBy(times, cycle.anchors, zone);
-    const after = movedAnchors(applied?.template.anchors ?? [], cycle.anchors, set, today);
-    return { before: cycle.anchors, after, now, zone };
+    return { retrievalAt, scheduledAt: triggerAt(retrievalAt, hours) };
   };
   // At night, with minutes to spare, what was settled for this very night is not asked again.
   const isSettled = (at: Instant): boolean =>
@@ -119,7 +92,7 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
     ),
   );
   const isPast = (at: Instant): boolean =>
-    !injected && at < now && !(state === 'ahead' && at === before?.scheduledAt);
+    at < now && !(state === 'ahead' && at === before?.scheduledAt);
 
   const form = useForm(
     {
@@ -145,10 +118,8 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
         .extend({
           windowMin: typedNumber(drugFields.shape.windowMin),
           medications: triggerDrugs,
-          ending: typedEndings(injected || settled ? [] : running),
-          checked: z
-            .boolean()
-            .refine((yes) => yes || (!injected && state !== 'missed'), 'Confirm this first'),
+          ending: typedEndings(settled ? [] : running),
+          checked: z.boolean().refine((yes) => yes || state !== 'missed', 'Confirm this first'),
         })
         .parse(values);
       const { retrievalAt, scheduledAt } = timesOf(typed);
@@ -166,13 +137,15 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
           `${medication.name} lasts longer, but she gets no dose for the times that have passed.`,
         );
       if (applied)
-        cautions.push(...cautionsOfMove(applied, plan, moveTo({ retrievalAt, scheduledAt })));
-      if (!injected && !(await clearedBy(confirm, cautions))) return;
+        cautions.push(
+          ...cautionsOfMove(applied, plan, moveTo({ retrievalAt, scheduledAt }, treatment)),
+        );
+      if (!(await clearedBy(confirm, cautions))) return;
       await save.mutateAsync({
         params: { id: cycle.id },
         body: {
           ...{ retrievalAt, hoursBefore: typed.hours, medications, windowMin, ending, takesNow },
-          ...(typed.checked && { confirmed: injected ? 'taken' : 'not_injected' }),
+          ...(typed.checked && { confirmed: 'not_injected' }),
           ...(values.told && isPast(scheduledAt) && { pastDoses: 'keep' }),
         },
       });
@@ -184,30 +157,13 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
   const times = data && isNear(data.date, today) ? timesOf(data) : null;
   const name = ANCHOR_NAMES[procedure];
   const night = times && !isSettled(times.scheduledAt) && nightOf(times.scheduledAt, zone);
-  const scansAfter = inCycle(chart, plan.events)
-    .filter(
-      ({ kind, status, estimated }) => kind === 'test' && status === 'scheduled' && !estimated,
-    )
-    .filter(
-      ({ at }) =>
-        times &&
-        at > times.scheduledAt &&
-        daysBetween(dateAt(times.retrievalAt, zone), dateAt(at, zone)) < MONITORING_DAYS,
-    )
-    .map(({ title, at }) => `${title}, ${formats.moment(at)}`);
   return (
     <FormSheet
       title={before ? 'Change trigger' : 'Order trigger'}
       form={form}
-      submit={injected ? `Move ${name.toLowerCase()}` : 'Save trigger'}
+      submit="Save trigger"
       onClose={onClose}
     >
-      {injected && (
-        <Banner
-          tone="red"
-          text={`She injected on ${formats.moment(injected)}. The trigger cannot move.${before === stored ? '' : ' Saving stops the later one that was ordered.'}`}
-        />
-      )}
       {state === 'missed' && (
         <Banner
           tone="red"
@@ -219,60 +175,41 @@ export function TriggerSheet({ chart, cycle, applied, onClose }: Props): ReactNo
         <PickerField grow mode="date" label={`${name} date`} {...form.field('date')} />
         <PickerField grow mode="time" label={`${name} time`} {...form.field('time')} />
       </Row>
-      {injected ? (
-        <CheckField
-          label={`Move it all the same${times ? `, to ${hoursApart(injected, times.retrievalAt)} hours after her injection` : ''}`}
-          {...form.field('checked')}
-        />
-      ) : (
+      <Row wrap gap="m">
+        <TextField grow label="Hours before" inputMode="decimal" {...form.field('hours')} />
+        <TextField grow label="Window (minutes)" inputMode="numeric" {...form.field('windowMin')} />
+      </Row>
+      {times && <Banner text={`She injects ${say(times.scheduledAt)}`} />}
+      {times && isPast(times.scheduledAt) && (
+        <CheckField label="That has passed, but she was already told" {...form.field('told')} />
+      )}
+      <OtherCycles {...chart} />
+      <TriggerDrugList {...form.field('medications')} />
+      {night && (
         <>
-          <Row wrap gap="m">
-            <TextField grow label="Hours before" inputMode="decimal" {...form.field('hours')} />
-            <TextField
-              grow
-              label="Window (minutes)"
-              inputMode="numeric"
-              {...form.field('windowMin')}
-            />
-          </Row>
-          {times && <Banner text={`She injects ${say(times.scheduledAt)}`} />}
-          {times && isPast(times.scheduledAt) && (
-            <CheckField label="That has passed, but she was already told" {...form.field('told')} />
-          )}
-          <OtherCycles {...chart} />
-          <TriggerDrugList {...form.field('medications')} />
-          {night && (
-            <>
-              <EndingFields medications={running} night={night} {...form.field('ending')} />
-              <CatchUpFields
-                gaps={gapsOf(running, form.values.ending, night, chart)}
-                {...form.field('takesNow')}
-              />
-            </>
-          )}
-          {state === 'missed' && (
-            <CheckField
-              label="She has confirmed that she did not inject"
-              {...form.field('checked')}
-            />
-          )}
+          <EndingFields medications={running} night={night} {...form.field('ending')} />
+          <CatchUpFields
+            gaps={gapsOf(running, form.values.ending, night, chart)}
+            {...form.field('takesNow')}
+          />
         </>
       )}
-      {scansAfter.length > 0 && (
-        <Banner
-          text={`Still booked after the trigger, unless you cancel: ${scansAfter.join('; ')}`}
-        />
+      {state === 'missed' && (
+        <CheckField label="She has confirmed that she did not inject" {...form.field('checked')} />
       )}
-      {applied && times && (
-        <MovePreview
-          {...{ applied, plan }}
-          move={moveTo(times)}
-          hides={(step) =>
-            (step.step === 'move' && step.event.id === plannedVisit(applied, cycle.anchors)) ||
-            (step.step === 'reschedule' && !!step.schedule.expectedEnd)
-          }
-        />
-      )}
+      {times && <Consequences {...treatment} times={times} />}
     </FormSheet>
+  );
+}
+
+export function TriggerSheet(props: Props): ReactNode {
+  const { plan } = props.chart;
+  const stored = plan.triggers.find(({ cycleId }) => cycleId === props.cycle.id);
+  const trigger = stored && asInjected(stored, plan);
+  const at = trigger && injectedAt(trigger, plan.doses);
+  return trigger && at ? (
+    <InjectedSheet {...props} trigger={trigger} injectedAt={at} givenUp={trigger !== stored} />
+  ) : (
+    <OrderSheet {...props} before={stored} />
   );
 }

@@ -14,7 +14,9 @@ import { Badge } from '../../ui/notices';
 import { Empty, LoadState, Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { useTriggerTime } from '../../ui/useTriggerTime';
+import { Unclaimed } from '../alerts/Unclaimed';
 import { ConnectionWarning } from '../status/ConnectionWarning';
+import { LevelBadge } from '../status/LevelBadge';
 import { WithPatient } from '../WithPatient';
 
 function DoseState({
@@ -39,11 +41,12 @@ function DoseState({
 
 function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): ReactNode {
   const [formats, say] = [useFormats(), useTriggerTime(now)];
-  const { displayName, phone, scheduledAt, retrievalAt, confirmed, doses } = trigger;
+  const { displayName, phone, scheduledAt, retrievalAt, confirmed, doses, redReasons } = trigger;
   return (
     <Stack gap="xs" grow>
       <Row wrap>
         <Text strong>{displayName}</Text>
+        {redReasons.length > 0 && <LevelBadge level="red" />}
         {phone !== null && <Hint>{phone}</Hint>}
         {doses.length === 0 ? (
           <Hint>Stopped</Hint>
@@ -54,6 +57,11 @@ function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): Rea
           />
         )}
       </Row>
+      {redReasons.length > 0 && (
+        <Text size="small" colour="red">
+          {redReasons.join(' · ')}
+        </Text>
+      )}
       <Hint>{`Injects ${say(scheduledAt)}, for ${formats.moment(retrievalAt)}`}</Hint>
       {doses.map((dose) => (
         <Row key={dose.id} wrap>
@@ -117,6 +125,7 @@ export function TriggersScreen(): ReactNode {
           {list.hasNextPage && (
             <Button label="Show more" busy={list.isFetchingNextPage} onPress={list.fetchNextPage} />
           )}
+          <Unclaimed />
         </Screen>
       )}
     </WithPatient>

@@ -10,6 +10,8 @@ export const triggerWording = catalogue({
     procedure: (name: string, when: string) => `${name}: ${when}`,
     stopped: (name: string, when: string) =>
       `Your trigger is no longer in your plan, but this is still booked: ${name}, ${when}. Please ask your clinic before you come.`,
+    injected: (when: string) =>
+      `You logged a trigger injection on ${when}, and your plan has another. Phone your clinic before you inject it.`,
     pick: 'To confirm, pick the time of your trigger',
     pickFirst: 'To confirm, pick the time of your first trigger injection',
     moved: (when: string) => `This has moved. The old time was ${when}.`,
@@ -24,6 +26,8 @@ export const triggerWording = catalogue({
     procedure: (name, when) => `${name}: ${when}`,
     stopped: (name, when) =>
       `Tu inyección de disparo ya no está en tu plan, pero esta cita sigue reservada: ${name}, ${when}. Pregunta a tu clínica antes de acudir.`,
+    injected: (when) =>
+      `Registraste una inyección de disparo el ${when}, y tu plan tiene otra. Llama a tu clínica antes de ponértela.`,
     pick: 'Para confirmar, elige la hora de tu inyección',
     pickFirst: 'Para confirmar, elige la hora de tu primera inyección',
     moved: (when) => `Ha cambiado. La hora anterior era el ${when}.`,

@@ -403,14 +403,19 @@ test('a trigger that was given up, and whose log then arrives, pages until it is
     reasons: expect.arrayContaining([expect.stringContaining('She did take Ovidrel')]),
   });
   await resolve();
-  expect((await status()).level).not.toBe('red');
+  expect(await status()).toMatchObject({
+    level: 'red',
+    reasons: expect.arrayContaining([expect.stringContaining('Use Change trigger')]),
+  });
 
   expect(refusal(await trigger('12 09:30'))).toEqual([409, 'trigger_taken']);
-  expect((await trigger('12 09:30', { confirmed: 'taken' })).json()).toMatchObject({
+  const alone = { confirmed: 'taken', hoursBefore: undefined, medications: undefined };
+  expect((await trigger('12 09:30', alone)).json()).toMatchObject({
     scheduledAt: first.scheduledAt,
     retrievalAt: may('12 09:30'),
   });
   expect(await doses()).toMatchObject([{ id: first.id, logState: 'taken' }]);
+  expect((await status()).level).not.toBe('red');
 });
 
 test.each(['21:31', '22:05'])(
@@ -432,6 +437,28 @@ test.each(['21:31', '22:05'])(
     await log(first, { loggedAt: may(`10 ${time}`) });
     expect([(await resolve(seen)).statusCode, (await status()).level]).toEqual([409, 'red']);
     await resolve(await paged());
+    expect(
+      (await server.call(nurse, listTriggers, { query: { date: '2027-05-11' } })).items,
+    ).toMatchObject([
+      { redReasons: expect.arrayContaining([expect.stringContaining('Use Change trigger')]) },
+    ]);
+    await trigger('12 09:30', { confirmed: 'taken' });
     expect((await status()).level).not.toBe('red');
   },
 );
+
+test('a trigger injected after its stop counts, and her other drugs end by it again', async () => {
+  const { order, trigger, doses, log, span, alerts } = await newClinic();
+  const ending = [{ medicationId: (await order({ times: ['20:00'] })).id, takesThatDay: true }];
+  await trigger('12 09:00', { ending });
+  const [first] = await doses('Ovidrel');
+  await server.travel('2027-05-10 17:00');
+  await trigger('13 09:00', { ending, medications: [DUAL[0]] });
+  await server.travel('2027-05-10 21:05');
+  expect((await log(first)).statusCode).toBe(409);
+  expect((await trigger('12 09:00', { confirmed: 'taken' })).json()).toMatchObject({
+    scheduledAt: may('10 21:00'),
+  });
+  expect([await doses('hCG'), await span('Gonal-f')]).toEqual([[], ['05-10']]);
+  expect(await alerts()).not.toContain('no_trigger');
+});

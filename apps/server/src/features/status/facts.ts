@@ -13,7 +13,7 @@ import { offPlanConcerns, stoppedCriticalConcerns } from '@ivf/domain/status/fla
 import type { Facts } from '@ivf/domain/status/status';
 import { latest } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
-import { untriggeredConcerns } from '@ivf/domain/triggers/lapsed';
+import { bookedTriggerConcerns } from '@ivf/domain/triggers/lapsed';
 import { unconfirmedConcerns } from '@ivf/domain/updates/confirming';
 import type { PatientRow } from '../../platform/patient-row';
 import type { Work } from '../../platform/work';
@@ -38,6 +38,9 @@ export async function factsOf(
     rounds: [round],
   } = records;
   const doses = records.doses.filter(isOnPlan);
+  const withFlaggedLogs = records.doses
+    .filter(({ critical }) => critical)
+    .map((dose) => ({ ...dose, logs: flaggedLogs.filter(({ doseId }) => doseId === dose.id) }));
   const today = dateAt(now, timezone);
   const cycle = currentCycle(cycles, today);
   return {
@@ -64,7 +67,11 @@ export async function factsOf(
       ...doubledConcerns(flaggedLogs, quickReports),
       ...reportedConcerns(quickReports),
       ...missingTriggerConcerns(quickReports, doses),
-      ...untriggeredConcerns(records.bookedTriggers, doses, now),
+      ...bookedTriggerConcerns(
+        records.bookedTriggers,
+        { medications: records.criticalOrders, doses: withFlaggedLogs },
+        now,
+      ),
       ...unsetAnchorConcerns(cycles, timezone),
       ...urgentConcerns(records.urgent),
       ...overdueConcerns(records.asked, timezone),

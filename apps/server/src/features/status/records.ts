@@ -82,9 +82,14 @@ const read = gather((db, reading: Blanks<Reading>) => {
     bookedTriggers: db
       .selectFrom('triggers')
       .innerJoin('events', 'events.id', 'triggers.eventId')
-      .select(['medicationIds', 'retrievalAt'])
+      .select(['triggers.cycleId', 'medicationIds', 'scheduledAt', 'retrievalAt'])
       .where('triggers.patientId', '=', id)
       .where('events.status', '=', 'scheduled'),
+    criticalOrders: db
+      .selectFrom('medications')
+      .select(['id', 'cycleId', 'schedule'])
+      .where('patientId', '=', id)
+      .where('critical', '=', true),
     stocks: herRows('stocks', id, 'key'),
   };
 });

@@ -20,8 +20,9 @@ const triggersOfNight = handle(listTriggers, async ({ db, now, caller }, { query
     .selectFrom('triggers')
     .innerJoin('patients', 'patients.id', 'triggers.patientId')
     .innerJoin('cycles', 'cycles.id', 'triggers.cycleId')
+    .innerJoin('statuses', 'statuses.patientId', 'triggers.patientId')
     .selectAll('triggers')
-    .select(['displayName', 'phone'])
+    .select(['patients.displayName', 'phone', 'statuses.status'])
     .where('triggers.clinicId', '=', caller.clinicId)
     .where('closedAs', 'is', null)
     .where('scheduledAt', '>=', from)
@@ -43,8 +44,9 @@ const triggersOfNight = handle(listTriggers, async ({ db, now, caller }, { query
     .filter(({ kind, settled }) => kind === 'trigger' && settled === null);
   return {
     next,
-    items: items.map((trigger) => ({
+    items: items.map(({ status, ...trigger }) => ({
       ...trigger,
+      redReasons: status.computedLevel === 'red' ? status.reasons : [],
       confirmed: !unconfirmed.some(({ medicationId }) =>
         trigger.medicationIds.includes(medicationId),
       ),

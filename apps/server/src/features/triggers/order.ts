@@ -33,7 +33,7 @@ import { appliedProtocolOf, follow } from '../protocols/follow';
 import { endStimulation, orderInjections } from './drugs';
 
 type Body = Omit<ParsedOf<typeof orderTrigger>['body'], 'medications'> & {
-  medications: TriggerDrug[];
+  medications?: TriggerDrug[];
 };
 
 function medicationsOf(
@@ -128,10 +128,13 @@ export async function placeTrigger(
     );
     for (const one of needless)
       await stop(work, patient, one, 'She had injected the earlier trigger');
+    if (before !== stored) await endStimulation(work, patient, medications, before, []);
     return save(work, patient, cycle, applied, { ...before, retrievalAt });
   }
   if (state === 'missed' && confirmed !== 'not_injected') throw new Refusal(triggerMissed);
 
+  if (!body.hoursBefore) throw invalidField('hoursBefore', 'Give the hours before the retrieval');
+  if (!body.medications) throw invalidField('medications', 'Give at least one drug');
   const scheduledAt = triggerAt(retrievalAt, body.hoursBefore);
   const standing = (before?.medicationIds ?? []).flatMap(
     (id) => medications.find((one) => one.id === id && one.status === 'active') ?? [],

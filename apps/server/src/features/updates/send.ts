@@ -32,7 +32,9 @@ export async function sendDraft(work: Work, patient: PatientRow): Promise<void> 
   const afternoon = draft.afternoon || changes.some(({ kind }) => kind === 'trigger');
   const eventIds = [
     ...visits.map(({ eventId }) => eventId),
-    ...after.events.filter(({ status }) => status === 'done').map((event) => event.id),
+    ...after.events
+      .filter(({ status, at }) => status === 'done' && at <= now)
+      .map((event) => event.id),
   ];
   const waiting = await reviseWaiting(db, patient.id, (older) =>
     afterLater(older, { changes, eventIds, afternoon }, now),
