@@ -153,6 +153,7 @@ test('a trigger that turns out to have been taken warns her off the next, until 
   await expect(
     shown(page, /trigger injection on .*21:30, and your plan has another/),
   ).toBeInViewport();
+  await expect(page.getByText('Your trigger injection')).toHaveCount(0);
   await expectAccessible(page);
 
   const hub = await desk.signIn(nurse);
@@ -160,6 +161,7 @@ test('a trigger that turns out to have been taken warns her off the next, until 
   await press(hub, /^Triggers tonight/);
   await press(hub, /Pat Doe.*Use Change trigger/);
   await press(hub, 'Change trigger');
+  await hub.getByLabel('Retrieval date').fill('2027-05-12');
   await hub.getByLabel('Retrieval time').fill('09:30');
   await hub
     .getByRole('checkbox', { name: 'Book the egg retrieval 36 hours after her injection' })

@@ -110,8 +110,9 @@ const nightTrigger = z.object({
   /** She has picked the time back, or staff have recorded that she did by phone. */
   confirmed: z.boolean(),
   doses: z.array(dose),
-  /** Why she is red, if she is. */
-  redReasons: z.array(z.string()),
+  red: z.boolean(),
+  /** The red ones first. */
+  reasons: z.array(z.string()),
 });
 export type NightTrigger = z.infer<typeof nightTrigger>;
 

@@ -8,6 +8,7 @@ import { type Phase, phaseOf } from '@ivf/domain/protocols/phases';
 import { isBadNews, presentOutcome } from '@ivf/domain/results/outcomes';
 import { addDays } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
+import { injectedBefore } from '@ivf/domain/triggers/lapsed';
 import type { ReactNode } from 'react';
 import { useArticles } from '../data/articles';
 import { usePlan } from '../data/plan';
@@ -137,6 +138,7 @@ export function TodayScreen(): ReactNode {
       : [];
   const scrollRef = useBackToTop([
     ...(plan ? pressingNews(plan, now) : []),
+    ...[plan && injectedBefore(plan, now)].flatMap((at) => at ?? []),
     ...forPartner.map(({ id }) => id),
   ]);
   const notices = (

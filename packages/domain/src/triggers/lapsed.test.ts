@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { doseOf, logOf, may, takenDose } from '../../test/records';
 import { bookedTriggerConcerns, injectedBefore, lapsedTrigger } from './lapsed';
 import { countedDate } from './night';
-import { asInjected, injectedAt, triggerState } from './state';
+import { givenUpButTaken, injectedAt, triggerState } from './state';
 
 const trigger = {
   cycleId: 'ivf',
@@ -96,21 +96,24 @@ test('a trigger that was given up counts again once it turns out that she inject
     order('old', { cycleId: 'old' }),
     order('daily', { schedule: {} }),
   ];
-  const counted = (...doses) => asInjected(trigger, { medications, doses });
+  const counted = (...doses) => givenUpButTaken(trigger, { medications, doses });
   const taken = (medicationId) => takenDose('09 21:00', { medicationId });
   expect(counted(taken('first'), DOSES.ahead)).toEqual({
     ...trigger,
     medicationIds: ['first'],
     scheduledAt: may('09 21:00'),
   });
-  expect(counted(taken('old'), taken('daily'), doseOf('09 21:00', { medicationId: 'first' }))).toBe(
-    trigger,
-  );
+  expect(
+    counted(taken('old'), taken('daily'), doseOf('09 21:00', { medicationId: 'first' })),
+  ).toBeUndefined();
   expect(counted(taken('first'), DOSES.taken)).toMatchObject({
     medicationIds: ['first', 'fsh'],
     scheduledAt: may('09 21:00'),
   });
-  expect(counted({ ...DOSES.taken, medicationId: 'first' }, DOSES.taken)).toBe(trigger);
+  expect(counted({ ...DOSES.taken, medicationId: 'first' }, DOSES.taken)).toBeUndefined();
+  // Taken by the time that it had before a move, it is still her own trigger.
+  expect(counted(taken('fsh'))).toBeUndefined();
+  expect(counted(taken('fsh'), { ...DOSES.taken, medicationId: 'first' })).toBeUndefined();
 });
 
 test('until its order is changed, she is red and is told to phone before she injects again', () => {

@@ -4,7 +4,7 @@ import type { Concern } from '../status/concern';
 import type { Instant } from '../time/instants';
 import type { Trigger } from './records';
 import {
-  asInjected,
+  givenUpButTaken,
   dosesOfTrigger,
   injectedAt,
   type Injections,
@@ -29,7 +29,9 @@ export function lapsedTrigger(
   now: Instant,
 ): Trigger | undefined {
   const trigger = triggers.find((one) => one.cycleId === cycleId);
-  const state = trigger && triggerState(asInjected(trigger, { medications, doses }), doses, now);
+  const state =
+    trigger &&
+    triggerState(givenUpButTaken(trigger, { medications, doses }) ?? trigger, doses, now);
   if (!trigger || state === 'ahead' || state === 'taken') return undefined;
   const wentAhead =
     events.some(({ id, status }) => id === trigger.eventId && status === 'done') ||
@@ -46,7 +48,7 @@ export function bookedTriggerConcerns(
   return booked.flatMap((trigger): Concern | [] => {
     const span = { since: now, until: trigger.retrievalAt };
     // Her log has paged already. This has no alert to resolve, so that only a changed order ends it.
-    if (asInjected(trigger, { medications, doses }) !== trigger)
+    if (givenUpButTaken(trigger, { medications, doses }))
       return {
         level: 'red',
         reason: 'She injected a trigger that was given up. Use Change trigger',
@@ -72,8 +74,8 @@ export function injectedBefore(
   now: Instant,
 ): Instant | undefined {
   return plan.triggers.flatMap((trigger) => {
-    const counted = asInjected(trigger, plan);
-    const isAsked = counted !== trigger && nextInjections(trigger, plan.doses, now).length > 0;
-    return (isAsked && injectedAt(counted, plan.doses)) || [];
+    const taken = givenUpButTaken(trigger, plan);
+    if (!taken || nextInjections(trigger, plan.doses, now).length === 0) return [];
+    return injectedAt(taken, plan.doses) ?? [];
   })[0];
 }

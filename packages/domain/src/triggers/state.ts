@@ -126,18 +126,24 @@ export interface Injections<More = unknown> {
   doses: readonly (Injection & Pick<Dose, 'scheduledAt'> & More)[];
 }
 
-/** The trigger that counts: one that was given up, if it turns out that she injected it first or instead. */
-export function asInjected<T extends Ordered>(trigger: T, { medications, doses }: Injections): T {
+/** A trigger that was given up for this one, if it turns out that she injected it first or instead. It is then the one that counts. */
+export function givenUpButTaken<T extends Ordered>(
+  trigger: T,
+  { medications, doses }: Injections,
+): T | undefined {
   const injections = medications.filter(
     (one) => one.cycleId === trigger.cycleId && one.schedule.at,
   );
   const taken = dosesOfTrigger({ medicationIds: injections.map(({ id }) => id) }, doses).filter(
     ({ logState }) => logState === 'taken',
   );
-  const medicationIds = taken.map(({ medicationId }) => medicationId);
-  const scheduledAt = earliest(taken.map((dose) => dose.scheduledAt));
-  const isPresent = medicationIds.some((id) => trigger.medicationIds.includes(id));
-  return scheduledAt && (!isPresent || scheduledAt < trigger.scheduledAt)
-    ? { ...trigger, medicationIds, scheduledAt }
-    : trigger;
+  const firstAt = (own: boolean): Instant | null =>
+    earliest(
+      taken
+        .filter(({ medicationId }) => trigger.medicationIds.includes(medicationId) === own)
+        .map((dose) => dose.scheduledAt),
+    );
+  const [scheduledAt, ownAt] = [firstAt(false), firstAt(true)];
+  if (!scheduledAt || (ownAt && ownAt <= scheduledAt)) return undefined;
+  return { ...trigger, medicationIds: taken.map(({ medicationId }) => medicationId), scheduledAt };
 }

@@ -40,8 +40,10 @@ export function InjectedSheet({
 }: Props): ReactNode {
   const [save, formats, { chart, cycle }] = [useAction(orderTrigger), useFormats(), treatment];
   const [zone, name] = [chart.plan.timezone, ANCHOR_NAMES[procedureOf(cycle.anchors)]];
+  const booked = wallClock(trigger.retrievalAt, zone);
   const form = useForm(
-    { ...wallClock(trigger.retrievalAt, zone), checked: false },
+    // What is booked was counted from the later trigger.
+    { ...(givenUp ? { date: '', time: '' } : booked), checked: false },
     async (values) => {
       const { date, time } = typedMove.parse(values);
       await save.mutateAsync({
@@ -70,7 +72,9 @@ export function InjectedSheet({
         text={`She injected on ${formats.moment(injectedAt)}. The trigger cannot move.`}
       />
       {givenUp && (
-        <Banner text="Saving stops what is left of the later trigger, with any repeat, and ends her other drugs by the one that she took. Order a repeat that she still needs as a critical medication." />
+        <Banner
+          text={`${formats.moment(trigger.retrievalAt)} was booked for the later trigger. Saving stops what is left of that, with any repeat, and ends her other drugs by the one that she took. Order a repeat that she still needs as a critical medication.`}
+        />
       )}
       <Row wrap gap="m">
         <PickerField grow mode="date" label={`${name} date`} {...form.field('date')} />

@@ -12,7 +12,7 @@ import { lastDayOf } from '@ivf/domain/triggers/lengthening';
 import { hoursApart, nightOf, triggerAt } from '@ivf/domain/triggers/night';
 import { type Trigger, TRIGGER_WINDOW_MIN, USUAL_HOURS_BEFORE } from '@ivf/domain/triggers/records';
 import {
-  asInjected,
+  givenUpButTaken,
   drugsOf,
   endingsOf,
   injectedAt,
@@ -205,10 +205,11 @@ function OrderSheet({ before, onClose, ...treatment }: Props & { before?: Trigge
 export function TriggerSheet(props: Props): ReactNode {
   const { plan } = props.chart;
   const stored = plan.triggers.find(({ cycleId }) => cycleId === props.cycle.id);
-  const trigger = stored && asInjected(stored, plan);
+  const givenUp = stored && givenUpButTaken(stored, plan);
+  const trigger = givenUp ?? stored;
   const at = trigger && injectedAt(trigger, plan.doses);
   return trigger && at ? (
-    <InjectedSheet {...props} trigger={trigger} injectedAt={at} givenUp={trigger !== stored} />
+    <InjectedSheet {...props} trigger={trigger} injectedAt={at} givenUp={!!givenUp} />
   ) : (
     <OrderSheet {...props} before={stored} />
   );

@@ -41,12 +41,12 @@ function DoseState({
 
 function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): ReactNode {
   const [formats, say] = [useFormats(), useTriggerTime(now)];
-  const { displayName, phone, scheduledAt, retrievalAt, confirmed, doses, redReasons } = trigger;
+  const { displayName, phone, scheduledAt, retrievalAt, confirmed, doses, red, reasons } = trigger;
   return (
     <Stack gap="xs" grow>
       <Row wrap>
         <Text strong>{displayName}</Text>
-        {redReasons.length > 0 && <LevelBadge level="red" />}
+        {red && <LevelBadge level="red" />}
         {phone !== null && <Hint>{phone}</Hint>}
         {doses.length === 0 ? (
           <Hint>Stopped</Hint>
@@ -57,9 +57,9 @@ function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): Rea
           />
         )}
       </Row>
-      {redReasons.length > 0 && (
-        <Text size="small" colour="red">
-          {redReasons.join(' · ')}
+      {red && (
+        <Text size="small" numberOfLines={2}>
+          {reasons.join(' · ')}
         </Text>
       )}
       <Hint>{`Injects ${say(scheduledAt)}, for ${formats.moment(retrievalAt)}`}</Hint>

@@ -1,6 +1,6 @@
 import type { Plan } from '@ivf/domain/plans/records';
 import { HOUR_MIN, type Instant, minutesBetween } from '@ivf/domain/time/instants';
-import { nextInjections, triggerState } from '@ivf/domain/triggers/state';
+import { givenUpButTaken, nextInjections, triggerState } from '@ivf/domain/triggers/state';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../ui/formats';
 import { useWording } from '../../ui/language';
@@ -25,7 +25,7 @@ export function TriggerCountdown({ plan, now }: { plan: Plan; now: Instant }): R
       const text = words.stopped(visit.title, formats.beside(visit.at));
       return <PhoneClinic key={trigger.cycleId} tone="amber" text={() => text} />;
     }
-    if (!at) return null;
+    if (!at || givenUpButTaken(trigger, plan)) return null;
     const minutes = minutesBetween(now, at);
     const atClinic = formats.atClinic(at);
     return (

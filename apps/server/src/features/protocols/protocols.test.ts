@@ -440,9 +440,15 @@ test.each(['21:31', '22:05'])(
     expect(
       (await server.call(nurse, listTriggers, { query: { date: '2027-05-11' } })).items,
     ).toMatchObject([
-      { redReasons: expect.arrayContaining([expect.stringContaining('Use Change trigger')]) },
+      {
+        red: true,
+        reasons: expect.arrayContaining([expect.stringContaining('Use Change trigger')]),
+      },
     ]);
     await trigger('12 09:30', { confirmed: 'taken' });
+    expect((await server.call(nurse, listTriggers, { query: {} })).items).toMatchObject([
+      { red: false, doses: [{ state: 'taken', loggedAt: may(`10 ${time}`) }] },
+    ]);
     expect((await status()).level).not.toBe('red');
   },
 );

@@ -38,7 +38,22 @@ const triggersOfNight = handle(listTriggers, async ({ db, now, caller }, { query
     .where('critical', '=', true)
     .orderBy('scheduledAt')
     .execute();
-  const doses = critical.map((dose) => ({ ...dose, logs: [] }));
+  // A log from after a stop does not stand on its dose.
+  const logs = await db
+    .selectFrom('doseLogs')
+    .selectAll()
+    .where('patientId', 'in', patientIds)
+    .where(
+      'doseId',
+      'in',
+      critical.map((dose) => dose.id),
+    )
+    .orderBy('seq')
+    .execute();
+  const doses = critical.map((dose) => ({
+    ...dose,
+    logs: logs.filter(({ doseId }) => doseId === dose.id),
+  }));
   const unconfirmed = (await selectWaiting(db, patientIds).execute())
     .flatMap(({ changes }) => changes)
     .filter(({ kind, settled }) => kind === 'trigger' && settled === null);
@@ -46,7 +61,8 @@ const triggersOfNight = handle(listTriggers, async ({ db, now, caller }, { query
     next,
     items: items.map(({ status, ...trigger }) => ({
       ...trigger,
-      redReasons: status.computedLevel === 'red' ? status.reasons : [],
+      red: status.computedLevel === 'red',
+      reasons: status.reasons,
       confirmed: !unconfirmed.some(({ medicationId }) =>
         trigger.medicationIds.includes(medicationId),
       ),

@@ -13,7 +13,7 @@ import { hoursApart, triggerAt } from '@ivf/domain/triggers/night';
 import { type Trigger, TRIGGER_WINDOW_MIN, type TriggerDrug } from '@ivf/domain/triggers/records';
 import {
   anchorsSetBy,
-  asInjected,
+  givenUpButTaken,
   drugsOf,
   endingsOf,
   nextInjections,
@@ -117,7 +117,8 @@ export async function placeTrigger(
     medicationsOf(work, cycle),
     readDoses(db, patient.id, (row) => row('critical', '=', true)),
   ]);
-  const before = stored && asInjected(stored, { medications, doses });
+  const givenUp = stored && givenUpButTaken(stored, { medications, doses });
+  const before = givenUp ?? stored;
   const state = before && triggerState(before, doses, now);
   if (stored && before && state === 'taken') {
     if (confirmed !== 'taken') throw new Refusal(triggerTaken);
@@ -128,7 +129,7 @@ export async function placeTrigger(
     );
     for (const one of needless)
       await stop(work, patient, one, 'She had injected the earlier trigger');
-    if (before !== stored) await endStimulation(work, patient, medications, before, []);
+    if (givenUp) await endStimulation(work, patient, medications, before, []);
     return save(work, patient, cycle, applied, { ...before, retrievalAt });
   }
   if (state === 'missed' && confirmed !== 'not_injected') throw new Refusal(triggerMissed);
