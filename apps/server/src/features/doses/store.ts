@@ -31,7 +31,10 @@ export function selectDoses(
     .orderBy('name');
 }
 
-export function withLogs(doses: Omit<PlanDose, 'logs'>[], logs: DoseLog[]): PlanDose[] {
+export function withLogs<D extends Pick<Dose, 'id'>>(
+  doses: D[],
+  logs: DoseLog[],
+): (D & Pick<PlanDose, 'logs'>)[] {
   const logsOf = new Map<string, DoseLog[]>(doses.map(({ id }) => [id, []]));
   for (const log of logs) logsOf.get(log.doseId)?.push(log);
   return doses.map((dose) => ({ ...dose, logs: logsOf.get(dose.id) ?? [] }));

@@ -19,6 +19,7 @@ import type { PatientRow } from '../../platform/patient-row';
 import type { Work } from '../../platform/work';
 import { runningOut } from '../at-home/supplies';
 import { lostChangeConcerns } from '../backups/restored';
+import { withLogs } from '../doses/store';
 import type { StatusRecords } from './records';
 import { lapsingSupport } from './support';
 
@@ -38,9 +39,10 @@ export async function factsOf(
     rounds: [round],
   } = records;
   const doses = records.doses.filter(isOnPlan);
-  const withFlaggedLogs = records.doses
-    .filter(({ critical }) => critical)
-    .map((dose) => ({ ...dose, logs: flaggedLogs.filter(({ doseId }) => doseId === dose.id) }));
+  const withFlaggedLogs = withLogs(
+    records.doses.filter(({ critical }) => critical),
+    flaggedLogs,
+  );
   const today = dateAt(now, timezone);
   const cycle = currentCycle(cycles, today);
   return {

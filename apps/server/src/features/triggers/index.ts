@@ -4,7 +4,7 @@ import { nightOf, spanOfNight } from '@ivf/domain/triggers/night';
 import { dosesOfTrigger } from '@ivf/domain/triggers/state';
 import { readPage } from '../../platform/database/pages';
 import { type Feature, handle } from '../../platform/feature';
-import { withState } from '../doses/store';
+import { withLogs, withState } from '../doses/store';
 import { selectWaiting } from '../updates/store';
 import { placeTrigger } from './order';
 import { triggerSchema } from './tables';
@@ -50,10 +50,7 @@ const triggersOfNight = handle(listTriggers, async ({ db, now, caller }, { query
     )
     .orderBy('seq')
     .execute();
-  const doses = critical.map((dose) => ({
-    ...dose,
-    logs: logs.filter(({ doseId }) => doseId === dose.id),
-  }));
+  const doses = withLogs(critical, logs);
   const unconfirmed = (await selectWaiting(db, patientIds).execute())
     .flatMap(({ changes }) => changes)
     .filter(({ kind, settled }) => kind === 'trigger' && settled === null);
