@@ -11,14 +11,14 @@ import { afterLog, openChanges } from './confirming';
 import { afterLater, restated } from './restating';
 
 const now = at('05-10 14:00');
-const moment = { now, zone: ZONE };
 const may = (day) => `2027-05-${day}`;
 const held = (from, to = from) => ({ holds: [{ from: may(from), to: may(to) }] });
 const step = (day, dose) => ({ from: may(day), dose, times: ['20:00'] });
 const STOP = { fields: { status: 'stopped', stoppedAt: now } };
 
 /** 225 IU each evening through the 15th, and what she is sent as staff change it. */
-function hers(edits, { confirmed = true, ...order } = {}) {
+function hers(edits, { confirmed = true, from = now, ...order } = {}) {
+  let moment = { now: from, zone: ZONE };
   let [orders, updates] = [{ medications: [], doses: [] }, []];
   const versions = [
     { medicationId: 'other', version: 1, prescribed: orderOf(medicationOf({ dose: 1 })) },
@@ -43,7 +43,8 @@ function hers(edits, { confirmed = true, ...order } = {}) {
   }
   save(medicationOf({ dose: 225, times: ['20:00'], ...order }));
   if (confirmed) updates = [];
-  for (const { fields, logs, ...edit } of edits) {
+  for (const { fields, logs, later, ...edit } of edits) {
+    if (later) moment = { now, zone: ZONE };
     if (logs) {
       updates = updates.map((update) =>
         afterLog(update, { ...orders.doses[0], logState: 'taken' }, now),
@@ -221,4 +222,13 @@ test('however many changes she has not confirmed, each line of her card is true 
       },
     ),
   );
+});
+
+test('a new time is told again from today, although today’s old time has passed meanwhile', () => {
+  const edits = [{ times: ['20:00'] }, { dose: 150, later: true }];
+  const { card } = hers(edits, { times: ['08:00'], from: at('05-10 06:00') });
+  expect(card.find(({ kind }) => kind === 'time')).toMatchObject({
+    dose: { at: at('05-10 20:00') },
+    was: { at: at('05-10 08:00') },
+  });
 });

@@ -1,5 +1,6 @@
+import type { PlanDose } from '../doses/records';
 import type { Moment } from '../orders/generate';
-import type { Order } from '../orders/records';
+import type { Medication, Order } from '../orders/records';
 import { dosesUnder } from '../orders/revise';
 import type { OpeningHours } from '../people';
 import { earliest, type Instant } from '../time/instants';
@@ -30,6 +31,15 @@ function isAbout(later: Change, older: Change): boolean {
   return later.medicationId === older.medicationId || (triggers && later.name === older.name);
 }
 
+/** Her doses as that version has them. One that has since been moved keeps its old time, even if that has passed. */
+function dosesBelieved(old: Medication, hers: readonly PlanDose[], moment: Moment): PlanDose[] {
+  return dosesUnder(old, hers, moment).map((dose) => {
+    const history = hers.find(({ id }) => id === dose.id)?.history ?? [];
+    const at = history.findLast(({ version }) => version <= old.version)?.scheduledAt;
+    return at && at < moment.now ? { ...dose, scheduledAt: at, history: [] } : dose;
+  });
+}
+
 function differencesSince(
   id: string,
   since: number,
@@ -42,7 +52,7 @@ function differencesSince(
       .filter((one) => one.medicationId === id && one.version >= since)
       .map(({ prescribed, version }): Orders => {
         const old = { ...medication, ...prescribed, version, status: 'active' as const };
-        return { medications: [old], doses: dosesUnder(old, after.doses, moment) };
+        return { medications: [old], doses: dosesBelieved(old, after.doses, moment) };
       }),
   );
   const none = since === 0 ? [{ medications: [], doses: [] }] : [];
