@@ -10,14 +10,15 @@ import { type Medication, type Order, ROUTE_OF } from '@ivf/domain/orders/record
 import { dosingOf, regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import { dateAt } from '@ivf/domain/time/zones';
+import type { PatientRow } from '../../platform/patient-row';
 import { invalidField, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 import { readDoses, saveDoses } from '../doses/store';
 import { checkOrder } from './order';
-import { changeMedication, saveEdit } from './store';
+import { saveEdit } from './store';
 
-type Input = ParsedOf<typeof updateMedication>;
-type Changes = Omit<Input['body'], 'baseVersion' | 'from' | 'pastDoses' | 'heldResult'>;
+type Edit = ParsedOf<typeof updateMedication>['body'];
+type Changes = Omit<Edit, 'baseVersion' | 'from' | 'pastDoses' | 'heldResult'>;
 
 const MAY_START_LATER = ['dose', 'doseAt', 'times', 'everyDays', 'steps', 'holds', 'endDate'];
 const SET_BY_TRIGGER = ['times', 'everyDays', 'steps', 'holds', 'startDate', 'endDate', 'critical'];
@@ -66,8 +67,12 @@ function checkChanges(
   }
 }
 
-export async function edit(work: CallerWork, { params, body }: Input): Promise<Medication> {
-  const { patient, medication } = await changeMedication(work, params.id);
+export async function edit(
+  work: CallerWork,
+  patient: PatientRow,
+  medication: Medication,
+  body: Edit,
+): Promise<Medication> {
   const { baseVersion, from: chosen, pastDoses, heldResult, ...changes } = body;
   if (medication.status === 'stopped') throw new Refusal(medicationStopped);
   if (baseVersion !== medication.version) {

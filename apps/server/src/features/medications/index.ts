@@ -36,12 +36,10 @@ export const medications: Feature = {
   sweeps: [topUp],
   routes: [
     handle(createMedication, async (work, input) => described(await order(work, input))),
-    handle(updateMedication, async (work, input) => {
-      const { endDate, holds, heldResult } = input.body;
-      if (endDate !== undefined || holds) {
-        await guardHeld(work, (await changeMedication(work, input.params.id)).patient, heldResult);
-      }
-      return described(await edit(work, input));
+    handle(updateMedication, async (work, { params, body }) => {
+      const { patient, medication } = await changeMedication(work, params.id);
+      if (body.endDate !== undefined || body.holds) await guardHeld(work, patient, body.heldResult);
+      return described(await edit(work, patient, medication, body));
     }),
     handle(stopMedication, async (work, { params, body }) => {
       const { patient, medication } = await changeMedication(work, params.id);

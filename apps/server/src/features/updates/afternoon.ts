@@ -59,8 +59,8 @@ export const publish = handle(publishUpdate, async (work, { params, body }) => {
     await stop(work, patient, hers(`stops.${index}`, medicationId), reason);
   }
   for (const [index, { medicationId, ...changes }] of edits.entries()) {
-    const { id, name } = hers(`edits.${index}`, medicationId);
-    await part(`edits.${index}`, name, edit(work, { params: { id }, body: changes }));
+    const medication = hers(`edits.${index}`, medicationId);
+    await part(`edits.${index}`, medication.name, edit(work, patient, medication, changes));
   }
   for (const [index, added] of orders.entries()) {
     await part(`orders.${index}`, added.name, order(work, { params, body: added }));
