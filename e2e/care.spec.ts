@@ -207,6 +207,8 @@ test('the manager sets the clinic up, and resends and revokes an invite', async 
   await tick(manager, 'Tuesday');
   await check(manager, 'settings');
   await press(manager, 'Save settings');
+  await expect(shown(manager, /^Saved$/)).toBeVisible();
+  await press(manager, 'Back');
   await expect(shown(patient, '555 0199')).toBeVisible();
   const open = { opens: '08:00', closes: '15:30' };
   expect((await server.call(clinic.patient, getMe, {})).clinic.hours).toEqual([

@@ -73,7 +73,7 @@ export function RemindersScreen(): ReactNode {
       )}
       <Hint>{atHome ? words.always : 'A page always comes through.'}</Hint>
       {atHome && <CheckField label={words.hideNames} {...form.field('hideNames')} />}
-      {update.isSuccess && <Banner tone="green" text={words.saved} />}
+      {form.saved && <Banner tone="green" text={words.saved} />}
       {form.footer(words.save)}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { CheckField, ChoiceField, TextField } from '../../ui/forms/fields';
 import { PickerField } from '../../ui/forms/PickerField';
 import { useForm } from '../../ui/forms/useForm';
 import { Row, Stack } from '../../ui/layout';
+import { Banner } from '../../ui/notices';
 import { LoadState, Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 import { ALWAYS_CLOSED, HoursField } from './HoursField';
@@ -32,11 +33,10 @@ function SettingsForm({ stored }: { stored: ClinicSettings }): ReactNode {
       ...(!quiet && { defaultQuietStart: null, defaultQuietEnd: null }),
     });
     await update.mutateAsync({ body });
-    back();
   });
 
   return (
-    <Screen title={TITLE} onBack={() => form.leave(back)}>
+    <Screen title={TITLE} onBack={() => (form.saved ? back() : form.leave(back))}>
       <TextField label="Clinic name" {...form.field('name')} />
       <TextField
         label="Urgent number"
@@ -66,6 +66,7 @@ function SettingsForm({ stored }: { stored: ClinicSettings }): ReactNode {
           <PickerField grow mode="time" label="Quiet until" {...form.field('defaultQuietEnd')} />
         </Row>
       )}
+      {form.saved && <Banner tone="green" text="Saved" />}
       {form.footer('Save settings')}
     </Screen>
   );

@@ -21,6 +21,8 @@ export interface Form<Values> {
   /** The props that tie a control to one value. */
   field: <Name extends keyof Values & string>(name: Name) => Bound<Values[Name]>;
   reset: () => void;
+  /** It was saved, and nothing has been typed since. */
+  saved: boolean;
   /** The error that belongs to no field, and the button. */
   footer: (label: string) => ReactNode;
   /** Asks first if anything was typed. */
@@ -53,8 +55,14 @@ export function useForm<Values extends object>(
     async onSubmit(values, { setStatus }) {
       setErrors([]);
       try {
-        await save(values, confirm);
-        setStatus(SAVED);
+        const answers: boolean[] = [];
+        await save(values, async (question) => {
+          const yes = await confirm(question);
+          answers.push(yes);
+          return yes;
+        });
+        // Going back from a question saves nothing.
+        if (answers.every(Boolean)) setStatus(SAVED);
       } catch (error) {
         if (error instanceof Interruption) return;
         const named = fieldErrorsOf(error).map(({ field, message }) => ({
@@ -67,13 +75,15 @@ export function useForm<Values extends object>(
       }
     },
   });
-  useUnsaved(formik.dirty && formik.status !== SAVED);
+  const saved = formik.status === SAVED;
+  useUnsaved(formik.dirty && !saved);
   const submit = (): void => void (formik.isSubmitting || formik.submitForm());
   // A field's message may have scrolled out of sight, so one is always said beside the button.
   const stray = errors.find(({ field }) => !(field in initialValues));
   return {
     values: formik.values,
     reset: () => formik.resetForm(),
+    saved,
     field: (name) => ({
       value: formik.values[name],
       error: errors.find(({ field }) => field === name)?.message,
