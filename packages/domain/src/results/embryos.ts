@@ -2,6 +2,7 @@ import type { Fault } from '../orders/faults';
 import type { Cycle, Plan } from '../plans/records';
 import type { PlainDate } from '../time/dates';
 import type { Instant } from '../time/instants';
+import { gardnerGrade } from './grades';
 
 /** What the laboratory counts. The later steps of the funnel follow from its list of embryos. */
 export const EGG_COUNTS = ['eggs', 'mature', 'frozenEggs', 'fertilised', 'blastocysts'] as const;
@@ -71,11 +72,21 @@ export function countFaults({ counts, embryos }: Counted): Fault[] {
     ['counts.blastocysts', counts.blastocysts, made],
     ['embryos', embryos.length, made],
   ];
-  return limits.flatMap(([field, count, most]) =>
+  const graded = embryos.filter((embryo) => gardnerGrade(embryo)).length;
+  const faults = limits.flatMap(([field, count, most]) =>
     most !== null && (count ?? 0) > most
       ? { field, message: `The step before leaves at most ${most}` }
       : [],
   );
+  return counts.blastocysts !== null && graded > counts.blastocysts
+    ? [
+        ...faults,
+        {
+          field: 'counts.blastocysts',
+          message: `The list has ${graded} with a blastocyst’s grade`,
+        },
+      ]
+    : faults;
 }
 
 type Reported = Pick<Plan, 'cycles' | 'embryoReports'>;

@@ -64,6 +64,21 @@ test.each([
   );
 });
 
+test('no more embryos have a blastocyst’s grade than are counted as blastocysts', () => {
+  const embryos = [
+    { day: 5, grade: '4AA' },
+    { day: 6, grade: '3BB' },
+    { day: 3, grade: '2' },
+  ];
+  expect([null, 2, 1].map((blastocysts) => countFaults(counted({ blastocysts }, embryos)))).toEqual(
+    [
+      [],
+      [],
+      [{ field: 'counts.blastocysts', message: 'The list has 2 with a blastocyst’s grade' }],
+    ],
+  );
+});
+
 test('what is frozen carries over from the latest report of each earlier cycle', () => {
   const next = cycle('next', '2027-06-01', { followsCycleId: 'source' });
   const reports = {
@@ -263,6 +278,10 @@ test('a transfer is not held out to her with no embryo left, or once its visit i
     doses: [],
     events,
     embryoReports,
+    outcomes: [
+      { cycleId: 'ivf', kind: 'pregnant' },
+      { cycleId: 'ended', kind: 'negative' },
+    ],
   });
   expect(
     [
@@ -281,6 +300,7 @@ test('a transfer is not held out to her with no embryo left, or once its visit i
       planOf([transfer]),
       planOf([transfer], none),
       planOf([{ ...transfer, estimated: false }], none),
+      planOf([{ ...transfer, cycleId: 'ended' }]),
     ].map((plan) => nextUp(plan, '2027-05-10')?.kind),
-  ).toEqual(['visit', undefined, 'visit']);
+  ).toEqual(['visit', undefined, 'visit', undefined]);
 });
