@@ -4,6 +4,7 @@ import type { Instant } from '@ivf/domain/time/instants';
 import { nightOf } from '@ivf/domain/triggers/night';
 import { nextInjections } from '@ivf/domain/triggers/state';
 import { catalogue } from '@ivf/domain/wording';
+import { inOrder } from '@ivf/domain/protocols/anchors';
 import { phaseWording } from '@ivf/domain/protocols/phases';
 import type { ReactNode } from 'react';
 import { useWording } from '../ui/language';
@@ -48,8 +49,11 @@ export function Estimate({ title, detail }: { title: string; detail: string }): 
 export function ExpectedTrigger({ plan, date }: { plan: Plan; date: PlainDate }): ReactNode {
   const [words, { anchors }] = [useWording(estimateWording), useWording(phaseWording)];
   const isExpected = plan.cycles.some(
-    ({ closedAs, anchors: { trigger } }) =>
-      !closedAs && trigger?.estimated && trigger.date === date,
+    (cycle) =>
+      !cycle.closedAs &&
+      inOrder(cycle.anchors).some(
+        (day) => day.anchor === 'trigger' && day.estimated && day.date === date,
+      ),
   );
   return (
     isExpected && (

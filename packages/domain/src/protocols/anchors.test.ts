@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { anchorFault, dateOf, firstAnchors, movedAnchors, outOfOrder } from './anchors';
+import { anchorFault, dateOf, firstAnchors, inOrder, movedAnchors, outOfOrder } from './anchors';
 
 const day = (date, estimated = false) => ({ date: `2027-05-${date}`, estimated });
 const rule = (anchor, after, days, estimated = false) => ({
@@ -68,4 +68,20 @@ test('no day may come before the one that it follows, unless its rule puts it th
     undefined,
     undefined,
   ]);
+});
+
+test('an insemination that needs no trigger is set by hand, and no trigger is then expected', () => {
+  const rules = [rule('trigger', 'start', 11), rule('insemination', 'trigger', 2)];
+  const expected = { start: day(10), trigger: day(21, true), insemination: day(23, true) };
+  const surged = { ...expected, insemination: day(19) };
+  const triggered = { ...expected, trigger: day(21), insemination: day(23) };
+  expect(
+    [expected, surged, triggered].map((one) => anchorFault(one, 'insemination', day(20))),
+  ).toEqual([null, null, 'The trigger order sets this day']);
+  expect([expected, surged, triggered].map((one) => inOrder(one).length)).toEqual([3, 2, 3]);
+  expect(
+    [surged, { ...surged, trigger: day(21) }, { ...surged, trigger: day(9, true) }].map(
+      (one) => outOfOrder(rules, one)?.anchor,
+    ),
+  ).toEqual([undefined, 'insemination', 'trigger']);
 });

@@ -13,7 +13,7 @@ export const ANCHORS = [
 ] as const;
 export type Anchor = (typeof ANCHORS)[number];
 
-/** Only a trigger order makes these certain. */
+/** A new cycle has these as estimates, which its trigger order sets. */
 export const SET_BY_TRIGGER: readonly Anchor[] = ['trigger', 'retrieval', 'insemination'];
 
 export interface AnchorDate {
@@ -41,9 +41,21 @@ export function dateOf(anchors: Anchors, { anchor, days }: Point): AnchorDate {
   return { date: addDays(held.date, days), estimated: held.estimated };
 }
 
+/** Her own LH surge came first: staff have set the insemination, and no trigger was ordered. */
+export function needsNoTrigger({ trigger, insemination }: Anchors): boolean {
+  return insemination?.estimated === false && trigger?.estimated !== false;
+}
+
+/** Whether only the trigger order can make this day certain, or move it once it is. */
+export function isSetByTrigger(anchors: Anchors, anchor: Anchor): boolean {
+  return anchor === 'insemination'
+    ? anchors.trigger?.estimated === false
+    : SET_BY_TRIGGER.includes(anchor);
+}
+
 export function inOrder(anchors: Anchors): (AnchorDate & { anchor: Anchor })[] {
   return ANCHORS.flatMap((anchor) => {
-    const held = anchors[anchor];
+    const held = anchor === 'trigger' && needsNoTrigger(anchors) ? undefined : anchors[anchor];
     return held ? { anchor, ...held } : [];
   });
 }
@@ -96,7 +108,7 @@ export function movedAnchors(
 export function anchorFault(anchors: Anchors, anchor: Anchor, to: AnchorDate): string | null {
   const was = anchors[anchor];
   if (!was) return 'This cycle has no such day';
-  if (SET_BY_TRIGGER.includes(anchor) && !(was.estimated && to.estimated)) {
+  if (isSetByTrigger(anchors, anchor) && !(was.estimated && to.estimated)) {
     return 'The trigger order sets this day';
   }
   return to.estimated && !was.estimated
@@ -108,6 +120,7 @@ export function anchorFault(anchors: Anchors, anchor: Anchor, to: AnchorDate): s
 export function outOfOrder(rules: readonly AnchorRule[], anchors: Anchors): AnchorRule | undefined {
   return rules.find(({ anchor, after }) => {
     const dateFor = (one: Anchor): PlainDate => dateOf(anchors, { anchor: one, days: 0 }).date;
+    if (after.anchor === 'trigger' && needsNoTrigger(anchors)) return false;
     return after.days >= 0 && dateFor(anchor) < dateFor(after.anchor);
   });
 }

@@ -2,10 +2,20 @@ import { cautionsOf } from '../orders/cautions';
 import type { Medication } from '../orders/records';
 import { editedSchedule, regimenOf, scheduleOf } from '../orders/schedule';
 import { dateAt } from '../time/zones';
-import { firstAnchors } from './anchors';
+import { firstAnchors, needsNoTrigger } from './anchors';
 import { ANY_DAY } from './faults';
 import { type Move, type Records, regimenFor, stepsToFollow } from './follow';
 import type { AppliedProtocol, Template } from './records';
+
+/** With no trigger, what hangs on it neither starts nor ends by itself. */
+function leftByTrigger({ template }: AppliedProtocol, { before, after }: Move): string[] {
+  if (needsNoTrigger(before) || !needsNoTrigger(after)) return [];
+  return template.drugs.flatMap(({ name, start, end }) => {
+    if (start.anchor === 'trigger')
+      return `With no trigger, ${name} does not start until you order it.`;
+    return end?.anchor === 'trigger' ? `With no trigger, ${name} goes on until you stop it.` : [];
+  });
+}
 
 /** What staff must confirm about the drugs that a move orders, beside hers as it leaves them. */
 export function cautionsOfMove(applied: AppliedProtocol, records: Records, move: Move): string[] {
@@ -28,11 +38,12 @@ export function cautionsOfMove(applied: AppliedProtocol, records: Records, move:
     }
     return step ? [] : medication;
   });
-  return steps.flatMap((step) =>
+  const ordered = steps.flatMap((step) =>
     step.step === 'prescribe'
       ? cautionsOf({ rxcui: null, ...step.drug, schedule: step.schedule }, hers, today)
       : [],
   );
+  return [...ordered, ...leftByTrigger(applied, move)];
 }
 
 /** What a doctor must confirm about a protocol's amounts before it is used for anyone. */

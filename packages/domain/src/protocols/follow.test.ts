@@ -395,3 +395,31 @@ test('a protocol is questioned about an amount that is ten times off', () => {
     [expect.stringContaining('may be ten times off')],
   ]);
 });
+
+test('staff who set an insemination with no trigger are told of each drug that waits for one', () => {
+  const drugs = [
+    drugOf(on('start'), on('trigger', -1), { name: 'FSH' }),
+    drugOf(on('trigger', 1), null, { name: 'Doxycycline' }),
+    drugOf(on('start'), on('start', 4)),
+    drugOf(on('start'), null),
+  ];
+  const applied = unapplied('Sample', templateOf({ drugs }));
+  const asked = (was, is) =>
+    cautionsOfMove(
+      applied,
+      { medications: [], doses: [], events: [] },
+      {
+        before: anchorsOf({ start: 1, trigger: -12, insemination: was }),
+        after: anchorsOf({ start: 1, trigger: -12, insemination: is }),
+        ...{ now: may('10 12:00'), zone: 'UTC' },
+      },
+    );
+  expect([asked(-14, -15), asked(11, 12), asked(-14, 11)]).toEqual([
+    [],
+    [],
+    [
+      'With no trigger, FSH goes on until you stop it.',
+      'With no trigger, Doxycycline does not start until you order it.',
+    ],
+  ]);
+});

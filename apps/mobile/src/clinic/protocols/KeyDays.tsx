@@ -4,7 +4,7 @@ import {
   type Anchor,
   type AnchorDate,
   inOrder,
-  SET_BY_TRIGGER,
+  isSetByTrigger,
 } from '@ivf/domain/protocols/anchors';
 import { phaseWording, stageOf } from '@ivf/domain/protocols/phases';
 import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
@@ -83,7 +83,7 @@ function CycleDays({
   const waiting =
     applied?.template.drugs.filter(({ start }) => cycle.anchors[start.anchor]?.estimated) ?? [];
   const isOrdered = ({ anchor, estimated }: Day): boolean =>
-    !estimated && SET_BY_TRIGGER.includes(anchor);
+    !estimated && isSetByTrigger(cycle.anchors, anchor);
   const timeOf = (day: Day): string | undefined =>
     trigger && isOrdered(day)
       ? formats.moment(day.anchor === 'trigger' ? trigger.scheduledAt : trigger.retrievalAt)

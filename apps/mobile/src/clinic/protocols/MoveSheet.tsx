@@ -5,7 +5,7 @@ import {
   type Anchor,
   type AnchorDate,
   movedAnchors,
-  SET_BY_TRIGGER,
+  isSetByTrigger,
 } from '@ivf/domain/protocols/anchors';
 import { cautionsOfMove } from '@ivf/domain/protocols/cautions';
 import type { Move } from '@ivf/domain/protocols/follow';
@@ -55,7 +55,7 @@ export function MoveSheet({ chart, cycle, applied, day, onClose }: Props): React
       onClose();
     },
   );
-  const byTrigger = SET_BY_TRIGGER.includes(anchor);
+  const byTrigger = isSetByTrigger(cycle.anchors, anchor);
   return (
     <FormSheet
       title={ANCHOR_NAMES[anchor]}
@@ -66,7 +66,14 @@ export function MoveSheet({ chart, cycle, applied, day, onClose }: Props): React
       <PickerField mode="date" label="Date" {...form.field('date')} />
       {byTrigger && <Hint>This stays an estimate until you order the trigger.</Hint>}
       {day.estimated && !byTrigger && (
-        <CheckField label="This day is now certain" {...form.field('certain')} />
+        <CheckField
+          label={
+            anchor === 'insemination'
+              ? 'This day is now certain, and she needs no trigger'
+              : 'This day is now certain'
+          }
+          {...form.field('certain')}
+        />
       )}
       <MovePreview {...{ applied, plan }} move={moveTo(form.values)} />
       <HeldChoice plan={plan} refusal={save.error} {...form.field('heldResult')} />
