@@ -12,7 +12,6 @@ import { Button } from '../ui/Button';
 import { useMessages, useWording } from '../ui/language';
 import { Banner } from '../ui/notices';
 import { useNews } from './news';
-import { ReminderBanner } from './ReminderBanner';
 import { patientWording } from './wording';
 
 /** Chat and questionnaires show their own refusals. */
@@ -80,7 +79,6 @@ export function Notices(): ReactNode {
             />
           ),
       )}
-      <ReminderBanner />
       {me.role === 'patient' && <Unread />}
       {stuck.length > 0 && <Banner tone="amber" text={words.unsent} />}
     </>

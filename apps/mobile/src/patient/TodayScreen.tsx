@@ -2,13 +2,14 @@ import { isEarly } from '@ivf/domain/doses/questions';
 import { isAhead } from '@ivf/domain/doses/standing';
 import { calledOff, movedCritical } from '@ivf/domain/partners/news';
 import { currentCycle, justCancelled } from '@ivf/domain/plans/cycles';
+import { expectedEvents } from '@ivf/domain/plans/next-up';
 import type { Plan } from '@ivf/domain/plans/records';
 import { isCriticalNow, pressingNews, todayOf } from '@ivf/domain/plans/today';
 import { type Phase, phaseOf } from '@ivf/domain/protocols/phases';
 import { isBadNews, presentOutcome } from '@ivf/domain/results/outcomes';
 import { addDays } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
-import { injectedBefore } from '@ivf/domain/triggers/lapsed';
+import { secondTrigger } from '@ivf/domain/triggers/given-up';
 import type { ReactNode } from 'react';
 import { useArticles } from '../data/articles';
 import { usePlan } from '../data/plan';
@@ -30,6 +31,7 @@ import { Notices } from './Notices';
 import { PartnerNews } from './partners/PartnerNews';
 import { partnerWording } from './partners/wording';
 import { TodaysQuestionnaires } from './questionnaires/lists';
+import { ReminderBanner } from './ReminderBanner';
 import { DoseQuestions } from './reports/DoseQuestions';
 import { Shelf } from './resources/Shelf';
 import { AskCallFirst } from './results/CallFirst';
@@ -55,7 +57,10 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
     useFormats('own'),
   ];
   const [{ role }, articles] = [useUser(), useArticles().data?.items ?? []];
-  const { date, doses, tonight, events, morning, tomorrow } = todayOf(plan, now);
+  const { date, doses, tonight, events, morning, tomorrow } = todayOf(
+    { ...plan, events: expectedEvents(plan) },
+    now,
+  );
   const [outcome, cycle] = [presentOutcome(plan, date), currentCycle(plan.cycles, date)];
   const cancelled = !outcome && justCancelled(plan.cycles, now);
   const [quiet, isEmpty] = [isBadNews(outcome) || cancelled, doses.length + events.length === 0];
@@ -66,13 +71,14 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
     cycle &&
     BEFORE_NEWS.includes(phaseOf(cycle, date));
 
-  const near = [...doses, ...tonight];
+  const inDoubt = secondTrigger(plan, now)?.doseIds ?? [];
+  const near = [...doses, ...tonight].filter(({ id }) => !inDoubt.includes(id));
   const next = <NextDose plan={plan} doses={near} now={now} />;
   const pressing = near.some((dose) => isCriticalNow(dose, now));
   const misses = doses.map(
     (dose) => !dose.critical && <AfterAMiss key={dose.id} plan={plan} dose={dose} now={now} />,
   );
-  // What to do about a miss comes before a dose that is hours away.
+  // A miss, or reminders that are off, come before a dose that is hours away but after one that is due.
   const isDue = near.some((dose) => isAhead(dose, now) && !isEarly(dose, now));
   const hasTomorrow = tomorrow !== null || morning.length > 0;
 
@@ -88,12 +94,14 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
       {outcome && <OutcomeCard outcome={outcome} today={date} />}
       {cancelled && <CancelledCard />}
       {notices}
+      {!isDue && <ReminderBanner />}
       {!outcome && <CycleStrip plan={plan} now={now} />}
       <TriggerCountdown plan={plan} now={now} />
       <DoseQuestions plan={plan} now={now} />
       {!isDue && misses}
       {!pressing && next}
       {isDue && misses}
+      {isDue && <ReminderBanner />}
       <LowSupplies plan={plan} now={now} />
       {(!isEmpty || (tonight.length === 0 && !quiet)) && (
         <Section title={formats.date(date)}>
@@ -138,7 +146,6 @@ export function TodayScreen(): ReactNode {
       : [];
   const scrollRef = useBackToTop([
     ...(plan ? pressingNews(plan, now) : []),
-    ...[plan && injectedBefore(plan, now)].flatMap((at) => at ?? []),
     ...forPartner.map(({ id }) => id),
   ]);
   const notices = (

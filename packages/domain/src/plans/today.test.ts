@@ -88,7 +88,7 @@ test('a waiting update and a critical dose that is due or has gone wrong must no
   const updates = [update('new', null), update('read', 'app')];
   expect(
     ['06:59', '07:00', '08:00', '09:01'].map((time) =>
-      pressingNews({ doses, updates }, at(`05-10 ${time}`)),
+      pressingNews({ triggers: [], doses, updates }, at(`05-10 ${time}`)),
     ),
   ).toEqual([
     ['new'],

@@ -105,7 +105,7 @@ test('a dose taken off her plan gets its gravest reason, unless it was undone', 
     flagged('c', ['outdated']),
     flagged('d', ['after_stop'], { state: 'due', supersedes: 'c' }),
   ];
-  expect(offPlanConcerns(logs)).toMatchObject([
+  expect(offPlanConcerns(logs, [])).toMatchObject([
     {
       level: 'amber',
       alert: 'taken_after_stop',

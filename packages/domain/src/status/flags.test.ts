@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { at, course } from '../../test/orders';
+import { logOf, may } from '../../test/records';
 import { doseIn } from './concern';
-import { stoppedCriticalConcerns } from './flags';
+import { offPlanConcerns, stoppedCriticalConcerns } from './flags';
 
 const HEARD = at('05-10 12:00');
 
@@ -49,4 +50,16 @@ test('so is one that she took after its stop, and each is a cause of its own tha
     id,
   ]);
   expect(concerns({ at: '11:00', state: 'skipped' })).toEqual([]);
+});
+
+test('reviewing a critical dose also settles that it was taken off her plan', () => {
+  const logs = [logOf('late', 'her', { flags: ['outdated'] })];
+  const open = (id, moment) =>
+    offPlanConcerns(logs, [{ id, reviewedAt: moment && may(moment) }]).length;
+  expect([
+    open('dose', '10 08:00'),
+    open('dose', '10 07:59'),
+    open('dose', null),
+    open('other', '10 09:00'),
+  ]).toEqual([0, 1, 1, 1]);
 });

@@ -16,11 +16,21 @@ export function isOffPlan({ flags }: DoseLog): boolean {
   return OFF_PLAN.some(({ flag }) => flags.includes(flag));
 }
 
+type Reviewed = Pick<Dose, 'id' | 'critical' | 'reviewedAt'>;
+
+/** Staff have reviewed its critical dose since it came in. */
+function isReviewed({ doseId, receivedAt }: DoseLog, doses: readonly Reviewed[]): boolean {
+  return doses.some(
+    ({ id, reviewedAt }) => id === doseId && !!reviewedAt && reviewedAt >= receivedAt,
+  );
+}
+
 /** She took something that her plan no longer held. Time does not cure that; a person must look. */
-export function offPlanConcerns(logs: readonly NamedLog[]): Concern[] {
-  return unsuperseded(logs).flatMap(({ clientId, state, name, receivedAt, flags }) => {
+export function offPlanConcerns(logs: readonly NamedLog[], doses: readonly Reviewed[]): Concern[] {
+  return unsuperseded(logs).flatMap((log) => {
+    const { clientId, state, name, receivedAt, flags } = log;
     const fault = OFF_PLAN.find(({ flag }) => flags.includes(flag));
-    if (!fault || state !== 'taken') return [];
+    if (!fault || state !== 'taken' || isReviewed(log, doses)) return [];
     return {
       level: 'amber',
       reason: `Took ${name} ${fault.what}`,
@@ -38,7 +48,7 @@ export function offPlanConcerns(logs: readonly NamedLog[]): Concern[] {
  */
 export function stoppedCriticalConcerns(
   logs: readonly NamedLog[],
-  doses: readonly Pick<Dose, 'id' | 'critical' | 'reviewedAt'>[],
+  doses: readonly Reviewed[],
 ): Concern[] {
   return unsuperseded(logs).flatMap((log) => {
     const { state, name, receivedAt, flags } = log;
@@ -46,7 +56,7 @@ export function stoppedCriticalConcerns(
     const after = flags.includes('after_stop');
     if (!dose?.critical || state !== 'taken' || !(after || flags.includes('heard_after_stop')))
       return [];
-    if (dose.reviewedAt !== null && dose.reviewedAt >= receivedAt) return [];
+    if (isReviewed(log, doses)) return [];
     return {
       level: 'red',
       reason: `She did take ${name}, ${after ? 'after' : 'before'} it was stopped. Check any that is still ordered`,

@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 import { doseOf, logOf, may, takenDose } from '../../test/records';
-import { bookedTriggerConcerns, injectedBefore, lapsedTrigger } from './lapsed';
+import { pressingNews } from '../plans/today';
+import { givenUpButTaken, secondTrigger } from './given-up';
+import { bookedTriggerConcerns, lapsedTrigger } from './lapsed';
 import { countedDate } from './night';
-import { givenUpButTaken, injectedAt, triggerState } from './state';
+import { injectedAt, triggerState } from './state';
 
 const trigger = {
   cycleId: 'ivf',
@@ -130,9 +132,14 @@ test('until its order is changed, she is red and is told to phone before she inj
   expect(lapsed(first, plan(first, DOSES.stopped))).toBeUndefined();
   expect(
     [plan(first, DOSES.ahead), plan(first, DOSES.stopped), plan(DOSES.taken, DOSES.ahead)].map(
-      (one) => injectedBefore(one, NOW),
+      (one) => secondTrigger(one, NOW),
     ),
-  ).toEqual([may('09 21:00'), undefined, undefined]);
+  ).toEqual([{ injectedAt: may('09 21:00'), doseIds: ['11 21:00'] }, undefined, undefined]);
+  const news = (one) => pressingNews({ ...one, updates: [] }, NOW);
+  expect([news(plan(first, DOSES.ahead)), news(plan(DOSES.ahead))]).toEqual([
+    [`injected ${may('09 21:00')}`],
+    [],
+  ]);
 });
 
 test('an injection after its stop is in her all the same, unless she takes the log back', () => {

@@ -2,16 +2,9 @@ import type { Dose } from '../doses/records';
 import type { Plan } from '../plans/records';
 import type { Concern } from '../status/concern';
 import type { Instant } from '../time/instants';
+import { givenUpButTaken, type Injections, type Ordered } from './given-up';
 import type { Trigger } from './records';
-import {
-  givenUpButTaken,
-  dosesOfTrigger,
-  injectedAt,
-  type Injections,
-  nextInjections,
-  type Ordered,
-  triggerState,
-} from './state';
+import { dosesOfTrigger, triggerState } from './state';
 
 /**
  * The cycle's trigger, if it was stopped or missed and nothing shows that the retrieval went ahead.
@@ -66,16 +59,4 @@ export function bookedTriggerConcerns(
       cause: trigger.medicationIds.join(),
     };
   });
-}
-
-/** When she injected a trigger that was given up, while her plan still asks her for another. */
-export function injectedBefore(
-  plan: Pick<Plan, 'triggers' | 'medications' | 'doses'>,
-  now: Instant,
-): Instant | undefined {
-  return plan.triggers.flatMap((trigger) => {
-    const taken = givenUpButTaken(trigger, plan);
-    if (!taken || nextInjections(trigger, plan.doses, now).length === 0) return [];
-    return injectedAt(taken, plan.doses) ?? [];
-  })[0];
 }

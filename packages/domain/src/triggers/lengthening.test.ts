@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { at, course, medicationOf, ZONE } from '../../test/orders';
-import { gapUntil, lastDayOf } from './lengthening';
+import { endingOn, gapBetween, lastDayOf } from './lengthening';
 
 test('a drug ends on the night of the trigger, or the day before', () => {
   expect([true, false].map((takesThatDay) => lastDayOf({ takesThatDay }, '2027-05-12'))).toEqual([
@@ -27,7 +27,10 @@ test.each([
     const order = { endDate: '2027-05-11', ...fields };
     const doses = course(order, { now: at('05-10 00:00') }).doses();
     expect({
-      gap: gapUntil(medicationOf(order), `2027-05-${day}`, doses, { now: at(now), zone: ZONE }),
+      gap: gapBetween(medicationOf(order), endingOn(medicationOf(order), `2027-05-${day}`), doses, {
+        now: at(now),
+        zone: ZONE,
+      }),
     }).toMatchObject({ gap });
   },
 );

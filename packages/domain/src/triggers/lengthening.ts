@@ -28,13 +28,13 @@ export function endingOn(medication: Medication, endDate: PlainDate): Medication
  * When a trigger is put off, a drug that it had ended goes on. Times that have passed by then bring no dose,
  * so this says that there is a gap, with today's dose if she could still take it now.
  */
-export function gapUntil(
-  medication: Medication,
-  endDate: PlainDate,
+export function gapBetween(
+  before: Medication,
+  longer: Medication,
   hers: readonly PlanDose[],
   moment: Moment,
 ): { catchUp: PlanDose | undefined } | null {
-  const [longer, was] = [endingOn(medication, endDate), regimenOf(medication.schedule).endDate];
+  const was = regimenOf(before.schedule).endDate;
   const [given, wanted] = [
     dosesUnder(longer, hers, moment).filter(isOnPlan),
     dosesOf(longer, moment),

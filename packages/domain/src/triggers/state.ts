@@ -18,7 +18,7 @@ export type Injection = Pick<Dose, 'medicationId' | 'logState' | 'withdrawnAt' |
   Partial<Pick<PlanDose, 'logs'>>;
 
 /** A log from after its stop does not stand on the dose, but the drug is in her all the same. */
-function asInHer<D extends Injection>(dose: D): D {
+export function asInHer<D extends Injection>(dose: D): D {
   const log = unsuperseded(dose.logs ?? []).find(({ state }) => state === 'taken');
   return log && dose.logState !== 'taken'
     ? { ...dose, logState: 'taken', loggedAt: log.loggedAt }
@@ -117,33 +117,4 @@ export function plannedVisit(
     ({ kind, on }) => kind === 'appointment' && on.anchor === procedureOf(anchors) && on.days === 0,
   );
   return eventIds[index] ?? null;
-}
-
-export type Ordered = Pick<Trigger, 'cycleId' | 'medicationIds' | 'scheduledAt'>;
-
-export interface Injections<More = unknown> {
-  medications: readonly Pick<Medication, 'id' | 'cycleId' | 'schedule'>[];
-  doses: readonly (Injection & Pick<Dose, 'scheduledAt'> & More)[];
-}
-
-/** A trigger that was given up for this one, if it turns out that she injected it first or instead. It is then the one that counts. */
-export function givenUpButTaken<T extends Ordered>(
-  trigger: T,
-  { medications, doses }: Injections,
-): T | undefined {
-  const injections = medications.filter(
-    (one) => one.cycleId === trigger.cycleId && one.schedule.at,
-  );
-  const taken = dosesOfTrigger({ medicationIds: injections.map(({ id }) => id) }, doses).filter(
-    ({ logState }) => logState === 'taken',
-  );
-  const firstAt = (own: boolean): Instant | null =>
-    earliest(
-      taken
-        .filter(({ medicationId }) => trigger.medicationIds.includes(medicationId) === own)
-        .map((dose) => dose.scheduledAt),
-    );
-  const [scheduledAt, ownAt] = [firstAt(false), firstAt(true)];
-  if (!scheduledAt || (ownAt && ownAt <= scheduledAt)) return undefined;
-  return { ...trigger, medicationIds: taken.map(({ medicationId }) => medicationId), scheduledAt };
 }

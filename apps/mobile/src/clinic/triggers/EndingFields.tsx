@@ -2,7 +2,7 @@ import type { PlanDose } from '@ivf/domain/doses/records';
 import type { Medication } from '@ivf/domain/orders/records';
 import { regimenOf } from '@ivf/domain/orders/schedule';
 import { addDays, type PlainDate } from '@ivf/domain/time/dates';
-import { gapUntil, lastDayOf } from '@ivf/domain/triggers/lengthening';
+import { endingOn, gapBetween, lastDayOf } from '@ivf/domain/triggers/lengthening';
 import type { Ending } from '@ivf/domain/triggers/records';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -76,7 +76,12 @@ export function gapsOf(
     if (!answer || answer === 'on') return [];
     const endDate = lastDayOf({ takesThatDay: answer === 'day' }, night);
     const lasts = endDate >= regimenOf(medication.schedule).startDate;
-    const gap = lasts && gapUntil(medication, endDate, plan.doses, { now, zone: plan.timezone });
+    const gap =
+      lasts &&
+      gapBetween(medication, endingOn(medication, endDate), plan.doses, {
+        now,
+        zone: plan.timezone,
+      });
     return gap ? { medication, ...gap } : [];
   });
 }

@@ -7,12 +7,12 @@ import { isNear } from '@ivf/domain/plans/span';
 import { cautionsOfMove } from '@ivf/domain/protocols/cautions';
 import type { Instant } from '@ivf/domain/time/instants';
 import { instantAt, wallClock } from '@ivf/domain/time/zones';
+import { givenUpButTaken } from '@ivf/domain/triggers/given-up';
 import { injectionsOf } from '@ivf/domain/triggers/injections';
 import { lastDayOf } from '@ivf/domain/triggers/lengthening';
 import { hoursApart, nightOf, triggerAt } from '@ivf/domain/triggers/night';
 import { type Trigger, TRIGGER_WINDOW_MIN, USUAL_HOURS_BEFORE } from '@ivf/domain/triggers/records';
 import {
-  givenUpButTaken,
   drugsOf,
   endingsOf,
   injectedAt,

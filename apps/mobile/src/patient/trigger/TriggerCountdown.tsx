@@ -1,6 +1,7 @@
 import type { Plan } from '@ivf/domain/plans/records';
 import { HOUR_MIN, type Instant, minutesBetween } from '@ivf/domain/time/instants';
-import { givenUpButTaken, nextInjections, triggerState } from '@ivf/domain/triggers/state';
+import { givenUpButTaken } from '@ivf/domain/triggers/given-up';
+import { nextInjections, triggerState } from '@ivf/domain/triggers/state';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../ui/formats';
 import { useWording } from '../../ui/language';

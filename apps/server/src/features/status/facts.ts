@@ -14,6 +14,7 @@ import type { Facts } from '@ivf/domain/status/status';
 import { latest } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import { bookedTriggerConcerns } from '@ivf/domain/triggers/lapsed';
+import { asInHer } from '@ivf/domain/triggers/state';
 import { unconfirmedConcerns } from '@ivf/domain/updates/confirming';
 import type { PatientRow } from '../../platform/patient-row';
 import type { Work } from '../../platform/work';
@@ -38,11 +39,8 @@ export async function factsOf(
     quickReports,
     rounds: [round],
   } = records;
-  const doses = records.doses.filter(isOnPlan);
-  const withFlaggedLogs = withLogs(
-    records.doses.filter(({ critical }) => critical),
-    flaggedLogs,
-  );
+  const logged = withLogs(records.doses, flaggedLogs);
+  const doses = logged.filter(isOnPlan).map((dose) => (dose.critical ? asInHer(dose) : dose));
   const today = dateAt(now, timezone);
   const cycle = currentCycle(cycles, today);
   return {
@@ -64,14 +62,14 @@ export async function factsOf(
     updateDueFrom: cycle && round && !round.updated ? round.seenAt : null,
     doses,
     concerns: [
-      ...offPlanConcerns(flaggedLogs),
+      ...offPlanConcerns(flaggedLogs, records.doses),
       ...stoppedCriticalConcerns(flaggedLogs, records.doses),
       ...doubledConcerns(flaggedLogs, quickReports),
       ...reportedConcerns(quickReports),
       ...missingTriggerConcerns(quickReports, doses),
       ...bookedTriggerConcerns(
         records.bookedTriggers,
-        { medications: records.criticalOrders, doses: withFlaggedLogs },
+        { medications: records.criticalOrders, doses: logged },
         now,
       ),
       ...unsetAnchorConcerns(cycles, timezone),

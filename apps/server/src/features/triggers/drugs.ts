@@ -3,7 +3,7 @@ import { orderOf } from '@ivf/domain/orders/order';
 import type { Medication, Order } from '@ivf/domain/orders/records';
 import { isFinished, regimenOf } from '@ivf/domain/orders/schedule';
 import { dateAt } from '@ivf/domain/time/zones';
-import { endingOn, gapUntil, lastDayOf } from '@ivf/domain/triggers/lengthening';
+import { endingOn, gapBetween, lastDayOf } from '@ivf/domain/triggers/lengthening';
 import { nightOf } from '@ivf/domain/triggers/night';
 import type { Ending, Trigger } from '@ivf/domain/triggers/records';
 import type { PatientRow } from '../../platform/patient-row';
@@ -36,6 +36,18 @@ export async function orderInjections(
   return ids;
 }
 
+/** Today's dose of a drug that now lasts longer, although its time has passed. */
+async function catchUp(
+  { db, now }: CallerWork,
+  patient: PatientRow,
+  before: Medication,
+  longer: Medication,
+): Promise<void> {
+  const hers = await readDoses(db, patient.id, (row) => row('medicationId', '=', before.id));
+  const late = gapBetween(before, longer, hers, { now, zone: patient.timezone })?.catchUp;
+  if (late) await saveDoses(db, patient, [late]);
+}
+
 /** An end only comes sooner, but for those in `chosen`, which staff gave and no protocol assumed. */
 export async function endStimulation(
   work: CallerWork,
@@ -49,7 +61,6 @@ export async function endStimulation(
     nightOf(scheduledAt, patient.timezone),
     dateAt(work.now, patient.timezone),
   ];
-  const moment = { now: work.now, zone: patient.timezone };
   if (new Set(ending.map(({ medicationId }) => medicationId)).size < ending.length) {
     throw invalidField('ending', 'A medication is listed twice');
   }
@@ -64,14 +75,8 @@ export async function endStimulation(
     if (was !== null && (was === endDate || (was < endDate && !isChosen))) continue;
     if (endDate < startDate) await stop(work, patient, medication, 'Not needed before the trigger');
     else {
-      const hers =
-        takesNow.includes(medicationId) &&
-        (await readDoses(work.db, patient.id, (row) => row('medicationId', '=', medicationId)));
       const edited = await saveEdit(work, patient, medication, endingOn(medication, endDate));
-      const late =
-        hers &&
-        gapUntil({ ...edited, schedule: medication.schedule }, endDate, hers, moment)?.catchUp;
-      if (late) await saveDoses(work.db, patient, [late]);
+      if (takesNow.includes(medicationId)) await catchUp(work, patient, medication, edited);
     }
   }
 }

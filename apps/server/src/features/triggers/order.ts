@@ -8,12 +8,12 @@ import { phaseWording } from '@ivf/domain/protocols/phases';
 import type { AppliedProtocol } from '@ivf/domain/protocols/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import { dateAt, wallClock } from '@ivf/domain/time/zones';
+import { givenUpButTaken } from '@ivf/domain/triggers/given-up';
 import { injectionsOf } from '@ivf/domain/triggers/injections';
 import { hoursApart, triggerAt } from '@ivf/domain/triggers/night';
 import { type Trigger, TRIGGER_WINDOW_MIN, type TriggerDrug } from '@ivf/domain/triggers/records';
 import {
   anchorsSetBy,
-  givenUpButTaken,
   drugsOf,
   endingsOf,
   nextInjections,
@@ -51,7 +51,7 @@ function medicationsOf(
 async function giveUp(work: CallerWork, patient: PatientRow, missed: Medication[]): Promise<void> {
   const { db, now } = work;
   for (const medication of missed) {
-    const stopping = { stoppedAt: now, stopReason: 'Not injected; a new trigger was ordered' };
+    const stopping = { stoppedAt: now, stopReason: 'Given up for a new trigger' };
     await applyMedication(work, patient, { ...medication, ...stopping, status: 'stopped' });
     await db
       .updateTable('doses')
