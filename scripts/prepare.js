@@ -12,6 +12,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const SHARED = ['package-lock.json', 'packages/domain/src', 'packages/contract/src'];
@@ -103,6 +104,17 @@ async function buildServiceWorker() {
   });
 }
 
+/** The server sends these copies, so that no request waits for compression. */
+function compressWeb() {
+  const web = join(ROOT, 'dist/web');
+  for (const name of readdirSync(web, { recursive: true })) {
+    if (!/\.(js|ttf)$/.test(name)) continue;
+    const bytes = readFileSync(join(web, name));
+    writeFileSync(join(web, `${name}.gz`), gzipSync(bytes));
+    writeFileSync(join(web, `${name}.br`), brotliCompressSync(bytes));
+  }
+}
+
 export function buildWeb() {
   const inputs = [
     ...SHARED,
@@ -114,6 +126,7 @@ export function buildWeb() {
     run('npx expo export --platform web', 'apps/mobile');
     rmSync(join(ROOT, 'dist/web'), { recursive: true, force: true });
     cpSync(join(ROOT, 'apps/mobile/dist'), join(ROOT, 'dist/web'), { recursive: true });
+    compressWeb();
     await buildServiceWorker();
   });
 }

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import files from '@fastify/static';
@@ -63,10 +62,7 @@ export async function createApp(services: Services, webRoot?: string): Promise<F
   await addDocs(app);
   await app.register(websocket, { options: { maxPayload: 4096 } });
   app.get('/api/ws', { websocket: true, schema: { hide: true } }, await openSockets(services));
-  if (webRoot) {
-    await app.register(compress, { encodings: ['gzip'] });
-    await app.register(files, { root: webRoot });
-  }
+  if (webRoot) await app.register(files, { root: webRoot, preCompressed: true });
   app.setNotFoundHandler((request, reply) => {
     const isPage = request.method === 'GET' && !/^\/(api|_expo|assets)(\/|$)/.test(request.url);
     if (!webRoot || !isPage) throw missing();
