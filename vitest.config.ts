@@ -18,6 +18,7 @@ const QUICK_START = '--liftoff-only';
 export default defineConfig({
   test: {
     maxWorkers: '100%',
+    globalSetup: 'apps/server/test/postgres.ts',
     projects: [
       {
         name: 'unit',
@@ -35,6 +36,8 @@ export default defineConfig({
       {
         name: 'bad-input',
         include: [BAD_INPUT],
+        // It calls every route, so it stays on the embedded database when the others do not.
+        env: { TEST_DATABASE_URL: '' },
         execArgv: [QUICK_START, '--max-old-space-size=384'],
       },
     ].map((project) => ({ test: { ...everywhere, ...project } })),

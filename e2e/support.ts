@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { isStaff } from '@ivf/domain/people';
 import { expect, type Locator, type Page, test as base } from '@playwright/test';
 import { PASSWORD, startTestServer } from '../apps/server/test/harness';
@@ -31,6 +32,7 @@ export async function fill(page: Page, fields: Record<string, string>) {
   }
 }
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 let pictures = 0;
 
 /** With SCREENS set to a directory, it also keeps a picture of each screen that it checks. */
@@ -42,10 +44,13 @@ export async function expectAccessible(page) {
     );
     await page.screenshot({ path: resolve(process.env.SCREENS, `${name}.png`) });
   }
-  // react-native-web takes the role off a sheet that another covers, but leaves its aria-modal.
-  const axe = new AxeBuilder({ page }).exclude('[aria-modal]:not([role])');
-  // The app has no frames, so axe needs no second page on which to gather their results.
-  const { violations } = await axe.setLegacyMode().analyze();
+  // Loading axe takes longer than running it, so each page loads it once.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
+  const violations = await page.evaluate(async () => {
+    // react-native-web takes the role off a sheet that another covers, but leaves its aria-modal.
+    const scope = { exclude: '[aria-modal]:not([role])' };
+    return (await window.axe.run(scope, { resultTypes: ['violations'] })).violations;
+  });
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 }
 

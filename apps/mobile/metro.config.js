@@ -1,6 +1,10 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+
+// On two cores Metro would use only one.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(2, availableParallelism()));
 
 // zod exports its messages in some fifty languages, and the app brings its own.
 config.resolver.resolveRequest = (context, name, platform) =>

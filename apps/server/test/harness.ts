@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PGlite } from '@electric-sql/pglite';
 import { listAlerts } from '@ivf/contract/alerts';
 import { register } from '@ivf/contract/auth';
 import { createCycle } from '@ivf/contract/cycles';
@@ -27,9 +28,19 @@ export const PASSWORD = 'correct horse battery';
 /** `2027-05-10 08:00` at the clinic. */
 export const at = (moment: string) => instantAt(moment.slice(0, 10), moment.slice(11), ZONE);
 
+let blank: Promise<Blob>;
+
+/** Loading an empty database takes a fifth of the time that making one does. */
+async function dumpBlank() {
+  const pglite = await PGlite.create();
+  const dump = await pglite.dumpDataDir('none');
+  await pglite.close();
+  return dump;
+}
+
 /** A new database: on the PostgreSQL at TEST_DATABASE_URL if that is set, else embedded. */
 export async function freshDatabase(url = process.env.TEST_DATABASE_URL) {
-  if (!url) return openEmbedded();
+  if (!url) return openEmbedded(undefined, await (blank ??= dumpBlank()));
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const admin = new pg.Pool({ connectionString: url, max: 1 });
   await admin.query(`create database ${name}`);
