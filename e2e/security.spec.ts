@@ -130,7 +130,7 @@ test('the manager resets a password, deactivates a nurse, and reads the trail', 
   await expect(manager.getByText('Reset password')).toHaveCount(0);
   await expect(shown(manager, 'Nora Nurse · changed Pat Doe')).toBeVisible();
   expect(String(await downloaded(manager, 'Export'))).toContain(
-    'Nora Nurse,Pat Doe,change,Order a medication',
+    'Nora Nurse,Pat Doe,change,Ordered a medication',
   );
 });
 

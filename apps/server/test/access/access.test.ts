@@ -9,6 +9,7 @@ import { PASSWORD, startTestServer } from '../harness';
 import { connect, connectAs } from '../sockets';
 import { placesOf } from './mutations';
 import { fingerprint, pointersTo, rowsOf } from './rows';
+import { ROUTE_WORDING } from '../../src/features/audit/wording';
 import { ACCESS, ANYONE, FRAMES, UNAUDITED, WHILE_LOCKED } from './table';
 import { undoing } from './undo';
 import { newWorld } from './world';
@@ -72,6 +73,8 @@ async function expectServed(key, caller) {
     `select patient_id from audit_entries where id > ${last} and actor_id = '${caller.userId}'`,
   );
   if (route.method !== 'GET') expect(entries, 'the audit entry of a write').not.toEqual([]);
+  if (entries.length > 0 && route.who !== 'anyone' && key !== 'GET /me/data.zip')
+    expect(ROUTE_WORDING[key], 'its words in the audit trail').toBeDefined();
   const named = [...Object.values(input.params), input.query.patientId];
   if (isStaff(caller.role) && (await herIds()).some((id) => named.includes(id))) {
     expect(entries, 'the audit entry that names her').toContainEqual({

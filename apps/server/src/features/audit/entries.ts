@@ -3,30 +3,20 @@ import { addDays } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
 import { startOfDay, type Zone } from '@ivf/domain/time/zones';
 import { sql } from 'kysely';
-import { actionOf, type Services } from '../../platform/feature';
 import { invalidField } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
+import { ROUTE_WORDING } from './wording';
 
-type Wording = Pick<AuditEntry, 'kind' | 'description'>;
-
-/** An entry stores its route, which reads as that route's summary, or else a few words of its own. */
-function describer({ features }: Services): (action: string) => Wording {
-  const handlers = features.flatMap((feature) => feature.routes ?? []);
-  const routes = new Map(handlers.map(({ route }) => [actionOf(route), route]));
-  return (action) => {
-    const route = routes.get(action);
-    if (!route)
-      return { kind: 'event', description: action.replace(/^./, (one) => one.toUpperCase()) };
-    return {
-      kind: route.method === 'GET' ? 'view' : 'change',
-      description: route.summary.replace(/[:;].*/, ''),
-    };
-  };
+/** An entry stores its route, or else a few words of its own. */
+function describe(action: string): Pick<AuditEntry, 'kind' | 'description'> {
+  const description = ROUTE_WORDING[action];
+  return description
+    ? { kind: action.startsWith('GET') ? 'view' : 'change', description }
+    : { kind: 'event', description: action.replace(/^./, (one) => one.toUpperCase()) };
 }
 
 export async function findEntries(
   { db, caller, patient }: CallerWork,
-  services: Services,
   { patientId, actorId, from, to }: AuditSearch,
   page: { limit: number; before?: [Instant, number] },
 ): Promise<{ entries: AuditEntry[]; zone: Zone }> {
@@ -57,7 +47,7 @@ export async function findEntries(
   if (to) query = query.where('at', '<', startOfDay(addDays(to, 1), zone));
   if (page.before) query = query.where(sql`(at, entry.id)`, '<', sql`(${sql.join(page.before)})`);
 
-  const [rows, describe] = [await query.execute(), describer(services)];
+  const rows = await query.execute();
   // Reading her trail is itself a view of her, unless she has been erased.
   if (patientId && rows[0]?.patientName) await patient(patientId);
   return { zone, entries: rows.map((row) => ({ ...row, ...describe(row.action) })) };

@@ -32,18 +32,18 @@ export const auditTrail: Feature = {
     },
   ],
   routes: [
-    handle(searchAudit, async (work, { query }, services) => {
+    handle(searchAudit, async (work, { query }) => {
       const before = readCursor(query.cursor, z.tuple([instant, z.int()]));
-      const { entries } = await findEntries(work, services, query, {
+      const { entries } = await findEntries(work, query, {
         limit: query.limit + 1,
         before,
       });
       return toPage(entries, query.limit, ({ at, id }) => [at, id]);
     }),
 
-    handle(exportAudit, async (work, { query }, services) => {
+    handle(exportAudit, async (work, { query }) => {
       const limit = MAX_EXPORTED_ENTRIES + 1;
-      const { entries, zone } = await findEntries(work, services, query, { limit });
+      const { entries, zone } = await findEntries(work, query, { limit });
       if (entries.length === limit) throw new Refusal(tooManyEntries);
       await work.privileged(() => audit(work, { action: 'exported the audit trail' }, work.caller));
       return csvFile(
