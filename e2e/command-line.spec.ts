@@ -91,7 +91,7 @@ test('a first start, its set-up link and demo, and a start after a crash', async
     'inviteCode',
   ]);
   expect((await sameDirectory).stderr).toBe(
-    `Another process is using the data directory ${DATA_DIR}.\n`,
+    `Another process is using the data directory ${DATA_DIR}. Stop it first.\n`,
   );
 
   await page.goto(/http\S+setup\S+/.exec(first.printed)[0]);

@@ -19,7 +19,10 @@ export async function lockDataDir(directory: string): Promise<() => Promise<void
       retries: { retries: 24, factor: 1, minTimeout: 500 },
     })
     .catch((cause: unknown) => {
-      throw new StartError(`Another process is using the data directory ${directory}.`, { cause });
+      throw new StartError(
+        `Another process is using the data directory ${directory}. Stop it first.`,
+        { cause },
+      );
     });
 }
 

@@ -19,6 +19,8 @@ export function drainOnClose(app: FastifyInstance): void {
   let underWay = 0;
   app.server.on('request', (_request, response: ServerResponse) => {
     underWay++;
+    // A file that is sent already has as many listeners as Node allows without a warning.
+    response.setMaxListeners(response.getMaxListeners() + 1);
     response.once('close', () => --underWay === 0 && events.emit('drained'));
   });
   app.addHook('preClose', async () => {
