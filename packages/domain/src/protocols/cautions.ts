@@ -1,11 +1,29 @@
 import { cautionsOf } from '../orders/cautions';
 import type { Medication } from '../orders/records';
 import { editedSchedule, regimenOf, scheduleOf } from '../orders/schedule';
+import { daysBetween } from '../time/dates';
 import { dateAt } from '../time/zones';
-import { firstAnchors, needsNoTrigger } from './anchors';
+import { firstAnchors, needsNoTrigger, SET_BY_TRIGGER, shiftOf } from './anchors';
 import { ANY_DAY } from './faults';
 import { type Move, type Records, regimenFor, stepsToFollow } from './follow';
+import { phaseWording } from './phases';
 import type { AppliedProtocol, Template } from './records';
+
+/** A day that her protocol puts exactly so long after another, as a transfer after progesterone, and that this move leaves otherwise. */
+function outOfStep({ template }: AppliedProtocol, { before, after }: Move): string[] {
+  const names = phaseWording.en.anchors;
+  return template.anchors.flatMap(({ anchor, after: parent, estimated }) => {
+    const [day, from] = [after[anchor], after[parent.anchor]];
+    if (estimated || SET_BY_TRIGGER.includes(anchor) || !day || !from) return [];
+    const gap = daysBetween(from.date, day.date);
+    const isNews =
+      shiftOf(anchor, before, after) !== shiftOf(parent.anchor, before, after) ||
+      from.estimated !== before[parent.anchor]?.estimated;
+    return gap !== parent.days && isNews
+      ? `Days from ${names[parent.anchor]} to ${names[anchor]}: ${gap}. Her protocol has ${parent.days}.`
+      : [];
+  });
+}
 
 /** With no trigger, what hangs on it neither starts nor ends by itself. */
 function leftByTrigger({ template }: AppliedProtocol, { before, after }: Move): string[] {
@@ -17,7 +35,7 @@ function leftByTrigger({ template }: AppliedProtocol, { before, after }: Move): 
   });
 }
 
-/** What staff must confirm about the drugs that a move orders, beside hers as it leaves them. */
+/** What staff must confirm about a move: the drugs that it orders, beside hers as it leaves them, and its days. */
 export function cautionsOfMove(applied: AppliedProtocol, records: Records, move: Move): string[] {
   const steps = stepsToFollow(applied, records, move);
   const today = dateAt(move.now, move.zone);
@@ -43,7 +61,7 @@ export function cautionsOfMove(applied: AppliedProtocol, records: Records, move:
       ? cautionsOf({ rxcui: null, ...step.drug, schedule: step.schedule }, hers, today)
       : [],
   );
-  return [...ordered, ...leftByTrigger(applied, move)];
+  return [...ordered, ...leftByTrigger(applied, move), ...outOfStep(applied, move)];
 }
 
 /** What a doctor must confirm about a protocol's amounts before it is used for anyone. */

@@ -423,3 +423,45 @@ test('staff who set an insemination with no trigger are told of each drug that w
     ],
   ]);
 });
+
+test.each([
+  ['is booked first', { progesterone: -24, transfer: -29 }, { progesterone: -24, transfer: 31 }, 7],
+  [
+    'stays as progesterone is set',
+    { progesterone: -24, transfer: 31 },
+    { progesterone: 24, transfer: 31 },
+    7,
+  ],
+  ['is brought forward', { progesterone: 24, transfer: 29 }, { progesterone: 24, transfer: 26 }, 2],
+  [
+    'follows progesterone',
+    { progesterone: -24, transfer: 31 },
+    { progesterone: 26, transfer: 31 },
+    null,
+  ],
+  [
+    'keeps the gap that staff gave it',
+    { progesterone: 24, transfer: 27 },
+    { progesterone: 25, transfer: 28 },
+    null,
+  ],
+])('staff are asked if it leaves the protocol when a transfer %s', (_, was, is, gap) => {
+  const asked = (estimated) =>
+    cautionsOfMove(
+      unapplied(
+        'Sample',
+        templateOf({ anchors: [{ anchor: 'transfer', after: on('progesterone', 5), estimated }] }),
+      ),
+      { medications: [], doses: [], events: [] },
+      {
+        before: anchorsOf({ start: 1, ...was }),
+        after: anchorsOf({ start: 1, ...is }),
+        now: may('10 12:00'),
+        zone: 'UTC',
+      },
+    );
+  expect([asked(false), asked(true)]).toEqual([
+    gap ? [`Days from Progesterone start to Transfer: ${gap}. Her protocol has 5.`] : [],
+    [],
+  ]);
+});

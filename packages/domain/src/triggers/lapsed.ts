@@ -1,5 +1,5 @@
 import type { Dose } from '../doses/records';
-import type { Plan } from '../plans/records';
+import type { Cycle, Plan } from '../plans/records';
 import type { Concern } from '../status/concern';
 import type { Instant } from '../time/instants';
 import { givenUpButTaken, type Injections, type Ordered } from './given-up';
@@ -59,4 +59,16 @@ export function bookedTriggerConcerns(
       cause: trigger.medicationIds.join(),
     };
   });
+}
+
+/** The cycle as staff can move it. An insemination can go ahead on her own surge, so there a lapsed trigger binds no day. */
+export function freedOfTrigger(
+  plan: Parameters<typeof lapsedTrigger>[0],
+  cycle: Cycle,
+  now: Instant,
+): Cycle {
+  const { trigger, insemination } = cycle.anchors;
+  return trigger && insemination && lapsedTrigger(plan, cycle.id, now)
+    ? { ...cycle, anchors: { ...cycle.anchors, trigger: { ...trigger, estimated: true } } }
+    : cycle;
 }

@@ -7,7 +7,7 @@ import {
   isSetByTrigger,
 } from '@ivf/domain/protocols/anchors';
 import { phaseWording, stageOf } from '@ivf/domain/protocols/phases';
-import { lapsedTrigger } from '@ivf/domain/triggers/lapsed';
+import { freedOfTrigger, lapsedTrigger } from '@ivf/domain/triggers/lapsed';
 import { countedDate } from '@ivf/domain/triggers/night';
 import { triggerState } from '@ivf/domain/triggers/state';
 import { type ReactNode, useState } from 'react';
@@ -82,8 +82,9 @@ function CycleDays({
   const source = plan.cycles.find(({ id }) => id === cycle.followsCycleId);
   const waiting =
     applied?.template.drugs.filter(({ start }) => cycle.anchors[start.anchor]?.estimated) ?? [];
+  const freed = freedOfTrigger(plan, cycle, chart.now);
   const isOrdered = ({ anchor, estimated }: Day): boolean =>
-    !estimated && isSetByTrigger(cycle.anchors, anchor);
+    !estimated && isSetByTrigger(freed.anchors, anchor);
   const timeOf = (day: Day): string | undefined =>
     trigger && isOrdered(day)
       ? formats.moment(day.anchor === 'trigger' ? trigger.scheduledAt : trigger.retrievalAt)
@@ -127,7 +128,15 @@ function CycleDays({
         ))}
       {open === 'trigger'
         ? query.data && <TriggerSheet {...sheet} applied={applied} />
-        : open && applied && <MoveSheet {...sheet} applied={applied} day={open} />}
+        : open &&
+          applied && (
+            <MoveSheet
+              {...sheet}
+              cycle={open.anchor === 'insemination' ? freed : cycle}
+              applied={applied}
+              day={open}
+            />
+          )}
     </Stack>
   );
 }

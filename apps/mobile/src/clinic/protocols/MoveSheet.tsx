@@ -65,6 +65,9 @@ export function MoveSheet({ chart, cycle, applied, day, onClose }: Props): React
     >
       <PickerField mode="date" label="Date" {...form.field('date')} />
       {byTrigger && <Hint>This stays an estimate until you order the trigger.</Hint>}
+      {anchor === 'insemination' && !day.estimated && (
+        <Hint>She comes on this day with no trigger.</Hint>
+      )}
       {day.estimated && !byTrigger && (
         <CheckField
           label={

@@ -24,6 +24,7 @@ import { openCycle, withStatus } from '../plans/cycles';
 import { checkNear } from '../plans/diary';
 import { changeOpenCycle, ownerOf } from '../plans/owner';
 import { guardHeld } from '../results/holding';
+import { dropLapsedTrigger } from '../triggers/lapsed';
 import { appliedProtocolOf, follow } from './follow';
 import { checkTemplate, readProtocol } from './library';
 
@@ -77,7 +78,8 @@ export const protocolCycleRoutes = [
   }),
 
   handle(moveAnchor, async (work, { params, body: { anchor, heldResult, ...to } }) => {
-    const { patient, cycle } = await changeOpenCycle(work, params.id);
+    const { patient, cycle: stored } = await changeOpenCycle(work, params.id);
+    const cycle = anchor === 'insemination' ? await dropLapsedTrigger(work, stored) : stored;
     const fault = anchorFault(cycle.anchors, anchor, to);
     if (fault) throw invalidField('anchor', fault);
     const applied = await appliedProtocolOf(work.db, cycle.id);

@@ -1,6 +1,6 @@
 import { deleteArticle } from '@ivf/contract/articles';
 import { closeCycle, updateEvent } from '@ivf/contract/cycles';
-import { updateMedication } from '@ivf/contract/medications';
+import { stopMedication, updateMedication } from '@ivf/contract/medications';
 import { recordMonitoring } from '@ivf/contract/monitoring';
 import {
   approveProtocol,
@@ -210,5 +210,20 @@ test('an insemination after her own surge is booked by its key day, with no trig
   expect([await visit('Insemination'), (await plan()).events.at(-1)]).toMatchObject([
     { estimated: false, at: expect.stringContaining('05-19') },
     { estimated: false, at: expect.stringContaining('06-02') },
+  ]);
+});
+
+test('so is one whose trigger was ordered and then stopped', async () => {
+  const { nurse, start, trigger, move, visit, plan, alerts, confirm } = await newClinic();
+  await start('Letrozole IUI');
+  const [id] = (await trigger('23 09:00')).json().medicationIds;
+  expect(refusal(await move('insemination', '05-22'))).toEqual([400, 'anchor']);
+  await server.call(nurse, stopMedication, { params: { id }, body: { reason: 'LH surge' } });
+  await move('insemination', '05-22');
+  await confirm();
+  expect([(await visit('Insemination')).at, (await plan()).triggers, await alerts()]).toEqual([
+    may('22 09:00'),
+    [],
+    [],
   ]);
 });

@@ -31,6 +31,6 @@ export const triggerSchema: Migration = {
     create index on triggers (patient_id);
     create index on triggers (event_id);
     create index on triggers (clinic_id, scheduled_at, cycle_id);
-    ${protect('triggers', { select: `${IS_STAFF} or ${IS_AT_HOME}`, insert: IS_CLINICIAN, update: IS_CLINICIAN })}
+    ${protect('triggers', { select: `${IS_STAFF} or ${IS_AT_HOME}`, insert: IS_CLINICIAN, update: IS_CLINICIAN, delete: IS_CLINICIAN })}
   `,
 };
