@@ -6,6 +6,7 @@ import { type Author, withLog } from '@ivf/domain/doses/logging';
 import type { Plan } from '@ivf/domain/plans/records';
 import { drugKey } from '@ivf/domain/supplies/records';
 import type { Instant } from '@ivf/domain/time/instants';
+import { heldBack } from '@ivf/domain/triggers/given-up';
 import { afterLog } from '@ivf/domain/updates/confirming';
 
 /** When a queued write is laid over her plan, and by whom it was made. */
@@ -24,9 +25,11 @@ export const overLog: Overlay<typeof logDose> = (plan, { params, body }, writing
   const order = plan.medications.find(({ id }) => id === dose?.medicationId);
   if (!dose || !order) return plan;
   const logged = withLog(dose, body, { ...writing, order, zone: plan.timezone, doses: plan.doses });
+  const doses = plan.doses.map((one) => (one === dose ? logged : one));
+  const held = heldBack({ ...plan, doses }, writing.now);
   return {
     ...plan,
-    doses: plan.doses.map((one) => (one === dose ? logged : one)),
+    doses: doses.map((one) => held.find(({ id }) => id === one.id) ?? one),
     updates: plan.updates.map((update) => afterLog(update, logged, writing.now)),
   };
 };

@@ -2,26 +2,16 @@ import type { Dose } from '../doses/records';
 import { isLogged, isOnPlan } from '../doses/standing';
 import type { AnchorDate } from '../protocols/anchors';
 import { leavesNoEmbryo, standingReport } from '../results/embryos';
-import { isBadNews } from '../results/outcomes';
 import type { PlainDate } from '../time/dates';
 import { earliest } from '../time/instants';
 import { dateAt } from '../time/zones';
+import { expectedEvents, type Foreseen } from './expected';
 import type { ClinicEvent, Plan } from './records';
 
 /** The next thing that she is waiting for. */
 export type NextUp = { date: PlainDate } & (
   { kind: 'visit'; event: ClinicEvent } | { kind: 'embryos' } | { kind: 'dose'; dose: Dose }
 );
-
-type Foreseen = Pick<Plan, 'cycles' | 'events' | 'embryoReports' | 'outcomes'>;
-
-/** Her visits, but for the estimates of a cycle that has ended badly or has no embryo left. */
-export function expectedEvents(plan: Foreseen): ClinicEvent[] {
-  const hasEnded = (cycleId: string): boolean =>
-    leavesNoEmbryo(standingReport(plan, cycleId)) ||
-    plan.outcomes.some((outcome) => outcome.cycleId === cycleId && isBadNews(outcome));
-  return plan.events.filter(({ cycleId, estimated }) => !estimated || !hasEnded(cycleId));
-}
 
 /** What comes first after today, for a day with nothing on it. News of her embryos may still come today. */
 export function nextUp(

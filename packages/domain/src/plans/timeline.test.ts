@@ -35,6 +35,8 @@ const plan = {
     event('11 08:00'),
   ],
   notes: [inOpen({ id: 'note', date: '2027-05-07' })],
+  embryoReports: [],
+  outcomes: [],
 };
 
 test("Today has her open cycles' visits, tomorrow's first, and a dose that she logged after midnight", () => {
@@ -63,4 +65,13 @@ test("a plan's dates lie within three years", () => {
   expect(
     [-1096, -1095, 1095, 1096].map((days) => isNear(addDays('2027-05-10', days), '2027-05-10')),
   ).toEqual([false, true, true, false]);
+});
+
+test('a timeline holds out no estimate once the cycle has ended badly', () => {
+  const events = [event('20 08:00', { estimated: true })];
+  const last = (outcomes) => timelineOf({ ...plan, events, outcomes }).at(-1).date;
+  expect([last([]), last([{ cycleId: 'open', kind: 'negative' }])]).toEqual([
+    '2027-05-20',
+    '2027-05-10',
+  ]);
 });

@@ -3,6 +3,7 @@ import { isOnPlan } from '../doses/standing';
 import { eachDate, type PlainDate } from '../time/dates';
 import { dateAt } from '../time/zones';
 import { currentCycle, cycleDay } from './cycles';
+import { expectedEvents } from './expected';
 import type { ClinicEvent, NurseNote, Plan } from './records';
 
 export interface TimelineDay {
@@ -26,7 +27,7 @@ export function timelineOf(plan: Plan, cycleId?: string): TimelineDay[] {
   const doses = byDate(chosen(plan.doses).filter(isOnPlan), ({ date }) => date);
   const notes = byDate(chosen(plan.notes), ({ date }) => date);
   const events = byDate(
-    chosen(plan.events).filter(({ status }) => status !== 'cancelled'),
+    chosen(expectedEvents(plan)).filter(({ status }) => status !== 'cancelled'),
     ({ at }) => dateAt(at, plan.timezone),
   );
   const dates = [...doses.keys(), ...events.keys(), ...notes.keys()].sort();

@@ -6,7 +6,7 @@ import { isOver } from '../doses/state';
 import { addDays, type PlainDate } from '../time/dates';
 import { addMinutes, HOUR_MIN, type Instant } from '../time/instants';
 import { dateAt, instantAt, startOfDay } from '../time/zones';
-import { secondTrigger } from '../triggers/given-up';
+import { injectedBefore } from '../triggers/given-up';
 import { isWaiting } from '../updates/confirming';
 import type { ClinicEvent, Plan } from './records';
 
@@ -79,7 +79,7 @@ export function pressingNews(
   plan: Pick<Plan, 'triggers' | 'medications' | 'doses' | 'updates'>,
   now: Instant,
 ): string[] {
-  const second = secondTrigger(plan, now);
+  const injected = injectedBefore(plan, now);
   const critical = plan.doses.filter((dose) => dose.critical && isOnPlan(dose));
   return [
     ...plan.updates.filter((update) => isWaiting(update, now)).map(({ id }) => id),
@@ -88,6 +88,6 @@ export function pressingNews(
       .filter((dose) => dose.scheduledAt <= now && isAhead(dose, now))
       .map(({ id }) => `now ${id}`),
     ...critical.filter((dose) => needsReview(dose, now)).map(({ id }) => `wrong ${id}`),
-    ...(second ? [`injected ${second.injectedAt}`] : []),
+    ...(injected ? [`injected ${injected}`] : []),
   ];
 }

@@ -1,5 +1,5 @@
-import type { Dose } from '../doses/records';
-import { isAhead } from '../doses/standing';
+import type { Dose, PlanDose } from '../doses/records';
+import { isLogged } from '../doses/standing';
 import type { Medication } from '../orders/records';
 import type { Plan } from '../plans/records';
 import { earliest, type Instant } from '../time/instants';
@@ -35,20 +35,36 @@ export function givenUpButTaken<T extends Ordered>(
   return { ...trigger, medicationIds: taken.map(({ medicationId }) => medicationId), scheduledAt };
 }
 
-/** The later trigger's injections, which her plan still asks for although she injected one that was given up. */
-export interface SecondTrigger {
-  injectedAt: Instant;
-  doseIds: string[];
+type Triggered = Pick<Plan, 'triggers' | 'medications' | 'doses'>;
+
+/** Those of a trigger's injections that are still ordered and that she has not logged. */
+function outstanding(trigger: Trigger, { medications, doses }: Triggered): PlanDose[] {
+  const ordered = medications.filter(
+    ({ id, status }) => status === 'active' && trigger.medicationIds.includes(id),
+  );
+  return doses.filter(
+    (dose) => !isLogged(dose) && ordered.some(({ id }) => id === dose.medicationId),
+  );
 }
 
-export function secondTrigger(
-  plan: Pick<Plan, 'triggers' | 'medications' | 'doses'>,
-  now: Instant,
-): SecondTrigger | undefined {
+/**
+ * The doses to write so that nothing asks her for a second trigger while one that was given up is in her.
+ * They come back if she takes that log back.
+ */
+export function heldBack(plan: Triggered, now: Instant): PlanDose[] {
+  return plan.triggers.flatMap((trigger) => {
+    const isHeld = givenUpButTaken(trigger, plan) !== undefined;
+    return outstanding(trigger, plan)
+      .filter(({ withdrawnAt }) => isHeld === (withdrawnAt === null))
+      .map((dose) => ({ ...dose, withdrawnAt: isHeld ? now : null }));
+  });
+}
+
+/** When she injected a trigger that was given up, for as long as the later one is held back. */
+export function injectedBefore(plan: Triggered, now: Instant): Instant | undefined {
   return plan.triggers.flatMap((trigger) => {
     const taken = givenUpButTaken(trigger, plan);
-    const at = taken && injectedAt(taken, plan.doses);
-    const doses = dosesOfTrigger(trigger, plan.doses).filter((dose) => isAhead(dose, now));
-    return at && doses.length > 0 ? { injectedAt: at, doseIds: doses.map(({ id }) => id) } : [];
+    const waits = now < trigger.retrievalAt && outstanding(trigger, plan).length > 0;
+    return (taken && waits ? injectedAt(taken, plan.doses) : undefined) ?? [];
   })[0];
 }

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { doseOf, logOf, may, takenDose } from '../../test/records';
 import { pressingNews } from '../plans/today';
-import { givenUpButTaken, secondTrigger } from './given-up';
-import { bookedTriggerConcerns, lapsedTrigger } from './lapsed';
+import { givenUpButTaken, heldBack, injectedBefore } from './given-up';
+import { bookedTriggerConcerns, freedOfTrigger, lapsedTrigger } from './lapsed';
 import { countedDate } from './night';
 import { injectedAt, triggerState } from './state';
 
@@ -119,7 +119,12 @@ test('a trigger that was given up counts again once it turns out that she inject
 });
 
 test('until its order is changed, she is red and is told to phone before she injects again', () => {
-  const medications = ['fsh', 'first'].map((id) => ({ id, cycleId: 'ivf', schedule: { at: NOW } }));
+  const medications = ['fsh', 'first'].map((id) => ({
+    id,
+    cycleId: 'ivf',
+    schedule: { at: NOW },
+    status: id === 'fsh' ? 'active' : 'stopped',
+  }));
   const first = takenDose('09 21:00', { medicationId: 'first' });
   const plan = (...doses) => ({ triggers: [trigger], medications, doses });
   expect(bookedTriggerConcerns([trigger], plan(first, DOSES.stopped), NOW)).toEqual([
@@ -130,11 +135,25 @@ test('until its order is changed, she is red and is told to phone before she inj
     },
   ]);
   expect(lapsed(first, plan(first, DOSES.stopped))).toBeUndefined();
+  const stopped = { medications: medications.map((one) => ({ ...one, status: 'stopped' })) };
+  expect([
+    injectedBefore(plan(first, DOSES.stopped), NOW),
+    injectedBefore(plan(first, DOSES.stopped), trigger.retrievalAt),
+    injectedBefore({ ...plan(first, DOSES.stopped), ...stopped }, NOW),
+    injectedBefore(plan(first, DOSES.taken), NOW),
+    injectedBefore(plan(DOSES.taken, DOSES.ahead), NOW),
+  ]).toEqual([may('09 21:00'), undefined, undefined, undefined, undefined]);
+  const other = doseOf('11 08:00', { medicationId: 'daily' });
   expect(
-    [plan(first, DOSES.ahead), plan(first, DOSES.stopped), plan(DOSES.taken, DOSES.ahead)].map(
-      (one) => secondTrigger(one, NOW),
+    [
+      plan(first, DOSES.ahead, other),
+      plan(first, DOSES.stopped),
+      plan(DOSES.stopped),
+      plan(DOSES.ahead),
+    ].map((one) =>
+      heldBack({ ...one, medications: [...medications, { id: 'daily', status: 'active' }] }, NOW),
     ),
-  ).toEqual([{ injectedAt: may('09 21:00'), doseIds: ['11 21:00'] }, undefined, undefined]);
+  ).toEqual([[DOSES.stopped], [], [DOSES.ahead], []]);
   const news = (one) => pressingNews({ ...one, updates: [] }, NOW);
   expect([news(plan(first, DOSES.ahead)), news(plan(DOSES.ahead))]).toEqual([
     [`injected ${may('09 21:00')}`],
@@ -154,4 +173,23 @@ test('an injection after its stop is in her all the same, unless she takes the l
       injectedAt(trigger, doses),
     ),
   ).toEqual([NOW, may('10 21:00')]);
+});
+
+test('a lapsed trigger binds the day of a retrieval, but not that of an insemination', () => {
+  const set = { date: '2027-05-10', estimated: false };
+  const freed = (dose, procedure) =>
+    freedOfTrigger(
+      { triggers: [trigger], medications: [], doses: [dose], events: [], embryoReports: [] },
+      { id: 'ivf', anchors: { trigger: set, [procedure]: set } },
+      NOW,
+    ).anchors;
+  expect([
+    freed(DOSES.stopped, 'insemination'),
+    freed(DOSES.ahead, 'insemination'),
+    freed(DOSES.stopped, 'retrieval'),
+  ]).toEqual([
+    { trigger: { ...set, estimated: true }, insemination: set },
+    { trigger: set, insemination: set },
+    { trigger: set, retrieval: set },
+  ]);
 });

@@ -1,6 +1,6 @@
 import type { Plan } from '@ivf/domain/plans/records';
 import type { Instant } from '@ivf/domain/time/instants';
-import { secondTrigger } from '@ivf/domain/triggers/given-up';
+import { injectedBefore } from '@ivf/domain/triggers/given-up';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../ui/formats';
 import { useWording } from '../../ui/language';
@@ -12,7 +12,7 @@ export function SecondTrigger({ plan, now }: { plan: Plan; now: Instant }): Reac
   const [words, formats, at] = [
     useWording(triggerWording),
     useFormats('own'),
-    secondTrigger(plan, now)?.injectedAt,
+    injectedBefore(plan, now),
   ];
   return at && <PhoneClinic text={() => words.injected(formats.moment(at))} />;
 }

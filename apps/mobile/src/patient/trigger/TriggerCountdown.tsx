@@ -1,6 +1,6 @@
 import type { Plan } from '@ivf/domain/plans/records';
 import { HOUR_MIN, type Instant, minutesBetween } from '@ivf/domain/time/instants';
-import { givenUpButTaken } from '@ivf/domain/triggers/given-up';
+import { injectedBefore } from '@ivf/domain/triggers/given-up';
 import { nextInjections, triggerState } from '@ivf/domain/triggers/state';
 import type { ReactNode } from 'react';
 import { useFormats } from '../../ui/formats';
@@ -16,6 +16,7 @@ import { triggerWording } from './wording';
 export function TriggerCountdown({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
   const [words, formats, colours] = [useWording(triggerWording), useFormats('own'), useColours()];
   const say = useTriggerTime(now, 'own');
+  if (injectedBefore(plan, now)) return null;
   return plan.triggers.map((trigger) => {
     const doses = nextInjections(trigger, plan.doses, now);
     const at = doses[0]?.scheduledAt;
@@ -26,7 +27,7 @@ export function TriggerCountdown({ plan, now }: { plan: Plan; now: Instant }): R
       const text = words.stopped(visit.title, formats.beside(visit.at));
       return <PhoneClinic key={trigger.cycleId} tone="amber" text={() => text} />;
     }
-    if (!at || givenUpButTaken(trigger, plan)) return null;
+    if (!at) return null;
     const minutes = minutesBetween(now, at);
     const atClinic = formats.atClinic(at);
     return (

@@ -13,6 +13,7 @@ import { markActive, type PatientRow } from '../../platform/patient-row';
 import { invalidField, missing, Refusal } from '../../platform/refusal';
 import type { CallerWork } from '../../platform/work';
 import { ofPatient } from '../plans/owner';
+import { holdBackTrigger } from '../triggers/hold-back';
 import { reviseWaiting } from '../updates/store';
 import { withLogs } from './store';
 
@@ -107,5 +108,6 @@ export async function addLog(
     role === 'patient' && reviseWaiting(db, patient.id, (update) => afterLog(update, after, now)),
   ]);
   if (!stored) throw invalidField('clientId', 'Already used for another dose');
+  if (after.critical && order.stoppedAt !== null) await holdBackTrigger(work, patient.id);
   return after;
 }

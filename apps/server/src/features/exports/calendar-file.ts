@@ -1,5 +1,6 @@
 import { isOnPlan } from '@ivf/domain/doses/standing';
 import { isPrinted, isTrigger } from '@ivf/domain/exports/paper-calendar';
+import { expectedEvents } from '@ivf/domain/plans/expected';
 import { addMinutes, type Instant } from '@ivf/domain/time/instants';
 import { formatAmount } from '@ivf/domain/typing/amounts';
 import calendar, { ICalAlarmType, ICalEventClass, ICalEventStatus } from 'ical-generator';
@@ -20,12 +21,13 @@ interface Entry {
 }
 
 function visitsOf({ plan, cycle, language }: CycleSubject): Entry[] {
+  const expected = expectedEvents(plan).map(({ id }) => id);
   return plan.events
     .filter(({ cycleId, kind }) => cycleId === cycle.id && kind !== 'milestone')
     .map(({ id, at, status, estimated, title, location, preparation, instructions }) => ({
       id,
       at,
-      cancelled: status === 'cancelled',
+      cancelled: status === 'cancelled' || !expected.includes(id),
       estimated,
       alarmsMin: [],
       discreetTitle: calendarWording[language].appointment,

@@ -1,5 +1,6 @@
 import { listAlerts, resolveAlert } from '@ivf/contract/alerts';
 import { updateEvent } from '@ivf/contract/cycles';
+import { listReminders } from '@ivf/contract/devices';
 import { stopMedication, updateMedication } from '@ivf/contract/medications';
 import { listTriggers } from '@ivf/contract/triggers';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
@@ -252,4 +253,24 @@ test('a trigger that she injected after it was given up is no missed dose, and o
   const [{ id }] = (await server.call(nurse, listAlerts, { query: {} })).items;
   await server.call(nurse, resolveAlert, { params: { id }, body: { note: 'Phoned her' } });
   expect(await alerts()).toEqual([]);
+});
+
+test('no reminder asks for a second trigger while the first is in her, and it is not missed', async () => {
+  const { patient, trigger, doses, log, status } = await newClinic();
+  const reminders = async () =>
+    (await server.call(patient, listReminders, {})).items.filter(
+      ({ refType }) => refType === 'dose',
+    ).length;
+  await trigger('12 09:30');
+  await server.travel('2027-05-10 22:00');
+  await trigger('12 11:00', { confirmed: 'not_injected' });
+  const [[first], asked] = [await doses(), await reminders()];
+  const taken = { loggedAt: may('10 21:31') };
+  await log(first, taken);
+  expect([asked > 0, await reminders()]).toEqual([true, 0]);
+  await log(first, { state: 'due' });
+  expect(await reminders()).toBe(asked);
+  await log(first, taken);
+  await server.travel('2027-05-10 23:30');
+  expect((await status()).reasons.join()).not.toContain('missed');
 });
