@@ -171,3 +171,21 @@ test('a trigger that turns out to have been taken warns her off the next, until 
   await expect(hub.getByText(/Use Change trigger/)).toHaveCount(0);
   await expect(page.getByText(/your plan has another/)).toHaveCount(0);
 });
+
+test('a move that reaches her after she injected does not read as another injection', async ({
+  server,
+  desk,
+}) => {
+  const { patient, trigger, doses, log } = await triggerTonight(server);
+  const [seen] = await doses();
+  await trigger('11:00');
+  await server.travel('2027-05-10 22:50');
+  await log(seen, { loggedAt: seen.scheduledAt, shownVersion: seen.version });
+  const page = await desk.signIn(patient);
+  await expect(
+    shown(page, /You logged this injection on .*21:30\. It is not due again/),
+  ).toBeInViewport();
+  await expect(page.getByText(/23:00/)).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Call' })).toHaveCount(1);
+  await expectAccessible(page);
+});

@@ -11,6 +11,8 @@ import { patientWording } from './wording';
 
 /** At twice the size a number this long would break across lines, and read as another. */
 const LONG_AMOUNT = 10_000;
+/** As a title, a name this long would push the button off a small phone. */
+const LONG_NAME = 30;
 
 /** The one filled thing on the screen, with the amount in the largest type. */
 export function DoseCard({
@@ -44,7 +46,7 @@ export function DoseCard({
         >
           {formats.amount(dose)}
         </Text>
-        <Text size="title" colour="onAccent">
+        <Text size={dose.name.length < LONG_NAME ? 'title' : 'heading'} colour="onAccent">
           {dose.name}
         </Text>
         {draw !== null && (

@@ -29,7 +29,6 @@ import { SitePicker } from './injecting/SitePicker';
 import { injectingWording } from './injecting/wording';
 import { EarlierSheet, SkipSheet } from './LogSheets';
 import { partnerWording } from './partners/wording';
-import { SecondTrigger } from './trigger/SecondTrigger';
 import { useDoseActions } from './useDoseActions';
 import { WentWrong } from './WentWrong';
 import { patientWording } from './wording';
@@ -77,8 +76,7 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
   const paused = medication && !isAhead(dose, now) && pauseOf(medication, now, plan.timezone);
   return (
     <Screen title={words.states[state]} onBack={back}>
-      <WentWrong dose={dose} now={now} />
-      {dose.critical && <SecondTrigger plan={plan} now={now} />}
+      <WentWrong doses={[dose]} now={now} />
       {dose.timingWarning && <Banner tone="amber" text={words.outside(dose.minutesOutside)} />}
       <AfterAMiss plan={plan} dose={dose} now={now} />
       {actions.prompts}

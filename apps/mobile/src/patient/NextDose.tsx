@@ -64,7 +64,7 @@ export function NextDose({
 
   return (
     <>
-      <LastTaken doses={doses} actions={actions} />
+      <LastTaken doses={doses} now={now} actions={actions} />
       {actions.prompts}
       {next && before && <Banner text={words.newAmount(next.name, formats.amount(before))} />}
       {next && (

@@ -30,13 +30,17 @@ function Unread(): ReactNode {
   return unread > 0 && <Banner text={chat.unread(unread)} action={open} />;
 }
 
-/** What her clinic has told her, and logs that have not arrived. Each stays until it is dealt with. */
+export function Unsent(): ReactNode {
+  const words = useWording(patientWording);
+  return useStuck().length > 0 && <Banner tone="amber" text={words.unsent} />;
+}
+
+/** What her clinic has told her, and what it has refused. Each stays until it is dealt with. */
 export function Notices(): ReactNode {
   const [say, linkTo] = [useMessages(), useLinkTo()];
-  const [words, queued, stuck, { outbox, write, me }] = [
+  const [words, queued, { outbox, write, me }] = [
     useWording(patientWording),
     useQueued(),
-    useStuck(),
     useConnection(),
   ];
   const news = useNews();
@@ -80,7 +84,6 @@ export function Notices(): ReactNode {
           ),
       )}
       {me.role === 'patient' && <Unread />}
-      {stuck.length > 0 && <Banner tone="amber" text={words.unsent} />}
     </>
   );
 }

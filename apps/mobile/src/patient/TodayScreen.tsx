@@ -2,14 +2,13 @@ import { isEarly } from '@ivf/domain/doses/questions';
 import { isAhead } from '@ivf/domain/doses/standing';
 import { calledOff, movedCritical } from '@ivf/domain/partners/news';
 import { currentCycle, justCancelled } from '@ivf/domain/plans/cycles';
-import { expectedEvents } from '@ivf/domain/plans/next-up';
+import { expectedEvents } from '@ivf/domain/plans/expected';
 import type { Plan } from '@ivf/domain/plans/records';
 import { isCriticalNow, pressingNews, todayOf } from '@ivf/domain/plans/today';
 import { type Phase, phaseOf } from '@ivf/domain/protocols/phases';
 import { isBadNews, presentOutcome } from '@ivf/domain/results/outcomes';
 import { addDays } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
-import { secondTrigger } from '@ivf/domain/triggers/given-up';
 import type { ReactNode } from 'react';
 import { useArticles } from '../data/articles';
 import { usePlan } from '../data/plan';
@@ -18,16 +17,16 @@ import { useNow } from '../data/useNow';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
 import { Section } from '../ui/layout';
-import { Empty, LoadState, Screen } from '../ui/Screen';
+import { Empty, Screen } from '../ui/Screen';
 import { Hint } from '../ui/Text';
 import { AfterAMiss } from './AfterAMiss';
 import { CancelledCard } from './CancelledCard';
 import { CycleStrip } from './CycleStrip';
-import { LastUpdated, Stale } from './freshness';
+import { LastUpdated, PlanState } from './freshness';
 import { DayLines } from './lines';
 import { NextDose } from './NextDose';
 import { NextUpSection } from './NextUp';
-import { Notices } from './Notices';
+import { Notices, Unsent } from './Notices';
 import { PartnerNews } from './partners/PartnerNews';
 import { partnerWording } from './partners/wording';
 import { TodaysQuestionnaires } from './questionnaires/lists';
@@ -41,7 +40,7 @@ import { LowSupplies } from './supplies/LowSupplies';
 import { TodayLinks } from './TodayLinks';
 import { SecondTrigger } from './trigger/SecondTrigger';
 import { TriggerCountdown } from './trigger/TriggerCountdown';
-import { Unheard } from './Unheard';
+import { Unheard, useUnheard } from './Unheard';
 import { UpdateCard } from './UpdateCard';
 import { useBackToTop } from './useBackToTop';
 import { WentWrong } from './WentWrong';
@@ -50,7 +49,7 @@ import { patientWording } from './wording';
 /** From these on, news can come that she may want to hear from a person. */
 const BEFORE_NEWS: (Phase | null)[] = ['retrieval', 'insemination', 'progesterone', 'transfer'];
 
-function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactNode }): ReactNode {
+function Day({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
   const [words, { support }, formats] = [
     useWording(patientWording),
     useWording(herResultWording),
@@ -71,37 +70,40 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
     cycle &&
     BEFORE_NEWS.includes(phaseOf(cycle, date));
 
-  const inDoubt = secondTrigger(plan, now)?.doseIds ?? [];
-  const near = [...doses, ...tonight].filter(({ id }) => !inDoubt.includes(id));
+  const near = [...doses, ...tonight];
   const next = <NextDose plan={plan} doses={near} now={now} />;
   const pressing = near.some((dose) => isCriticalNow(dose, now));
   const misses = doses.map(
     (dose) => !dose.critical && <AfterAMiss key={dose.id} plan={plan} dose={dose} now={now} />,
   );
-  // A miss, or reminders that are off, come before a dose that is hours away but after one that is due.
+  // Misses and asides come before a dose that is hours away but after one that is due.
   const isDue = near.some((dose) => isAhead(dose, now) && !isEarly(dose, now));
+  const asides = (
+    <>
+      <Unsent />
+      {(!quiet || plan.doses.some((dose) => isAhead(dose, now))) && <ReminderBanner />}
+    </>
+  );
   const hasTomorrow = tomorrow !== null || morning.length > 0;
 
   return (
     <>
-      {doses.map((dose) => (
-        <WentWrong key={dose.id} dose={dose} now={now} />
-      ))}
+      <WentWrong doses={doses} now={now} />
       <SecondTrigger plan={plan} now={now} />
       <Unheard doses={near} now={now} />
       {pressing && next}
       {role === 'partner' ? <PartnerNews plan={plan} now={now} /> : <UpdateCard plan={plan} />}
       {outcome && <OutcomeCard outcome={outcome} today={date} />}
       {cancelled && <CancelledCard />}
-      {notices}
-      {!isDue && <ReminderBanner />}
+      <Notices />
+      {!isDue && asides}
       {!outcome && <CycleStrip plan={plan} now={now} />}
       <TriggerCountdown plan={plan} now={now} />
       <DoseQuestions plan={plan} now={now} />
       {!isDue && misses}
       {!pressing && next}
       {isDue && misses}
-      {isDue && <ReminderBanner />}
+      {isDue && asides}
       <LowSupplies plan={plan} now={now} />
       {(!isEmpty || (tonight.length === 0 && !quiet)) && (
         <Section title={formats.date(date)}>
@@ -140,6 +142,7 @@ function Day({ plan, now, notices }: { plan: Plan; now: Instant; notices: ReactN
 export function TodayScreen(): ReactNode {
   const [words, { planOf }] = [useWording(patientWording), useWording(partnerWording)];
   const [{ plan, query }, { patientName }, now] = [usePlan(), useUser(), useNow()];
+  const unheard = useUnheard(plan?.doses ?? []);
   const forPartner =
     plan && patientName !== null
       ? [...movedCritical(plan.doses, now), ...calledOff(plan, now)]
@@ -147,18 +150,13 @@ export function TodayScreen(): ReactNode {
   const scrollRef = useBackToTop([
     ...(plan ? pressingNews(plan, now) : []),
     ...forPartner.map(({ id }) => id),
+    ...unheard.map(({ id }) => `unheard ${id}`),
   ]);
-  const notices = (
-    <>
-      <LoadState query={query} />
-      {plan && query.isError && <Stale at={query.dataUpdatedAt} />}
-      <Notices />
-    </>
-  );
   return (
     <Screen title={words.today} scrollRef={scrollRef} onRefresh={query.refetch}>
       {patientName !== null && <Hint>{planOf(patientName)}</Hint>}
-      {plan ? <Day {...{ plan, now, notices }} /> : notices}
+      <PlanState query={query} />
+      {plan ? <Day plan={plan} now={now} /> : <Notices />}
       {plan && <LastUpdated at={query.dataUpdatedAt} />}
     </Screen>
   );

@@ -8,16 +8,26 @@ import { useWording } from '../ui/language';
 import { PhoneClinic } from './PhoneClinic';
 import { patientWording } from './wording';
 
-/** A critical dose that she has taken, whose log has not left her phone. */
-export function Unheard({ doses, now }: { doses: Dose[]; now: Instant }): ReactNode {
-  const [words, formats, stuck] = [useWording(patientWording), useFormats('own'), useStuck()];
-  const dose = doses.find(
+/** The critical doses that she has taken, whose logs have not left her phone. */
+export function useUnheard(doses: Dose[]): Dose[] {
+  const stuck = useStuck();
+  return doses.filter(
     ({ critical, logState, logClientId }) =>
       critical && logState === 'taken' && stuck.some(({ clientId }) => clientId === logClientId),
   );
-  if (!dose) return null;
-  const text = isOver(dose, now)
-    ? words.stillUnheard(dose.name)
-    : words.unheard(dose.name, formats.time(dose.dueUntil));
+}
+
+export function Unheard({ doses, now }: { doses: Dose[]; now: Instant }): ReactNode {
+  const [words, formats, unheard] = [
+    useWording(patientWording),
+    useFormats('own'),
+    useUnheard(doses),
+  ];
+  const [first] = unheard;
+  if (!first) return null;
+  const names = [...new Set(unheard.map(({ name }) => name))].join(' + ');
+  const text = isOver(first, now)
+    ? words.stillUnheard(names)
+    : words.unheard(names, formats.time(first.dueUntil));
   return <PhoneClinic tone="amber" text={() => text} />;
 }

@@ -7,10 +7,17 @@ import { PhoneClinic } from './PhoneClinic';
 import { reportWording } from './reports/wording';
 import { patientWording } from './wording';
 
-/** Tells her to phone about a critical dose that was missed, skipped or mistimed. */
-export function WentWrong({ dose, now }: { dose: Dose; now: Instant }): ReactNode {
+/** Tells her, once, to phone about the critical doses that were missed, skipped or mistimed. */
+export function WentWrong({ doses, now }: { doses: Dose[]; now: Instant }): ReactNode {
   const [{ wentWrong }, { phoneNow }] = [useWording(patientWording), useWording(reportWording)];
-  if (!needsReview(dose, now)) return null;
-  const how = dose.logState === 'taken' || dose.logState === 'skipped' ? dose.logState : 'missed';
-  return <PhoneClinic text={(phone) => `${wentWrong[how](dose.name)} ${phoneNow(phone)}`} />;
+  const faults = doses
+    .filter((dose) => needsReview(dose, now))
+    .map(({ logState, name }) =>
+      wentWrong[logState === 'taken' || logState === 'skipped' ? logState : 'missed'](name),
+    );
+  return (
+    faults.length > 0 && (
+      <PhoneClinic text={(phone) => [...new Set(faults), phoneNow(phone)].join(' ')} />
+    )
+  );
 }

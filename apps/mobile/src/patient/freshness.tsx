@@ -1,3 +1,4 @@
+import type { Plan } from '@ivf/domain/plans/records';
 import { HOUR_MIN, minutesBetween, toInstant } from '@ivf/domain/time/instants';
 import { dateAt } from '@ivf/domain/time/zones';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -5,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useNow } from '../data/useNow';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
-import { Banner } from '../ui/notices';
+import { LoadState } from '../ui/Screen';
 import { Hint } from '../ui/Text';
 import { patientWording } from './wording';
 
@@ -26,13 +27,12 @@ export function OfflineSince({ query }: { query: UseQueryResult }): ReactNode {
   return query.isRefetchError && <LastUpdated at={query.dataUpdatedAt} />;
 }
 
-/** For a plan that cannot be fetched, once it is old enough to have changed. */
-export function Stale({ at }: Props): ReactNode {
+/** A plan that cannot be fetched says how old it is, once it is old enough to have changed. */
+export function PlanState({ query }: { query: UseQueryResult<Plan> }): ReactNode {
   const [words, formats, now] = [useWording(patientWording), useFormats('own'), useNow()];
-  const then = toInstant(at);
+  const then = toInstant(query.dataUpdatedAt);
+  const isOld = query.data && minutesBetween(then, now) >= HOUR_MIN;
   return (
-    minutesBetween(then, now) >= HOUR_MIN && (
-      <Banner tone="amber" text={words.stale(formats.moment(then))} />
-    )
+    <LoadState query={query} warning={isOld ? words.stale(formats.moment(then)) : undefined} />
   );
 }

@@ -85,7 +85,10 @@ export function Screen({
 /** A query's loading and error states. Whatever it already holds stays visible below. */
 export function LoadState({
   query,
+  warning,
 }: {
+  /** What follows from a failure, said in the same banner. */
+  warning?: string;
   query: {
     isPending: boolean;
     error: (Error & { outdated?: true }) | null;
@@ -96,7 +99,13 @@ export function LoadState({
   if (query.error?.outdated) return <Banner tone="red" text={words.outdated} />;
   if (query.error) {
     const retry = <Button kind="quiet" label={words.retry} onPress={() => query.refetch()} />;
-    return <Banner tone="amber" text={words.loadFailed} action={retry} />;
+    return (
+      <Banner
+        tone="amber"
+        text={warning ? `${words.loadFailed}\n${warning}` : words.loadFailed}
+        action={retry}
+      />
+    );
   }
   return query.isPending && <ActivityIndicator aria-label={words.loading} color={colours.accent} />;
 }

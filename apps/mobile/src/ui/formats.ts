@@ -40,9 +40,12 @@ function formatsFor(language: Language, zone: Zone, clinicZone: Zone): Formats {
   });
   const times = new Intl.DateTimeFormat(locale, { timeStyle: 'short', timeZone: 'UTC' });
   const date = (day: PlainDate): string => days.format(new Date(day));
-  // "PM" must not wrap away from its time.
+  // "PM" must not wrap away from its time, nor "p.m." double the full stop of its sentence.
   const wallTime = (time: WallTime): string =>
-    times.format(new Date(`2000-01-01T${time}:00Z`)).replaceAll(' ', '\u00a0');
+    times
+      .format(new Date(`2000-01-01T${time}:00Z`))
+      .replace(/\.\s?m\./, 'm')
+      .replaceAll(' ', '\u00a0');
   const time = (at: Instant, where = zone): string => wallTime(wallClock(at, where).time);
   const moment = (at: Instant, where = zone): string =>
     `${date(wallClock(at, where).date)}, ${time(at, where)}`;

@@ -18,7 +18,10 @@ const changeWording = catalogue({
     from: (day: string) => `from ${day}`,
     between: (day: string, last: string) => `from ${day} through ${last}`,
     once: (day: string) => `${day} only`,
-    onlyAt: (times: string) => `, at ${times} only`,
+    onlyAt: (times: string) => `, for your dose at ${times}`,
+    alsoAt: (times: string) => `, at ${times}, as well as your other doses`,
+    leaveOut: (times: string, when: string) =>
+      `Leave out your dose at ${times} ${when}. Keep taking the others.`,
     every: (days: number) => (days === 1 ? 'every day' : `every ${days} days`),
     interval: (every: string, day: string) => `Now ${every}, starting ${day}`,
     stop: 'Do not take any more.',
@@ -41,7 +44,9 @@ const changeWording = catalogue({
     from: (day) => `desde ${day}`,
     between: (day, last) => `desde ${day} hasta ${last}, inclusive`,
     once: (day) => `solo ${day}`,
-    onlyAt: (times) => `, solo a las ${times}`,
+    onlyAt: (times) => `, en tu dosis de las ${times}`,
+    alsoAt: (times) => `, a las ${times}, además de tus otras dosis`,
+    leaveOut: (times, when) => `Omite tu dosis de las ${times} ${when}. Sigue con las demás.`,
     every: (days) => (days === 1 ? 'todos los días' : `cada ${days} días`),
     interval: (every, day) => `Ahora ${every}, empezando ${day}`,
     stop: 'No lo tomes más.',
@@ -80,28 +85,29 @@ export function useChangeText(
     return date === addDays(today, 1) ? words.tomorrow : words.on(formats.date(date));
   }
 
-  function spanOf({ kind, onlyAt, ...change }: Change, first: Instant): string {
+  function spanOf({ kind, ...change }: Change, first: Instant): string {
     const until = change.until ?? (kind === 'extra' ? change.lastAt : null);
-    const times = onlyAt.length > 0 ? words.onlyAt(onlyAt.map(formats.time).join(', ')) : '';
     const day = dayOf(first);
-    if (until === null) return words.from(day) + times;
+    if (until === null) return words.from(day);
     if (dateAt(until, formats.zone) !== dateAt(first, formats.zone))
-      return words.between(day, dayOf(until)) + times;
-    return (kind === 'hold' ? day : words.once(day)) + times;
+      return words.between(day, dayOf(until));
+    return kind === 'hold' ? day : words.once(day);
   }
 
   function textOf(change: Change): string {
     const { kind, dose, was, formerName, everyDays } = change;
     if (kind === 'stop' || !dose) return words.stop;
     const [amount, when] = [formats.amount(dose), spanOf(change, dose.at)];
+    const times = change.onlyAt.map(formats.time).join(', ');
     switch (kind) {
       case 'amount': {
-        if (!was || formats.amount(was) === amount) return `${amount} ${when}`;
+        const span = when + (times && words.onlyAt(times));
+        if (!was || formats.amount(was) === amount) return `${amount} ${span}`;
         const old = formats.amount(was.unit === dose.unit ? { ...was, unit: '' } : was).trim();
-        return `${old} → ${amount} ${when}`;
+        return `${old} → ${amount} ${span}`;
       }
       case 'time':
-        return `${formats.time(was?.at ?? dose.at)} → ${formats.time(dose.at)} ${spanOf({ ...change, onlyAt: [] }, dose.at)}`;
+        return `${formats.time(was?.at ?? dose.at)} → ${formats.time(dose.at)} ${when}`;
       case 'trigger':
         return words.trigger(amount, formats.beside(dose.at, triggerTime(dose.at)));
       case 'details':
@@ -109,19 +115,20 @@ export function useChangeText(
       case 'start':
       case 'extra': {
         // "Added" is for another time of day. Of whole days it would read as a second dose.
-        const told = kind === 'extra' && change.onlyAt.length === 0 ? 'goesOn' : kind;
+        const told = kind === 'extra' && !times ? 'goesOn' : kind;
         const span = everyDays > 1 ? `${when}, ${words.every(everyDays)}` : when;
         // Doses that a hold gives back end where the others go on, which is no end of the drug.
         const after = told === 'goesOn' && change.until !== null ? words.thenAsPlanned : '';
-        return words[was ? 'putOff' : told](amount, span) + after;
+        return words[was ? 'putOff' : told](amount, span) + after + (times && words.alsoAt(times));
       }
       case 'interval': {
         const text = words.interval(words.every(everyDays), dayOf(dose.at));
         return was && was.at < dose.at ? `${words.hold(dayOf(was.at))}. ${text}` : text;
       }
       case 'hold':
+        return times ? words.leaveOut(times, when) : words.hold(when);
       case 'end':
-        return words[kind](when);
+        return words.end(when);
     }
   }
 

@@ -73,7 +73,7 @@ function spans(
     const [first, last] = [affected[0], affected.at(-1)];
     if (!first || !last) return [];
     const timeOf = (dose: PlanDose): string => wallClock(dose.scheduledAt, zone).time;
-    const between = all.slice(all.indexOf(first), all.indexOf(last));
+    const between = all.filter(({ date }) => first.date <= date && date <= last.date);
     const times = affected.filter(
       (dose) => affected.find((one) => timeOf(one) === timeOf(dose)) === dose,
     );

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { may, takenDose } from '../../test/records';
+import { doseOf, may, takenDose } from '../../test/records';
 import { isPressing, NOTICE_KINDS } from '../notices/records';
-import { afterLog, isWaiting, unconfirmedConcerns } from './confirming';
+import { afterLog, doseTold, isWaiting, unconfirmedConcerns } from './confirming';
 import { noticeOf } from './notice';
 import { CHANGE_KINDS } from './records';
 import * as restating from './restating';
@@ -99,4 +99,16 @@ test('the notice always says a stop, and no setting holds it back', () => {
     { title: stopped, body: `${stopped}. Open the app to read and confirm the rest` },
   ]);
   expect(NOTICE_KINDS.filter(isPressing)).toEqual(['plan', 'page', 'test']);
+});
+
+test('a change finds its dose although she logged that by its old time', () => {
+  const history = [{ scheduledAt: may('10 21:30') }, { scheduledAt: may('10 23:00') }];
+  const doses = [
+    doseOf('10 23:00', { medicationId: 'other', history: [] }),
+    doseOf('10 23:00', { withdrawnAt: may('10 20:00'), history: [] }),
+    doseOf('09 23:00', { history: [] }),
+    takenDose('10 21:30', { history }),
+  ];
+  const told = (dose) => doseTold({ medicationId: 'fsh', dose }, doses)?.id;
+  expect([told({ at: may('10 23:00') }), told(null)]).toEqual(['10 21:30', undefined]);
 });

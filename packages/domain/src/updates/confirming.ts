@@ -1,4 +1,6 @@
-import type { Dose } from '../doses/records';
+import { currentTerms } from '../doses/outcome';
+import type { Dose, PlanDose } from '../doses/records';
+import { isOnPlan } from '../doses/standing';
 import type { Concern } from '../status/concern';
 import { addMinutes, DAY_MIN, type Instant } from '../time/instants';
 import type { Change, ChangeKind, SentChange, Update } from './records';
@@ -33,6 +35,19 @@ export function openChanges({ changes, closedAs }: Update, now: Instant): SentCh
 /** Some change to her medications or visits is still news to her. */
 export function hasOpenChanges(update: Update, now: Instant): boolean {
   return openChanges(update, now).length + openVisits(update, now).length > 0;
+}
+
+/** The first dose that a change is about, even if she logged it by the time that it had before. */
+export function doseTold(
+  { medicationId, dose }: Change,
+  doses: readonly PlanDose[],
+): PlanDose | undefined {
+  return doses.find(
+    (one) =>
+      one.medicationId === medicationId &&
+      currentTerms(one).scheduledAt === dose?.at &&
+      isOnPlan(one),
+  );
 }
 
 /** Whether Today shows it. */

@@ -232,3 +232,11 @@ test('a new time is told again from today, although today’s old time has passe
     was: { at: at('05-10 08:00') },
   });
 });
+
+test('a time that is dropped on the last day is not told as the whole day', () => {
+  const [change] = hers([{ times: ['20:00'] }], {
+    times: ['15:00', '20:00'],
+    endDate: may(10),
+  }).card;
+  expect(change).toMatchObject({ kind: 'hold', onlyAt: [at('05-10 15:00')] });
+});

@@ -17,12 +17,16 @@ export function PartnerNews({ plan, now }: { plan: Plan; now: Instant }): ReactN
     useTriggerTime(now, 'own'),
   ];
   const say = ({ scheduledAt: at }: PlanDose): string => formats.beside(at, triggerTime(at));
-  const off = calledOff(plan, now);
-  const lines = [
-    ...movedCritical(plan.doses, now).map((dose) => words.moved(dose.name, say(dose))),
-    ...(off.length > 0 ? [words.calledOff] : []),
-    ...off.map((dose) => `${dose.name}, ${formats.beside(dose.scheduledAt)}`),
-  ];
-  const reminded = plan.partners[0]?.doseReminders !== 'none';
-  return reminded && lines.length > 0 && <Banner tone="amber" text={lines.join('\n')} />;
+  const moved = movedCritical(plan.doses, now).map((dose) => words.moved(dose.name, say(dose)));
+  const off = calledOff(plan, now).map(
+    (dose) => `${dose.name}, ${formats.beside(dose.scheduledAt)}`,
+  );
+  if (plan.partners[0]?.doseReminders === 'none') return null;
+  // Apart, so that "do not give" is never read as being about a dose that has moved.
+  return (
+    <>
+      {moved.length > 0 && <Banner tone="amber" text={moved.join('\n')} />}
+      {off.length > 0 && <Banner tone="amber" text={[words.calledOff, ...off].join('\n')} />}
+    </>
+  );
 }
