@@ -89,7 +89,11 @@ export function Connected({
   connection: Connection;
   children: ReactNode;
 }): ReactNode {
-  useEffect(() => followServer(connection), [connection]);
+  // The hub starts this itself, once the session may read anything.
+  useEffect(
+    () => (isStaff(connection.me.role) ? undefined : followServer(connection)),
+    [connection],
+  );
   return (
     <ConnectionContext value={connection}>
       <ApiContext value={connection.api}>

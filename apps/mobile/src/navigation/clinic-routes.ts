@@ -2,7 +2,7 @@
 export type ClinicParams = {
   Patient: { id: string };
   Thread: { id: string };
-  Invite: undefined;
+  Invite: { role: 'nurse' } | undefined;
   ClinicSettings: undefined;
   NewQuestionnaire: undefined;
   Library: undefined;

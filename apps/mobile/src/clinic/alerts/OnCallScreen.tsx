@@ -60,7 +60,13 @@ export function OnCallScreen(): ReactNode {
       {query.data && (
         <Section title="Paged in this order">
           {listed.length === 0 && (
-            <Empty text="Nobody, so every nurse and doctor is paged at once." />
+            <Empty
+              text={
+                clinicians.length > 0
+                  ? 'Nobody, so every nurse and doctor is paged at once.'
+                  : 'No nurse or doctor has joined yet. Invite them under Clinic, Staff.'
+              }
+            />
           )}
           {listed.map((person, index) => (
             <Person key={person.id} person={person}>

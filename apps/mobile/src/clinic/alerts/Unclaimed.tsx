@@ -22,7 +22,8 @@ export function Unclaimed(): ReactNode {
         action={
           <Button
             kind="quiet"
-            label="Open worklist"
+            label="Open"
+            spoken="Open worklist"
             onPress={() => go.navigate('Tabs', { screen: 'Worklist' })}
           />
         }

@@ -68,7 +68,7 @@ export const StatusRow = memo(function StatusRow(props: Props): ReactNode {
           </Stack>
           {name}
           <Stack gap="none" style={COLUMNS.why}>
-            <Reasons status={status} />
+            <Reasons status={status} lines={3} />
           </Stack>
           <Stack style={COLUMNS.reach}>
             <ReachNote {...status.reach} />
@@ -87,7 +87,7 @@ export const StatusRow = memo(function StatusRow(props: Props): ReactNode {
             {name}
             <LevelBadge level={status.level} />
           </Row>
-          <Reasons status={status} />
+          <Reasons status={status} lines={3} />
           <Hint>
             {[day, `Adherence ${adherenceText(status)}`, shape === 'stacked' && activity].map(
               (part) => part && `${part} · `,

@@ -50,7 +50,7 @@ function StopSheet({
       {medication.schedule.at && (
         <Banner
           tone="amber"
-          text="This is part of her trigger. Her retrieval stays booked, and the drugs that the trigger ended stay ended. To put the trigger off, close this and use Change trigger."
+          text="This is part of her trigger. Her retrieval or insemination stays booked, and the drugs that the trigger ended stay ended. To put the trigger off, close this and use Change trigger."
         />
       )}
       <TextField

@@ -1,7 +1,7 @@
 import { createInvite } from '@ivf/contract/patients';
 import type { ReactNode } from 'react';
 import { useAction } from '../../data/queries';
-import { useBack } from '../../navigation/routes';
+import { type RootParams, useBack } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { ChoiceField, TextField } from '../../ui/forms/fields';
 import { useForm } from '../../ui/forms/useForm';
@@ -20,9 +20,9 @@ const BLANK = {
   phone: '',
 };
 
-export function InviteScreen(): ReactNode {
+export function InviteScreen({ route }: { route: { params: RootParams['Invite'] } }): ReactNode {
   const [invite, back] = [useAction(createInvite), useBack()];
-  const form = useForm(BLANK, (values) =>
+  const form = useForm({ ...BLANK, role: route.params?.role ?? BLANK.role }, (values) =>
     invite.mutateAsync({
       body: createInvite.body.parse({ ...values, dateOfBirth: values.dateOfBirth || null }),
     }),

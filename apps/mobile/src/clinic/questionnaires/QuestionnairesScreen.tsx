@@ -34,7 +34,7 @@ export function QuestionnairesScreen(): ReactNode {
             about={`${length} ${length === 1 ? 'question' : 'questions'}${archived ? ' · Archived' : ''}`}
             onPress={() => go.navigate('Questionnaire', { id })}
           >
-            {sample && <Badge tone="accent" word="Sample" />}
+            {sample && <Badge tone="amber" word="Sample" />}
           </LinkLine>
         ))}
       </Section>

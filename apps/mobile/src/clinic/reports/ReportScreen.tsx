@@ -25,7 +25,7 @@ function MeasurePanel({ measure, months }: { measure: Measure; months: MonthRepo
   return (
     <Stack
       gap="s"
-      style={{ flexGrow: 1, flexShrink: 1, flexBasis: COLUMN / 1.75, maxWidth: COLUMN }}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: COLUMN / 1.75, maxWidth: COLUMN / 1.5 }}
     >
       <Text role="heading" aria-level={2} size="heading">
         {measure.title}

@@ -2,6 +2,7 @@ import { unlockSession } from '@ivf/contract/security';
 import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { PasswordField } from '../../account/security/PasswordField';
+import { followServer } from '../../data/live';
 import { useAction } from '../../data/queries';
 import { useConnection } from '../../data/session';
 import { Button } from '../../ui/Button';
@@ -38,7 +39,10 @@ export function Guarded({ children }: { children: ReactNode }): ReactNode {
   // It outlasts `mustEnrol`, since her recovery codes come after that has cleared.
   const [enrolling, setEnrolling] = useState(false);
   if (security?.mustEnrol && !enrolling) setEnrolling(true);
-  const shown = settled && !locked && !enrolling;
+  const connection = useConnection();
+  const admitted = settled && !enrolling;
+  useEffect(() => (admitted ? followServer(connection) : undefined), [admitted, connection]);
+  const shown = admitted && !locked;
   const cover = locked ? <LockScreen /> : null;
   // The first report starts the server's timer.
   const onShown = useEffectEvent(onActivity);
@@ -64,7 +68,7 @@ export function Guarded({ children }: { children: ReactNode }): ReactNode {
           <SignOut />
         </Screen>
       )}
-      {settled && !enrolling && (
+      {admitted && (
         <CoverContext value={coverAbove ?? cover}>
           <View style={{ flex: 1, display: locked ? 'none' : 'flex' }} {...(shown && activity)}>
             {children}

@@ -36,7 +36,7 @@ function SettingsForm({ stored }: { stored: ClinicSettings }): ReactNode {
   });
 
   return (
-    <Screen title={TITLE} onBack={() => (form.saved ? back() : form.leave(back))}>
+    <Screen title={TITLE} onBack={() => form.leave(back)}>
       <TextField label="Clinic name" {...form.field('name')} />
       <TextField
         label="Urgent number"

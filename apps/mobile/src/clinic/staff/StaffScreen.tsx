@@ -22,7 +22,13 @@ export function StaffScreen(): ReactNode {
       title="Staff"
       onBack={useBack()}
       onRefresh={list.refetch}
-      action={<Button icon="add" label="Invite" onPress={() => go.navigate('Invite')} />}
+      action={
+        <Button
+          icon="add"
+          label="Invite"
+          onPress={() => go.navigate('Invite', { role: 'nurse' })}
+        />
+      }
     >
       <LoadState query={list} />
       {groups.map(({ title, members }) => (

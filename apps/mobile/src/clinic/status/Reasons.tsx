@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Hint, Text } from '../../ui/Text';
 
 /** Why she has her level: an override and what has arisen since, her own reasons and her skips. */
-export function Reasons({ status }: { status: PatientStatus }): ReactNode {
+export function Reasons({ status, lines }: { status: PatientStatus; lines?: number }): ReactNode {
   const { override, reasons, newReasons, skips } = status;
   const others = reasons.filter((reason) => !newReasons.includes(reason));
   return (
@@ -13,7 +13,7 @@ export function Reasons({ status }: { status: PatientStatus }): ReactNode {
         <Text key={reason} size="small" strong colour="red">{`Since the override: ${reason}`}</Text>
       ))}
       {others.length > 0 && (
-        <Text size="small" colour={override ? 'muted' : 'ink'}>
+        <Text size="small" numberOfLines={lines} colour={override ? 'muted' : 'ink'}>
           {others.join(' · ')}
         </Text>
       )}

@@ -62,7 +62,7 @@ function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): Rea
           {reasons.join(' · ')}
         </Text>
       )}
-      <Hint>{`Injects ${say(scheduledAt)}, for ${formats.moment(retrievalAt)}`}</Hint>
+      <Hint>{`Trigger ${say(scheduledAt)}, for ${formats.moment(retrievalAt)}`}</Hint>
       {doses.map((dose) => (
         <Row key={dose.id} wrap>
           <Text size="small">{`${dose.name} ${formats.amount(dose)}`}</Text>

@@ -57,7 +57,7 @@ function UpdateLine({ update }: { update: TrackedUpdate }): ReactNode {
     return change.settled && !closedAt ? line + SETTLED[change.settled] : line;
   });
   const lines = [
-    ...(said.length > 0 ? said : ['No change to her medication']),
+    ...(said.length + visits.length > 0 ? said : ['No change to her medication']),
     ...visits.map(
       (one) =>
         `${one.title}: ${visitText(one)}${one.replaced && !closedAt ? SETTLED.replaced : ''}`,

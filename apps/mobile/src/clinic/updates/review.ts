@@ -72,11 +72,15 @@ export function reviewOf(
     const stopped = body.stops.some(({ medicationId }) => medicationId === old.id);
     return { lines: stopped ? [`${old.name}: stops now, for good`] : [], warnings: [] };
   });
+  const lines = [
+    ...each.flatMap((one) => one.lines),
+    ...body.orders.map((order) => `New: ${orderText(order, formats)}`),
+  ];
+  // A visit alone needs no second look.
+  if (body.visit && lines.length > 0)
+    lines.push(`${body.visit.title}: ${formats.moment(body.visit.at)}`);
   return {
-    lines: [
-      ...each.flatMap(({ lines }) => lines),
-      ...body.orders.map((order) => `New: ${orderText(order, formats)}`),
-    ],
+    lines,
     warnings: each.flatMap(({ warnings }) => warnings),
   };
 }

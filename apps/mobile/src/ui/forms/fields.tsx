@@ -75,7 +75,7 @@ export function CheckField({
       })}
     >
       <Icon name={value ? 'checked' : 'unchecked'} colour={error ? 'red' : 'accent'} size={24} />
-      <Text>
+      <Text style={{ flex: 1 }}>
         {label}
         {!!error && <Text size="small" colour="red">{`\n${error}`}</Text>}
       </Text>

@@ -76,7 +76,8 @@ export function useForm<Values extends object>(
     },
   });
   const saved = formik.status === SAVED;
-  useUnsaved(formik.dirty && !saved);
+  const unsaved = formik.dirty && !saved;
+  useUnsaved(unsaved);
   const submit = (): void => void (formik.isSubmitting || formik.submitForm());
   // A field's message may have scrolled out of sight, so one is always said beside the button.
   const stray = errors.find(({ field }) => !(field in initialValues));
@@ -102,7 +103,7 @@ export function useForm<Values extends object>(
       </>
     ),
     leave(then) {
-      if (!formik.dirty) then();
+      if (!unsaved) then();
       else
         void confirm({ title: words.discardTitle, yes: words.discard }).then(
           (yes) => yes && then(),
