@@ -13,7 +13,8 @@ export function openingAt(
     const date = addDays(dateAt(now, zone), ahead);
     const day = hours[weekdayOf(date)];
     if (!day) continue;
-    const [opens, closes] = [instantAt(date, day.opens, zone), instantAt(date, day.closes, zone)];
+    const opens = instantAt(date, day.opens, zone);
+    const closes = instantAt(date, day.closes, zone);
     if (now < closes)
       return now < opens ? { open: false, until: opens } : { open: true, until: closes };
   }

@@ -14,7 +14,9 @@ export function AcceptInviteScreen({
 }: {
   route: { params?: RootParams['AcceptInvite'] };
 }): ReactNode {
-  const [words, go, language] = [useWording(accountWording), useGo(), use(LanguageContext)];
+  const words = useWording(accountWording);
+  const go = useGo();
+  const language = use(LanguageContext);
   const form = useEntrance(
     {
       server: route.params?.server ?? '',
@@ -25,7 +27,8 @@ export function AcceptInviteScreen({
     },
     (api, body) => api(register, { body: register.body.parse({ ...body, language }) }),
   );
-  const [server, code] = [form.field('server'), form.field('code')];
+  const server = form.field('server');
+  const code = form.field('code');
   function take(invite: InviteLink): void {
     server.onChange(invite.server);
     code.onChange(invite.code);

@@ -14,7 +14,8 @@ export interface ShortcutProps {
 
 /** Saves her typing the address and the code. */
 export function InviteShortcut({ onInvite }: ShortcutProps): ReactNode {
-  const [words, [permission, askPermission]] = [useWording(accountWording), useCameraPermissions()];
+  const words = useWording(accountWording);
+  const [permission, askPermission] = useCameraPermissions();
   const [state, setState] = useState<'closed' | 'scanning' | 'wrong'>('closed');
 
   function scanned({ data }: { data: string }): void {

@@ -8,7 +8,8 @@ import { accountWording } from './wording';
 
 /** In a phone's browser, hands the invite on to the app. */
 export function InviteShortcut({ code }: ShortcutProps): ReactNode {
-  const [words, phone] = [useWording(accountWording), useWidth() === 'phone'];
+  const words = useWording(accountWording);
+  const phone = useWidth() === 'phone';
   return (
     phone &&
     code !== '' && (

@@ -11,7 +11,8 @@ const wording = catalogue({
 });
 
 export function NewVersion(): ReactNode {
-  const [words, { start }] = [useWording(wording), useNewVersion()];
+  const words = useWording(wording);
+  const { start } = useNewVersion();
   return (
     start && (
       <Banner

@@ -21,7 +21,9 @@ import { UnlockSetting } from './UnlockGate';
 import { accountWording } from './wording';
 
 function CycleName(): ReactNode {
-  const [words, { plan }, now] = [useWording(accountWording), usePlan(), useNow()];
+  const words = useWording(accountWording);
+  const { plan } = usePlan();
+  const now = useNow();
   return (
     <Fact
       label={words.cycle}
@@ -31,8 +33,11 @@ function CycleName(): ReactNode {
 }
 
 export function ProfileScreen(): ReactNode {
-  const [say, { signInName, helping }] = [useMessages(), useWording(partnerWording)];
-  const [words, user, connection] = [useWording(accountWording), useUser(), useConnection()];
+  const say = useMessages();
+  const { signInName, helping } = useWording(partnerWording);
+  const words = useWording(accountWording);
+  const user = useUser();
+  const connection = useConnection();
   const unsent = useQueued().some(isUnsent);
   const update = useAction(updateMe);
   const [confirm, dialog] = useConfirm();

@@ -17,8 +17,11 @@ import { accountWording } from './wording';
 const HINT_AFTER_TRIES = 3;
 
 export function SignInScreen(): ReactNode {
-  const [words, security, go] = [useWording(accountWording), useWording(securityWording), useGo()];
-  const [[asksCode, setAsksCode], [wrongTries, setWrongTries]] = [useState(false), useState(0)];
+  const words = useWording(accountWording);
+  const security = useWording(securityWording);
+  const go = useGo();
+  const [asksCode, setAsksCode] = useState(false);
+  const [wrongTries, setWrongTries] = useState(0);
   const form = useEntrance({ server: '', email: '', password: '', code: '' }, (api, body) =>
     api(login, { body: login.body.parse(body) }).catch((error: unknown) => {
       if (isProblem(error, wrongCredentials)) setWrongTries((tries) => tries + 1);

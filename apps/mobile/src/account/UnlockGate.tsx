@@ -20,7 +20,8 @@ export const useLocked = (): boolean => use(LockedContext);
 
 /** Her screens stay as they are underneath, with whatever she was typing. */
 export function UnlockGate({ children }: { children: ReactNode }): ReactNode {
-  const [words, [gated]] = [useWording(wording), useDeviceFlag('unlock-gate')];
+  const words = useWording(wording);
+  const [gated] = useDeviceFlag('unlock-gate');
   const common = useWording(commonWording);
   const [away, setAway] = useState(true);
   // Turning the gate on must not lock the screen that she is looking at.
@@ -61,7 +62,8 @@ export function UnlockGate({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function UnlockSetting(): ReactNode {
-  const [words, [gated, setGated]] = [useWording(wording), useDeviceFlag('unlock-gate')];
+  const words = useWording(wording);
+  const [gated, setGated] = useDeviceFlag('unlock-gate');
   const { data: available } = useQuery({
     queryKey: ['unlock available'],
     queryFn: unlock.available,

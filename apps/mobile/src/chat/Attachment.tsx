@@ -20,7 +20,9 @@ const KEPT_MS = 60_000;
 
 /** Held in memory alone: an address with a token would leave the photo in the system's image cache. */
 function Photo({ id, name }: Props): ReactNode {
-  const [api, words, { sunken }] = [useApi(), useWording(chatWording), useColours()];
+  const api = useApi();
+  const words = useWording(chatWording);
+  const { sunken } = useColours();
   const [large, setLarge] = useState(false);
   const { data: uri, isError } = useQuery({
     queryKey: [getAttachment.path, id],
@@ -57,7 +59,8 @@ function Photo({ id, name }: Props): ReactNode {
 }
 
 function Document({ id, name }: Props): ReactNode {
-  const [api, words] = [useApi(), useWording(chatWording)];
+  const api = useApi();
+  const words = useWording(chatWording);
   const open = useMutation({
     mutationFn: () => api(getAttachment, { params: { id } }).then(saveFile),
   });

@@ -19,7 +19,9 @@ export function Composer({
   threadId: string;
   send: (body: string, file?: FileData) => Promise<void>;
 }): ReactNode {
-  const [words, look, { muted }] = [useWording(chatWording), useInputLook(), useColours()];
+  const words = useWording(chatWording);
+  const look = useInputLook();
+  const { muted } = useColours();
   const [text, setText] = useDraft(threadId);
   const [file, setFile] = useState<FileData>();
   const [choosing, setChoosing] = useState(false);

@@ -25,7 +25,8 @@ import { chatWording } from './wording';
 
 function Outgoing({ clientId, input, outcome, fileName }: Queued<'message'>): ReactNode {
   const say = useMessages();
-  const [words, { outbox }] = [useWording(chatWording), useConnection()];
+  const words = useWording(chatWording);
+  const { outbox } = useConnection();
   const failure = outcome.state === 'failed' && outcome.problem;
   return (
     <Bubble
@@ -50,11 +51,9 @@ function Outgoing({ clientId, input, outcome, fileName }: Queued<'message'>): Re
 export function Thread({ id }: { id: string }): ReactNode {
   const connection = useConnection();
   const side = sideOf(connection.me.role);
-  const [words, formats, late] = [
-    useWording(chatWording),
-    useFormats(side === 'patient' ? 'own' : 'clinic'),
-    useStuck(),
-  ];
+  const words = useWording(chatWording);
+  const formats = useFormats(side === 'patient' ? 'own' : 'clinic');
+  const late = useStuck();
   const { query, outgoing, unreadTo, send } = useThread(id);
   const older = useMutation({ mutationFn: () => loadOlder(connection, id) });
   const conversation = query.data;

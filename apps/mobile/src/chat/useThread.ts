@@ -18,9 +18,11 @@ interface ThreadState {
 }
 
 export function useThread(id: string): ThreadState {
-  const [connection, queued] = [useConnection(), useQueued()];
+  const connection = useConnection();
+  const queued = useQueued();
   const query = useQuery(conversationQuery(connection, id));
-  const [side, { data }] = [sideOf(connection.me.role), query];
+  const side = sideOf(connection.me.role);
+  const { data } = query;
 
   const read = ofKind(queued, 'read')
     .filter(({ outcome }) => outcome.state !== 'failed')

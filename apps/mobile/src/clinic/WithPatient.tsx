@@ -11,14 +11,17 @@ interface Props {
 
 /** Who is open beside this screen's list. It is in the address, so that a reload keeps her. */
 export function useOpenPatient(): [string | null, (patientId: string | null) => void] {
-  const [go, params] = [useGo(), useRoute().params as { patient?: string } | undefined];
+  const go = useGo();
+  const params = useRoute().params as { patient?: string } | undefined;
   const choose = (patient: string | null): void => go.setParams({ patient: patient ?? undefined });
   return [params?.patient ?? null, choose];
 }
 
 /** A list whose patients open beside it on a desktop, and over it on anything smaller. */
 export function WithPatient({ children }: Props): ReactNode {
-  const [go, colours, beside] = [useGo(), useColours(), useWidth() === 'desktop'];
+  const go = useGo();
+  const colours = useColours();
+  const beside = useWidth() === 'desktop';
   const [openId, choose] = useOpenPatient();
   // She stays open when the window narrows, with whatever was being typed.
   const covered = !beside && openId !== null;

@@ -51,7 +51,9 @@ export async function connect(
   const { serverUrl, sessionId, me } = session;
   const device = isStaff(me.role) ? { ...real, storage: memoryStorage() } : real;
   const { storage, keeper } = device;
-  let [accessToken, refreshToken, ended] = [firstToken, session.refreshToken, false];
+  let accessToken = firstToken;
+  let refreshToken = session.refreshToken;
+  let ended = false;
 
   /** Her queued writes and her reminders stay, and the writes are sent when she is back. */
   async function end(): Promise<void> {
@@ -87,7 +89,8 @@ export async function connect(
     userId: me.id,
     async send(write) {
       if (ended) throw new Error('Her session has ended.');
-      const [{ route, attach }, input] = [kindOf(write), write.input as ParsedOf<Route>];
+      const { route, attach } = kindOf(write);
+      const input = write.input as ParsedOf<Route>;
       const file = attach && (await files.read(write.clientId));
       const whole = file ? await attach(api, input, file) : input;
       // A reply of a newer release still means that it was stored.

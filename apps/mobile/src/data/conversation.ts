@@ -44,7 +44,8 @@ export function conversationQuery(
   id: string,
 ): UseQueryOptions<Conversation> {
   const { api, queries, me } = connection;
-  const [side, held] = [sideOf(me.role), () => queries.getQueryData<Conversation>(keyOf(id))];
+  const side = sideOf(me.role);
+  const held = (): Conversation | undefined => queries.getQueryData<Conversation>(keyOf(id));
   return queryOptions<Conversation>({
     queryKey: keyOf(id),
     meta: freshnessOf(getThread),

@@ -7,7 +7,8 @@ import { keyOf } from './storage';
 export function useDeviceFlag(
   name: 'reminders-checked' | 'unlock-gate',
 ): [boolean | undefined, (on: boolean) => Promise<void>] {
-  const [key, queries] = [keyOf(useConnection().me.id, name), useQueryClient()];
+  const key = keyOf(useConnection().me.id, name);
+  const queries = useQueryClient();
   const { data } = useQuery({
     queryKey: [key],
     staleTime: 'static',

@@ -16,7 +16,9 @@ export function useQueued(): OutboxItem[] {
 
 /** Her plan, with what is in her outbox laid over it. */
 export function usePlan(): { plan: Plan | undefined; query: UseQueryResult<Plan> } {
-  const [query, queued, { device, me }] = [useRoute(getPlan, {}), useQueued(), useConnection()];
+  const query = useRoute(getPlan, {});
+  const queued = useQueued();
+  const { device, me } = useConnection();
   const { data } = query;
   const plan = useMemo(
     () => data && withQueued(data, queued, device.now(), me.id),

@@ -9,7 +9,8 @@ const SLOW_MS = 3000;
 
 /** What she did that has not reached her clinic, once that is worth telling her. */
 export function useStuck(): OutboxItem[] {
-  const [unsent, live] = [useQueued().filter(isUnsent), useLive()];
+  const unsent = useQueued().filter(isUnsent);
+  const live = useLive();
   const oldest = unsent[0]?.clientId;
   const [slow, setSlow] = useState<string>();
   useEffect(() => {

@@ -2,7 +2,8 @@ import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 
-const [NOW_AND_THEN, ON_PUSH] = ['sync-now-and-then', 'sync-on-push'];
+const NOW_AND_THEN = 'sync-now-and-then';
+const ON_PUSH = 'sync-on-push';
 const EVERY_MIN = 60;
 
 /** Has the system run `sync` while the app is closed, as far as it is willing to. Call it as the app loads. */

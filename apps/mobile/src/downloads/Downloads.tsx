@@ -58,7 +58,9 @@ function Part({ title, children }: { title: string; children: ReactNode }): Reac
 }
 
 function Calendars({ plan }: { plan: Plan }): ReactNode {
-  const [words, api, now] = [useWording(downloadWording), useApi(), useNow()];
+  const words = useWording(downloadWording);
+  const api = useApi();
+  const now = useNow();
   const usual = currentCycle(plan.cycles, dateAt(now, plan.timezone)) ?? plan.cycles.at(-1);
   const [id, setId] = useState(usual?.id);
   const [paper, setPaper] = useState(usualPaper(plan.timezone));
@@ -96,7 +98,8 @@ function Calendars({ plan }: { plan: Plan }): ReactNode {
 
 /** The button that offers a plan's files, to the patient and to staff alike. */
 export function Downloads({ plan }: { plan: Plan }): ReactNode {
-  const [words, api] = [useWording(downloadWording), useApi()];
+  const words = useWording(downloadWording);
+  const api = useApi();
   const [open, setOpen] = useState(false);
   const params = { id: plan.patientId };
   return (

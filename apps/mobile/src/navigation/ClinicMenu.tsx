@@ -9,7 +9,8 @@ import { useGo } from './routes';
 
 /** The Clinic tab: what is not done every hour, by role. */
 export function ClinicMenu(): ReactNode {
-  const [{ role, clinic }, go] = [useUser(), useGo()];
+  const { role, clinic } = useUser();
+  const go = useGo();
   return (
     <Screen title={clinic.name}>
       {GROUPS.map((group) => {

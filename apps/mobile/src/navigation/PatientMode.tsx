@@ -30,11 +30,9 @@ import type { RootParams } from './routes';
 import { type Tab, Tabs } from './Tabs';
 
 function useTabs(): Tab[] {
-  const [words, { chat }, { resources }] = [
-    useWording(patientWording),
-    useWording(chatWording),
-    useWording(resourceWording),
-  ];
+  const words = useWording(patientWording);
+  const { chat } = useWording(chatWording);
+  const { resources } = useWording(resourceWording);
   // Fetched from the start, so that the library is on her device before she is offline.
   useArticles();
   return [

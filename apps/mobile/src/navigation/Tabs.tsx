@@ -22,7 +22,9 @@ export function Tabs({
   tabs: Tab[];
   badges: Partial<Record<Tab['name'], number | string>>;
 }): ReactNode {
-  const [colours, insets, phone] = [useColours(), useSafeAreaInsets(), useWidth() === 'phone'];
+  const colours = useColours();
+  const insets = useSafeAreaInsets();
+  const phone = useWidth() === 'phone';
   return (
     <Bar.Navigator
       screenLayout={({ children }) => <Contained>{children}</Contained>}

@@ -6,7 +6,9 @@ import { useConnection } from '../data/session';
 
 /** Opens the screen that a tapped notification is about, once the app is unlocked and `ready`. */
 export function useTaps(ready: boolean, then?: (tapped: Tapped) => Promise<void>): void {
-  const [{ notifier }, open, locked] = [useConnection().device, useLinkTo(), useLocked()];
+  const { notifier } = useConnection().device;
+  const open = useLinkTo();
+  const locked = useLocked();
   const heard = useEffectEvent((tapped: Tapped) => {
     open(tapped.carried.link);
     void then?.(tapped);

@@ -38,10 +38,13 @@ export function AfterAMiss({
   dose: Dose;
   now: Instant;
 }): ReactNode {
-  const [words, formats, state] = [useWording(wording), useFormats('own'), stateAt(dose, now)];
+  const words = useWording(wording);
+  const formats = useFormats('own');
+  const state = stateAt(dose, now);
   const order = plan.medications.find(({ id }) => id === dose.medicationId);
   if (!order || (state !== 'missed' && state !== 'skipped')) return null;
-  const [pause, time] = [pauseOf(order, now, plan.timezone), formats.time(dose.scheduledAt)];
+  const pause = pauseOf(order, now, plan.timezone);
+  const time = formats.time(dose.scheduledAt);
   if (pause) return <Banner tone="amber" text={words[pause](dose.name, time)} />;
   return (
     state === 'missed' &&

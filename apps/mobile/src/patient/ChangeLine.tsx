@@ -67,12 +67,10 @@ interface Props {
 
 /** One change, as it stands now: she may have taken its dose before she read it. */
 export function ChangeLine({ change, plan, now, isRepeat }: Props): ReactNode {
-  const [words, dosing, trigger, formats] = [
-    useWording(changeWording),
-    useWording(patientWording),
-    useWording(triggerWording),
-    useFormats('own'),
-  ];
+  const words = useWording(changeWording);
+  const dosing = useWording(patientWording);
+  const trigger = useWording(triggerWording);
+  const formats = useFormats('own');
   const { title, text } = useChangeText('own', now)(change);
   const { kind, medicationId, name, dose: told, was } = change;
   const dose = doseTold(change, plan.doses);

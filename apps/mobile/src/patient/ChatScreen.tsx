@@ -19,12 +19,10 @@ import { Hint } from '../ui/Text';
 import { OfflineSince } from './freshness';
 
 export function ChatScreen(): ReactNode {
-  const [words, formats, now, { id, clinic }] = [
-    useWording(chatWording),
-    useFormats('own'),
-    useNow(),
-    useUser(),
-  ];
+  const words = useWording(chatWording);
+  const formats = useFormats('own');
+  const now = useNow();
+  const { id, clinic } = useUser();
   const [showHours, setShowHours] = useState(false);
   const { hours, timezone, urgentPhone } = clinic;
   const opening = hours && openingAt(hours, now, timezone);

@@ -25,19 +25,16 @@ const AWAITED_DAYS = 3;
 /** Her phase and day, how far through the cycle she is, and its next key day. */
 export function CycleStrip({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
   const date = dateAt(now, plan.timezone);
-  const [words, colours] = [useWording(patientWording), useColours()];
-  const [phases, estimates, formats] = [
-    useWording(phaseWording),
-    useWording(estimateWording),
-    useFormats(),
-  ];
+  const words = useWording(patientWording);
+  const colours = useColours();
+  const phases = useWording(phaseWording);
+  const estimates = useWording(estimateWording);
+  const formats = useFormats();
   const cycle = currentCycle(plan.cycles, date);
   const day = cycle && cycleDay(cycle, date);
   if (!cycle || day === null || lapsedTrigger(plan, cycle.id, now)) return null;
-  const [stage, keyDays] = [
-    stageOf(cycle, countedDate(plan, cycle.id, date)),
-    inOrder(cycle.anchors),
-  ];
+  const stage = stageOf(cycle, countedDate(plan, cycle.id, date));
+  const keyDays = inOrder(cycle.anchors);
   const lastSet = keyDays.findLastIndex(({ estimated }) => !estimated);
   const ahead = keyDays.find(
     (one, index) =>

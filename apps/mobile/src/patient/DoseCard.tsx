@@ -24,8 +24,11 @@ export function DoseCard({
   lead: string;
   children?: ReactNode;
 }): ReactNode {
-  const [words, formats, colours] = [useWording(patientWording), useFormats('own'), useColours()];
-  const [{ methods }, draw] = [useWording(orderWording), useDrawText()(dose)];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const colours = useColours();
+  const { methods } = useWording(orderWording);
+  const draw = useDrawText()(dose);
   const details = [
     dose.method ? methods[dose.method] : words.routes[dose.route],
     words.until(formats.time(dose.dueUntil)),

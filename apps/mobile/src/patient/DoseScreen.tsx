@@ -34,19 +34,17 @@ import { WentWrong } from './WentWrong';
 import { patientWording } from './wording';
 
 export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } }): ReactNode {
-  const [words, formats, back, now] = [
-    useWording(patientWording),
-    useFormats('own'),
-    useBack(),
-    useNow(),
-  ];
-  const [{ plan, query }, go] = [usePlan(), useGo()];
-  const [{ ifMissed }, { loggedBy }, injecting] = [
-    useWording(orderWording),
-    useWording(partnerWording),
-    useWording(injectingWording),
-  ];
-  const [user, articles] = [useUser(), useArticles().data?.items ?? []];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const back = useBack();
+  const now = useNow();
+  const { plan, query } = usePlan();
+  const go = useGo();
+  const { ifMissed } = useWording(orderWording);
+  const { loggedBy } = useWording(partnerWording);
+  const injecting = useWording(injectingWording);
+  const user = useUser();
+  const articles = useArticles().data?.items ?? [];
   const actions = useDoseActions(plan?.doses ?? []);
   const [sheet, setSheet] = useState<'skip' | 'earlier' | null>(null);
   const found = plan?.doses.find((one) => one.id === route.params.id && isOnPlan(one));
@@ -60,10 +58,8 @@ export function DoseScreen({ route }: { route: { params: RootParams['Dose'] } })
     );
   }
 
-  const [guide, maySkip] = [
-    guideOf(articles, dose.name),
-    user.role === 'patient' && !isLogged(dose),
-  ];
+  const guide = guideOf(articles, dose.name);
+  const maySkip = user.role === 'patient' && !isLogged(dose);
   const medication = plan.medications.find(({ id }) => id === dose.medicationId);
   const close = (): void => setSheet(null);
   const log = async (logging: Logging, ask?: Confirm): Promise<void> => {

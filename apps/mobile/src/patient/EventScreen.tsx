@@ -12,11 +12,9 @@ import { estimateWording } from './estimates';
 import { patientWording } from './wording';
 
 export function EventScreen({ route }: { route: { params: RootParams['Event'] } }): ReactNode {
-  const [words, formats, { plan, query }] = [
-    useWording(patientWording),
-    useFormats('own'),
-    usePlan(),
-  ];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const { plan, query } = usePlan();
   const { estimate, mayMove } = useWording(estimateWording);
   const event = plan?.events.find(({ id }) => id === route.params.id);
   return (

@@ -27,7 +27,9 @@ export function LastTaken({
   now: Instant;
   actions: DoseActions;
 }): ReactNode {
-  const [words, formats, user] = [useWording(patientWording), useFormats('own'), useUser()];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const user = useUser();
   const taken = doses.filter(({ logState }) => logState === 'taken');
   const lastAt = latest(taken.map(({ loggedAt }) => loggedAt));
   const last = taken.findLast(({ loggedAt }) => loggedAt === lastAt);

@@ -33,7 +33,8 @@ export function SkipSheet({ log, onClose }: Props): ReactNode {
 }
 
 export function EarlierSheet({ log, dose, onClose }: Props & { dose: Dose }): ReactNode {
-  const [words, { zone }] = [useWording(patientWording), useFormats('own')];
+  const words = useWording(patientWording);
+  const { zone } = useFormats('own');
   const now = useNow();
   // Past its window the present time is no guess at when she took it.
   const initial = isOver(dose, now)

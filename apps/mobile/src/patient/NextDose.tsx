@@ -32,12 +32,10 @@ export function NextDose({
   doses: PlanDose[];
   now: Instant;
 }): ReactNode {
-  const [words, formats, go, { role }] = [
-    useWording(patientWording),
-    useFormats('own'),
-    useGo(),
-    useUser(),
-  ];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const go = useGo();
+  const { role } = useUser();
   const actions = useDoseActions(plan.doses);
   const [settling, setSettling] = useState(false);
 

@@ -21,12 +21,10 @@ export function NextUpSection({
   date: PlainDate;
   now: Instant;
 }): ReactNode {
-  const [words, formats, go, next] = [
-    useWording(herResultWording),
-    useFormats(),
-    useGo(),
-    nextUp(plan, date),
-  ];
+  const words = useWording(herResultWording);
+  const formats = useFormats();
+  const go = useGo();
+  const next = nextUp(plan, date);
   if (!next) return null;
   return (
     <Section title={`${words.nextUp} · ${formats.date(next.date)}`}>

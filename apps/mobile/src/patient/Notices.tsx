@@ -18,7 +18,9 @@ import { patientWording } from './wording';
 const SHOWN_HERE: string[] = ['log', 'report', 'stock', 'site', 'callFirst'] satisfies WriteKind[];
 
 function Unread(): ReactNode {
-  const [chat, go, { unread }] = [useWording(chatWording), useGo(), useThread(useUser().id)];
+  const chat = useWording(chatWording);
+  const go = useGo();
+  const { unread } = useThread(useUser().id);
   const open = (
     <Button
       kind="quiet"
@@ -37,12 +39,11 @@ export function Unsent(): ReactNode {
 
 /** What her clinic has told her, and what it has refused. Each stays until it is dealt with. */
 export function Notices(): ReactNode {
-  const [say, linkTo] = [useMessages(), useLinkTo()];
-  const [words, queued, { outbox, write, me }] = [
-    useWording(patientWording),
-    useQueued(),
-    useConnection(),
-  ];
+  const say = useMessages();
+  const linkTo = useLinkTo();
+  const words = useWording(patientWording);
+  const queued = useQueued();
+  const { outbox, write, me } = useConnection();
   const news = useNews();
   const unread = news.find(({ link }) => link !== '/today');
 

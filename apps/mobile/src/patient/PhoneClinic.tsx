@@ -17,7 +17,8 @@ interface Props {
 
 /** Asks her to phone the clinic, with a button that dials. */
 export function PhoneClinic({ tone = 'red', text }: Props): ReactNode {
-  const [{ call }, { urgentPhone }] = [useWording(wording), useUser().clinic];
+  const { call } = useWording(wording);
+  const { urgentPhone } = useUser().clinic;
   const action = !!urgentPhone && (
     <Button kind="quiet" label={call} onPress={() => dial(urgentPhone)} />
   );

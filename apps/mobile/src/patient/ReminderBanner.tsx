@@ -10,11 +10,9 @@ import { Banner } from '../ui/notices';
 
 /** Stays for as long as this device cannot remind her on time, or until she has tried that it does. */
 export function ReminderBanner(): ReactNode {
-  const [words, go, standing] = [
-    useWording(remindersWording),
-    useGo(),
-    useStore(useConnection().reminders.standing),
-  ];
+  const words = useWording(remindersWording);
+  const go = useGo();
+  const standing = useStore(useConnection().reminders.standing);
   const [checked] = useDeviceFlag('reminders-checked');
   const link = (label: string): ReactNode => (
     <Button kind="quiet" label={label} onPress={() => go.navigate('Reminders')} />

@@ -39,12 +39,10 @@ function filtered(days: TimelineDay[], filter: Filter): TimelineDay[] {
 }
 
 export function TimelineScreen(): ReactNode {
-  const [words, formats, now, { plan, query }] = [
-    useWording(patientWording),
-    useFormats('own'),
-    useNow(),
-    usePlan(),
-  ];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const now = useNow();
+  const { plan, query } = usePlan();
   const { stages } = useWording(phaseWording);
   const [filter, setFilter] = useState<Filter>('all');
   const [noted, setNoted] = useState<TimelineDay | null>(null);

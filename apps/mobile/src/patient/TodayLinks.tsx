@@ -20,12 +20,11 @@ export function TodayLinks({
   quiet: boolean;
   pregnant: boolean;
 }): ReactNode {
-  const [results, supplies, reports] = [
-    useWording(herResultWording),
-    useWording(supplyWording),
-    useWording(reportWording),
-  ];
-  const [go, isPatient] = [useGo(), useUser().role === 'patient'];
+  const results = useWording(herResultWording);
+  const supplies = useWording(supplyWording);
+  const reports = useWording(reportWording);
+  const go = useGo();
+  const isPatient = useUser().role === 'patient';
   const [reporting, setReporting] = useState<'period' | 'mistake' | null>(null);
   return (
     <>

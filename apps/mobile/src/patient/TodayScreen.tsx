@@ -50,19 +50,20 @@ import { patientWording } from './wording';
 const BEFORE_NEWS: (Phase | null)[] = ['retrieval', 'insemination', 'progesterone', 'transfer'];
 
 function Day({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
-  const [words, { support }, formats] = [
-    useWording(patientWording),
-    useWording(herResultWording),
-    useFormats('own'),
-  ];
-  const [{ role }, articles] = [useUser(), useArticles().data?.items ?? []];
+  const words = useWording(patientWording);
+  const { support } = useWording(herResultWording);
+  const formats = useFormats('own');
+  const { role } = useUser();
+  const articles = useArticles().data?.items ?? [];
   const { date, doses, tonight, events, morning, tomorrow } = todayOf(
     { ...plan, events: expectedEvents(plan) },
     now,
   );
-  const [outcome, cycle] = [presentOutcome(plan, date), currentCycle(plan.cycles, date)];
+  const outcome = presentOutcome(plan, date);
+  const cycle = currentCycle(plan.cycles, date);
   const cancelled = !outcome && justCancelled(plan.cycles, now);
-  const [quiet, isEmpty] = [isBadNews(outcome) || cancelled, doses.length + events.length === 0];
+  const quiet = isBadNews(outcome) || cancelled;
+  const isEmpty = doses.length + events.length === 0;
   const asks =
     role === 'patient' &&
     !plan.resultChoice &&
@@ -140,8 +141,11 @@ function Day({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
 }
 
 export function TodayScreen(): ReactNode {
-  const [words, { planOf }] = [useWording(patientWording), useWording(partnerWording)];
-  const [{ plan, query }, { patientName }, now] = [usePlan(), useUser(), useNow()];
+  const words = useWording(patientWording);
+  const { planOf } = useWording(partnerWording);
+  const { plan, query } = usePlan();
+  const { patientName } = useUser();
+  const now = useNow();
   const unheard = useUnheard(plan?.doses ?? []);
   const forPartner =
     plan && patientName !== null

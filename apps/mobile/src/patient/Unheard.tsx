@@ -18,11 +18,9 @@ export function useUnheard(doses: Dose[]): Dose[] {
 }
 
 export function Unheard({ doses, now }: { doses: Dose[]; now: Instant }): ReactNode {
-  const [words, formats, unheard] = [
-    useWording(patientWording),
-    useFormats('own'),
-    useUnheard(doses),
-  ];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const unheard = useUnheard(doses);
   const [first] = unheard;
   if (!first) return null;
   const names = [...new Set(unheard.map(({ name }) => name))].join(' + ');

@@ -41,13 +41,12 @@ const READING_MS = 1000;
 
 /** What her clinic has told her, above all else on Today until she confirms it. */
 export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
-  const [words, dosing] = [useWording(updateWording), useWording(patientWording)];
-  const [colours, now, { write }, visitText] = [
-    useColours(),
-    useNow(),
-    useConnection(),
-    useVisitText('own'),
-  ];
+  const words = useWording(updateWording);
+  const dosing = useWording(patientWording);
+  const colours = useColours();
+  const now = useNow();
+  const { write } = useConnection();
+  const visitText = useVisitText('own');
   const waiting = plan.updates.filter((update) => isWaiting(update, now));
   const newest = waiting.at(-1)?.id;
   const [readable, setReadable] = useState(newest);

@@ -9,7 +9,8 @@ import { patientWording } from './wording';
 
 /** Tells her, once, to phone about the critical doses that were missed, skipped or mistimed. */
 export function WentWrong({ doses, now }: { doses: Dose[]; now: Instant }): ReactNode {
-  const [{ wentWrong }, { phoneNow }] = [useWording(patientWording), useWording(reportWording)];
+  const { wentWrong } = useWording(patientWording);
+  const { phoneNow } = useWording(reportWording);
   const faults = doses
     .filter((dose) => needsReview(dose, now))
     .map(({ logState, name }) =>

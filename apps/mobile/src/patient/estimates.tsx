@@ -47,7 +47,8 @@ export function Estimate({ title, detail }: { title: string; detail: string }): 
 }
 
 export function ExpectedTrigger({ plan, date }: { plan: Plan; date: PlainDate }): ReactNode {
-  const [words, { anchors }] = [useWording(estimateWording), useWording(phaseWording)];
+  const words = useWording(estimateWording);
+  const { anchors } = useWording(phaseWording);
   const isExpected = plan.cycles.some(
     (cycle) =>
       !cycle.closedAs &&
@@ -74,7 +75,8 @@ export function TriggerTonight({
   date: PlainDate;
   now: Instant;
 }): ReactNode {
-  const [{ anchors }, say] = [useWording(phaseWording), useTriggerTime(now, 'own')];
+  const { anchors } = useWording(phaseWording);
+  const say = useTriggerTime(now, 'own');
   const dose = plan.triggers
     .flatMap((trigger) => nextInjections(trigger, plan.doses, now))
     .find((one) => one.date > date && nightOf(one.scheduledAt, plan.timezone) === date);

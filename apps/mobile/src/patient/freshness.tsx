@@ -16,8 +16,10 @@ interface Props {
 }
 
 export function LastUpdated({ at }: Props): ReactNode {
-  const [words, { zone, time, moment }] = [useWording(patientWording), useFormats('own')];
-  const [then, now] = [toInstant(at), useNow()];
+  const words = useWording(patientWording);
+  const { zone, time, moment } = useFormats('own');
+  const then = toInstant(at);
+  const now = useNow();
   const say = dateAt(then, zone) === dateAt(now, zone) ? time : moment;
   return <Hint>{words.lastUpdated(say(then))}</Hint>;
 }
@@ -29,7 +31,9 @@ export function OfflineSince({ query }: { query: UseQueryResult }): ReactNode {
 
 /** A plan that cannot be fetched says how old it is, once it is old enough to have changed. */
 export function PlanState({ query }: { query: UseQueryResult<Plan> }): ReactNode {
-  const [words, formats, now] = [useWording(patientWording), useFormats('own'), useNow()];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const now = useNow();
   const then = toInstant(query.dataUpdatedAt);
   const isOld = query.data && minutesBetween(then, now) >= HOUR_MIN;
   return (

@@ -36,7 +36,8 @@ function Timed({
   children?: ReactNode;
 }): ReactNode {
   const formats = useFormats('own');
-  const [own, atClinic] = [dateAt(at, formats.zone), formats.atClinic(at)];
+  const own = dateAt(at, formats.zone);
+  const atClinic = formats.atClinic(at);
   return (
     <>
       <Stack gap="none" style={{ minWidth: TIME_COLUMN }}>
@@ -57,7 +58,9 @@ function Timed({
 }
 
 function DoseLine({ dose, date, now }: Day & { dose: Dose }): ReactNode {
-  const [words, formats, go] = [useWording(patientWording), useFormats('own'), useGo()];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const go = useGo();
   const state = stateAt(dose, now);
   const word = words.states[state];
   return (
@@ -74,11 +77,9 @@ function DoseLine({ dose, date, now }: Day & { dose: Dose }): ReactNode {
 }
 
 function EventLine({ event, date }: Day & { event: ClinicEvent }): ReactNode {
-  const [words, { mayMove }, go] = [
-    useWording(patientWording),
-    useWording(estimateWording),
-    useGo(),
-  ];
+  const words = useWording(patientWording);
+  const { mayMove } = useWording(estimateWording);
+  const go = useGo();
   return (
     <Line onPress={() => go.navigate('Event', { id: event.id })}>
       {event.estimated ? (

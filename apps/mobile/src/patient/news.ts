@@ -18,7 +18,8 @@ export function useNews(): Notice[] {
 
 /** For the screen that such a notice leads to, however she came to it. */
 export function useReadNews(link: string): void {
-  const [{ write }, focused] = [useConnection(), useIsFocused()];
+  const { write } = useConnection();
+  const focused = useIsFocused();
   const id = useNews().find((notice) => notice.link === link)?.id;
   useEffect(() => {
     if (id && focused) void write('dismiss', { params: { id } });

@@ -21,8 +21,11 @@ export interface DoseActions {
 }
 
 export function useDoseActions(doses: readonly Dose[]): DoseActions {
-  const [words, formats, store] = [useWording(patientWording), useFormats('own'), useLogDose()];
-  const [[confirm, dialog], { id: authorId, role }] = [useConfirm(), useUser()];
+  const words = useWording(patientWording);
+  const formats = useFormats('own');
+  const store = useLogDose();
+  const [confirm, dialog] = useConfirm();
+  const { id: authorId, role } = useUser();
   const [failed, setFailed] = useState(false);
 
   function questions(

@@ -9,7 +9,8 @@ type Save = <Name extends WriteKind>(name: Name, input: WriteInput<Name>) => voi
 
 /** Queues a write from a single tap, and says so if the device could not store it. */
 export function useWrite(): [Save, ReactNode] {
-  const [{ write }, words] = [useConnection(), useWording(patientWording)];
+  const { write } = useConnection();
+  const words = useWording(patientWording);
   const [failed, setFailed] = useState(false);
   return [
     (name, input) =>

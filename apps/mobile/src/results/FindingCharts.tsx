@@ -16,7 +16,8 @@ import { resultWording } from './wording';
 
 /** A finding as it is read, without its unit. */
 export function useFindingText(): (finding: Finding) => string {
-  const [{ none }, { amount }] = [useWording(resultWording), useFormats()];
+  const { none } = useWording(resultWording);
+  const { amount } = useFormats();
   const number = (dose: number): string => amount({ dose, unit: '' }).trim();
   return (finding) =>
     'sizes' in finding
@@ -42,7 +43,8 @@ export function useCourses(monitoring: Monitoring): Course[] {
 
 /** A chart for each course of more than one day. */
 export function FindingCharts({ courses }: { courses: Course[] }): ReactNode {
-  const [formats, shown] = [useFormats(), useFindingText()];
+  const formats = useFormats();
+  const shown = useFindingText();
   const charts = courses
     .filter(({ series }) => series.size > 1)
     .map(({ kind, title, series }) => {

@@ -9,7 +9,9 @@ import { resultWording } from './wording';
 
 /** Each step as a bar, against the eggs that there were. It is one row of a `Section`. */
 export function Funnel({ report }: { report: EmbryoReport }): ReactNode {
-  const [words, colours, steps] = [useWording(resultWording), useColours(), funnelOf(report)];
+  const words = useWording(resultWording);
+  const colours = useColours();
+  const steps = funnelOf(report);
   const most = Math.max(1, ...steps.map(({ count }) => count));
   return (
     steps.length > 0 && (

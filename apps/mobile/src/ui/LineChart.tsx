@@ -34,7 +34,8 @@ function labelAt(x: number, y: number): TextProps {
 export function LineChart({ title, points, scattered = false }: Props): ReactNode {
   const colours = useColours();
   const [width, setWidth] = useState(0);
-  const [first, last] = [points[0], points.at(-1)];
+  const first = points[0];
+  const last = points.at(-1);
   if (!first || !last) return null;
 
   const peak = points.reduce((best, point) => (point.y >= best.y ? point : best));

@@ -37,7 +37,9 @@ export function Screen({
   scrollRef,
   children,
 }: Props): ReactNode {
-  const [colours, insets, words] = [useColours(), useSafeAreaInsets(), useWording(commonWording)];
+  const colours = useColours();
+  const insets = useSafeAreaInsets();
+  const words = useWording(commonWording);
   const paddingBottom = fixed ? 0 : space.xxl + insets.bottom;
   const column = (
     <Stack
@@ -95,7 +97,8 @@ export function LoadState({
     refetch: () => unknown;
   };
 }): ReactNode {
-  const [colours, words] = [useColours(), useWording(commonWording)];
+  const colours = useColours();
+  const words = useWording(commonWording);
   if (query.error?.outdated) return <Banner tone="red" text={words.outdated} />;
   if (query.error) {
     const retry = <Button kind="quiet" label={words.retry} onPress={() => query.refetch()} />;

@@ -23,9 +23,12 @@ export function Sheet({
   onClose: () => void;
   children: ReactNode;
 }): ReactNode {
-  const [colours, insets, words] = [useColours(), useSafeAreaInsets(), useWording(commonWording)];
+  const colours = useColours();
+  const insets = useSafeAreaInsets();
+  const words = useWording(commonWording);
   const phone = useWidth() === 'phone';
-  const [subject, cover] = [use(SubjectContext), use(CoverContext)];
+  const subject = use(SubjectContext);
+  const cover = use(CoverContext);
   return (
     <Modal
       transparent

@@ -77,7 +77,8 @@ AppState.addEventListener('change', () => made.clear());
 
 /** In the reader's locale. Staff read the clinic's clock, and a patient her own. */
 export function useFormats(clock: 'clinic' | 'own' = 'clinic'): Formats {
-  const [language, clinicZone] = [use(LanguageContext), use(ClinicZoneContext)];
+  const language = use(LanguageContext);
+  const clinicZone = use(ClinicZoneContext);
   const zone = (clock === 'own' && deviceZone()) || clinicZone;
   return useMemo(() => {
     const key = `${language} ${zone} ${clinicZone}`;

@@ -71,12 +71,11 @@ export function useChangeText(
   clock: 'clinic' | 'own',
   now: Instant,
 ): (change: Change) => { title: string; text: string } {
-  const [words, stopped] = [useWording(changeWording), useWording(stopNotice)];
-  const [formats, triggerTime, drawText] = [
-    useFormats(clock),
-    useTriggerTime(now, clock),
-    useDrawText(),
-  ];
+  const words = useWording(changeWording);
+  const stopped = useWording(stopNotice);
+  const formats = useFormats(clock);
+  const triggerTime = useTriggerTime(now, clock);
+  const drawText = useDrawText();
   const today = dateAt(now, formats.zone);
 
   function dayOf(at: Instant): string {
@@ -97,7 +96,8 @@ export function useChangeText(
   function textOf(change: Change): string {
     const { kind, dose, was, formerName, everyDays } = change;
     if (kind === 'stop' || !dose) return words.stop;
-    const [amount, when] = [formats.amount(dose), spanOf(change, dose.at)];
+    const amount = formats.amount(dose);
+    const when = spanOf(change, dose.at);
     const times = change.onlyAt.map(formats.time).join(', ');
     switch (kind) {
       case 'amount': {

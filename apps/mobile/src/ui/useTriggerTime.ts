@@ -9,6 +9,7 @@ export function useTriggerTime(
   now: Instant,
   clock: 'clinic' | 'own' = 'clinic',
 ): (at: Instant) => string {
-  const [language, formats] = [use(LanguageContext), useFormats(clock)];
+  const language = use(LanguageContext);
+  const formats = useFormats(clock);
   return (at) => triggerTimeText(at, now, { ...formats, language });
 }

@@ -22,7 +22,8 @@ const visitWording = catalogue({
 
 /** A change to a visit in the words that she reads, which are also what staff say to her on the phone. */
 export function useVisitText(clock: 'clinic' | 'own'): (visit: VisitChange) => string {
-  const [words, { beside }] = [useWording(visitWording), useFormats(clock)];
+  const words = useWording(visitWording);
+  const { beside } = useFormats(clock);
   const said = (at: Instant | null): string => (at ? beside(at) : '');
   return (visit) => words[visitKind(visit)](said(visit.at), said(visit.was));
 }

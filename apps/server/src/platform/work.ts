@@ -88,7 +88,8 @@ async function settle(
       ? readPatient(work.db, { id })
       : moveRevision(work.db, { id, isOrder: byStaff && how === 'plan' }));
     if (!patient) throw missing();
-    const [staff, about] = [{ staffOf: patient.clinicId }, { patientId: id }];
+    const staff = { staffOf: patient.clinicId };
+    const about = { patientId: id };
     if (how === 'record') work.announce(staff, { type: 'record.changed', ...about });
     else work.announce({ ...staff, ...homeOf(id) }, { type: 'plan.changed', ...about });
     for (const feature of features) await feature.onPatientChange?.(work, patient);

@@ -45,7 +45,8 @@ function flagsOf(dose: PlanDose, log: DoseLog, { order, zone, doses }: LogContex
   const pause = pauseOf(order, log.loggedAt, zone);
   if (pause === 'stopped' && !takesBack(dose, log)) return ['after_stop'];
   if (log.state !== 'taken') return [];
-  const [shown, current] = [termsShown(dose, log.shownVersion), currentTerms(dose)];
+  const shown = termsShown(dose, log.shownVersion);
+  const current = currentTerms(dose);
   const changed = (['name', 'dose', 'unit', 'draw'] as const).some(
     (key) => shown[key] !== current[key],
   );

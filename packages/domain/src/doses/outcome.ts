@@ -13,9 +13,20 @@ export const UNLOGGED: Outcome = {
 };
 
 const TERMS = [
-  ...(['version', 'name', 'dose', 'unit', 'draw', 'drawUnit', 'route', 'method'] as const),
-  ...(['scheduledAt', 'windowMin', 'dueUntil', 'critical', 'callToday'] as const),
-];
+  'version',
+  'name',
+  'dose',
+  'unit',
+  'draw',
+  'drawUnit',
+  'route',
+  'method',
+  'scheduledAt',
+  'windowMin',
+  'dueUntil',
+  'critical',
+  'callToday',
+] as const;
 
 /** All of a dose that `settled` can change. */
 export const SETTLED_FIELDS = [...TERMS, ...(Object.keys(UNLOGGED) as (keyof Outcome)[])];

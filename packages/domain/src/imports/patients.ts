@@ -115,7 +115,8 @@ export function matchPatients(
 
   return sift(rows, (row): Reading<Arrival> => {
     const { email, recordNumber, line } = row;
-    const [known, earlier] = [byEmail.get(email), lines.get(email)];
+    const known = byEmail.get(email);
+    const earlier = lines.get(email);
     const holder = recordNumber && holders.get(recordKey(recordNumber));
     const clash = known && clashOf(row, known);
     if (earlier) return { problem: `${email} is also on line ${earlier}.` };

@@ -38,7 +38,8 @@ export function readFollicles(typed: string): Reading<number[]> {
   // "16,5" is one follicle in much of the world, and two in the rest.
   const [unclear] = /\d+,\d(?!\d)/.exec(text) ?? [];
   if (unclear) {
-    const [one, two] = [unclear.replace(',', '.'), unclear.replace(',', ', ')];
+    const one = unclear.replace(',', '.');
+    const two = unclear.replace(',', ', ');
     return { problem: `${unclear} could mean ${one} or ${two}. Type the one that you mean.` };
   }
 

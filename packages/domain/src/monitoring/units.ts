@@ -51,7 +51,8 @@ export function knownUnit(kind: QuantityKind, written: string): string | null {
 /** In the system's unit. A converted value is rounded to four figures, which is all the factors hold. */
 export function converted(quantity: Quantity, system: UnitSystem): Quantity {
   const { factors, [system]: unit } = UNITS[quantity.kind];
-  const [from, to] = [factors[quantity.unit], factors[unit]];
+  const from = factors[quantity.unit];
+  const to = factors[unit];
   if (!from || !to) throw new RangeError(`${quantity.kind} is not measured in ${quantity.unit}`);
   const value =
     from === to ? quantity.value : Number(((quantity.value * to) / from).toPrecision(4));

@@ -14,7 +14,8 @@ const IN_MG: Record<string, number> = { mcg: 0.001, mg: 1, g: 1000 };
 function converted(dose: number, from: string, to: string): number | null {
   const [one, other] = [from, to].map((unit) => fold(unit).replace(/^(units?|u)$/, 'iu'));
   if (one === other) return dose;
-  const [size, otherSize] = [IN_MG[one ?? ''], IN_MG[other ?? '']];
+  const size = IN_MG[one ?? ''];
+  const otherSize = IN_MG[other ?? ''];
   return size && otherSize ? (dose * size) / otherSize : null;
 }
 

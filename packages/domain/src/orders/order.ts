@@ -9,7 +9,17 @@ export function orderOf(draft: Drafted): Order {
   const { rxcui = null, method = null, concentration = null } = draft;
   const { instructions = null, ifMissed = null } = draft;
   return {
-    ...{ name, rxcui, unit, route, method, concentration, schedule, windowMin },
-    ...{ critical, callToday, instructions, ifMissed },
+    name,
+    rxcui,
+    unit,
+    route,
+    method,
+    concentration,
+    schedule,
+    windowMin,
+    critical,
+    callToday,
+    instructions,
+    ifMissed,
   };
 }

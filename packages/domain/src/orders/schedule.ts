@@ -42,7 +42,8 @@ export function dosingOf({ amounts }: Segment): Dosing {
 
 /** The schedule's whole span, with the amounts and times that it ends on. */
 export function regimenOf({ segments, holds }: Schedule): Regimen {
-  const [first, last] = [segments[0], segments.at(-1)];
+  const first = segments[0];
+  const last = segments.at(-1);
   if (!first || !last) throw new RangeError('A schedule has at least one segment.');
   return {
     ...dosingOf(last),

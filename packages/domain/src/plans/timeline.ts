@@ -31,7 +31,8 @@ export function timelineOf(plan: Plan, cycleId?: string): TimelineDay[] {
     ({ at }) => dateAt(at, plan.timezone),
   );
   const dates = [...doses.keys(), ...events.keys(), ...notes.keys()].sort();
-  const [first, last] = [dates[0], dates.at(-1)];
+  const first = dates[0];
+  const last = dates.at(-1);
   if (!first || !last) return [];
   return eachDate(first, last).map((date) => {
     const cycle = plan.cycles.find(({ id }) => id === cycleId) ?? currentCycle(plan.cycles, date);

@@ -32,8 +32,10 @@ export function todayOf<D extends Dose>(
 ): Today<D> {
   const zone = plan.timezone;
   const date = dateAt(now, zone);
-  const [yesterday, nextDate] = [addDays(date, -1), addDays(date, 1)];
-  const [midnight, dawn] = [startOfDay(date, zone), instantAt(nextDate, NIGHT_ENDS, zone)];
+  const yesterday = addDays(date, -1);
+  const nextDate = addDays(date, 1);
+  const midnight = startOfDay(date, zone);
+  const dawn = instantAt(nextDate, NIGHT_ENDS, zone);
   const open = new Set(plan.cycles.filter((cycle) => !cycle.closedAs).map(({ id }) => id));
   const doses = plan.doses.filter((dose) => isOnPlan(dose) && open.has(dose.cycleId));
   const eventsOn = (day: PlainDate): ClinicEvent[] =>

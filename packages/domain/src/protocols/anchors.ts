@@ -62,7 +62,8 @@ export function inOrder(anchors: Anchors): (AnchorDate & { anchor: Anchor })[] {
 
 /** How many days an anchor moved. */
 export function shiftOf(anchor: Anchor, before: Anchors, after: Anchors): number {
-  const [was, is] = [before[anchor], after[anchor]];
+  const was = before[anchor];
+  const is = after[anchor];
   return was && is ? daysBetween(was.date, is.date) : 0;
 }
 

@@ -13,7 +13,8 @@ import type { AppliedProtocol, Template } from './records';
 function outOfStep({ template }: AppliedProtocol, { before, after }: Move): string[] {
   const names = phaseWording.en.anchors;
   return template.anchors.flatMap(({ anchor, after: parent, estimated }) => {
-    const [day, from] = [after[anchor], after[parent.anchor]];
+    const day = after[anchor];
+    const from = after[parent.anchor];
     if (estimated || SET_BY_TRIGGER.includes(anchor) || !day || !from) return [];
     const gap = daysBetween(from.date, day.date);
     const isNews =

@@ -33,7 +33,11 @@ export function regimenFor(drug: ProtocolDrug, anchors: Anchors): Regimen {
   const { dose, times, doseAt, everyDays, steps = [], start, end } = drug;
   const startDate = dateOf(anchors, start).date;
   return {
-    ...{ dose, times, doseAt, everyDays, startDate },
+    dose,
+    times,
+    doseAt,
+    everyDays,
+    startDate,
     endDate: end && dateOf(anchors, end).date,
     steps: steps.map(({ afterDays, ...step }) => ({
       ...step,
@@ -80,7 +84,8 @@ function movedEnd(
   if (was === null) return null;
   // A course of so many days keeps its length.
   if (end.anchor === start.anchor) return addDays(was, startShift);
-  const [today, days] = [dateAt(now, zone), shiftOf(end.anchor, before, after)];
+  const today = dateAt(now, zone);
+  const days = shiftOf(end.anchor, before, after);
   // A drug that bridges to a key day has ended on that day's morning, when it can still be put off.
   const bridges =
     days > 0 && was === addDays(today, -1) && end.days < 0 && before[end.anchor]?.date === today;

@@ -47,10 +47,8 @@ function saidBy({ kind, date, name, text, authorName, critical }: ReportOnDose):
 /** What she has reported stays until a person has dealt with it. */
 export function reportedConcerns(reports: readonly ReportOnDose[]): Concern[] {
   return reports.flatMap((report) => {
-    const [said, { clientId, receivedAt: since, doseId, critical, reviewedAt }] = [
-      saidBy(report),
-      report,
-    ];
+    const said = saidBy(report);
+    const { clientId, receivedAt: since, doseId, critical, reviewedAt } = report;
     if (!said) return [];
     const concern = { ...said, since, until: null, cause: clientId };
     // A trigger that went in wrongly cannot wait for the morning, even if it was logged on time.

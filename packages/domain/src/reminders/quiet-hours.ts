@@ -11,7 +11,8 @@ export function afterQuietHours(
 ): Instant {
   if (quietStart === null || quietEnd === null) return at;
   const { date, time } = wallClock(at, zone);
-  const [begun, unended] = [time >= quietStart, time < quietEnd];
+  const begun = time >= quietStart;
+  const unended = time < quietEnd;
   if (!(quietStart <= quietEnd ? begun && unended : begun || unended)) return at;
   const end = instantAt(unended ? date : addDays(date, 1), quietEnd, zone);
   // In an hour that a clock change repeats, the end may already have come once.

@@ -15,7 +15,8 @@ const CRITICAL_AHEAD_MIN = 30;
 const CRITICAL_EVERY_MIN = 5;
 const FOLLOW_UP_MIN = 15;
 const EVENT_GRACE_MIN = 5;
-const [EVE, MORNING] = ['18:00', '09:00'];
+const EVE = '18:00';
+const MORNING = '09:00';
 
 export type RemindedDose = Pick<
   Dose,
@@ -127,7 +128,8 @@ function questionnaireWishes(
   { zone }: ReminderSettings,
 ): Wish[] {
   return unansweredDates(assignment).map((date) => {
-    const [at, endsAt] = [instantAt(date, MORNING, zone), startOfDay(addDays(date, 1), zone)];
+    const at = instantAt(date, MORNING, zone);
+    const endsAt = startOfDay(addDays(date, 1), zone);
     const subject = {
       ...PLAIN,
       refType: 'questionnaire' as const,

@@ -37,7 +37,8 @@ export function isPregnancyTest(
   { finding, date }: Pick<Measurement, 'finding' | 'date'>,
   anchors: Anchors,
 ): boolean {
-  const [from, to] = [anchors.trigger, anchors.retrieval ?? anchors.insemination];
+  const from = anchors.trigger;
+  const to = anchors.retrieval ?? anchors.insemination;
   const checksTrigger = from && to && !from.estimated && from.date <= date && date <= to.date;
   return finding.kind === 'hcg' && !checksTrigger;
 }

@@ -30,7 +30,8 @@ export function givenUpButTaken<T extends Ordered>(
         .filter(({ medicationId }) => trigger.medicationIds.includes(medicationId) === own)
         .map((dose) => dose.scheduledAt),
     );
-  const [scheduledAt, ownAt] = [firstAt(false), firstAt(true)];
+  const scheduledAt = firstAt(false);
+  const ownAt = firstAt(true);
   if (!scheduledAt || (ownAt && ownAt <= scheduledAt)) return undefined;
   return { ...trigger, medicationIds: taken.map(({ medicationId }) => medicationId), scheduledAt };
 }

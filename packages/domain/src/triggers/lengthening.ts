@@ -35,10 +35,8 @@ export function gapBetween(
   moment: Moment,
 ): { catchUp: PlanDose | undefined } | null {
   const was = regimenOf(before.schedule).endDate;
-  const [given, wanted] = [
-    dosesUnder(longer, hers, moment).filter(isOnPlan),
-    dosesOf(longer, moment),
-  ];
+  const given = dosesUnder(longer, hers, moment).filter(isOnPlan);
+  const wanted = dosesOf(longer, moment);
   const lost = wanted.filter(
     ({ id, date }) => was !== null && date > was && !given.some((one) => one.id === id),
   );

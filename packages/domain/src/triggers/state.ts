@@ -64,7 +64,13 @@ export function drugsOf(trigger: Trigger, medications: readonly Medication[]): T
       const repeat = own.find((one) => one.name === name && one.schedule.at !== schedule.at)
         ?.schedule.at;
       return {
-        ...{ name, rxcui, unit, method, concentration, instructions, ifMissed },
+        name,
+        rxcui,
+        unit,
+        method,
+        concentration,
+        instructions,
+        ifMissed,
         dose: regimenOf(schedule).dose,
         repeatAfterHours: repeat ? hoursApart(trigger.scheduledAt, repeat) : null,
       };

@@ -40,12 +40,14 @@ export interface Reader {
 export function triggerTimeText(at: Instant, now: Instant, reader: Reader): string {
   const { zone, language } = reader;
   const words = wording[language];
-  const [{ date, time }, night] = [wallClock(at, zone), nightOf(at, zone)];
+  const { date, time } = wallClock(at, zone);
+  const night = nightOf(at, zone);
   const weekday = (day: PlainDate): string => words.weekdays[weekdayOf(day)] ?? '';
   const days =
     night === date ? weekday(date) : words.into(weekday(night), weekday(addDays(night, 1)));
 
-  const [today, thisNight] = [wallClock(now, zone).date, nightOf(now, zone)];
+  const today = wallClock(now, zone).date;
+  const thisNight = nightOf(now, zone);
   const atNight = night !== date || time >= EVENING;
   // In the small hours "tonight" is the night that she is in, and "tomorrow night" could mean either.
   const near = !atNight

@@ -18,7 +18,8 @@ export function isAmbiguous(number: string): boolean {
 export function readAmount(typed: string): Reading<number> {
   const text = typed.normalize('NFKC').trim();
   if (AMBIGUOUS.test(text)) {
-    const [large, small] = [text.replace(/\D/, ''), amountText(Number(text.replace(',', '.')))];
+    const large = text.replace(/\D/, '');
+    const small = amountText(Number(text.replace(',', '.')));
     return { problem: `${text} could mean ${large} or ${small}. Type the one that you mean.` };
   }
   const value = numberIn(text);

@@ -70,7 +70,8 @@ function spans(
   const ways = [...new Set(all.map(how))].filter((way) => way !== false);
   return ways.flatMap((way) => {
     const affected = all.filter((dose) => how(dose) === way);
-    const [first, last] = [affected[0], affected.at(-1)];
+    const first = affected[0];
+    const last = affected.at(-1);
     if (!first || !last) return [];
     const timeOf = (dose: PlanDose): string => wallClock(dose.scheduledAt, zone).time;
     const between = all.filter(({ date }) => first.date <= date && date <= last.date);
@@ -124,7 +125,8 @@ function offInterval(doses: PlanDose[], { medication: { schedule } }: Course): P
 
 /** A new interval is one change, since the days that it drops and adds lie among each other. */
 function newInterval(old: Course, course: Course): { change: Change; doses: PlanDose[] } | null {
-  const [dropped, added] = [offInterval(old.doses, course), offInterval(course.doses, old)];
+  const dropped = offInterval(old.doses, course);
+  const added = offInterval(course.doses, old);
   const from = earliest([dropped[0]?.date ?? null, added[0]?.date ?? null]);
   const next = from && course.doses.find(({ date }) => date >= from);
   if (!next) return null;
@@ -151,7 +153,8 @@ function editsOf(old: Course, course: Course, moment: Moment): Change[] {
       : []),
   ];
 
-  const [was, is] = [regimenOf(old.medication.schedule), regimenOf(medication.schedule)];
+  const was = regimenOf(old.medication.schedule);
+  const is = regimenOf(medication.schedule);
   if (was.startDate !== is.startDate && was.startDate === old.doses[0]?.date && doses[0]) {
     const putOff = is.startDate > was.startDate ? shown(old.doses[0]) : null;
     return [{ ...changeOf('start', medication, doses[0]), was: putOff }, ...edits];

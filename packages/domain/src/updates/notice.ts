@@ -30,7 +30,8 @@ export function noticeOf(
   const stops = changes
     .filter(({ kind }) => kind === 'stop')
     .map(({ name }) => stopNotice[language](name));
-  const [[title], count] = [stops, changes.length + visits.length];
+  const [title] = stops;
+  const count = changes.length + visits.length;
   if (!title) return { title: count > 0 ? words.changed : words.unchanged, body: words.confirm };
   return {
     title,

@@ -25,7 +25,8 @@ export function visitsBetween(
   return after.flatMap((event) => {
     if (event.status === 'done' && event.at <= moment.now) return [];
     const old = before.find(({ id }) => id === event.id);
-    const [was, booked] = [bookedAt(old, moment.now), bookedAt(event, moment.now)];
+    const was = bookedAt(old, moment.now);
+    const booked = bookedAt(event, moment.now);
     // One that is moved into the past is told too, or she would come at its old time.
     const at = event.status === 'cancelled' ? null : event.at;
     if ((was ?? booked) === null || (was === at && detailsOf(old) === detailsOf(event))) return [];

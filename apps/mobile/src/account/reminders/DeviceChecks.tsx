@@ -22,11 +22,9 @@ const TEST_DELAY_MS = 5000;
 
 /** The steps that make this device able to remind, in order, ending with a test. */
 export function DeviceChecks(): ReactNode {
-  const [words, formats, { language, role }] = [
-    useWording(remindersWording),
-    useFormats('own'),
-    useUser(),
-  ];
+  const words = useWording(remindersWording);
+  const formats = useFormats('own');
+  const { language, role } = useUser();
   const {
     api,
     reminders,

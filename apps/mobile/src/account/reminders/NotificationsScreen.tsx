@@ -14,11 +14,9 @@ import { Hint, Text } from '../../ui/Text';
 import { remindersWording } from './wording';
 
 export function NotificationsScreen(): ReactNode {
-  const [words, list, open] = [
-    useWording(remindersWording),
-    useList(listNotifications, { query: {} }),
-    useLinkTo(),
-  ];
+  const words = useWording(remindersWording);
+  const list = useList(listNotifications, { query: {} });
+  const open = useLinkTo();
   const formats = useFormats(isStaff(useUser().role) ? 'clinic' : 'own');
   return (
     <Screen title={words.notifications} onBack={useBack()} onRefresh={list.refetch}>

@@ -16,12 +16,10 @@ import { DeviceChecks } from './DeviceChecks';
 import { remindersWording } from './wording';
 
 export function RemindersScreen(): ReactNode {
-  const [words, user, update, back] = [
-    useWording(remindersWording),
-    useUser(),
-    useAction(updateMe),
-    useBack(),
-  ];
+  const words = useWording(remindersWording);
+  const user = useUser();
+  const update = useAction(updateMe);
+  const back = useBack();
   const form = useForm(
     {
       pushEnabled: user.pushEnabled,

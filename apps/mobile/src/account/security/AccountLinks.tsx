@@ -12,8 +12,11 @@ import { remindersWording } from '../reminders/wording';
 import { securityWording } from './wording';
 
 export function AccountLinks(): ReactNode {
-  const [words, go, { role }] = [useWording(securityWording), useGo(), useUser()];
-  const [reminding, helpers] = [useWording(remindersWording), useWording(partnerWording)];
+  const words = useWording(securityWording);
+  const go = useGo();
+  const { role } = useUser();
+  const reminding = useWording(remindersWording);
+  const helpers = useWording(partnerWording);
   const lock = useAction(lockSession);
   return (
     <Section>

@@ -13,8 +13,10 @@ import { securityWording } from './wording';
 
 export function Devices(): ReactNode {
   const say = useMessages();
-  const [words, formats] = [useWording(securityWording), useFormats('own')];
-  const [sessions, revoke] = [useRoute(listSessions, {}), useAction(revokeSession)];
+  const words = useWording(securityWording);
+  const formats = useFormats('own');
+  const sessions = useRoute(listSessions, {});
+  const revoke = useAction(revokeSession);
   const [confirm, dialog] = useConfirm();
 
   async function signOut(id: string, title: string): Promise<void> {

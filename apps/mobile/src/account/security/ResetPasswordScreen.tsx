@@ -20,7 +20,9 @@ export function ResetPasswordScreen({
 }: {
   route: { params?: RootParams['ResetPassword'] };
 }): ReactNode {
-  const [words, account, go] = [useWording(securityWording), useWording(accountWording), useGo()];
+  const words = useWording(securityWording);
+  const account = useWording(accountWording);
+  const go = useGo();
   const code = route.params?.code ?? '';
   const [step, setStep] = useState<Step>(code ? 'haveCode' : 'ask');
   const form = useForm({ server: '', email: '', code, password: '' }, async (values) => {

@@ -15,7 +15,8 @@ import { PasswordField } from './PasswordField';
 import { securityWording } from './wording';
 
 function ChangePassword({ onClose }: { onClose: (changed: boolean) => void }): ReactNode {
-  const [words, change] = [useWording(securityWording), useAction(changePassword)];
+  const words = useWording(securityWording);
+  const change = useAction(changePassword);
   const form = useForm({ currentPassword: '', password: '' }, async (values) => {
     await change.mutateAsync({ body: changePassword.body.parse(values) });
     onClose(true);

@@ -25,7 +25,8 @@ function MoveFromPeriod({
   offer,
   onClose,
 }: Props & { offer: NonNullable<ReturnType<typeof dayToMove<Cycle>>> }): ReactNode {
-  const [{ cycle, anchor, to }, now] = [offer, useNow()];
+  const { cycle, anchor, to } = offer;
+  const now = useNow();
   const applied = useRoute(getAppliedProtocol, { params: { id: cycle.id } }).data?.protocol;
   const chart = { plan, cycle, now, today: dateAt(now, plan.timezone), editable: true };
   return applied && <MoveSheet {...{ chart, cycle, applied, onClose }} day={{ anchor, ...to }} />;

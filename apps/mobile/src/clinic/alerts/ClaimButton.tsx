@@ -7,8 +7,10 @@ import { Button } from '../../ui/Button';
 import { Hint } from '../../ui/Text';
 
 export function ClaimButton({ alert }: { alert: Alert }): ReactNode {
-  const [claim, release] = [useAction(claimAlert), useAction(releaseAlert)];
-  const [mine, taken] = [alert.claimedBy === useUser().id, alert.claimedBy !== null];
+  const claim = useAction(claimAlert);
+  const release = useAction(releaseAlert);
+  const mine = alert.claimedBy === useUser().id;
+  const taken = alert.claimedBy !== null;
   const label = mine ? 'Unclaim' : taken ? 'Take over' : 'Claim';
   const { error, isPending } = mine ? release : claim;
   const params = { id: alert.id };

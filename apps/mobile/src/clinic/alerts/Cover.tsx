@@ -15,7 +15,8 @@ export const COVER_WARNINGS = {
 
 /** Who is on call, or a warning that a page would reach none of them. */
 export function Cover({ warningOnly = false }: { warningOnly?: boolean }): ReactNode {
-  const [rota, go] = [useRoute(getOnCall, {}).data, useGo()];
+  const rota = useRoute(getOnCall, {}).data;
+  const go = useGo();
   if (!rota) return null;
   const change = (
     <Button

@@ -29,7 +29,8 @@ function Person({ person, children }: { person: Clinician; children: ReactNode }
 }
 
 export function OnCallScreen(): ReactNode {
-  const [query, save] = [useRoute(getOnCall, {}), useAction(setOnCall)];
+  const query = useRoute(getOnCall, {});
+  const save = useAction(setOnCall);
   const { clinicians = [], cover } = query.data ?? {};
   const listed = onCall(clinicians);
   const others = clinicians.filter(({ position }) => position === null);

@@ -10,7 +10,8 @@ import { space } from '../../ui/theme';
 
 /** Alerts that page and that nobody has claimed. It goes under a list, so that no row moves. */
 export function Unclaimed(): ReactNode {
-  const [alerts, go] = [useList(listAlerts, { query: {} }).data ?? [], useGo()];
+  const alerts = useList(listAlerts, { query: {} }).data ?? [];
+  const go = useGo();
   const [first, ...others] = alerts.filter(({ kind, claimedBy }) => isPaged(kind) && !claimedBy);
   if (!first) return null;
   const more = others.length > 0 ? `, and ${others.length} more` : '';

@@ -16,7 +16,8 @@ import { useConfirm } from '../../ui/useConfirm';
 import { NewKeySheet, SCOPE_NAMES } from './NewKeySheet';
 
 function KeyLine({ apiKey, onRevoke }: { apiKey: ApiKey; onRevoke: () => unknown }): ReactNode {
-  const [formats, go] = [useFormats(), useGo()];
+  const formats = useFormats();
+  const go = useGo();
   const { id, name, ending, scopes, createdAt, createdByName, lastUsedAt, revokedAt } = apiKey;
   const use = lastUsedAt ? `Last used ${formats.moment(lastUsedAt)}` : 'Never used';
   return (
@@ -47,8 +48,10 @@ function KeyLine({ apiKey, onRevoke }: { apiKey: ApiKey; onRevoke: () => unknown
 }
 
 export function ApiKeysScreen(): ReactNode {
-  const [list, revoking] = [useList(listApiKeys, { query: {} }), useAction(revokeApiKey)];
-  const [{ serverUrl }, [confirm, dialog]] = [useConnection(), useConfirm()];
+  const list = useList(listApiKeys, { query: {} });
+  const revoking = useAction(revokeApiKey);
+  const { serverUrl } = useConnection();
+  const [confirm, dialog] = useConfirm();
   const [adding, setAdding] = useState(false);
   const [made, setMade] = useState<{ name: string; key: string } | null>(null);
 

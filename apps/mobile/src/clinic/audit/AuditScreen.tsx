@@ -34,14 +34,17 @@ function whoOf({
 }
 
 export function AuditScreen({ route }: { route: { params?: RootParams['Audit'] } }): ReactNode {
-  const [formats, go, download] = [useFormats(), useGo(), useAction(exportAudit)];
+  const formats = useFormats();
+  const go = useGo();
+  const download = useAction(exportAudit);
   const [days, setDays] = useState({ from: '', to: '' });
   const [names, setNames] = useState<Record<string, string>>({});
   const { patientId, actorId } = route.params ?? {};
   // A date that is half typed narrows nothing yet.
   const dateOf = (typed: string): string | undefined =>
     exportAudit.query.shape.from.safeParse(typed).data;
-  const [from, to] = [dateOf(days.from), dateOf(days.to)];
+  const from = dateOf(days.from);
+  const to = dateOf(days.to);
   const backwards = !!from && !!to && to < from;
   const query: AuditSearch = { patientId, actorId, from, to: backwards ? undefined : to };
   const list = useList(searchAudit, { query });

@@ -20,11 +20,9 @@ import { StatusList } from './StatusList';
 const ROOM_BESIDE_TITLE = { alone: 800, withPatient: 1440 };
 
 export function DashboardScreen(): ReactNode {
-  const [filters, [openId], { width }] = [
-    filtersOf(useRoute()),
-    useOpenPatient(),
-    useWindowDimensions(),
-  ];
+  const filters = filtersOf(useRoute());
+  const [openId] = useOpenPatient();
+  const { width } = useWindowDimensions();
   const roomy =
     width >= (openId === null ? ROOM_BESIDE_TITLE.alone : ROOM_BESIDE_TITLE.withPatient);
   const { setParams } = useNavigation<{ setParams: (filters: Filters) => void }>();

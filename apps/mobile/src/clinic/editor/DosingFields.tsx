@@ -30,7 +30,8 @@ function AmountsByTime({
   onChange,
   error,
 }: Bound<TypedDosing['doseAt']> & { dosing: TypedDosing; of?: string }): ReactNode {
-  const [formats, times] = [useFormats(), laterTimes(dosing)];
+  const formats = useFormats();
+  const times = laterTimes(dosing);
   return (
     times.length > 0 && (
       <Row wrap gap="m">
@@ -75,7 +76,8 @@ export function TimesFields({ field, values }: Props): ReactNode {
 
 /** Other amounts or times from a later day, which a protocol counts and an order dates. */
 export function StepFields({ field, values, dated }: Props & { dated: boolean }): ReactNode {
-  const [{ value: steps, onChange, error }, echo] = [field('steps'), useTimesEcho()];
+  const { value: steps, onChange, error } = field('steps');
+  const echo = useTimesEcho();
   if (values.repeats === 'once') return null;
   const { dose, times, doseAt } = steps.at(-1) ?? values;
   return (

@@ -40,7 +40,9 @@ function asTyped(medication: Medication, today: PlainDate): TypedOrder {
     .map((one) => ({ ...dosingAsTyped(dosingOf(one)), when: one.from }));
   return {
     ...drugAsTyped({ ...medication, ...regimenOf({ segments: segments.slice(0, 1) }) }, steps),
-    ...{ startDate, endDate: endDate ?? '', untilStopped: endDate === null },
+    startDate,
+    endDate: endDate ?? '',
+    untilStopped: endDate === null,
   };
 }
 
@@ -51,12 +53,15 @@ function changesBetween(old: ParsedOrder, order: ParsedOrder): Change[] {
 }
 
 export function EditOrder({ chart, medication, onClose }: Props): ReactNode {
-  const [save, formats, { today, plan }] = [useSaveEdit(medication), useFormats(), chart];
+  const save = useSaveEdit(medication);
+  const formats = useFormats();
+  const { today, plan } = chart;
   const initial = asTyped(medication, today);
   const moment = { now: chart.now, zone: plan.timezone };
 
   const form = useForm({ ...initial, from: today, ...UNDECIDED }, async (values, confirm) => {
-    const [old, order] = [parseOrder(initial), parseOrder(values)];
+    const old = parseOrder(initial);
+    const order = parseOrder(values);
     const changes = changesBetween(old, order);
     const later = values.from > today;
     const { dose, doseAt, times, steps, concentration } = order;

@@ -26,11 +26,9 @@ const typedHold = z
 
 /** Puts a medication on hold, or changes or lifts the hold that it has. */
 export function HoldSheet({ medication, chart, onClose }: Props): ReactNode {
-  const [save, formats, { holds = [] }] = [
-    useSaveEdit(medication),
-    useFormats(),
-    medication.schedule,
-  ];
+  const save = useSaveEdit(medication);
+  const formats = useFormats();
+  const { holds = [] } = medication.schedule;
   const current = holds.find(({ to }) => to >= chart.today);
   const others = holds.filter((hold) => hold !== current);
   const first = firstToHold(medication, chart);
@@ -44,7 +42,8 @@ export function HoldSheet({ medication, chart, onClose }: Props): ReactNode {
       onClose();
     },
   );
-  const [{ lift }, typed] = [form.values, typedHold.safeParse(form.values).data];
+  const { lift } = form.values;
+  const typed = typedHold.safeParse(form.values).data;
   const after = lift ? others : typed && [...others, typed];
   const next =
     after &&

@@ -5,7 +5,8 @@ import { type Chart, useCycleId } from '../patient-detail/chart';
 import { OrderSheet } from './OrderSheet';
 
 export function NewOrder({ chart, onClose }: { chart: Chart; onClose: () => void }): ReactNode {
-  const [create, cycleId] = [useAction(createMedication), useCycleId(chart)];
+  const create = useAction(createMedication);
+  const cycleId = useCycleId(chart);
   return (
     <OrderSheet
       {...{ chart, onClose }}

@@ -45,7 +45,8 @@ function choicesFor(
 
 /** A new order, checked and confirmed. Saving it is up to the caller. */
 export function OrderSheet({ chart, submit, onSave, onClose }: Props): ReactNode {
-  const [formats, { plan, today, now }] = [useFormats(), chart];
+  const formats = useFormats();
+  const { plan, today, now } = chart;
   const zone = plan.timezone;
   const pastOf = (order: ParsedOrder): PastDoses | null =>
     pastDosesOf({ ...order, schedule: scheduleOf(order) }, { now, zone });

@@ -74,7 +74,8 @@ function DrugField({ field, values }: Props): ReactNode {
 }
 
 function DrawFields({ field, values }: Props): ReactNode {
-  const [{ value, onChange, error }, drawText] = [field('concentration'), useDrawText()];
+  const { value, onChange, error } = field('concentration');
+  const drawText = useDrawText();
   if (!value) {
     const begin = (): void => onChange({ dose: values.dose, draw: '', drawUnit: '' });
     return (

@@ -161,9 +161,14 @@ type Known = Partial<Order & Dosing & { everyDays: number }>;
 export function productAsTyped(drug: Known = {}): TypedProduct {
   const { name = '', unit = '', route = 'injection', dose, concentration: ratio } = drug;
   return {
-    ...{ name, unit, route, dose: dose === undefined ? '' : amountText(dose) },
-    ...{ rxcui: drug.rxcui ?? '', method: drug.method ?? '' },
-    ...{ instructions: drug.instructions ?? '', ifMissed: drug.ifMissed ?? '' },
+    name,
+    unit,
+    route,
+    dose: dose === undefined ? '' : amountText(dose),
+    rxcui: drug.rxcui ?? '',
+    method: drug.method ?? '',
+    instructions: drug.instructions ?? '',
+    ifMissed: drug.ifMissed ?? '',
     concentration: ratio
       ? { ...ratio, dose: amountText(ratio.dose), draw: amountText(ratio.draw) }
       : null,
@@ -176,7 +181,10 @@ export function drugAsTyped(drug: Known = {}, steps: TypedStep[] = []): TypedDru
   return {
     ...dosingAsTyped({ dose: dose ?? 0, times, doseAt }),
     ...productAsTyped(drug),
-    ...{ critical, callToday, steps, windowMin: String(windowMin) },
+    critical,
+    callToday,
+    steps,
+    windowMin: String(windowMin),
     repeats: everyDays > 1 ? 'interval' : 'daily',
     everyDays: String(Math.max(everyDays, 2)),
   };

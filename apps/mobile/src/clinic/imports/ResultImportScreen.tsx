@@ -23,7 +23,11 @@ const FIELD_NAMES: Record<ResultField, string> = {
   test: 'Test name',
   result: 'Result',
   unit: 'Unit',
-  ...{ estradiol, lh, fsh, progesterone, hcg },
+  estradiol,
+  lh,
+  fsh,
+  progesterone,
+  hcg,
 };
 
 const valueOf = (finding: Finding): string =>
@@ -52,7 +56,9 @@ function SampleDate({
 }
 
 export function ResultImportScreen(): ReactNode {
-  const [api, formats, now] = [useApi(), useFormats(), useNow()];
+  const api = useApi();
+  const formats = useFormats();
+  const now = useNow();
   const run = useImport((input) => api(importResults, input));
   return (
     <Screen title="Import lab results" onBack={useBack()}>

@@ -14,10 +14,8 @@ const AT_ONCE = 200;
 
 /** The step after an import: choosing who is invited. */
 export function Uninvited(): ReactNode {
-  const [list, invite] = [
-    useList(listUninvited, { query: { limit: AT_ONCE } }),
-    useAction(inviteImported),
-  ];
+  const list = useList(listUninvited, { query: { limit: AT_ONCE } });
+  const invite = useAction(inviteImported);
   const [ticked, setTicked] = useState<string[]>([]);
   const patients = list.data ?? [];
   const patientIds = patients

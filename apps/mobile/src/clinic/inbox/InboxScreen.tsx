@@ -15,7 +15,8 @@ import { PatientThread } from './PatientThread';
 
 /** How many threads wait to be read, of the first page. Loading it tells patients that theirs arrived. */
 export function useWaitingThreads(): number {
-  const [api, { data }] = [useApi(), useList(listThreads, { query: {} })];
+  const api = useApi();
+  const { data } = useList(listThreads, { query: {} });
   useEffect(() => {
     const threads = (data ?? [])
       .filter((one) => one.unreadCount > 0 && one.deliveredSeq < one.lastSeq)
@@ -34,10 +35,8 @@ function ThreadRow({
   selected: boolean;
   onPress: () => void;
 }): ReactNode {
-  const [formats, { displayName, unreadCount, lastMessage, lastMessageAt, lastReplyBy }] = [
-    useFormats(),
-    thread,
-  ];
+  const formats = useFormats();
+  const { displayName, unreadCount, lastMessage, lastMessageAt, lastReplyBy } = thread;
   const replied = lastMessage?.side === 'clinic' ? 'Replied by' : 'Last reply by';
   return (
     <Stack style={{ paddingBottom: 1 }}>
@@ -60,13 +59,12 @@ function ThreadRow({
 }
 
 export function InboxScreen(): ReactNode {
-  const [list, go, colours, beside] = [
-    useList(listThreads, { query: {} }),
-    useGo(),
-    useColours(),
-    useWidth() === 'desktop',
-  ];
-  const [[chosen, choose], [threads, pointing]] = [useOpenPatient(), useSteadyRows(list.data)];
+  const list = useList(listThreads, { query: {} });
+  const go = useGo();
+  const colours = useColours();
+  const beside = useWidth() === 'desktop';
+  const [chosen, choose] = useOpenPatient();
+  const [threads, pointing] = useSteadyRows(list.data);
   const openId = beside ? chosen : null;
   return (
     <Row grow gap="none" style={{ alignItems: 'stretch' }}>

@@ -9,7 +9,8 @@ import { Hint } from '../../ui/Text';
 import { identityOf } from '../patients/identity';
 
 export function PatientThread({ id, onBack }: { id: string; onBack: () => void }): ReactNode {
-  const [patient, go] = [useRoute(getPatient, { params: { id } }).data, useGo()];
+  const patient = useRoute(getPatient, { params: { id } }).data;
+  const go = useGo();
   const record = (
     <Button kind="quiet" label="Her record" onPress={() => go.navigate('Patient', { id })} />
   );

@@ -35,7 +35,8 @@ const MARKDOWN = '## Heading, **bold**, - list, > note, [words](https://…). Pi
 const BODY_LINES = 16;
 
 function Delete({ article, onDeleted }: { article: Article; onDeleted: () => void }): ReactNode {
-  const [deletion, [confirm, dialog]] = [useAction(deleteArticle), useConfirm()];
+  const deletion = useAction(deleteArticle);
+  const [confirm, dialog] = useConfirm();
   async function remove(): Promise<void> {
     const lines = ['This cannot be undone. To hide it for now, unpublish it instead.'];
     if (await confirm({ title: `Delete ${article.title}?`, lines, yes: 'Delete article' })) {
@@ -52,8 +53,11 @@ function Delete({ article, onDeleted }: { article: Article; onDeleted: () => voi
 }
 
 export function ArticleEditor({ article }: { article?: Article }): ReactNode {
-  const [create, update, back] = [useAction(createArticle), useAction(updateArticle), useBack()];
-  const [beside, library] = [useWidth() !== 'phone', useArticles().data?.items ?? []];
+  const create = useAction(createArticle);
+  const update = useAction(updateArticle);
+  const back = useBack();
+  const beside = useWidth() !== 'phone';
+  const library = useArticles().data?.items ?? [];
   // The version on screen, whatever a later fetch brings.
   const [opened] = useState(article);
   const initial = opened ? { ...opened, guideFor: opened.guideFor.join('\n') } : BLANK;

@@ -16,12 +16,10 @@ export function NewArticleScreen(): ReactNode {
 
 /** The manager edits it. Other staff read it, and a doctor can approve a sample. */
 export function ArticleScreen({ route }: { route: { params: RootParams['Article'] } }): ReactNode {
-  const [query, { role }, approve, back] = [
-    useArticles(),
-    useUser(),
-    useAction(approveArticle),
-    useBack(),
-  ];
+  const query = useArticles();
+  const { role } = useUser();
+  const approve = useAction(approveArticle);
+  const back = useBack();
   const article = query.data?.items.find(({ id }) => id === route.params.id);
   if (article && role === 'manager') return <ArticleEditor article={article} />;
   return (

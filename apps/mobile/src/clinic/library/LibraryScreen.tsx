@@ -12,7 +12,10 @@ import { LoadState, Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
 
 export function LibraryScreen(): ReactNode {
-  const [query, { role }, { moment }, go] = [useArticles(), useUser(), useFormats(), useGo()];
+  const query = useArticles();
+  const { role } = useUser();
+  const { moment } = useFormats();
+  const go = useGo();
   const add = role === 'manager' && (
     <Button
       kind="main"

@@ -15,7 +15,8 @@ export function DaySheet({
   chart: Chart;
   monitoring: Monitoring;
 }): ReactNode {
-  const [courses, shown] = [useCourses(monitoring), useFindingText()];
+  const courses = useCourses(monitoring);
+  const shown = useFindingText();
   const rows = courses.map(({ title, series }) => ({
     name: title,
     cell(date: string): ReactNode {

@@ -18,7 +18,8 @@ const REPORTS: Record<QuickReportKind, string> = {
 
 /** What she has told the app: who helps her, what she has, and what has happened. */
 export function AtHome({ plan, now }: Chart): ReactNode {
-  const [formats, supplies] = [useFormats(), suppliesOf(plan.stocks, plan.doses, now)];
+  const formats = useFormats();
+  const supplies = suppliesOf(plan.stocks, plan.doses, now);
   return (
     <>
       <Section title="Supplies">

@@ -35,7 +35,9 @@ function NewCycle({ chart, onClose }: Props): ReactNode {
 }
 
 function EndCycle({ chart, cycle, onClose }: Props & { cycle: Cycle }): ReactNode {
-  const [close, formats, { plan }] = [useAction(closeCycle), useFormats(), chart];
+  const close = useAction(closeCycle);
+  const formats = useFormats();
+  const { plan } = chart;
   const medications = inCycle({ ...chart, cycle }, plan.medications).filter(
     ({ stoppedAt, schedule }) => !stoppedAt && !isFinished(schedule, chart.today),
   );

@@ -34,7 +34,8 @@ function told(
   { state, loggedAt, receivedAt, skipReason, flags, authorName }: Log,
   formats: Formats,
 ): string {
-  const [logged, received] = [formats.moment(loggedAt), formats.moment(receivedAt)];
+  const logged = formats.moment(loggedAt);
+  const received = formats.moment(receivedAt);
   const what = `${state === 'due' ? 'Undone' : STATES[state].word} ${logged}`;
   return [
     what,

@@ -38,12 +38,11 @@ export function EventSheet({
   keyDay?: Anchor | null;
   onClose: () => void;
 }): ReactNode {
-  const [create, update, cycleId] = [
-    useAction(createEvent),
-    useAction(updateEvent),
-    useCycleId(chart),
-  ];
-  const [zone, formats] = [chart.plan.timezone, useFormats()];
+  const create = useAction(createEvent);
+  const update = useAction(updateEvent);
+  const cycleId = useCycleId(chart);
+  const zone = chart.plan.timezone;
+  const formats = useFormats();
   const initial = {
     kind: event?.kind ?? 'appointment',
     status: event?.status ?? 'scheduled',
@@ -117,7 +116,8 @@ export function VisitSheet(props: {
   const query = useRoute(getAppliedProtocol, { params: { id: props.event.cycleId } });
   if (!query.data) return <LoadState query={query} />;
   const { protocol } = query.data;
-  const [{ chart, event }, anchor] = [props, protocol && keyDayOf(protocol, props.event.id)];
+  const { chart, event } = props;
+  const anchor = protocol && keyDayOf(protocol, props.event.id);
   // One that has come apart from its key day can only be brought back to it here.
   const isOnIt =
     anchor && chart.cycle?.anchors[anchor]?.date === wallClock(event.at, chart.plan.timezone).date;

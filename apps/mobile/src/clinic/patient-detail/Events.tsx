@@ -10,7 +10,8 @@ import { EVENT_KIND_NAMES, EventSheet, STATUSES, VisitSheet } from './EventSheet
 
 export function Events(chart: Chart): ReactNode {
   const [open, setOpen] = useState<{ event?: ClinicEvent } | null>(null);
-  const [formats, events] = [useFormats(), inCycle(chart, chart.plan.events)];
+  const formats = useFormats();
+  const events = inCycle(chart, chart.plan.events);
   return (
     <>
       <Section

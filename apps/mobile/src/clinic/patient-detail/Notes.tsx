@@ -12,7 +12,8 @@ import { Empty } from '../../ui/Screen';
 import { type Chart, inCycle, useCycleId } from './chart';
 
 function NoteSheet({ chart, onClose }: { chart: Chart; onClose: () => void }): ReactNode {
-  const [create, cycleId] = [useAction(createNote), useCycleId(chart)];
+  const create = useAction(createNote);
+  const cycleId = useCycleId(chart);
   const form = useForm({ date: chart.today, text: '', visibleToPatient: false }, async (values) => {
     const body = createNote.body.parse(values);
     await create.mutateAsync({ params: { id: await cycleId(body.date) }, body });
@@ -29,7 +30,8 @@ function NoteSheet({ chart, onClose }: { chart: Chart; onClose: () => void }): R
 
 export function Notes(chart: Chart): ReactNode {
   const [adding, setAdding] = useState(false);
-  const [formats, notes] = [useFormats(), inCycle(chart, chart.plan.notes).reverse()];
+  const formats = useFormats();
+  const notes = inCycle(chart, chart.plan.notes).reverse();
   return (
     <>
       <Section

@@ -44,7 +44,8 @@ const PARTS = {
 };
 
 function Treatment({ plan }: { plan: Plan }): ReactNode {
-  const [{ role }, now] = [useUser(), useNow()];
+  const { role } = useUser();
+  const now = useNow();
   const [part, setPart] = useState<keyof typeof PARTS>('plan');
   const [cycleId, setCycleId] = useState<string | null>(null);
   const today = dateAt(now, plan.timezone);
@@ -76,7 +77,9 @@ function Treatment({ plan }: { plan: Plan }): ReactNode {
 }
 
 function UpdateButton({ plan }: { plan: Plan }): ReactNode {
-  const [{ role }, now, go] = [useUser(), useNow(), useGo()];
+  const { role } = useUser();
+  const now = useNow();
+  const go = useGo();
   const cycle = currentCycle(plan.cycles, dateAt(now, plan.timezone));
   if (!isClinician(role) || !cycle || cycle.closedAs) return null;
   return (

@@ -27,7 +27,9 @@ function distanceText(due: Instant, at: Instant): string {
 }
 
 export function PhonedDoseSheet({ dose, onClose }: { dose: Dose; onClose: () => void }): ReactNode {
-  const [report, formats, { device }] = [useAction(reportDose), useFormats(), useConnection()];
+  const report = useAction(reportDose);
+  const formats = useFormats();
+  const { device } = useConnection();
   const [clientId] = useState(device.randomId);
   const said = (at: Instant): string =>
     `${formats.moment(at)} is ${distanceText(dose.scheduledAt, at)}`;

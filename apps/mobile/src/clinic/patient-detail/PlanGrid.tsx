@@ -37,7 +37,8 @@ interface Props extends Chart {
 
 /** A week of medications by day. */
 export function PlanGrid({ rows = [], daysBack = 2, ...chart }: Props): ReactNode {
-  const [formats, colours] = [useFormats(), useColours()];
+  const formats = useFormats();
+  const colours = useColours();
   // A phone has room for two days, which should not both be past.
   const [first, setFirst] = useState(addDays(chart.today, useWidth() === 'phone' ? 0 : -daysBack));
   const dates = eachDate(first, addDays(first, 6));

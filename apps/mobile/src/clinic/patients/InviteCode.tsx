@@ -26,7 +26,8 @@ export function InviteCode({
   email: string;
   made: ReplyOf<typeof createInvite>;
 }): ReactNode {
-  const [{ moment }, { serverUrl: server }] = [useFormats(), useConnection()];
+  const { moment } = useFormats();
+  const { serverUrl: server } = useConnection();
   return (
     <>
       <Banner

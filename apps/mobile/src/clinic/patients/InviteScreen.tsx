@@ -21,7 +21,8 @@ const BLANK = {
 };
 
 export function InviteScreen({ route }: { route: { params: RootParams['Invite'] } }): ReactNode {
-  const [invite, back] = [useAction(createInvite), useBack()];
+  const invite = useAction(createInvite);
+  const back = useBack();
   const form = useForm({ ...BLANK, role: route.params?.role ?? BLANK.role }, (values) =>
     invite.mutateAsync({
       body: createInvite.body.parse({ ...values, dateOfBirth: values.dateOfBirth || null }),

@@ -13,8 +13,10 @@ import { ROLE_NAMES } from './InviteCode';
 import { ResendSheet } from './ResendSheet';
 
 export function OpenInvites(): ReactNode {
-  const [list, revocation] = [useList(listInvites, { query: {} }), useAction(revokeInvite)];
-  const [{ moment }, [confirm, dialog]] = [useFormats(), useConfirm()];
+  const list = useList(listInvites, { query: {} });
+  const revocation = useAction(revokeInvite);
+  const { moment } = useFormats();
+  const [confirm, dialog] = useConfirm();
   const [resending, setResending] = useState<OpenInvite | null>(null);
 
   async function revoke({ id, email, role }: OpenInvite): Promise<void> {

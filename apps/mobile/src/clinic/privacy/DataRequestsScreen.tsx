@@ -11,7 +11,8 @@ import { Empty, LoadState, Screen } from '../../ui/Screen';
 import { ASKED, RequestSheet } from './RequestSheet';
 
 export function DataRequestsScreen(): ReactNode {
-  const [list, formats] = [useList(listDataRequests, { query: {} }), useFormats()];
+  const list = useList(listDataRequests, { query: {} });
+  const formats = useFormats();
   const [openId, setOpenId] = useState<string>();
   const open = list.data?.find(({ patientId }) => patientId === openId);
   return (

@@ -16,7 +16,8 @@ import { EmailSheet, EraseSheet } from './account-sheets';
 import { ASKED } from './RequestSheet';
 
 export function DataRequestBanner({ patientId: id }: { patientId: string }): ReactNode {
-  const [{ data }, formats] = [useRoute(getDataRequest, { params: { id } }), useFormats()];
+  const { data } = useRoute(getDataRequest, { params: { id } });
+  const formats = useFormats();
   if (!data?.request) return null;
   const { kind, requestedAt } = data.request;
   const next = 'Talk to her and close her cycles; a manager then closes her account.';
@@ -25,10 +26,13 @@ export function DataRequestBanner({ patientId: id }: { patientId: string }): Rea
 
 /** What only a manager does for a patient. */
 export function PatientAccount({ patient }: { patient: Patient }): ReactNode {
-  const [reset, go, { role }] = [useAction(issuePatientResetCode), useGo(), useUser()];
+  const reset = useAction(issuePatientResetCode);
+  const go = useGo();
+  const { role } = useUser();
   const [open, setOpen] = useState<'email' | 'invite' | 'erase' | null>(null);
   if (role !== 'manager') return null;
-  const [joined, close] = [patient.joinedAt !== null, (): void => setOpen(null)];
+  const joined = patient.joinedAt !== null;
+  const close = (): void => setOpen(null);
   return (
     <>
       <Section title="Account">

@@ -35,7 +35,8 @@ export function RequestSheet({
   request: DataRequest;
   onClose: () => void;
 }): ReactNode {
-  const [close, erase] = [useAction(closeAccount), useAction(erasePatient)];
+  const close = useAction(closeAccount);
+  const erase = useAction(erasePatient);
   const params = { id: request.patientId };
   const form = useForm({ outcome: 'close', displayName: '' }, async (values) => {
     await (values.outcome === 'erase'

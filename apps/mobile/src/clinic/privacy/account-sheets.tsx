@@ -35,7 +35,8 @@ export function EmailSheet({ patient, onClose }: Props): ReactNode {
 }
 
 export function EraseSheet({ patient, onClose }: Props): ReactNode {
-  const [erase, go] = [useAction(erasePatient), useGo()];
+  const erase = useAction(erasePatient);
+  const go = useGo();
   const form = useForm({ displayName: '' }, async (values) => {
     await erase.mutateAsync({ params: { id: patient.id }, body: erasePatient.body.parse(values) });
     go.reset({ routes: [{ name: 'Tabs' }] });

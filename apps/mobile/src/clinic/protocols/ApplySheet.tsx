@@ -49,7 +49,9 @@ function Preview({
   onApplied,
   onClose,
 }: Props & { protocol: Protocol }): ReactNode {
-  const [apply, formats, { plan, today, now }] = [useAction(applyProtocol), useFormats(), chart];
+  const apply = useAction(applyProtocol);
+  const formats = useFormats();
+  const { plan, today, now } = chart;
   const { anchors: rules, trigger, ...lists } = protocol.template;
   const has = (anchor: string): boolean => rules.some((rule) => rule.anchor === anchor);
   const sources =
@@ -73,7 +75,11 @@ function Preview({
       confirm,
     ) => {
       const body = applyProtocol.body.parse({
-        ...{ protocolId: protocol.id, version: protocol.version, name, startDate, anchors: chosen },
+        protocolId: protocol.id,
+        version: protocol.version,
+        name,
+        startDate,
+        anchors: chosen,
         template: { ...protocol.template, ...adjusted },
         followsCycleId: followsCycleId || null,
         heldResult,

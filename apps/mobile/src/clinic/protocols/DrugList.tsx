@@ -86,7 +86,8 @@ function DrugSheet({
 }
 
 export function DrugList({ value, anchors, when, ...list }: ListProps<ProtocolDrug>): ReactNode {
-  const [formats, drawText] = [useFormats(), useDrawText()];
+  const formats = useFormats();
+  const drawText = useDrawText();
   return (
     <ItemList
       {...list}

@@ -36,7 +36,9 @@ function DayTile({
   time?: string;
   onPress?: () => void;
 }): ReactNode {
-  const [colours, formats, { anchor, date, estimated }] = [useColours(), useFormats(), day];
+  const colours = useColours();
+  const formats = useFormats();
+  const { anchor, date, estimated } = day;
   return (
     <Pressable
       role="button"
@@ -69,7 +71,8 @@ function CycleDays({
   cycle: Cycle;
   apply: ReactNode;
 }): ReactNode {
-  const [formats, { plan, today, editable }] = [useFormats(), chart];
+  const formats = useFormats();
+  const { plan, today, editable } = chart;
   const query = useRoute(getAppliedProtocol, { params: { id: cycle.id } });
   const applied = query.data?.protocol ?? null;
   const [open, setOpen] = useState<Day | 'trigger'>();

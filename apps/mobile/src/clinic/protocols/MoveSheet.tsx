@@ -31,7 +31,9 @@ interface Props {
 }
 
 export function MoveSheet({ chart, cycle, applied, day, onClose }: Props): ReactNode {
-  const [save, { plan, now, today }, { anchor }] = [useAction(moveAnchor), chart, day];
+  const save = useAction(moveAnchor);
+  const { plan, now, today } = chart;
+  const { anchor } = day;
   const bodyOf = ({ date, certain }: { date: string; certain: boolean }): object => ({
     anchor,
     date,

@@ -35,7 +35,8 @@ interface Props {
 }
 
 export function ProtocolEditor({ protocol, copying, onSaved, onClose }: Props): ReactNode {
-  const [create, update] = [useAction(createProtocol), useAction(updateProtocol)];
+  const create = useAction(createProtocol);
+  const update = useAction(updateProtocol);
   const { trigger, ...lists } = protocol?.template ?? BLANK;
   const changing = copying ? undefined : protocol;
   const form = useForm(

@@ -60,15 +60,16 @@ function Approval({ approvedAt, approvedByName, isSample }: Protocol): ReactNode
 }
 
 function SavedProtocol({ id, onOpen }: { id: string; onOpen: (id: string) => void }): ReactNode {
-  const [params, back, { role }] = [{ id }, useBack(), useUser()];
-  const [query, approve, retire] = [
-    useRoute(getProtocol, { params }),
-    useAction(approveProtocol),
-    useAction(retireProtocol),
-  ];
+  const params = { id };
+  const back = useBack();
+  const { role } = useUser();
+  const query = useRoute(getProtocol, { params });
+  const approve = useAction(approveProtocol);
+  const retire = useAction(retireProtocol);
   const [editing, setEditing] = useState<{ protocol: Protocol; copying: boolean }>();
   const [confirm, dialog] = useConfirm();
-  const [protocol, failure] = [query.data, approve.error ?? retire.error];
+  const protocol = query.data;
+  const failure = approve.error ?? retire.error;
   const close = (): void => setEditing(undefined);
 
   async function remove({ name }: Protocol): Promise<void> {
@@ -118,7 +119,8 @@ export function ProtocolScreen({
 }: {
   route: { params: RootParams['Protocol'] };
 }): ReactNode {
-  const [go, back] = [useGo(), useBack()];
+  const go = useGo();
+  const back = useBack();
   const open = (id: string): void => go.navigate('Protocol', { id });
   if (params.id === 'new') return <ProtocolEditor onSaved={open} onClose={back} />;
   return <SavedProtocol key={params.id} id={params.id} onOpen={open} />;

@@ -21,7 +21,8 @@ function Approval({ approvedAt, isSample }: Protocol): ReactNode {
 }
 
 export function ProtocolsScreen(): ReactNode {
-  const [go, list] = [useGo(), useList(listProtocols, { query: {} })];
+  const go = useGo();
+  const list = useList(listProtocols, { query: {} });
   const add = isClinician(useUser().role) && (
     <Button
       icon="add"

@@ -35,11 +35,9 @@ function termsOf(one: Assignment, today: string, { date }: Formats): string {
 export function Answers(chart: Chart): ReactNode {
   const params = { id: chart.plan.patientId };
   const responses = useList(listResponses, { params, query: { limit: 200 } });
-  const [formats, withdrawal, [confirm, dialog]] = [
-    useFormats(),
-    useAction(withdrawAssignment),
-    useConfirm(),
-  ];
+  const formats = useFormats();
+  const withdrawal = useAction(withdrawAssignment);
+  const [confirm, dialog] = useConfirm();
   const [open, setOpen] = useState<{ assignment?: Assignment } | null>(null);
   const assignments = inCycle(chart, chart.plan.assignments);
 

@@ -24,7 +24,8 @@ const typedAssignment = assignQuestionnaire.body.extend({
 });
 
 export function AssignSheet({ chart, assignment, onClose }: Props): ReactNode {
-  const [assign, cycleId] = [useAction(assignQuestionnaire), useCycleId(chart)];
+  const assign = useAction(assignQuestionnaire);
+  const cycleId = useCycleId(chart);
   const formats = useFormats();
   const list = useList(listQuestionnaires, { query: { limit: 200 } });
   const initial = {

@@ -16,8 +16,10 @@ import { SampleNotice } from '../SampleNotice';
 import { QuestionList } from './QuestionList';
 
 function Builder({ stored }: { stored?: Questionnaire }): ReactNode {
-  const [create, update] = [useAction(createQuestionnaire), useAction(updateQuestionnaire)];
-  const [approve, back] = [useAction(approveQuestionnaire), useBack()];
+  const create = useAction(createQuestionnaire);
+  const update = useAction(updateQuestionnaire);
+  const approve = useAction(approveQuestionnaire);
+  const back = useBack();
   // The version on screen, whatever a later fetch brings.
   const [{ title = '', questions = [], archived = false, version: baseVersion = 1 }] = useState<
     Partial<Questionnaire>
@@ -68,10 +70,8 @@ export function BuilderScreen({
 }: {
   route: { params: RootParams['Questionnaire'] };
 }): ReactNode {
-  const [query, back] = [
-    useRoute(getQuestionnaire, { params: { id: route.params.id } }),
-    useBack(),
-  ];
+  const query = useRoute(getQuestionnaire, { params: { id: route.params.id } });
+  const back = useBack();
   // A copy from an earlier visit may be a version behind.
   if (query.data && query.isFetchedAfterMount) return <Builder stored={query.data} />;
   return (

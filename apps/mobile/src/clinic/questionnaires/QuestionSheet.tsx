@@ -37,14 +37,17 @@ export function QuestionSheet({ question, onSave, onClose }: Props): ReactNode {
     // The API allows rules that this form cannot write, and those survive other edits.
     const ruleKept = type === initial.type && urgentWhen === initial.urgentWhen;
     const saved = await questionSchema.parseAsync({
-      ...{ id: question?.id ?? randomUUID(), text, type },
+      id: question?.id ?? randomUUID(),
+      text,
+      type,
       unit: (type === 'number' && unit.trim()) || undefined,
       urgentWhen: ruleKept ? question?.urgentWhen : ruleOf(type, urgentWhen),
     });
     onSave(saved);
     onClose();
   });
-  const [{ type }, urgent] = [form.values, form.field('urgentWhen')];
+  const { type } = form.values;
+  const urgent = form.field('urgentWhen');
   return (
     <FormSheet title="Question" form={form} submit="Keep question" onClose={onClose}>
       <TextField label="What she is asked" autoFocus {...form.field('text')} />

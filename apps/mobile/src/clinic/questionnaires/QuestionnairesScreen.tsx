@@ -11,7 +11,8 @@ import { Hint } from '../../ui/Text';
 import { useWidth } from '../../ui/theme';
 
 export function QuestionnairesScreen(): ReactNode {
-  const [list, go] = [useList(listQuestionnaires, { query: {} }), useGo()];
+  const list = useList(listQuestionnaires, { query: {} });
+  const go = useGo();
   const phone = useWidth() === 'phone';
   const add = (
     <Button

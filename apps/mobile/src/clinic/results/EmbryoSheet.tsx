@@ -79,7 +79,8 @@ export function EmbryoSheet({
   cycleId: string;
   onClose: () => void;
 }): ReactNode {
-  const [report, describe] = [useAction(reportEmbryos), useEmbryoText()];
+  const report = useAction(reportEmbryos);
+  const describe = useEmbryoText();
   const [before] = useState(standingReport(plan, cycleId));
   const typedCounts = EGG_COUNTS.map((step) => [step, textOf(before?.counts[step])]);
   const initial = {
@@ -105,10 +106,8 @@ export function EmbryoSheet({
     onClose();
   });
   const embryos = form.field('embryos');
-  const [waits, next] = [
-    wantsCall(plan.resultChoice),
-    Math.max(0, ...embryos.value.map(({ number }) => number)) + 1,
-  ];
+  const waits = wantsCall(plan.resultChoice);
+  const next = Math.max(0, ...embryos.value.map(({ number }) => number)) + 1;
 
   return (
     <FormSheet

@@ -61,7 +61,9 @@ export function OutcomeSheet({
   cycle: Cycle;
   onClose: () => void;
 }): ReactNode {
-  const [record, formats, { plan, today, now }] = [useAction(recordOutcome), useFormats(), chart];
+  const record = useAction(recordOutcome);
+  const formats = useFormats();
+  const { plan, today, now } = chart;
   const { transfer, insemination } = cycle.anchors;
   const medications = plan.medications.filter(
     ({ stoppedAt, schedule }) => !stoppedAt && !isFinished(schedule, today),

@@ -29,11 +29,9 @@ function Retrieval({
   title: string;
   editable: boolean;
 }): ReactNode {
-  const [formats, describe, report] = [
-    useFormats(),
-    useEmbryoText(),
-    standingReport(plan, cycle.id),
-  ];
+  const formats = useFormats();
+  const describe = useEmbryoText();
+  const report = standingReport(plan, cycle.id);
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -70,11 +68,9 @@ function Retrieval({
 }
 
 function OutcomeSection({ chart, cycle }: { chart: Chart; cycle: Cycle }): ReactNode {
-  const [formats, withdrawal, [confirm, dialog]] = [
-    useFormats(),
-    useAction(withdrawOutcome),
-    useConfirm(),
-  ];
+  const formats = useFormats();
+  const withdrawal = useAction(withdrawOutcome);
+  const [confirm, dialog] = useConfirm();
   const [open, setOpen] = useState(false);
   const [outcome] = inCycle(chart, chart.plan.outcomes);
   const pregnancy = outcome?.transfer && pregnancyOn(chart.today, outcome.transfer);

@@ -18,7 +18,8 @@ function SignOut(): ReactNode {
 }
 
 function LockScreen(): ReactNode {
-  const [unlock, { me }] = [useAction(unlockSession), useConnection()];
+  const unlock = useAction(unlockSession);
+  const { me } = useConnection();
   const form = useForm({ password: '' }, (values) =>
     unlock.mutateAsync({ body: unlockSession.body.parse(values) }),
   );

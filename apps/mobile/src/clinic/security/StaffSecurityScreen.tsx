@@ -39,7 +39,8 @@ function Renew({ onDone }: { onDone: () => void }): ReactNode {
 }
 
 function Authenticator(): ReactNode {
-  const [{ data }, remove] = [useRoute(getSecurity, {}), useAction(removeAuthenticator)];
+  const { data } = useRoute(getSecurity, {});
+  const remove = useAction(removeAuthenticator);
   const [task, setTask] = useState<keyof typeof TASKS>();
   const close = (): void => setTask(undefined);
   if (!data) return null;

@@ -18,7 +18,9 @@ interface Guard {
 
 /** The server decides when the session locks. With no connection, its last word still runs out. */
 export function useGuard(): Guard {
-  const [api, queries, now] = [useApi(), useQueryClient(), useNow(5000)];
+  const api = useApi();
+  const queries = useQueryClient();
+  const now = useNow(5000);
   const reportedAt = useRef(-Infinity);
   const queryKey = [getSecurity.path, {}];
   const { data, dataUpdatedAt, isFetched } = useQuery({

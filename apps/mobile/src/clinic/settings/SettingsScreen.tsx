@@ -15,7 +15,8 @@ const TITLE = 'Clinic settings';
 const LAB_UNITS = { conventional: 'pg/mL and ng/mL', si: 'pmol/L and nmol/L' };
 
 function SettingsForm({ stored }: { stored: ClinicSettings }): ReactNode {
-  const [update, back] = [useAction(updateClinic), useBack()];
+  const update = useAction(updateClinic);
+  const back = useBack();
   const [initial] = useState({
     ...stored,
     urgentPhone: stored.urgentPhone ?? '',
@@ -73,7 +74,8 @@ function SettingsForm({ stored }: { stored: ClinicSettings }): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
-  const [query, back] = [useRoute(getClinic, {}), useBack()];
+  const query = useRoute(getClinic, {});
+  const back = useBack();
   // Saving a copy from an earlier visit would undo what another manager has changed since.
   if (query.data && query.isFetchedAfterMount) return <SettingsForm stored={query.data} />;
   return (

@@ -9,7 +9,8 @@ import { LoadState, Screen } from '../../ui/Screen';
 import { STAFF_ROLES, StaffSheet } from './StaffSheet';
 
 export function StaffScreen(): ReactNode {
-  const [list, go] = [useList(listStaff, { query: { limit: 200 } }), useGo()];
+  const list = useList(listStaff, { query: { limit: 200 } });
+  const go = useGo();
   const [openId, setOpenId] = useState<string>();
   const staff = list.data ?? [];
   const open = staff.find(({ id }) => id === openId);

@@ -23,8 +23,11 @@ export function StaffSheet({
   member: StaffMember;
   onClose: () => void;
 }): ReactNode {
-  const [update, reset] = [useAction(updateStaff), useAction(issueStaffResetCode)];
-  const [[confirm, dialog], go, me] = [useConfirm(), useGo(), useUser()];
+  const update = useAction(updateStaff);
+  const reset = useAction(issueStaffResetCode);
+  const [confirm, dialog] = useConfirm();
+  const go = useGo();
+  const me = useUser();
   const { id, displayName: name, email, role, deactivatedAt, hasAuthenticator } = member;
   const params = { id };
 

@@ -19,9 +19,11 @@ export function AssignedNurse({
 }: {
   status: PatientStatus;
 }): ReactNode {
-  const [names, assign] = [useClinicians(), useAction(assignNurse)];
+  const names = useClinicians();
+  const assign = useAction(assignNurse);
   const [open, setOpen] = useState(false);
-  const [name, close] = [nurseId && names[nurseId], () => setOpen(false)];
+  const name = nurseId && names[nurseId];
+  const close = (): void => setOpen(false);
   return (
     <>
       <Button

@@ -26,7 +26,8 @@ export function PatientStatus({ patientId }: { patientId: string }): ReactNode {
   const clear = useAction(clearOverride);
   const mayChange = isClinician(useUser().role);
   const [overriding, setOverriding] = useState(false);
-  const [status, go] = [query.data, useGo()];
+  const status = query.data;
+  const go = useGo();
 
   return (
     <Stack>

@@ -32,7 +32,8 @@ export function moveTo(times: Times, { chart, cycle, applied }: Treatment): Move
 
 /** What these times do to the rest of her cycle. */
 export function Consequences({ times, ...treatment }: Treatment & { times: Times }): ReactNode {
-  const [formats, { chart, cycle, applied }] = [useFormats(), treatment];
+  const formats = useFormats();
+  const { chart, cycle, applied } = treatment;
   const { plan } = chart;
   const retrievalDay = dateAt(times.retrievalAt, plan.timezone);
   const scansAfter = inCycle(chart, plan.events)

@@ -38,8 +38,11 @@ export function InjectedSheet({
   onClose,
   ...treatment
 }: Props): ReactNode {
-  const [save, formats, { chart, cycle }] = [useAction(orderTrigger), useFormats(), treatment];
-  const [zone, name] = [chart.plan.timezone, ANCHOR_NAMES[procedureOf(cycle.anchors)]];
+  const save = useAction(orderTrigger);
+  const formats = useFormats();
+  const { chart, cycle } = treatment;
+  const zone = chart.plan.timezone;
+  const name = ANCHOR_NAMES[procedureOf(cycle.anchors)];
   const booked = wallClock(trigger.retrievalAt, zone);
   const form = useForm(
     // What is booked was counted from the later trigger.

@@ -54,7 +54,8 @@ interface Props {
 }
 
 export function TriggerDrugList({ value, ...list }: Props): ReactNode {
-  const [formats, drawText] = [useFormats(), useDrawText()];
+  const formats = useFormats();
+  const drawText = useDrawText();
   const about = ({
     method,
     concentration = null,

@@ -47,13 +47,12 @@ const typedTimes = z.object({ date: plainDate, time: wallTime, hours: typedNumbe
 /** Orders the trigger, or moves or replaces one that she has not injected. */
 function OrderSheet({ before, onClose, ...treatment }: Props & { before?: Trigger }): ReactNode {
   const { chart, cycle, applied } = treatment;
-  const [save, say] = [useAction(orderTrigger), useTriggerTime(chart.now)];
+  const save = useAction(orderTrigger);
+  const say = useTriggerTime(chart.now);
   const { plan, now, today } = chart;
-  const [zone, procedure, usual] = [
-    plan.timezone,
-    procedureOf(cycle.anchors),
-    applied?.template.trigger,
-  ];
+  const zone = plan.timezone;
+  const procedure = procedureOf(cycle.anchors);
+  const usual = applied?.template.trigger;
   const state = before && triggerState(before, plan.doses, now);
   const ordered = before ? drugsOf(before, plan.medications) : [];
   const standing = plan.medications.find(({ id }) => id === before?.medicationIds[0]);
@@ -123,7 +122,8 @@ function OrderSheet({ before, onClose, ...treatment }: Props & { before?: Trigge
         })
         .parse(values);
       const { retrievalAt, scheduledAt } = timesOf(typed);
-      const [{ medications, windowMin }, ending] = [typed, settled ? stillEnded : typed.ending];
+      const { medications, windowMin } = typed;
+      const ending = settled ? stillEnded : typed.ending;
       const others = plan.medications.filter(({ id }) => !before?.medicationIds.includes(id));
       const cautions = injectionsOf(medications, scheduledAt, windowMin, zone).flatMap((one) =>
         cautionsOf(one, others, today),
@@ -144,7 +144,12 @@ function OrderSheet({ before, onClose, ...treatment }: Props & { before?: Trigge
       await save.mutateAsync({
         params: { id: cycle.id },
         body: {
-          ...{ retrievalAt, hoursBefore: typed.hours, medications, windowMin, ending, takesNow },
+          retrievalAt,
+          hoursBefore: typed.hours,
+          medications,
+          windowMin,
+          ending,
+          takesNow,
           ...(typed.checked && { confirmed: 'not_injected' }),
           ...(values.told && isPast(scheduledAt) && { pastDoses: 'keep' }),
         },

@@ -26,7 +26,8 @@ function DoseState({
   dose: NightTrigger['doses'][number];
   now: Instant;
 }): ReactNode {
-  const [formats, state] = [useFormats(), stateAt(dose, now)];
+  const formats = useFormats();
+  const state = stateAt(dose, now);
   if (state === 'taken' && dose.loggedAt) {
     return (
       <Badge
@@ -40,7 +41,8 @@ function DoseState({
 }
 
 function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): ReactNode {
-  const [formats, say] = [useFormats(), useTriggerTime(now)];
+  const formats = useFormats();
+  const say = useTriggerTime(now);
   const { displayName, phone, scheduledAt, retrievalAt, confirmed, doses, red, reasons } = trigger;
   return (
     <Stack gap="xs" grow>
@@ -74,7 +76,9 @@ function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): Rea
 }
 
 export function TriggersScreen(): ReactNode {
-  const [formats, now, back] = [useFormats(), useNow(), useBack()];
+  const formats = useFormats();
+  const now = useNow();
+  const back = useBack();
   const [nightsAhead, setNightsAhead] = useState(0);
   const date = addDays(nightOf(now, formats.zone), nightsAhead);
   const list = useList(listTriggers, { query: { date } });

@@ -27,10 +27,13 @@ interface Props {
 
 /** One drug. Typing over its amount changes it from her next dose on. */
 export function DecisionLine({ medication, chart, field }: Props): ReactNode {
-  const [formats, { today }] = [useFormats(), chart];
+  const formats = useFormats();
+  const { today } = chart;
   const { name, unit, schedule } = medication;
-  const [choice, asked] = [field(choiceField(medication)), askedAmounts(medication, today)];
-  const [{ startDate, endDate }, [, step]] = [regimenOf(schedule), segmentsFrom(schedule, today)];
+  const choice = field(choiceField(medication));
+  const asked = askedAmounts(medication, today);
+  const { startDate, endDate } = regimenOf(schedule);
+  const [, step] = segmentsFrom(schedule, today);
   const held = holdOver(schedule, today);
   const notes = [
     asked.length === 1 &&

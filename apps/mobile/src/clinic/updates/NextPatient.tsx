@@ -14,7 +14,8 @@ let skipped: string[] = [];
 
 /** Leads to the next patient who waits for an update, among those that the dashboard is filtered to. */
 export function NextPatient({ after, done }: { after: string; done: boolean }): ReactNode {
-  const [go, { nurseId, phase }] = [useGo(), useDashboardFilters()];
+  const go = useGo();
+  const { nurseId, phase } = useDashboardFilters();
   const query = useRoute(getDashboard, { query: { nurseId, phase, awaitsUpdate: 'true' } });
   const [next] = (query.data?.items ?? [])
     .filter(({ patientId }) => patientId !== after)

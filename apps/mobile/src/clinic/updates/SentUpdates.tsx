@@ -42,8 +42,11 @@ function stageOf(
 }
 
 function UpdateLine({ update }: { update: TrackedUpdate }): ReactNode {
-  const [formats, now, { role }] = [useFormats(), useNow(), useUser()];
-  const [record, [confirm, dialog]] = [useAction(confirmByPhone), useConfirm()];
+  const formats = useFormats();
+  const now = useNow();
+  const { role } = useUser();
+  const record = useAction(confirmByPhone);
+  const [confirm, dialog] = useConfirm();
   const { id, changes, visits, message, closedAt, recordedByName, publishedAt, authorName } =
     update;
   // "Tonight" is only true on the day.
@@ -105,10 +108,8 @@ function UpdateLine({ update }: { update: TrackedUpdate }): ReactNode {
 
 /** The changes that she has yet to confirm, for the top of patient detail. */
 export function WaitingUpdates({ patientId }: { patientId: string }): ReactNode {
-  const [{ data = [] }, now] = [
-    useList(listUpdates, { params: { id: patientId }, query: {} }),
-    useNow(),
-  ];
+  const { data = [] } = useList(listUpdates, { params: { id: patientId }, query: {} });
+  const now = useNow();
   const waiting = data.filter((update) => hasOpenChanges(update, now));
   return (
     waiting.length > 0 && (

@@ -44,7 +44,9 @@ interface Props {
 const STOP_REASON = 'Stopped after monitoring';
 
 export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): ReactNode {
-  const [publish, formats, { device }] = [useAction(publishUpdate), useFormats(), useConnection()];
+  const publish = useAction(publishUpdate);
+  const formats = useFormats();
+  const { device } = useConnection();
   const [adding, setAdding] = useState(false);
   // She takes the drugs of every open cycle.
   const current = chart.plan.medications.filter((one) => needsDecision(one, chart.today));

@@ -31,7 +31,9 @@ function fresh<Data>({ data, isFetchedAfterMount }: UseQueryResult<Data>): Data 
 function Update({ chart, cycleId }: { chart: Chart; cycleId: string }): ReactNode {
   const query = useRoute(getMonitoring, { params: { id: cycleId } });
   const [published, setPublished] = useState(false);
-  const [{ patientId }, monitoring, beside] = [chart.plan, fresh(query), useWidth() === 'desktop'];
+  const { patientId } = chart.plan;
+  const monitoring = fresh(query);
+  const beside = useWidth() === 'desktop';
   if (!monitoring) return <LoadState query={query} />;
 
   // On a phone what comes next goes on top, in place of the long form below.
@@ -62,7 +64,8 @@ export function UpdateScreen({
   route: { params: RootParams['Update'] };
 }): ReactNode {
   const patient = useRoute(getPatient, { params }).data;
-  const [query, now] = [useRoute(getPatientPlan, { params }), useNow()];
+  const query = useRoute(getPatientPlan, { params });
+  const now = useNow();
   const plan = fresh(query);
   const today = plan && dateAt(now, plan.timezone);
   const cycle = today && currentCycle(plan.cycles, today);

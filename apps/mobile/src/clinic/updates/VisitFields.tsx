@@ -59,7 +59,8 @@ export function VisitFields({
   chart,
   field,
 }: { chart: Chart } & Pick<Form<TypedVisit>, 'field'>): ReactNode {
-  const [formats, date] = [useFormats(), field('visitDate')];
+  const formats = useFormats();
+  const date = field('visitDate');
   const booked = chart.plan.events.filter(
     ({ kind, status, at, estimated }) =>
       kind !== 'milestone' && !estimated && status === 'scheduled' && at > chart.now,

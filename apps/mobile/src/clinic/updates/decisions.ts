@@ -61,7 +61,8 @@ export function undecided(medications: readonly Medication[], chart: Chart): Dec
 /** The edit that her decision about one drug comes to, or null if it goes on as it was. */
 export function editOf(medication: Medication, typed: Decisions, chart: Chart): Edit | null {
   const { today } = chart;
-  const [choice, until] = [typed[choiceField(medication)], untilField(medication)];
+  const choice = typed[choiceField(medication)];
+  const until = untilField(medication);
   const asked = askedAmounts(medication, today);
   const doses = z
     .object(

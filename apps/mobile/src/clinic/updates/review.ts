@@ -23,7 +23,8 @@ export function orderText(order: OrderBody, formats: Formats): string {
 type Review = Required<Pick<Question, 'lines' | 'warnings'>>;
 
 function editReview(edit: Edit, old: Medication, chart: Chart, formats: Formats): Review {
-  const [{ name, unit }, { plan, today, now }] = [old, chart];
+  const { name, unit } = old;
+  const { plan, today, now } = chart;
   const moment = { now, zone: plan.timezone };
   const schedule = scheduleAfter(old, plan.doses, edit, moment);
   const edited = { ...old, schedule };

@@ -36,10 +36,8 @@ function localeOf(locales: string[], language: string): string {
 
 export function keepReminders({ me, device, api, queries, outbox }: Parts): ReminderKeeper {
   const { notifier, now } = device;
-  const [standing, inTurn] = [
-    createStore<ReturnType<ReminderKeeper['standing']['getState']>>(() => null),
-    createLocks(),
-  ];
+  const standing = createStore<ReturnType<ReminderKeeper['standing']['getState']>>(() => null);
+  const inTurn = createLocks();
   let stopped = false;
   let told: { report: string; at: string } | undefined;
   let push: DeviceReport['push'] = null;

@@ -10,7 +10,8 @@ import { space, TARGET, useColours } from '../../ui/theme';
 import { toggledBy } from '../../ui/toggle';
 import { injectingWording } from './wording';
 
-const [WIDTH, HEIGHT] = [220, 260];
+const WIDTH = 220;
+const HEIGHT = 260;
 
 /** From the ribs to the thighs. In both views her left is on the left. */
 const OUTLINE =
@@ -47,11 +48,9 @@ interface Props {
 }
 
 export function BodyPicture({ view, chosen, suggested, recent, onChoose }: Props): ReactNode {
-  const [words, colours, { lines, spots }] = [
-    useWording(injectingWording),
-    useColours(),
-    VIEWS[view],
-  ];
+  const words = useWording(injectingWording);
+  const colours = useColours();
+  const { lines, spots } = VIEWS[view];
   return (
     <Stack gap="xs" style={{ width: WIDTH }}>
       <View role="radiogroup" aria-label={words.views[view]} style={{ height: HEIGHT }}>
@@ -66,7 +65,9 @@ export function BodyPicture({ view, chosen, suggested, recent, onChoose }: Props
           />
         </Svg>
         {SITES.map((site) => {
-          const [spot, isChosen, place] = [spots[site], site === chosen, recent.indexOf(site) + 1];
+          const spot = spots[site];
+          const isChosen = site === chosen;
+          const place = recent.indexOf(site) + 1;
           return (
             spot && (
               <Pressable

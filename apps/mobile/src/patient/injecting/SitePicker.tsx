@@ -13,12 +13,15 @@ import { injectingWording } from './wording';
 
 /** Where her latest injections went, and where this one goes. */
 export function SitePicker({ plan, dose }: { plan: Plan; dose: Dose }): ReactNode {
-  const [words, formats] = [useWording(injectingWording), useFormats('own')];
-  const [{ device }, [save, failure]] = [useConnection(), useWrite()];
+  const words = useWording(injectingWording);
+  const formats = useFormats('own');
+  const { device } = useConnection();
+  const [save, failure] = useWrite();
   const sites = sitesFor(dose);
   const uses = siteUses(plan).filter((use) => use.dose.id !== dose.id && sites.includes(use.site));
   const chosen = plan.sites.find(({ doseId }) => doseId === dose.id)?.site;
-  const [suggested, last] = [chosen ? undefined : suggestedSite(uses, dose), uses.at(-1)];
+  const suggested = chosen ? undefined : suggestedSite(uses, dose);
+  const last = uses.at(-1);
   const recent = [...new Set(uses.map(({ site }) => site).reverse())];
   const onChoose = (site: Site): void =>
     save('site', { params: { id: dose.id }, body: { site, chosenAt: device.now() } });

@@ -11,11 +11,9 @@ import { partnerWording } from './wording';
 
 /** For a partner whom she has chosen to remind of doses, and who may give the next. */
 export function PartnerNews({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
-  const [words, formats, triggerTime] = [
-    useWording(partnerWording),
-    useFormats('own'),
-    useTriggerTime(now, 'own'),
-  ];
+  const words = useWording(partnerWording);
+  const formats = useFormats('own');
+  const triggerTime = useTriggerTime(now, 'own');
   const say = ({ scheduledAt: at }: PlanDose): string => formats.beside(at, triggerTime(at));
   const moved = movedCritical(plan.doses, now).map((dose) => words.moved(dose.name, say(dose)));
   const off = calledOff(plan, now).map(

@@ -33,8 +33,11 @@ interface Props {
 }
 
 function Access({ partner: { id, displayName }, onInvited, onClose }: Required<Props>): ReactNode {
-  const [words, say, [confirm, dialog]] = [useWording(partnerWording), useMessages(), useConfirm()];
-  const [reinvite, removal] = [useAction(reinvitePartner), useAction(removePartner)];
+  const words = useWording(partnerWording);
+  const say = useMessages();
+  const [confirm, dialog] = useConfirm();
+  const reinvite = useAction(reinvitePartner);
+  const removal = useAction(removePartner);
   const error = reinvite.error ?? removal.error;
 
   async function renew(): Promise<void> {
@@ -63,8 +66,10 @@ function Access({ partner: { id, displayName }, onInvited, onClose }: Required<P
 }
 
 export function PartnerSheet({ partner, onInvited, onClose }: Props): ReactNode {
-  const [words, { save }] = [useWording(partnerWording), useWording(patientWording)];
-  const [invite, share] = [useAction(invitePartner), useAction(shareWithPartner)];
+  const words = useWording(partnerWording);
+  const { save } = useWording(patientWording);
+  const invite = useAction(invitePartner);
+  const share = useAction(shareWithPartner);
   const form = useForm<typeof USUAL>(partner ?? USUAL, (values) =>
     partner
       ? share

@@ -26,7 +26,8 @@ function InviteSheet({
   invite: PartnerInvite;
   onClose: () => void;
 }): ReactNode {
-  const [words, formats] = [useWording(partnerWording), useFormats('own')];
+  const words = useWording(partnerWording);
+  const formats = useFormats('own');
   const link = webLink({ server: useConnection().serverUrl, code });
   const [copied, setCopied] = useState(false);
   return (
@@ -48,7 +49,8 @@ function InviteSheet({
 }
 
 export function PartnersScreen(): ReactNode {
-  const [words, { plan, query }] = [useWording(partnerWording), usePlan()];
+  const words = useWording(partnerWording);
+  const { plan, query } = usePlan();
   const [open, setOpen] = useState<{ partner?: Partner } | PartnerInvite | null>(null);
   const onClose = (): void => setOpen(null);
   return (

@@ -25,9 +25,12 @@ const KINDS = makeDataRequest.body.shape.kind.options;
 
 export function YourDataScreen(): ReactNode {
   const say = useMessages();
-  const [words, formats] = [useWording(privacyWording), useFormats('own')];
-  const [standing, download] = [useRoute(getMyDataRequest, {}), useAction(downloadMyData)];
-  const [make, takeBack] = [useAction(makeDataRequest), useAction(takeBackDataRequest)];
+  const words = useWording(privacyWording);
+  const formats = useFormats('own');
+  const standing = useRoute(getMyDataRequest, {});
+  const download = useAction(downloadMyData);
+  const make = useAction(makeDataRequest);
+  const takeBack = useAction(takeBackDataRequest);
   const [confirm, dialog] = useConfirm();
   const request = standing.data?.request;
   const error = download.error ?? make.error ?? takeBack.error;

@@ -48,7 +48,8 @@ function answersIn(
 }
 
 export function AnswerForm({ assignment, date, onSent, onBack }: Props): ReactNode {
-  const [words, formats] = [useWording(questionnaireWording), useFormats()];
+  const words = useWording(questionnaireWording);
+  const formats = useFormats();
   const { write, device } = useConnection();
   const { questionnaireId, cycleId, version, title, questions, revisions } = assignment;
   const response = responseOn(revisions, date);

@@ -24,7 +24,9 @@ const DELIVERY = {
 } as const;
 
 function Answering({ assignment, today }: { assignment: Assignment; today: PlainDate }): ReactNode {
-  const [words, queued, back] = [useWording(questionnaireWording), useQueued(), useBack()];
+  const words = useWording(questionnaireWording);
+  const queued = useQueued();
+  const back = useBack();
   // Neither midnight nor a new version changes the form under her hands.
   const [opened] = useState({ assignment, date: dateAsked(assignment, today) });
   const [sent, setSent] = useState<{ clientId: string; urgent: boolean } | null>(null);
@@ -59,8 +61,12 @@ export function QuestionnaireScreen({
 }: {
   route: { params: RootParams['Questionnaire'] };
 }): ReactNode {
-  const [words, { gone }] = [useWording(questionnaireWording), useWording(patientWording)];
-  const [{ plan, query }, formats, now, back] = [usePlan(), useFormats(), useNow(), useBack()];
+  const words = useWording(questionnaireWording);
+  const { gone } = useWording(patientWording);
+  const { plan, query } = usePlan();
+  const formats = useFormats();
+  const now = useNow();
+  const back = useBack();
   const today = dateAt(now, formats.zone);
   const assignment = plan && liveAssignments(plan).find(({ id }) => id === route.params.id);
   if (assignment && isAnswerable(assignment, today)) {

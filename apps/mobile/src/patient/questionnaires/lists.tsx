@@ -22,7 +22,9 @@ import { OfflineSince } from '../freshness';
 import { questionnaireWording } from './wording';
 
 function AssignmentLine({ one, today }: { one: Assignment; today: PlainDate }): ReactNode {
-  const [words, { date }, go] = [useWording(questionnaireWording), useFormats(), useGo()];
+  const words = useWording(questionnaireWording);
+  const { date } = useFormats();
+  const go = useGo();
   const { standing } = standingOf(one, today);
   const word = words.standings[standing];
   return (
@@ -41,8 +43,10 @@ function AssignmentLine({ one, today }: { one: Assignment; today: PlainDate }): 
 }
 
 function RefusedAnswers(): ReactNode {
-  const [words, { dismiss }] = [useWording(questionnaireWording), useWording(patientWording)];
-  const [queued, { outbox }] = [useQueued(), useConnection()];
+  const words = useWording(questionnaireWording);
+  const { dismiss } = useWording(patientWording);
+  const queued = useQueued();
+  const { outbox } = useConnection();
   return ofKind(queued, 'answer')
     .filter(({ outcome }) => outcome.state === 'failed')
     .map(({ clientId }) => (
@@ -65,7 +69,8 @@ function RefusedAnswers(): ReactNode {
 
 /** For Today: those that are due or overdue, and today's once answered. */
 export function TodaysQuestionnaires({ plan, date }: { plan: Plan; date: PlainDate }): ReactNode {
-  const [words, go] = [useWording(questionnaireWording), useGo()];
+  const words = useWording(questionnaireWording);
+  const go = useGo();
   const todays = liveAssignments(plan).filter((one) => {
     const { standing, date: asked } = standingOf(one, date);
     // A daily check-in is about its own days, and there is no use in asking for it long after them.
@@ -90,7 +95,8 @@ export function TodaysQuestionnaires({ plan, date }: { plan: Plan; date: PlainDa
 }
 
 export function QuestionnairesScreen(): ReactNode {
-  const [words, { plan, query }] = [useWording(questionnaireWording), usePlan()];
+  const words = useWording(questionnaireWording);
+  const { plan, query } = usePlan();
   const today = dateAt(useNow(), useFormats().zone);
   const assignments = plan && liveAssignments(plan);
   return (

@@ -15,8 +15,10 @@ import { reportWording } from './wording';
 
 /** What only she or her partner can settle: a dose that both logged, and a trigger's drugs. */
 export function DoseQuestions({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
-  const [words, formats] = [useWording(reportWording), useFormats('own')];
-  const [{ device }, [save, failure]] = [useConnection(), useWrite()];
+  const words = useWording(reportWording);
+  const formats = useFormats('own');
+  const { device } = useConnection();
+  const [save, failure] = useWrite();
   const [saidTwice, setSaidTwice] = useState(false);
 
   const answer =

@@ -32,13 +32,12 @@ interface Props {
 }
 
 export function ReportSheet({ kind, plan, onClose }: Props): ReactNode {
-  const [words, formats, now, say] = [
-    useWording(reportWording),
-    useFormats('own'),
-    useNow(),
-    useMessages(),
-  ];
-  const [{ write, device }, queued] = [useConnection(), useQueued()];
+  const words = useWording(reportWording);
+  const formats = useFormats('own');
+  const now = useNow();
+  const say = useMessages();
+  const { write, device } = useConnection();
+  const queued = useQueued();
   const [clientId] = useState(device.randomId);
   const today = dateAt(now, formats.zone);
 

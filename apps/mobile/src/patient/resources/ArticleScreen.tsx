@@ -9,7 +9,8 @@ import { questionnaireWording } from '../questionnaires/wording';
 import { resourceWording } from './wording';
 
 export function ArticleScreen({ route }: { route: { params: RootParams['Article'] } }): ReactNode {
-  const [words, { sample }] = [useWording(resourceWording), useWording(questionnaireWording)];
+  const words = useWording(resourceWording);
+  const { sample } = useWording(questionnaireWording);
   const query = useArticles();
   const article = query.data?.items.find(({ id }) => id === route.params.id);
   return (

@@ -21,7 +21,10 @@ import { resourceWording } from './wording';
 export function ResourcesScreen(): ReactNode {
   const words = useWording(resourceWording);
   const { questionnaires } = useWording(questionnaireWording);
-  const [query, { plan }, now, go] = [useArticles(), usePlan(), useNow(), useGo()];
+  const query = useArticles();
+  const { plan } = usePlan();
+  const now = useNow();
+  const go = useGo();
   const [typed, setTyped] = useState('');
   const outcome = plan ? presentOutcome(plan, dateAt(now, plan.timezone)) : null;
   const articles = fitFor(query.data?.items ?? [], outcome);

@@ -7,7 +7,8 @@ import { LinkLine } from '../../ui/LinkLine';
 import { resourceWording } from './wording';
 
 export function Shelf({ title, articles }: { title: string; articles: Article[] }): ReactNode {
-  const [words, go] = [useWording(resourceWording), useGo()];
+  const words = useWording(resourceWording);
+  const go = useGo();
   return (
     articles.length > 0 && (
       <Section title={title}>

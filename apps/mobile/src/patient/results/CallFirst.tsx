@@ -14,7 +14,8 @@ import { useWrite } from '../useWrite';
 import { herResultWording } from './wording';
 
 function useChoose(): [(callFirst: boolean) => void, ReactNode] {
-  const [{ device }, [save, failure]] = [useConnection(), useWrite()];
+  const { device } = useConnection();
+  const [save, failure] = useWrite();
   return [
     (callFirst) => save('callFirst', { body: { callFirst, chosenAt: device.now() } }),
     failure,
@@ -22,7 +23,8 @@ function useChoose(): [(callFirst: boolean) => void, ReactNode] {
 }
 
 export function AskCallFirst(): ReactNode {
-  const [words, [choose, failure]] = [useWording(herResultWording), useChoose()];
+  const words = useWording(herResultWording);
+  const [choose, failure] = useChoose();
   return (
     <Prompt title={words.askTitle} text={words.askAbout} failure={failure}>
       <Button kind="main" label={words.callFirst} onPress={() => choose(true)} />
@@ -39,12 +41,11 @@ export function CallFirstSetting({
   plan: Plan;
   onOpened: () => void;
 }): ReactNode {
-  const [words, say, [choose, failure]] = [
-    useWording(herResultWording),
-    useMessages(),
-    useChoose(),
-  ];
-  const [open, [confirm, dialog]] = [useAction(openResults), useConfirm()];
+  const words = useWording(herResultWording);
+  const say = useMessages();
+  const [choose, failure] = useChoose();
+  const open = useAction(openResults);
+  const [confirm, dialog] = useConfirm();
 
   async function openNow(): Promise<void> {
     if (await confirm({ title: words.openTitle, lines: [words.openAbout], yes: words.openNow }))

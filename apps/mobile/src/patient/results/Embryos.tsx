@@ -14,7 +14,8 @@ import { gradeWording } from './grade-wording';
 import { herResultWording } from './wording';
 
 function Explanation({ embryo }: { embryo: Embryo }): ReactNode {
-  const [words, grade] = [useWording(gradeWording), gardnerGrade(embryo)];
+  const words = useWording(gradeWording);
+  const grade = gardnerGrade(embryo);
   const parts = [
     grade && [grade.expansion, words.expansion[grade.expansion]],
     grade?.innerCells && [grade.innerCells, `${words.inner} ${words.innerCells[grade.innerCells]}`],
@@ -47,11 +48,9 @@ function Explanation({ embryo }: { embryo: Embryo }): ReactNode {
 }
 
 export function Embryos({ title, report }: { title: string; report: EmbryoReport }): ReactNode {
-  const [words, formats, describe] = [
-    useWording(herResultWording),
-    useFormats('own'),
-    useEmbryoText(),
-  ];
+  const words = useWording(herResultWording);
+  const formats = useFormats('own');
+  const describe = useEmbryoText();
   const [open, setOpen] = useState<Embryo | null>(null);
   return (
     <Stack gap="xs">

@@ -19,7 +19,8 @@ export function OutcomeCard({
   /** Says what the bad news is. Today does not, since others may see her screen, and she sees it daily. */
   plainly?: boolean;
 }): ReactNode {
-  const [words, formats] = [useWording(herResultWording), useFormats()];
+  const words = useWording(herResultWording);
+  const formats = useFormats();
   const pregnancy = transfer && pregnancyOn(today, transfer);
   return (
     <Section>

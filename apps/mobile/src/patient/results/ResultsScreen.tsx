@@ -22,7 +22,8 @@ import { Values } from './Values';
 import { herResultWording } from './wording';
 
 function Results({ plan }: { plan: Plan }): ReactNode {
-  const [words, today] = [useWording(herResultWording), dateAt(useNow(), plan.timezone)];
+  const words = useWording(herResultWording);
+  const today = dateAt(useNow(), plan.timezone);
   const [chosen, choose] = useState<string | null>(null);
   const cycle =
     plan.cycles.find(({ id }) => id === chosen) ??
@@ -30,7 +31,8 @@ function Results({ plan }: { plan: Plan }): ReactNode {
     plan.cycles.at(-1);
   if (!cycle) return <Text colour="muted">{words.nothingYet}</Text>;
 
-  const [report, carried] = [standingReport(plan, cycle.id), carriedOver(plan, cycle)];
+  const report = standingReport(plan, cycle.id);
+  const carried = carriedOver(plan, cycle);
   const outcome = presentOutcome(plan, today);
   const isEmpty =
     !outcome &&
@@ -55,7 +57,9 @@ function Results({ plan }: { plan: Plan }): ReactNode {
 }
 
 export function ResultsScreen(): ReactNode {
-  const [words, { plan, query }, { role }] = [useWording(herResultWording), usePlan(), useUser()];
+  const words = useWording(herResultWording);
+  const { plan, query } = usePlan();
+  const { role } = useUser();
   const [opened, setOpened] = useState(0);
   const scrollRef = useBackToTop([String(opened)]);
   useReadNews('/results');

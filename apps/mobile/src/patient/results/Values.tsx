@@ -11,7 +11,9 @@ import { herResultWording } from './wording';
 
 /** One cycle's charts, then each day's numbers with what the clinic wrote that day. */
 export function Values({ plan, cycleId }: { plan: Plan; cycleId: string }): ReactNode {
-  const [words, formats, shown] = [useWording(herResultWording), useFormats(), useFindingText()];
+  const words = useWording(herResultWording);
+  const formats = useFormats();
+  const shown = useFindingText();
   const measurements = plan.measurements.filter((one) => one.cycleId === cycleId);
   const courses = useCourses({ measurements, labUnits: useUser().clinic.labUnits });
   const dates = [...new Set(measurements.map(({ date }) => date))].reverse();

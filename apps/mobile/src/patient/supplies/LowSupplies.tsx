@@ -12,7 +12,9 @@ import { Banner } from '../../ui/notices';
 import { supplyWording } from './wording';
 
 export function LowSupplies({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
-  const [words, formats, go] = [useWording(supplyWording), useFormats(), useGo()];
+  const words = useWording(supplyWording);
+  const formats = useFormats();
+  const go = useGo();
   return runningLow(suppliesOf(plan.stocks, plan.doses, now), dateAt(now, plan.timezone)).map(
     (supply) => (
       <Banner

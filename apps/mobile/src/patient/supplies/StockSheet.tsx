@@ -38,11 +38,9 @@ interface Props {
 }
 
 export function StockSheet({ drug: { name, unit }, counted, onClose }: Props): ReactNode {
-  const [words, { save }, formats] = [
-    useWording(supplyWording),
-    useWording(patientWording),
-    useFormats(),
-  ];
+  const words = useWording(supplyWording);
+  const { save } = useWording(patientWording);
+  const formats = useFormats();
   const { write, device } = useConnection();
   const store = (amount: number | null): Promise<void> =>
     write('stock', {

@@ -19,7 +19,9 @@ import { StockSheet } from './StockSheet';
 import { supplyWording } from './wording';
 
 function Drugs({ plan }: { plan: Plan }): ReactNode {
-  const [words, formats, now] = [useWording(supplyWording), useFormats(), useNow()];
+  const words = useWording(supplyWording);
+  const formats = useFormats();
+  const now = useNow();
   const [open, setOpen] = useState<Dose | null>(null);
   const supplies = suppliesOf(plan.stocks, plan.doses, now);
   const low: Supply[] = runningLow(supplies, dateAt(now, plan.timezone));
@@ -58,7 +60,8 @@ function Drugs({ plan }: { plan: Plan }): ReactNode {
 }
 
 export function SuppliesScreen(): ReactNode {
-  const [words, { plan, query }] = [useWording(supplyWording), usePlan()];
+  const words = useWording(supplyWording);
+  const { plan, query } = usePlan();
   return (
     <Screen title={words.supplies} onBack={useBack()} onRefresh={query.refetch}>
       <Text colour="muted">{words.intro}</Text>

@@ -20,7 +20,8 @@ export function PickTheTime({
   repeats: Instant[];
   onRight: () => unknown;
 }): ReactNode {
-  const [words, say] = [useWording(triggerWording), useTriggerTime(useNow(), 'own')];
+  const words = useWording(triggerWording);
+  const say = useTriggerTime(useNow(), 'own');
   const [wrong, setWrong] = useState(false);
   return (
     <Stack gap="s">

@@ -9,10 +9,8 @@ import { triggerWording } from './wording';
 
 /** Staff ordered a new trigger in the belief that she had not injected the first. */
 export function SecondTrigger({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
-  const [words, formats, at] = [
-    useWording(triggerWording),
-    useFormats('own'),
-    injectedBefore(plan, now),
-  ];
+  const words = useWording(triggerWording);
+  const formats = useFormats('own');
+  const at = injectedBefore(plan, now);
   return at && <PhoneClinic text={() => words.injected(formats.moment(at))} />;
 }

@@ -14,7 +14,9 @@ import { triggerWording } from './wording';
 
 /** From the moment of the order until she has injected. */
 export function TriggerCountdown({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
-  const [words, formats, colours] = [useWording(triggerWording), useFormats('own'), useColours()];
+  const words = useWording(triggerWording);
+  const formats = useFormats('own');
+  const colours = useColours();
   const say = useTriggerTime(now, 'own');
   if (injectedBefore(plan, now)) return null;
   return plan.triggers.map((trigger) => {

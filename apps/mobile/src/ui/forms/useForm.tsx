@@ -47,7 +47,8 @@ export function useForm<Values extends object>(
   initialValues: Values,
   save: (values: Values, confirm: Confirm) => unknown,
 ): Form<Values> {
-  const [words, say] = [useWording(commonWording), useMessages()];
+  const words = useWording(commonWording);
+  const say = useMessages();
   const [confirm, dialog] = useConfirm();
   const [errors, setErrors] = useState<FieldErrors>([]);
   const formik = useFormik({

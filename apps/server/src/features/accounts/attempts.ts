@@ -16,7 +16,9 @@ export async function limitFailures<T>(
   address: string,
   attempt: () => Promise<T>,
 ): Promise<T> {
-  const [{ root }, key, now] = [services.database, services.tokens.seal(address), services.clock()];
+  const { root } = services.database;
+  const key = services.tokens.seal(address);
+  const now = services.clock();
   await forgetOldAttempts(services);
   const past = await root
     .selectFrom('failedAttempts')

@@ -16,7 +16,8 @@ export function newRecoveryCodes(): { shown: string[]; digests: string[] } {
 
 /** The 30-second step that the code belongs to, allowing one step of drift; null if it is wrong. */
 export function stepOf(secret: string, typed: string, now: Instant): number | null {
-  const [token, timestamp] = [plainCode(typed), Date.parse(now)];
+  const token = plainCode(typed);
+  const timestamp = Date.parse(now);
   if (!/^\d{6}$/.test(token)) return null;
   const drift = TOTP.validate({ token, secret: Secret.fromBase32(secret), timestamp, window: 1 });
   return drift === null ? null : TOTP.counter({ timestamp }) + drift;

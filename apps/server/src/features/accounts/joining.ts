@@ -40,7 +40,8 @@ export const joiningRoutes = [
   }),
 
   handleRaw(register, async (exchange, { body }) => {
-    const [{ services }, visitor] = [exchange, visitorOf(exchange)];
+    const { services } = exchange;
+    const visitor = visitorOf(exchange);
     const passwordHash = await hashNewPassword(body.password);
     const issued = await limitFailures(services, visitor.address, () =>
       asSystem(services, (work) =>

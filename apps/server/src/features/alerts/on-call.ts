@@ -35,7 +35,8 @@ async function rotaOf({ relay }: Services, { db, caller }: CallerWork): Promise<
 }
 
 async function storeOnCall(work: CallerWork, userIds: string[]): Promise<void> {
-  const [{ db }, { clinicId }] = [work, work.caller];
+  const { db } = work;
+  const { clinicId } = work.caller;
   // Two people saving at once would otherwise each keep a part of the other's list.
   await db.selectFrom('clinics').select('id').where('id', '=', clinicId).forNoKeyUpdate().execute();
   const known = (await cliniciansOf(db, clinicId)).map(({ id }) => id);

@@ -22,9 +22,12 @@ export async function makeKey(
   { name, scopes }: Pick<ApiKey, 'name' | 'scopes'>,
 ): Promise<ApiKey & { key: string }> {
   const { db, now: createdAt, caller } = work;
-  const [id, key, { clinicId }] = [randomUUID(), PREFIX + randomBytes(32).toString('hex'), caller];
+  const id = randomUUID();
+  const key = PREFIX + randomBytes(32).toString('hex');
+  const { clinicId } = caller;
   await work.privileged(async () => {
-    const [displayName, role] = [`${name} (API key)`, sql<never>`${KEY_ROLE}`];
+    const displayName = `${name} (API key)`;
+    const role = sql<never>`${KEY_ROLE}`;
     await db
       .insertInto('users')
       .values({ id, clinicId, role, email: id, displayName, createdAt })
@@ -39,7 +42,12 @@ export async function makeKey(
   const made = await db
     .insertInto('apiKeys')
     .values({
-      ...{ id, clinicId, name, createdAt, digest: digestOf(key), ending: key.slice(-4) },
+      id,
+      clinicId,
+      name,
+      createdAt,
+      digest: digestOf(key),
+      ending: key.slice(-4),
       scopes: SCOPES.filter((scope) => scopes.includes(scope)),
       createdByName: await callerName(work),
     })

@@ -88,7 +88,8 @@ async function load(db: Db, tables: TableShape[], file: string): Promise<void> {
   await sql`truncate ${sql.join(tables.map(({ name }) => sql.id(name)))}`.execute(db);
   const records = readRecords(file);
   await records.next();
-  let [loaded, promised] = [0, -1];
+  let loaded = 0;
+  let promised = -1;
   for await (const record of records) {
     const { data } = part.safeParse(record);
     if (!data) throw damaged(file);

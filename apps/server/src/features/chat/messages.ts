@@ -86,7 +86,8 @@ export const send = handle(
     const side = sideOf(caller.role);
     // Her writing is activity, which the dashboard shows.
     const patient = await (side === 'patient' ? work.changeRecord : work.patient)(params.id);
-    const [patientId, senderId] = [patient.id, caller.userId];
+    const patientId = patient.id;
+    const senderId = caller.userId;
     const thread = await db
       .selectFrom('threads')
       .selectAll()
@@ -109,11 +110,9 @@ export const send = handle(
             invalidField('attachmentId', 'Upload it to this thread first'),
           )
       : null;
-    const [seq, senderName, unread] = [
-      thread.lastSeq + 1,
-      await callerName(work),
-      `${otherSide(side)}Unread` as const,
-    ];
+    const seq = thread.lastSeq + 1;
+    const senderName = await callerName(work);
+    const unread = `${otherSide(side)}Unread` as const;
     const message = {
       id: randomUUID(),
       seq,

@@ -18,10 +18,8 @@ export async function openThread({ db, now }: Work, whose: OfPatient): Promise<v
 }
 
 export const inbox = handle(listThreads, async ({ db, caller }, { query: { limit, cursor } }) => {
-  const [side, after] = [
-    sideOf(caller.role),
-    readCursor(cursor, z.tuple([z.boolean(), instant, id])),
-  ];
+  const side = sideOf(caller.role);
+  const after = readCursor(cursor, z.tuple([z.boolean(), instant, id]));
   let rows = db
     .selectFrom('threads')
     .innerJoin('patients', 'patients.id', 'threads.patientId')

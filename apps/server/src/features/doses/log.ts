@@ -43,17 +43,21 @@ const readContext = gather(
 );
 
 const LOG_COLUMNS = [
-  ...(['clinicId', 'patientId', 'clientId', 'doseId', 'authorId', 'authorName', 'state'] as const),
-  ...([
-    'loggedAt',
-    'receivedAt',
-    'shownVersion',
-    'supersedes',
-    'skipReason',
-    'snoozeMin',
-    'flags',
-  ] as const),
-];
+  'clinicId',
+  'patientId',
+  'clientId',
+  'doseId',
+  'authorId',
+  'authorName',
+  'state',
+  'loggedAt',
+  'receivedAt',
+  'shownVersion',
+  'supersedes',
+  'skipReason',
+  'snoozeMin',
+  'flags',
+] as const;
 
 const appendLog = statement((db, log: Blanks<DoseLog & OfPatient>) =>
   db
@@ -84,7 +88,8 @@ export async function addLog(
     doseId,
     userId,
   });
-  const [[before], [order]] = [withLogs(doses, logs), orders];
+  const [before] = withLogs(doses, logs);
+  const [order] = orders;
   if (!before || !order) throw missing();
 
   const after = withLog(before, entry, {

@@ -49,7 +49,8 @@ export const articleRoutes = [
   ),
 
   handle(createArticle, async (work, { body }) => {
-    const [{ db, now }, { clinicId }] = [work, work.caller];
+    const { db, now } = work;
+    const { clinicId } = work.caller;
     const held = await db
       .selectFrom('articles')
       .select('id')

@@ -26,7 +26,8 @@ export async function deliver({ relay, database, log }: Services, id: string): P
 
 /** Moving `dueAt` both claims a mail for this node and sets its next try: 1, 2, 4, 8, 15 minutes. */
 export async function sendDueMail(services: Services): Promise<boolean> {
-  const [{ root }, now] = [services.database, services.clock()];
+  const { root } = services.database;
+  const now = services.clock();
   await root.deleteFrom('mailOutbox').where('expiresAt', '<=', now).execute();
   if (!services.relay) return false;
   const due = root

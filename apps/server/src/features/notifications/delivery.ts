@@ -78,7 +78,8 @@ async function deliver<Service extends PushAddress['service']>(
   service: Service,
   sender: PushSender<Service>,
 ): Promise<boolean> {
-  const [claimed, now] = [await claim(services, service, false), services.clock()];
+  const claimed = await claim(services, service, false);
+  const now = services.clock();
   const live = claimed.filter(
     ({ push, expiresAt }) => push?.service === service && now < expiresAt,
   );

@@ -47,7 +47,11 @@ export async function readPlan(work: Work, id: string): Promise<Plan> {
   const { id: patientId, revision, clinicRevision, timezone } = patient;
   return {
     ...parts,
-    ...{ patientId, epoch: epochs[0]?.id ?? '', revision, clinicRevision, timezone },
+    patientId,
+    epoch: epochs[0]?.id ?? '',
+    revision,
+    clinicRevision,
+    timezone,
     doses: withLogs(parts.doses, logs),
     assignments: withRevisions(parts.assignments, revisions),
     resultChoice: choices[0] ?? null,

@@ -42,10 +42,8 @@ async function tellManagers(work: CallerWork, settings: Settings): Promise<void>
       row.and({ clinicId: work.caller.clinicId, role: 'manager', deactivatedAt: null }),
     )
     .execute();
-  const [title, body] = [
-    'A data request is waiting',
-    'A patient has made a request about her data.',
-  ];
+  const title = 'A data request is waiting';
+  const body = 'A patient has made a request about her data.';
   const link = '/data-requests';
   notify(
     work,

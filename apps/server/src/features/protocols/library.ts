@@ -106,8 +106,11 @@ export const protocolRoutes = [
   handle(updateProtocol, async (work, { params, body: { name, template, baseVersion } }) => {
     await checkForSaving(work, template);
     return change(work, params.id, baseVersion, {
-      ...{ name, template: JSON.stringify(template), version: baseVersion + 1 },
-      ...{ approvedAt: null, approvedByName: null },
+      name,
+      template: JSON.stringify(template),
+      version: baseVersion + 1,
+      approvedAt: null,
+      approvedByName: null,
     });
   }),
 

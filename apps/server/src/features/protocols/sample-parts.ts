@@ -49,24 +49,29 @@ export const MENOPUR: Drug = {
 };
 export const GANIRELIX: Drug = {
   ...UNDER_SKIN,
-  ...{
-    name: 'Ganirelix',
-    rxcui: '855200',
-    dose: 250,
-    unit: 'mcg',
-    times: ['08:00'],
-    callToday: true,
-  },
+  name: 'Ganirelix',
+  rxcui: '855200',
+  dose: 250,
+  unit: 'mcg',
+  times: ['08:00'],
+  callToday: true,
 };
 export const LEUPROLIDE: Drug = {
   ...UNDER_SKIN,
-  ...{ name: 'Leuprolide', rxcui: '545835', dose: 1, unit: 'mg', times: ['20:00'] },
+  name: 'Leuprolide',
+  rxcui: '545835',
+  dose: 1,
+  unit: 'mg',
+  times: ['20:00'],
   concentration: { dose: 1, draw: 20, drawUnit: 'marks' },
 };
 /** What to draw depends on the pharmacy's mix, so it is left for the clinic to fill in. */
 export const MICRODOSE: Drug = {
   ...UNDER_SKIN,
-  ...{ name: 'Leuprolide, microdose', dose: 40, unit: 'mcg', times: ['08:00', '20:00'] },
+  name: 'Leuprolide, microdose',
+  dose: 40,
+  unit: 'mcg',
+  times: ['08:00', '20:00'],
 };
 export const LETROZOLE: Drug = {
   ...BY_MOUTH,
@@ -77,17 +82,29 @@ export const LETROZOLE: Drug = {
 };
 export const ESTRADIOL: Drug = {
   ...BY_MOUTH,
-  ...{ name: 'Estradiol', rxcui: '197659', dose: 2, times: ['08:00', '20:00'] },
+  name: 'Estradiol',
+  rxcui: '197659',
+  dose: 2,
+  times: ['08:00', '20:00'],
   steps: [{ afterDays: 7, dose: 2, times: ['08:00', '14:00', '20:00'] }],
 };
 export const PROGESTERONE: Drug = {
   ...BY_MOUTH,
-  ...{ name: 'Progesterone capsule', rxcui: '312641', dose: 200, route: 'vaginal' },
-  ...{ times: ['08:00', '14:00', '22:00'], windowMin: 60, callToday: true },
+  name: 'Progesterone capsule',
+  rxcui: '312641',
+  dose: 200,
+  route: 'vaginal',
+  times: ['08:00', '14:00', '22:00'],
+  windowMin: 60,
+  callToday: true,
 };
 
 export const OVIDREL: TriggerDrug = {
-  ...{ name: 'Ovidrel', rxcui: '727507', dose: 250, unit: 'mcg', method: 'subcutaneous' },
+  name: 'Ovidrel',
+  rxcui: '727507',
+  dose: 250,
+  unit: 'mcg',
+  method: 'subcutaneous',
   ifMissed: "Phone the clinic's urgent number at once, before you inject.",
 };
 

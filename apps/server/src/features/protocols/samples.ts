@@ -24,7 +24,8 @@ type Parts = Pick<Template, 'anchors' | 'drugs' | 'visits'>;
 
 const STIMULATION = on('stimulation');
 /** The day before the trigger, and the trigger's own. */
-const [EVE, TRIGGER] = [on('trigger', -1), on('trigger')];
+const EVE = on('trigger', -1);
+const TRIGGER = on('trigger');
 const TRANSFER = procedure('Embryo transfer', 'transfer', 'Come with a full bladder');
 const SUPPORT = give(PROGESTERONE, on('progesterone'), null);
 const pregnancyTest = (days = on('transfer', 10)): Template['visits'][number] =>
@@ -156,7 +157,11 @@ function sampleProtocols(idOf: IdOf): Record<string, Template> {
 export async function addSampleProtocols({ db }: Work, clinicId: string): Promise<void> {
   const idOf: IdOf = (key) => sampleId(clinicId, key);
   const rows = Object.entries(sampleProtocols(idOf)).map(([name, template]) => ({
-    ...{ id: idOf(name), clinicId, name, version: 1, isSample: true },
+    id: idOf(name),
+    clinicId,
+    name,
+    version: 1,
+    isSample: true,
     template: JSON.stringify(template),
   }));
   await db.insertInto('protocols').values(rows).execute();

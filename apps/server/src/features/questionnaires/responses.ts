@@ -40,7 +40,12 @@ async function readResponses(
   return assignments
     .flatMap(({ id: assignmentId, questionnaireId, cycleId, title, dueAt }) =>
       responsesOf(revisions.filter((one) => one.assignmentId === assignmentId)).map((response) => ({
-        ...{ assignmentId, questionnaireId, patientId, cycleId, title, ...response },
+        assignmentId,
+        questionnaireId,
+        patientId,
+        cycleId,
+        title,
+        ...response,
         id: response.revisions[0].clientId,
         seq: response.revisions[0].seq,
         dueAt: response.date ?? dueAt,
@@ -66,7 +71,10 @@ async function append(
   await db
     .insertInto('responseRevisions')
     .values({
-      ...{ ...revision, ...ofPatient(patient), assignmentId, questionnaireId },
+      ...revision,
+      ...ofPatient(patient),
+      assignmentId,
+      questionnaireId,
       answers: JSON.stringify(revision.answers),
       urgent: urgentQuestions(questions, revision.answers).length > 0,
     })

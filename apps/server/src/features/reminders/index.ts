@@ -24,10 +24,8 @@ export const reminders: Feature = {
         readRecipients(db, [userId]),
         readReminded(db, [userId], now, LISTED_DAYS),
       ]);
-      const [after, end] = [
-        readCursor(cursor, z.string()) ?? '',
-        addMinutes(now, LISTED_DAYS * DAY_MIN),
-      ];
+      const after = readCursor(cursor, z.string()) ?? '';
+      const end = addMinutes(now, LISTED_DAYS * DAY_MIN);
       const listed = recipients
         .flatMap((settings) => remindersOf(planOf(userId), settings, now))
         .map((reminder) => ({ ...reminder, place: `${reminder.fireAt} ${reminder.refId}` }))

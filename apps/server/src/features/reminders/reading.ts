@@ -12,7 +12,8 @@ export async function readReminded(
   days: number,
 ): Promise<(patientId: string) => Reminded> {
   // A reminder can come a day before its visit, and a dose ordered late can be open all day.
-  const [from, to] = [addMinutes(now, -2 * DAY_MIN), addMinutes(now, (days + 2) * DAY_MIN)];
+  const from = addMinutes(now, -2 * DAY_MIN);
+  const to = addMinutes(now, (days + 2) * DAY_MIN);
   const [cycles, doses, events, assignments] = await Promise.all([
     db
       .selectFrom('cycles')

@@ -28,9 +28,15 @@ export const embryoRoute = handle(
     const report = await db
       .insertInto('embryoReports')
       .values({
-        ...{ id: randomUUID(), ...ofPatient(patient), cycleId: params.id, ...given },
-        ...{ counts: JSON.stringify(given.counts), embryos: JSON.stringify(given.embryos) },
-        ...{ authorId: caller.userId, reportedAt: now, held },
+        id: randomUUID(),
+        ...ofPatient(patient),
+        cycleId: params.id,
+        ...given,
+        counts: JSON.stringify(given.counts),
+        embryos: JSON.stringify(given.embryos),
+        authorId: caller.userId,
+        reportedAt: now,
+        held,
       })
       .returningAll()
       .executeTakeFirstOrThrow();

@@ -23,7 +23,8 @@ async function followUp(
 ): Promise<void> {
   const { db } = work;
   await openDraft(work, patient.id);
-  const [stopIds, cancelIds] = [new Set(body.stopMedicationIds), new Set(body.cancelEventIds)];
+  const stopIds = new Set(body.stopMedicationIds);
+  const cancelIds = new Set(body.cancelEventIds);
 
   const stopping = await db
     .selectFrom('medications')

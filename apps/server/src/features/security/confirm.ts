@@ -26,7 +26,8 @@ export async function confirmPassword(
   password: string,
   field = 'password',
 ): Promise<void> {
-  const [{ services }, caller] = [exchange, exchange.caller()];
+  const { services } = exchange;
+  const caller = exchange.caller();
   const held = await onAccount(exchange, route, 'unrecorded', ({ db }) =>
     db
       .selectFrom('credentials')

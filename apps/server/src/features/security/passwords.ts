@@ -63,7 +63,8 @@ async function mailResetCode(
     .where('userId', 'not in', recent)
     .executeTakeFirst();
   if (!user) return;
-  const [{ userId }, words] = [user, mailWording[user.language]];
+  const { userId } = user;
+  const words = mailWording[user.language];
   const terms = { userId, via: 'email', issuedBy: null, lostAuthenticator: false } as const;
   const { code, expiresAt } = await issueResetCode(work, tokens, terms);
   const text = words.reset(`${publicUrl(settings)}/reset?code=${code}`, code, VALID_MIN.email);
@@ -95,7 +96,8 @@ export const passwordRoutes = [
 
   // It signs nobody in, so a stolen mailbox does not get past an authenticator.
   handleRaw(resetPassword, async (exchange, { body }) => {
-    const [{ services }, visitor] = [exchange, visitorOf(exchange)];
+    const { services } = exchange;
+    const visitor = visitorOf(exchange);
     const passwordHash = await hashNewPassword(body.password);
     await limitFailures(services, visitor.address, () =>
       asSystem(services, async (work) => {

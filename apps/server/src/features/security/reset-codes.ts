@@ -26,7 +26,8 @@ export async function issueResetCode(
     .where('id', '=', terms.userId)
     .where('deactivatedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new Refusal(noAccount));
-  const [code, expiresAt] = [inGroups(newCode(12)), addMinutes(now, VALID_MIN[terms.via])];
+  const code = inGroups(newCode(12));
+  const expiresAt = addMinutes(now, VALID_MIN[terms.via]);
   const reset = { ...terms, codeSeal: sealOf(tokens, code), issuedAt: now, expiresAt };
   await db
     .insertInto('passwordResets')

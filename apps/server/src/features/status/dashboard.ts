@@ -31,7 +31,8 @@ export const dashboard = handle(getDashboard, async ({ db, caller }, { query }) 
 });
 
 async function levelCounts(db: Db, clinicId: string): Promise<LevelCounts> {
-  const [folded, recent] = [db.selectFrom('statusCounts'), db.selectFrom('statusCountChanges')];
+  const folded = db.selectFrom('statusCounts');
+  const recent = db.selectFrom('statusCountChanges');
   const tallies = await folded
     .select(['rank', 'patients'])
     .where('clinicId', '=', clinicId)

@@ -29,7 +29,8 @@ export async function refreshStatus(
   const { db, now } = work;
   const whose = { clinicId: patient.clinicId, patientId: patient.id };
   const records = await readStatusRecords(work, patient);
-  const [facts, [before]] = [await factsOf(work, patient, records), records.stored];
+  const facts = await factsOf(work, patient, records);
+  const [before] = records.stored;
 
   const asItStands = statusOf(facts, before?.decisions ?? NO_DECISIONS, now);
   const { current, ...after } = decide ? statusOf(facts, decide(asItStands), now) : asItStands;

@@ -57,10 +57,8 @@ export async function endStimulation(
   chosen: readonly Ending[],
   takesNow: readonly string[] = [],
 ): Promise<void> {
-  const [night, today] = [
-    nightOf(scheduledAt, patient.timezone),
-    dateAt(work.now, patient.timezone),
-  ];
+  const night = nightOf(scheduledAt, patient.timezone);
+  const today = dateAt(work.now, patient.timezone);
   if (new Set(ending.map(({ medicationId }) => medicationId)).size < ending.length) {
     throw invalidField('ending', 'A medication is listed twice');
   }

@@ -157,7 +157,10 @@ export async function placeTrigger(
   const injections = injectionsOf(body.medications, scheduledAt, windowMin, patient.timezone);
   const usual = before ? (state === 'ahead' ? before.ending : []) : applied && endingsOf(applied);
   const trigger = {
-    ...{ cycleId: cycle.id, scheduledAt, retrievalAt, ending: body.ending ?? usual ?? [] },
+    cycleId: cycle.id,
+    scheduledAt,
+    retrievalAt,
+    ending: body.ending ?? usual ?? [],
     eventId: before?.eventId ?? (applied && plannedVisit(applied, cycle.anchors)) ?? randomUUID(),
     medicationIds: await orderInjections(work, patient, cycle.id, injections, anew ? [] : standing),
   };

@@ -40,8 +40,11 @@ export async function readArranged({ db, now }: Work, patientId: string): Promis
 export async function openDraft(work: CallerWork, patientId: string): Promise<Draft> {
   const open = drafts.get(work.db) ?? new Map<string, Draft>();
   const draft = open.get(patientId) ?? {
-    ...{ id: randomUUID(), authorId: work.caller.userId, afternoon: false },
-    ...{ before: await readArranged(work, patientId), message: null },
+    id: randomUUID(),
+    authorId: work.caller.userId,
+    afternoon: false,
+    before: await readArranged(work, patientId),
+    message: null,
   };
   drafts.set(work.db, open.set(patientId, draft));
   return draft;

@@ -58,7 +58,12 @@ export async function sendDraft(work: Work, patient: PatientRow): Promise<void> 
     .insertInto('updates')
     .values({
       ...ofPatient(patient),
-      ...{ id, afternoon, message, authorName, publishedAt: now, revision: patient.revision },
+      id,
+      afternoon,
+      message,
+      authorName,
+      publishedAt: now,
+      revision: patient.revision,
       changes: JSON.stringify(news.changes),
       visits: JSON.stringify(news.visits),
     })

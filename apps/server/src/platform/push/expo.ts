@@ -20,7 +20,9 @@ function messageOf({
   const pressing = ['plan', 'reminder', 'page'].includes(data.kind);
   return {
     to: address.to,
-    ...{ title, body, data },
+    title,
+    body,
+    data,
     ttl: ttlSeconds,
     // At the default priority Android waits for the phone to wake.
     priority: 'high',

@@ -82,7 +82,9 @@ function formerRequests(order: Medication, doses: Dose[], patientId: string): Me
     const own = doses.filter((_, place) => ids[place] === id);
     return {
       resourceType: 'MedicationRequest',
-      ...{ id, status: 'stopped', intent: 'order' },
+      id,
+      status: 'stopped',
+      intent: 'order',
       medicationCodeableConcept: drug(first.name, first.name === order.name ? order.rxcui : null),
       subject: to(patientId),
       basedOn: [to(first.cycleId)],

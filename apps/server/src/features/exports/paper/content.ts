@@ -40,12 +40,10 @@ export function contentOf(subject: CycleSubject, calendar: PaperCalendar, locale
     const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
     return (wall) => formatter.format(new Date(wall));
   };
-  const [weekday, day, longDate, clock] = [
-    format({ weekday: 'long' }),
-    format({ weekday: 'short', day: 'numeric', month: 'short' }),
-    format({ dateStyle: 'medium' }),
-    format({ timeStyle: 'short' }),
-  ];
+  const weekday = format({ weekday: 'long' });
+  const day = format({ weekday: 'short', day: 'numeric', month: 'short' });
+  const longDate = format({ dateStyle: 'medium' });
+  const clock = format({ timeStyle: 'short' });
   const dateOf = (at: Instant): PlainDate => wallClock(at, plan.timezone).date;
   const time = (at: Instant): string =>
     unbroken(clock(`2000-01-01T${wallClock(at, plan.timezone).time}Z`));

@@ -47,7 +47,8 @@ function drawItem(sheet: Sheet, item: Item, x: number, y: number): void {
       .roundedRect(...outline)
       .stroke(COLOURS.ink);
   }
-  const [left, top] = [x + insetOf(item), y + insetOf(item)];
+  const left = x + insetOf(item);
+  const top = y + insetOf(item);
   if (item.ticked !== undefined) {
     doc
       .lineWidth(0.6)
@@ -62,7 +63,8 @@ function drawItem(sheet: Sheet, item: Item, x: number, y: number): void {
 }
 
 function drawRow(sheet: Sheet, cells: Cell[], y: number): void {
-  const [width, height] = [columnOf(sheet), rowHeightOf(sheet, cells)];
+  const width = columnOf(sheet);
+  const height = rowHeightOf(sheet, cells);
   for (const [index, { date, cycleDay, items }] of cells.entries()) {
     const x = sheet.left + index * width;
     sheet.doc.rect(x, y, width, HEAD).fill(COLOURS.wash);

@@ -10,7 +10,8 @@ const GAP = 8;
 
 /** Every page says whose it is, since pages come apart. */
 function drawHead(sheet: Sheet, { title, clinic }: Content): void {
-  const [wide, narrow] = [sheet.width * 0.7, sheet.width * 0.3];
+  const wide = sheet.width * 0.7;
+  const narrow = sheet.width * 0.3;
   const height = Math.max(sheet.heightOf(title, wide), sheet.heightOf(clinic, narrow));
   sheet.write(title, sheet.left, sheet.top, wide);
   sheet.write(clinic, sheet.left + wide, sheet.top, narrow, 'right');
