@@ -1,16 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { assignQuestionnaire, listResponses } from '@ivf/contract/assignments';
 import { getMe } from '@ivf/contract/auth';
 import { createInvite } from '@ivf/contract/patients';
 import { sampleId } from '@ivf/domain/samples';
-import { choose, expect, fill, openTab, press, shown, test } from './support';
-
-async function check(page, name) {
-  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect.soft(serious.map(({ id, nodes }) => `${name}, ${id}: ${nodes[0].html}`)).toEqual([]);
-}
+import { choose, expect, expectAccessible, fill, openTab, press, shown, test } from './support';
 
 const answer = (page, question, name) =>
   page
@@ -45,7 +37,7 @@ test('a questionnaire is built, assigned, submitted twice, and has one response'
   await fill(doctor, { 'Urgent from (optional)': '9' });
   await press(doctor, 'Keep question');
   await press(doctor, 'Move up: Bloating');
-  await check(doctor, 'builder');
+  await expectAccessible(doctor);
   await press(doctor, 'Save questionnaire');
   await expect(shown(doctor, '2 questions')).toBeVisible();
 
@@ -53,7 +45,7 @@ test('a questionnaire is built, assigned, submitted twice, and has one response'
   await choose(doctor, 'Answers');
   await press(doctor, 'Ask a questionnaire');
   await choose(doctor, 'After the scan');
-  await check(doctor, 'assign');
+  await expectAccessible(doctor);
   await press(doctor, 'Assign');
 
   const patient = await desk.signIn(clinic.patient);
@@ -61,7 +53,7 @@ test('a questionnaire is built, assigned, submitted twice, and has one response'
   await answer(patient, 'Bloating', '3');
   await answer(patient, 'Severe pain?', 'Yes');
   await expect(shown(patient, 'Please phone your clinic now on 555 0100')).toBeVisible();
-  await check(patient, 'form');
+  await expectAccessible(patient);
   await press(patient, 'Send answers');
   await expect(shown(patient, 'Your answers have reached your clinic.')).toBeVisible();
   await press(patient, 'Done');
@@ -77,7 +69,7 @@ test('a questionnaire is built, assigned, submitted twice, and has one response'
   await doctor.bringToFront();
   await expect(shown(doctor, 'Sent 2 times')).toBeVisible();
   await expect(shown(doctor, 'Urgent answer: Severe pain?')).toBeVisible();
-  await check(doctor, 'answers');
+  await expectAccessible(doctor);
   await press(doctor, /^Resolve: Urgent answer/);
   await fill(doctor, { 'What was done': 'Phoned: a slip of the thumb' });
   await press(doctor, 'Resolve alert');
@@ -102,7 +94,7 @@ test('a check-in is answered offline, in Spanish, and is asked again next day', 
   const responses = async () => (await server.call(clinic.nurse, listResponses, her)).items;
   const page = await desk.signIn(clinic.patient);
   await expect(shown(page, 'Due today')).toBeVisible();
-  await check(page, 'today');
+  await expectAccessible(page);
   await openTab(page, 'profile');
   await choose(page, 'Español');
   await openTab(page, 'today');
@@ -118,12 +110,12 @@ test('a check-in is answered offline, in Spanish, and is asked again next day', 
   await press(page, 'Enviar respuestas');
   await expect(shown(page, 'Escribe solo el número')).toBeVisible();
   await fill(page, { 'Your weight this morning (kg)': '61,5' });
-  await check(page, 'check-in');
+  await expectAccessible(page);
   await press(page, 'Enviar respuestas');
   await press(page, 'Enviar igualmente');
   await expect(shown(page, 'Llama ahora a tu clínica al 555 0100')).toBeVisible();
   await expect(shown(page, 'Tu clínica aún no ha recibido tus respuestas')).toBeVisible();
-  await check(page, 'unsent');
+  await expectAccessible(page);
   await press(page, 'Listo');
   await page.reload();
   await expect(shown(page, 'Respondido')).toBeVisible();
@@ -147,7 +139,7 @@ test('an article is previewed, published, and read offline with its markup made 
   const manager = await desk.signIn(clinic.manager);
   await openTab(manager, 'clinic');
   await press(manager, /^Library/);
-  await check(manager, 'library');
+  await expectAccessible(manager);
   await press(manager, 'New article');
   const text = [
     '## Storing pens\nKeep them **cold** & dry.\n\n1. Fridge\n2. Not the freezer',
@@ -159,7 +151,7 @@ test('an article is previewed, published, and read offline with its markup made 
   await choose(manager, 'Medications');
   await expect(manager.getByRole('heading', { name: 'Storing pens' })).toBeVisible();
   await tick(manager, /^Published/);
-  await check(manager, 'editor');
+  await expectAccessible(manager);
   const fetched = patient.waitForResponse(/api\/articles/);
   await press(manager, 'Save article');
   await (await fetched).finished();
@@ -171,7 +163,7 @@ test('an article is previewed, published, and read offline with its markup made 
   await fill(patient, { 'Search articles': 'nothing like it' });
   await expect(shown(patient, 'No article matches')).toBeVisible();
   await fill(patient, { 'Search articles': 'FREEZER medicaments' });
-  await check(patient, 'resources');
+  await expectAccessible(patient);
   await press(patient, 'Your médicaments');
   await expect(shown(patient, 'Keep them cold & dry.')).toBeVisible();
   await expect(shown(patient, '<img src=x onerror=alert(1)>')).toBeVisible();
@@ -182,7 +174,7 @@ test('an article is previewed, published, and read offline with its markup made 
     'href',
     'https://example.org/a',
   );
-  await check(patient, 'article');
+  await expectAccessible(patient);
 });
 
 test('the manager sets the clinic up, and resends and revokes an invite', async ({
@@ -197,7 +189,7 @@ test('the manager sets the clinic up, and resends and revokes an invite', async 
   await openTab(patient, 'profile');
   const manager = await desk.signIn(clinic.manager);
   await openTab(manager, 'clinic');
-  await check(manager, 'clinic');
+  await expectAccessible(manager);
   await press(manager, /^Clinic settings/);
   await tick(manager, 'Monday');
   await fill(manager, { 'Urgent number': '555 0199', 'Mon closes': '07:00' });
@@ -205,7 +197,7 @@ test('the manager sets the clinic up, and resends and revokes an invite', async 
   await expect(shown(manager, 'Closing time must be after opening time')).toBeVisible();
   await fill(manager, { 'Mon closes': '15:30' });
   await tick(manager, 'Tuesday');
-  await check(manager, 'settings');
+  await expectAccessible(manager);
   await press(manager, 'Save settings');
   await expect(shown(manager, /^Saved$/)).toBeVisible();
   await press(manager, 'Back');
@@ -230,5 +222,5 @@ test('the manager sets the clinic up, and resends and revokes an invite', async 
   await press(manager, 'Revoke typo@example.org');
   await press(manager, 'Revoke invite');
   await expect(shown(manager, 'Patient · Revoked')).toBeVisible();
-  await check(manager, 'invites');
+  await expectAccessible(manager);
 });
