@@ -7,8 +7,10 @@ import { patientOf } from '../../platform/tokens';
 import { ownerOf } from '../plans/owner';
 import { addLog } from './log';
 import { withState } from './store';
+import { doseSchema } from './tables';
 
 export const doses: Feature = {
+  migrations: [doseSchema],
   routes: [
     handle(logDose, async (work, { params, body }) => {
       const { caller, now } = work;

@@ -8,6 +8,7 @@ import { edit } from './edit';
 import { order } from './order';
 import { stop } from './stop';
 import { applyMedication, changeMedication } from './store';
+import { medicationSchema } from './tables';
 
 function described(medication: Medication): Medication & Regimen {
   return { ...medication, ...regimenOf(medication.schedule) };
@@ -33,6 +34,7 @@ function topUp(services: Services): Promise<boolean> {
 }
 
 export const medications: Feature = {
+  migrations: [medicationSchema],
   sweeps: [topUp],
   routes: [
     handle(createMedication, async (work, input) => described(await order(work, input))),
