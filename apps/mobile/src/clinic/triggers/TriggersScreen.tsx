@@ -51,7 +51,7 @@ function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): Rea
         {red && <LevelBadge level="red" />}
         {phone !== null && <Hint>{phone}</Hint>}
         {doses.length === 0 ? (
-          <Hint>Stopped</Hint>
+          <Hint>Stopped or held back</Hint>
         ) : (
           <Badge
             tone={confirmed ? 'green' : 'amber'}
