@@ -2,7 +2,7 @@ import { logDose } from '@ivf/contract/doses';
 import type { ParsedOf } from '@ivf/contract/route';
 import type { LogEntry } from '@ivf/domain/doses/logging';
 import type { PlanDose } from '@ivf/domain/doses/records';
-import { logThatStands } from '@ivf/domain/doses/standing';
+import { logToCorrect } from '@ivf/domain/doses/standing';
 import type { Connection } from './connection';
 
 export type Logging = Pick<LogEntry, 'state' | 'loggedAt' | 'skipReason' | 'snoozeMin'>;
@@ -13,7 +13,7 @@ export function logBody(
   dose: PlanDose,
   logging: Logging,
 ): ParsedOf<typeof logDose>['body'] {
-  const standing = logThatStands(dose);
+  const standing = logToCorrect(dose);
   // A partner's log stands beside hers, and outranks a skip or a snooze by itself.
   const replaced = me.role === 'partner' && standing?.authorId !== me.id ? undefined : standing;
   return logDose.body.parse({

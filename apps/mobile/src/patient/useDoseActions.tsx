@@ -1,5 +1,6 @@
 import { isEarly, snoozeOutlastsWindow, takenTooClose } from '@ivf/domain/doses/questions';
 import type { Dose, PlanDose } from '@ivf/domain/doses/records';
+import { logToCorrect } from '@ivf/domain/doses/standing';
 import { partnerMayLog } from '@ivf/domain/partners/sharing';
 import { type Instant, toInstant } from '@ivf/domain/time/instants';
 import { type ReactNode, useState } from 'react';
@@ -67,7 +68,7 @@ export function useDoseActions(doses: readonly Dose[]): DoseActions {
     },
     mayUndo: (dose) =>
       role === 'patient'
-        ? dose.logState !== 'due'
+        ? logToCorrect(dose) !== undefined
         : partnerMayLog(dose, { state: 'due', authorId, supersedes: dose.logClientId }),
     prompts: (
       <>

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { at, course } from '../../test/orders';
 import { addMinutes } from '../time/instants';
 import { isEarly, snoozeOutlastsWindow, takenTooClose } from './questions';
+import { logToCorrect } from './standing';
 import { stateAt } from './state';
 
 function first(changes = {}) {
@@ -136,4 +137,14 @@ describe('the app asks', () => {
     expect(snoozeOutlastsWindow(dose, 60, addMinutes(dose.scheduledAt, 1))).toBe(true);
     expect(stateAt(snooze('08:40', 60), at('05-10 09:01'))).toBe('missed');
   });
+});
+
+test('a dose that was logged as taken after its stop can be taken back', () => {
+  const order = course();
+  order.stop(at('05-10 10:00'));
+  const log = (state) => order.log(order.doses()[0], at('05-10 11:00'), { state });
+  expect(logToCorrect(log('skipped'))).toBeUndefined();
+  expect(logToCorrect(log('taken'))).toMatchObject({ state: 'taken', flags: ['after_stop'] });
+  const undone = log('due');
+  expect([logToCorrect(undone), undone.logs.at(-1).flags]).toEqual([undefined, []]);
 });

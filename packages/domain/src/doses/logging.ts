@@ -5,6 +5,7 @@ import { currentTerms, minutesOutside, settled, termsShown } from './outcome';
 import { type Ordered, pauseOf } from './paused';
 import { isEarly, takenTooClose, type Taking } from './questions';
 import type { DoseLog, LogFlag, LogState, PlanDose } from './records';
+import { logToCorrect } from './standing';
 import { isOver } from './state';
 
 /** What she says happened. */
@@ -31,14 +32,11 @@ export interface LogContext extends Author {
   byPhone?: boolean;
 }
 
-/** It says that a dose which she logged before the stop was not taken after all. */
+/** It says that a dose was not taken after all. A skip would stand, so it takes back only a log that did. */
 function takesBack({ logs }: PlanDose, { state, supersedes }: DoseLog): boolean {
   const mistake = logs.find(({ clientId }) => clientId === supersedes);
-  return (
-    (state === 'due' || state === 'skipped') &&
-    mistake?.state === 'taken' &&
-    !mistake.flags.includes('after_stop')
-  );
+  if (mistake?.state !== 'taken') return false;
+  return state === 'due' || (state === 'skipped' && !mistake.flags.includes('after_stop'));
 }
 
 function flagsOf(dose: PlanDose, log: DoseLog, { order, zone, doses }: LogContext): LogFlag[] {
@@ -81,7 +79,8 @@ export function withLog(dose: PlanDose, entry: LogEntry, context: LogContext): P
     loggedAt: noLaterThan(now, entry.loggedAt),
     receivedAt: now,
     shownVersion: entry.shownVersion ?? currentTerms(dose).version,
-    supersedes: entry.supersedes ?? (entry.state === 'due' ? dose.logClientId : null),
+    supersedes:
+      entry.supersedes ?? (entry.state === 'due' ? (logToCorrect(dose)?.clientId ?? null) : null),
     skipReason: entry.state === 'skipped' ? (entry.skipReason ?? null) : null,
     snoozeMin: entry.state === 'snoozed' ? (entry.snoozeMin ?? null) : null,
     flags: [],

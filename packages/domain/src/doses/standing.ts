@@ -1,3 +1,4 @@
+import { unsuperseded } from './doubled';
 import type { Instant } from '../time/instants';
 import type { Dose, DoseLog, PlanDose } from './records';
 import { isOver } from './state';
@@ -21,4 +22,12 @@ export function isAhead(
 
 export function logThatStands({ logs, logClientId }: PlanDose): DoseLog | undefined {
   return logs.find(({ clientId }) => clientId === logClientId);
+}
+
+/** The log that a correction replaces. One from after the stop does not stand, but says that the drug is in her. */
+export function logToCorrect(dose: PlanDose): DoseLog | undefined {
+  const stray = unsuperseded(dose.logs).findLast(
+    ({ state, flags }) => state === 'taken' && flags.includes('after_stop'),
+  );
+  return stray ?? logThatStands(dose);
 }

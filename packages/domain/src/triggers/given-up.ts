@@ -6,7 +6,7 @@ import { earliest, type Instant } from '../time/instants';
 import type { Trigger } from './records';
 import { dosesOfTrigger, injectedAt, type Injection } from './state';
 
-export type Ordered = Pick<Trigger, 'cycleId' | 'medicationIds' | 'scheduledAt'>;
+export type Timed = Pick<Trigger, 'cycleId' | 'medicationIds' | 'scheduledAt'>;
 
 export interface Injections<More = unknown> {
   medications: readonly Pick<Medication, 'id' | 'cycleId' | 'schedule'>[];
@@ -14,7 +14,7 @@ export interface Injections<More = unknown> {
 }
 
 /** A trigger that was given up for this one, if it turns out that she injected it first or instead. It is then the one that counts. */
-export function givenUpButTaken<T extends Ordered>(
+export function givenUpButTaken<T extends Timed>(
   trigger: T,
   { medications, doses }: Injections,
 ): T | undefined {

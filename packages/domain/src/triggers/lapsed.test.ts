@@ -177,18 +177,29 @@ test('an injection after its stop is in her all the same, unless she takes the l
 
 test('a lapsed trigger binds the day of a retrieval, but not that of an insemination', () => {
   const set = { date: '2027-05-10', estimated: false };
-  const freed = (dose, procedure) =>
+  const freed = (dose, procedure, status = 'stopped') =>
     freedOfTrigger(
-      { triggers: [trigger], medications: [], doses: [dose], events: [], embryoReports: [] },
+      {
+        triggers: [trigger],
+        medications: [
+          { id: 'fsh', status },
+          { id: 'other', status: 'active' },
+        ],
+        doses: [dose],
+        events: [],
+        embryoReports: [],
+      },
       { id: 'ivf', anchors: { trigger: set, [procedure]: set } },
       NOW,
     ).anchors;
   expect([
     freed(DOSES.stopped, 'insemination'),
     freed(DOSES.ahead, 'insemination'),
+    freed(DOSES.missed, 'insemination', 'active'),
     freed(DOSES.stopped, 'retrieval'),
   ]).toEqual([
     { trigger: { ...set, estimated: true }, insemination: set },
+    { trigger: set, insemination: set },
     { trigger: set, insemination: set },
     { trigger: set, retrieval: set },
   ]);

@@ -2,7 +2,7 @@ import type { Dose } from '../doses/records';
 import type { Cycle, Plan } from '../plans/records';
 import type { Concern } from '../status/concern';
 import type { Instant } from '../time/instants';
-import { givenUpButTaken, type Injections, type Ordered } from './given-up';
+import { givenUpButTaken, type Injections, type Timed } from './given-up';
 import type { Trigger } from './records';
 import { dosesOfTrigger, triggerState } from './state';
 
@@ -34,7 +34,7 @@ export function lapsedTrigger(
 
 /** `booked` are the triggers whose retrieval is still scheduled. A miss has its own alert until it is reviewed. */
 export function bookedTriggerConcerns(
-  booked: readonly (Ordered & Pick<Trigger, 'retrievalAt'>)[],
+  booked: readonly (Timed & Pick<Trigger, 'retrievalAt'>)[],
   { medications, doses }: Injections<Pick<Dose, 'reviewedAt'>>,
   now: Instant,
 ): Concern[] {
@@ -61,14 +61,18 @@ export function bookedTriggerConcerns(
   });
 }
 
-/** The cycle as staff can move it. An insemination can go ahead on her own surge, so there a lapsed trigger binds no day. */
+/** The cycle as staff can move it. An insemination can go ahead on her own surge, once staff have stopped all of its trigger. */
 export function freedOfTrigger(
   plan: Parameters<typeof lapsedTrigger>[0],
   cycle: Cycle,
   now: Instant,
 ): Cycle {
   const { trigger, insemination } = cycle.anchors;
-  return trigger && insemination && lapsedTrigger(plan, cycle.id, now)
+  const lapsed = lapsedTrigger(plan, cycle.id, now);
+  const isOrdered = plan.medications.some(
+    ({ id, status }) => status === 'active' && lapsed?.medicationIds.includes(id),
+  );
+  return trigger && insemination && lapsed && !isOrdered
     ? { ...cycle, anchors: { ...cycle.anchors, trigger: { ...trigger, estimated: true } } }
     : cycle;
 }

@@ -1,4 +1,4 @@
-import type { Dose, DoseLog as Log, LogFlag } from '@ivf/domain/doses/records';
+import type { DoseLog as Log, LogFlag, PlanDose } from '@ivf/domain/doses/records';
 import { isOnPlan } from '@ivf/domain/doses/standing';
 import { stateAt } from '@ivf/domain/doses/state';
 import { type ReactNode, useState } from 'react';
@@ -50,7 +50,7 @@ function told(
 
 export function DoseLog(chart: Chart): ReactNode {
   const formats = useFormats();
-  const [phoned, setPhoned] = useState<Dose | null>(null);
+  const [phoned, setPhoned] = useState<PlanDose | null>(null);
   const doses = inCycle(chart, chart.plan.doses)
     .filter((dose) => dose.logs.length > 0 || (isOnPlan(dose) && dose.date <= chart.today))
     .reverse();
@@ -80,6 +80,7 @@ export function DoseLog(chart: Chart): ReactNode {
               )}
               {chart.editable &&
                 (dose.logState !== 'taken' ||
+                  dose.critical ||
                   dose.timingWarning ||
                   dose.logs.at(-1)?.flags.includes('by_phone')) && (
                   <Button

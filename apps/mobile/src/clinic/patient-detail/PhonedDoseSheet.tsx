@@ -1,7 +1,8 @@
 import { reportDose } from '@ivf/contract/doses';
 import { plainDate, wallTime } from '@ivf/contract/values';
 import { isEarly } from '@ivf/domain/doses/questions';
-import type { Dose } from '@ivf/domain/doses/records';
+import type { PlanDose } from '@ivf/domain/doses/records';
+import { logToCorrect } from '@ivf/domain/doses/standing';
 import { HOUR_MIN, type Instant, minutesBetween } from '@ivf/domain/time/instants';
 import { instantAt } from '@ivf/domain/time/zones';
 import { type ReactNode, useState } from 'react';
@@ -26,7 +27,13 @@ function distanceText(due: Instant, at: Instant): string {
     : `${hours}${minutes % HOUR_MIN} min ${at < due ? 'early' : 'late'}`;
 }
 
-export function PhonedDoseSheet({ dose, onClose }: { dose: Dose; onClose: () => void }): ReactNode {
+export function PhonedDoseSheet({
+  dose,
+  onClose,
+}: {
+  dose: PlanDose;
+  onClose: () => void;
+}): ReactNode {
   const report = useAction(reportDose);
   const formats = useFormats();
   const { device } = useConnection();
@@ -52,7 +59,7 @@ export function PhonedDoseSheet({ dose, onClose }: { dose: Dose; onClose: () => 
         clientId,
         loggedAt,
         shownVersion: dose.version,
-        supersedes: dose.logClientId ?? undefined,
+        supersedes: logToCorrect(dose)?.clientId,
       });
       await report.mutateAsync({ params: { id: dose.id }, body });
       onClose();

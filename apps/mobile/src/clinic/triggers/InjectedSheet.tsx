@@ -72,7 +72,7 @@ export function InjectedSheet({
     >
       <Banner
         tone="red"
-        text={`She injected on ${formats.moment(injectedAt)}. The trigger cannot move.`}
+        text={`She injected on ${formats.moment(injectedAt)}. The trigger cannot move. If that log is a mistake, correct it in her dose log, with By phone.`}
       />
       {givenUp && (
         <Banner

@@ -28,6 +28,7 @@ import { typedNumber } from '../../ui/forms/typed';
 import { FormSheet, useForm } from '../../ui/forms/useForm';
 import { Row } from '../../ui/layout';
 import { Banner } from '../../ui/notices';
+import { Hint } from '../../ui/Text';
 import { useTriggerTime } from '../../ui/useTriggerTime';
 import { clearedBy } from '../editor/cautions';
 import { inCycle } from '../patient-detail/chart';
@@ -174,6 +175,9 @@ function OrderSheet({ before, onClose, ...treatment }: Props & { before?: Trigge
           tone="red"
           text="Her trigger was not logged as taken. Phone her before you order a new one."
         />
+      )}
+      {before && procedure === 'insemination' && (
+        <Hint>If she needs no trigger, close this, stop its drugs, and press her key day.</Hint>
       )}
       {state === 'ahead' && <Banner text="If its time changes, she has to confirm it again." />}
       <Row wrap gap="m">

@@ -21,7 +21,7 @@ type Edit = ParsedOf<typeof updateMedication>['body'];
 type Changes = Omit<Edit, 'baseVersion' | 'from' | 'pastDoses' | 'heldResult'>;
 
 const MAY_START_LATER = ['dose', 'doseAt', 'times', 'everyDays', 'steps', 'holds', 'endDate'];
-const SET_BY_TRIGGER = ['times', 'everyDays', 'steps', 'holds', 'startDate', 'endDate', 'critical'];
+const TIMING = ['times', 'everyDays', 'steps', 'holds', 'startDate', 'endDate', 'critical'];
 
 function fieldsOf(order: Order): Record<string, unknown> {
   const { schedule, ...fields } = orderOf(order);
@@ -45,7 +45,7 @@ function checkChanges(
   later: boolean,
 ): void {
   const changed = differences(fieldsOf(medication), changes).map(({ field }) => field);
-  const timing = medication.schedule.at && changed.find((field) => SET_BY_TRIGGER.includes(field));
+  const timing = medication.schedule.at && changed.find((field) => TIMING.includes(field));
   if (timing) throw invalidField(timing, 'The time of a trigger follows from its retrieval');
   if (later && changed.some((field) => !MAY_START_LATER.includes(field))) {
     throw invalidField('from', 'Only the amounts, times and end can change from a later date');

@@ -8,6 +8,7 @@ import type { PatientRow } from '../../platform/patient-row';
 import type { CallerWork, Work } from '../../platform/work';
 import { readDoses, saveDoses } from '../doses/store';
 import { ofPatient, ownerOf } from '../plans/owner';
+import { holdBackTrigger } from '../triggers/hold-back';
 import { openDraft } from '../updates/draft';
 
 export async function changeMedication(
@@ -62,6 +63,7 @@ export async function applyMedication(
     patient,
     revisedDoses(medication, doses, { now: work.now, zone: patient.timezone }),
   );
+  if (medication.schedule.at) await holdBackTrigger(work, patient.id);
 }
 
 /** Makes these changes the medication's next version. */

@@ -1,3 +1,4 @@
+import { listAlerts, resolveAlert } from '@ivf/contract/alerts';
 import { deleteArticle } from '@ivf/contract/articles';
 import { closeCycle, updateEvent } from '@ivf/contract/cycles';
 import { stopMedication, updateMedication } from '@ivf/contract/medications';
@@ -226,4 +227,20 @@ test('so is one whose trigger was ordered and then stopped', async () => {
     [],
     [],
   ]);
+});
+
+test('a missed trigger frees it only once it is stopped, and its late log then pages and bars another', async () => {
+  const { nurse, start, trigger, move, doses, log, alerts } = await newClinic();
+  await start('Letrozole IUI');
+  const [id] = (await trigger('23 09:00')).json().medicationIds;
+  await server.travel('2027-05-21 22:00');
+  expect(refusal(await move('insemination', '05-25'))).toEqual([400, 'anchor']);
+  await server.call(nurse, stopMedication, { params: { id }, body: { reason: 'LH surge' } });
+  await move('insemination', '05-25');
+  const [params] = (await server.call(nurse, listAlerts, { query: {} })).items;
+  await server.call(nurse, resolveAlert, { params, body: { note: 'Phoned her' } });
+  await server.travel('2027-05-21 22:30');
+  await log((await doses('Ovidrel'))[0], { loggedAt: may('21 21:01') });
+  expect(await alerts()).toContain('critical_dose');
+  expect(refusal(await trigger('25 09:00'))).toEqual([400, 'medications']);
 });

@@ -2,7 +2,7 @@ import { heldBack } from '@ivf/domain/triggers/given-up';
 import type { Work } from '../../platform/work';
 import { readDoses } from '../doses/store';
 
-/** Follows a log on a critical dose that was stopped: it may be a trigger for which staff have ordered another. */
+/** Follows each change to a trigger's order, and each log on a critical dose that was stopped. */
 export async function holdBackTrigger({ db, now }: Work, patientId: string): Promise<void> {
   const [triggers, medications, doses] = await Promise.all([
     db.selectFrom('triggers').selectAll().where('patientId', '=', patientId).execute(),

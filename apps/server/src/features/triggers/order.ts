@@ -117,6 +117,10 @@ export async function placeTrigger(
     medicationsOf(work, cycle),
     readDoses(db, patient.id, (row) => row('critical', '=', true)),
   ]);
+  // An insemination may have gone ahead without a trigger, whose log has come in since.
+  const earlier = medications.filter(({ schedule }) => schedule.at).map(({ id }) => id);
+  if (!stored && triggerState({ medicationIds: earlier }, doses, now) === 'taken')
+    throw invalidField('medications', 'She has logged an earlier trigger of this cycle as taken');
   const givenUp = stored && givenUpButTaken(stored, { medications, doses });
   const before = givenUp ?? stored;
   const state = before && triggerState(before, doses, now);

@@ -256,21 +256,31 @@ test('a trigger that she injected after it was given up is no missed dose, and o
 });
 
 test('no reminder asks for a second trigger while the first is in her, and it is not missed', async () => {
-  const { patient, trigger, doses, log, status } = await newClinic();
+  const { patient, nurse, trigger, doses, log, status } = await newClinic();
   const reminders = async () =>
     (await server.call(patient, listReminders, {})).items.filter(
       ({ refType }) => refType === 'dose',
     ).length;
   await trigger('12 09:30');
   await server.travel('2027-05-10 22:00');
-  await trigger('12 11:00', { confirmed: 'not_injected' });
+  const [id] = (await trigger('12 11:00', { confirmed: 'not_injected' })).json().medicationIds;
   const [[first], asked] = [await doses(), await reminders()];
   const taken = { loggedAt: may('10 21:31') };
   await log(first, taken);
   expect([asked > 0, await reminders()]).toEqual([true, 0]);
   await log(first, { state: 'due' });
   expect(await reminders()).toBe(asked);
+  await log(first);
+  expect([(await log(first, { state: 'due' })).statusCode, await reminders()]).toEqual([
+    200,
+    asked,
+  ]);
   await log(first, taken);
+  await server.call(nurse, updateMedication, {
+    params: { id },
+    body: { baseVersion: 1, instructions: 'Wait' },
+  });
+  expect(await reminders()).toBe(0);
   await server.travel('2027-05-10 23:30');
   expect((await status()).reasons.join()).not.toContain('missed');
 });
