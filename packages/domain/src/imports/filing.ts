@@ -1,3 +1,4 @@
+import { fold } from '../fold';
 import { FINDING_NAMES, type Measurement, type Quantity } from '../monitoring/records';
 import { currentCycle } from '../plans/cycles';
 import type { Cycle } from '../plans/records';
@@ -10,7 +11,7 @@ import type { Result } from './results';
 
 export const RESULT_OUTCOMES = ['new', 'replaces', 'known'] as const;
 
-export interface FiledResult extends Omit<Result, 'born'> {
+export interface FiledResult extends Omit<Result, 'born' | 'named'> {
   patientId: string;
   name: string;
   cycleId: string;
@@ -50,10 +51,18 @@ function couldBe(written: string, dateOfBirth: PlainDate, today: PlainDate): boo
   });
 }
 
+const wordsOf = (name: string): string[] => fold(name).match(/\p{L}{2,}/gu) ?? [];
+
+/** Names change and are written in any order, so one word in common is enough. Initials and codes say nothing. */
+function isAnotherName(written: string, hers: string): boolean {
+  const words = /\d/.test(written) ? [] : wordsOf(written);
+  return words.length > 0 && !words.some((word) => wordsOf(hers).includes(word));
+}
+
 const isSame = (one: Quantity, other: Quantity): boolean =>
   one.value === other.value && one.unit === other.unit && one.comparator === other.comparator;
 
-function filed({ born, ...result }: Result, files: Files): Reading<FiledResult> {
+function filed({ born, named, ...result }: Result, files: Files): Reading<FiledResult> {
   const { recordNumber, date, finding } = result;
   const alike = files.patients.filter(
     (one) => one.recordNumber && recordKey(one.recordNumber) === recordKey(recordNumber),
@@ -66,6 +75,8 @@ function filed({ born, ...result }: Result, files: Files): Reading<FiledResult> 
   if (born && dateOfBirth && !couldBe(born, dateOfBirth, date)) {
     return { problem: `Record ${recordNumber} is ${name}, who was not born on ${born}.` };
   }
+  if (named && isAnotherName(named, name))
+    return { problem: `Record ${recordNumber} is ${name}, not ${named}.` };
   const hers = files.cycles.filter((cycle) => cycle.patientId === patientId);
   const cycleId = cycleOn(date, hers, files.zone)?.id;
   if (!cycleId) return { problem: `${name} has no cycle on ${date}.` };

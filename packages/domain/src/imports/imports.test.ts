@@ -352,3 +352,27 @@ describe('results', () => {
     });
   });
 });
+
+test.each([
+  ['OKAFOR, Amara', []],
+  ['Ámara Bello', []],
+  ['A. O.', []],
+  ['PT4210', []],
+  ['Wrong Person', ['Record 1 is Amara Okafor, not Wrong Person.']],
+])('a result for her record number under the name %s', (named, messages) => {
+  const result = {
+    line: 2,
+    recordNumber: '1',
+    born: null,
+    named,
+    date: TODAY,
+    finding: { kind: 'lh', value: 4 },
+  };
+  const { problems } = fileResults([result], {
+    zone: 'UTC',
+    patients: [{ id: 'her', displayName: 'Amara Okafor', recordNumber: '1', dateOfBirth: null }],
+    cycles: [{ id: 'ivf', patientId: 'her', startDate: TODAY, closedAt: null }],
+    measurements: [],
+  });
+  expect(problems.map(({ message }) => message)).toEqual(messages);
+});

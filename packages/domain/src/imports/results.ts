@@ -23,13 +23,14 @@ type Test = (typeof TESTS)[number];
 /** A file has a row for each result, or else a column for each test. */
 // prettier-ignore
 export const RESULT_FIELDS = [
-  'recordNumber', 'dateOfBirth', 'date', 'test', 'result', 'unit', ...TESTS,
+  'recordNumber', 'name', 'dateOfBirth', 'date', 'test', 'result', 'unit', ...TESTS,
 ] as const;
 export type ResultField = (typeof RESULT_FIELDS)[number];
 
 // prettier-ignore
 export const RESULT_SPELLINGS: Spellings<ResultField> = {
   recordNumber: RECORD_NUMBER_SPELLINGS,
+  name: ['patient name', 'full name', 'last name', 'surname', 'family name', 'name', 'patient', 'nombre'],
   dateOfBirth: BIRTH_SPELLINGS,
   date: [
     'collected', 'collection date', 'date collected', 'collected at', 'collection date/time', 'sample date', 'specimen date',
@@ -60,8 +61,9 @@ export interface ResultOptions {
 
 export interface Result {
   recordNumber: string;
-  /** As it was written, to check that the record number is hers. */
+  /** These two are as they were written, to check that the record number is hers. */
   born: string | null;
+  named: string | null;
   date: PlainDate;
   finding: Quantity;
 }
@@ -164,7 +166,13 @@ export function readResults(
     if (!date.value) return [];
     const born = cells.dateOfBirth ?? null;
     return {
-      value: { recordNumber: record.value, born, date: date.value, finding: finding.value },
+      value: {
+        recordNumber: record.value,
+        born,
+        named: cells.name ?? null,
+        date: date.value,
+        finding: finding.value,
+      },
     };
   });
 

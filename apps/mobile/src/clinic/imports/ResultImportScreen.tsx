@@ -18,6 +18,7 @@ const { estradiol, lh, fsh, progesterone, hcg } = FINDING_NAMES;
 
 const FIELD_NAMES: Record<ResultField, string> = {
   recordNumber: 'Record number',
+  name: 'Her name',
   dateOfBirth: 'Date of birth',
   date: 'Sample date',
   test: 'Test name',
