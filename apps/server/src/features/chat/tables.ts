@@ -20,7 +20,7 @@ declare module '../../platform/database/tables' {
     threads: OfPatient &
       Record<Counter, Generated<number>> & {
         lastMessage: JSONColumnType<Thread['lastMessage'], undefined>;
-        /** Of the last message, or of her invite while there is none. */
+        /** Of the last message, or long ago while there is none. */
         activeAt: Instant;
         lastReplyBy: string | null;
         /** The clinic has something to read. */

@@ -1,6 +1,7 @@
 import { listThreads, sendReceipts } from '@ivf/contract/chat';
 import { id, instant } from '@ivf/contract/values';
 import { sideOf } from '@ivf/domain/chat/conversation';
+import { toInstant } from '@ivf/domain/time/instants';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../platform/database/pages';
@@ -9,10 +10,13 @@ import { handle } from '../../platform/feature';
 import { missing } from '../../platform/refusal';
 import type { Work } from '../../platform/work';
 
-export async function openThread({ db, now }: Work, whose: OfPatient): Promise<void> {
+/** Puts a thread with no message under all that have one. */
+const NEVER = toInstant(0);
+
+export async function openThread({ db }: Work, whose: OfPatient): Promise<void> {
   await db
     .insertInto('threads')
-    .values({ ...whose, activeAt: now })
+    .values({ ...whose, activeAt: NEVER })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
