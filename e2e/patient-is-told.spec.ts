@@ -1,5 +1,5 @@
 import { closeCycle, createEvent, updateEvent } from '@ivf/contract/cycles';
-import { stopMedication, updateMedication } from '@ivf/contract/medications';
+import { createMedication, stopMedication, updateMedication } from '@ivf/contract/medications';
 import { recordMonitoring } from '@ivf/contract/monitoring';
 import { createInvite } from '@ivf/contract/patients';
 import { orderTrigger } from '@ivf/contract/triggers';
@@ -146,4 +146,34 @@ test.describe('in a Spanish browser', () => {
     await press(page, 'Crear cuenta');
     await expect(page.getByRole('heading', { name: 'Hoy' })).toBeVisible();
   });
+});
+
+test('a new order tells its steps and its end, and a held drug stays in sight', async ({
+  server,
+  desk,
+}) => {
+  const { patient, nurse, cycle, usual, order } = await server.newClinic('2027-05-10 15:00');
+  const { id } = await order({ times: ['20:00'] });
+  const holds = [{ from: '2027-05-10', to: '2027-05-10' }];
+  await server.call(nurse, updateMedication, { params: { id }, body: { baseVersion: 1, holds } });
+  await server.call(nurse, createMedication, {
+    params: { id: cycle.id },
+    body: {
+      ...usual,
+      ...{ name: 'Prednisone', dose: 20, unit: 'mg', route: 'oral', times: ['21:00'] },
+      ...{ endDate: '2027-05-14', steps: [{ from: '2027-05-12', dose: 10, times: ['21:00'] }] },
+    },
+  });
+  const page = await desk.signIn(patient);
+  await expect(
+    shown(page, /Then, from Wed,? 12 May: 21:00 \(10 mg\)\s+Last day: Fri,? 14 May/),
+  ).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'I have read this');
+  await expect(shown(page, /On hold through Mon,? 10 May/)).toBeVisible();
+  await expectAccessible(page);
+  await desk.travel('2027-05-12 20:30');
+  await press(page, 'Mark as taken');
+  await expect(shown(page, /Prednisone has a new amount. Last time it was 20/)).toBeVisible();
+  await expectAccessible(page);
 });

@@ -1,7 +1,11 @@
-import { isAhead, isOnPlan } from '@ivf/domain/doses/standing';
+import { isAhead } from '@ivf/domain/doses/standing';
 import { stateAt } from '@ivf/domain/doses/state';
+import type { Medication, Segment } from '@ivf/domain/orders/records';
+import { regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
 import type { Plan } from '@ivf/domain/plans/records';
+import type { PlainDate } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
+import { instantAt } from '@ivf/domain/time/zones';
 import { doseTold } from '@ivf/domain/updates/confirming';
 import type { Change } from '@ivf/domain/updates/records';
 import { catalogue } from '@ivf/domain/wording';
@@ -18,8 +22,11 @@ const changeWording = catalogue({
   en: {
     starting: (when: string) => `Starting ${when}`,
     firstLeftOut: (when: string) => `The first dose to leave out: ${when}`,
+    leftOut: (when: string) => `The dose to leave out: ${when}`,
     orderedAgain: 'That was an earlier order. You have another for the same drug: follow that one.',
     timesADay: (count: number, times: string) => `${count} times a day: ${times}`,
+    step: (date: string, amounts: string) => `Then, from ${date}: ${amounts}`,
+    lastDay: (date: string) => `Last day: ${date}`,
     alreadyTaken: (when: string) =>
       `You logged the first of these doses as taken on ${when}. It is not due again.`,
     injected: (when: string) => `You logged this injection on ${when}. It is not due again.`,
@@ -28,8 +35,11 @@ const changeWording = catalogue({
   es: {
     starting: (when) => `A partir del ${when}`,
     firstLeftOut: (when) => `La primera dosis que no toca: ${when}`,
+    leftOut: (when) => `La dosis que no toca: ${when}`,
     orderedAgain: 'Esa era una indicación anterior. Tienes otra del mismo medicamento: sigue esa.',
     timesADay: (count, times) => `${count} veces al día: ${times}`,
+    step: (date, amounts) => `Después, desde el ${date}: ${amounts}`,
+    lastDay: (date) => `Último día: ${date}`,
     alreadyTaken: (when) => `Registraste la primera de estas dosis el ${when}. No toca otra vez.`,
     injected: (when) => `Registraste esta inyección el ${when}. No toca otra vez.`,
     heldBack: 'Llama a tu clínica antes de ponerte esta inyección.',
@@ -40,10 +50,13 @@ export function UpdateLine({
   title,
   text,
   hints,
+  instructions,
 }: {
   title: string;
   text: string;
   hints: unknown[];
+  /** The clinic's own words, such as how to mix it. */
+  instructions?: string | null;
 }): ReactNode {
   const hint = hints.filter((one) => typeof one === 'string').join('\n');
   return (
@@ -53,6 +66,7 @@ export function UpdateLine({
         {text}
       </Text>
       {hint !== '' && <Hint>{hint}</Hint>}
+      {!!instructions && <Text>{instructions}</Text>}
     </Stack>
   );
 }
@@ -75,41 +89,56 @@ export function ChangeLine({ change, plan, now, isRepeat }: Props): ReactNode {
   const { kind, medicationId, name, dose: told, was } = change;
   const dose = doseTold(change, plan.doses);
   const takenAt = dose?.logState === 'taken' && dose.loggedAt && formats.moment(dose.loggedAt);
-  const line = (said: string, ...hints: unknown[]): ReactNode => (
+  const plainly = (said: string, ...hints: string[]): ReactNode => (
     <UpdateLine title={title} text={said} hints={hints} />
   );
 
   if (!told || kind === 'stop') {
     // "Do not take any more" must not stand beside another order for the same drug.
     const isOrderedAgain = plan.doses.some((one) => one.name === name && isAhead(one, now));
-    return line(isOrderedAgain ? words.orderedAgain : text);
+    return plainly(isOrderedAgain ? words.orderedAgain : text);
   }
   if (kind === 'end' || kind === 'hold')
-    return line(text, words.firstLeftOut(formats.beside(told.at)));
+    return plainly(
+      text,
+      words[change.until === told.at ? 'leftOut' : 'firstLeftOut'](formats.beside(told.at)),
+    );
 
-  const instructions =
-    ['start', 'details', 'trigger'].includes(kind) &&
-    plan.medications.find(({ id }) => id === medicationId)?.instructions;
+  const medication = plan.medications.find(({ id }) => id === medicationId);
+  const instructions = ['start', 'details', 'trigger'].includes(kind)
+    ? medication?.instructions
+    : null;
+  const line = (said: string, ...hints: unknown[]): ReactNode => (
+    <UpdateLine title={title} text={said} hints={hints} instructions={instructions} />
+  );
   if (kind === 'trigger') {
-    if (takenAt) return line(words.injected(takenAt));
-    if (!dose) return line(words.heldBack);
+    if (takenAt) return plainly(words.injected(takenAt));
+    if (!dose) return plainly(words.heldBack);
     const state = !isAhead(dose, now) && dosing.states[stateAt(dose, now)];
     return line(
       text,
       isRepeat && trigger.repeat,
       was && trigger.moved(formats.beside(was.at)),
       state,
-      instructions,
     );
   }
 
-  function timesADay(): string | false {
-    const own = plan.doses.filter((one) => one.medicationId === medicationId && isOnPlan(one));
-    // Its first day may be under way, and lack a dose.
-    const secondDay = own.find(({ date }) => dose && date > dose.date)?.date;
-    const day = own.filter(({ date }) => date === secondDay);
-    const times = day.map((one) => `${formats.time(one.scheduledAt)} (${formats.amount(one)})`);
-    return day.length > 1 && words.timesADay(day.length, times.join(', '));
+  /** What a new order asks beyond its first dose. */
+  function courseOf({ schedule, unit }: Medication, from: PlainDate): unknown[] {
+    const amountsOf = ({ from: date, amounts }: Segment): string =>
+      amounts
+        .map(
+          (one) =>
+            `${formats.time(instantAt(date, one.time, plan.timezone))} (${formats.amount({ ...one, unit })})`,
+        )
+        .join(', ');
+    const [first, ...later] = segmentsFrom(schedule, from);
+    const { endDate } = regimenOf(schedule);
+    return [
+      first && first.amounts.length > 1 && words.timesADay(first.amounts.length, amountsOf(first)),
+      ...later.map((step) => words.step(formats.date(step.from), amountsOf(step))),
+      endDate && words.lastDay(formats.date(endDate)),
+    ];
   }
   const timing =
     dose && isAhead(dose, now) && told.at <= now
@@ -117,8 +146,7 @@ export function ChangeLine({ change, plan, now, isRepeat }: Props): ReactNode {
       : words.starting(formats.beside(told.at));
   return line(
     text,
-    kind === 'start' && timesADay(),
     takenAt ? words.alreadyTaken(takenAt) : timing,
-    instructions,
+    ...(kind === 'start' && medication && dose ? courseOf(medication, dose.date) : []),
   );
 }

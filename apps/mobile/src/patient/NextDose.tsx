@@ -12,7 +12,6 @@ import { Button } from '../ui/Button';
 import { useFormats } from '../ui/formats';
 import { useWording } from '../ui/language';
 import { Stack } from '../ui/layout';
-import { Banner } from '../ui/notices';
 import { Text } from '../ui/Text';
 import { DoseCard } from './DoseCard';
 import { LastTaken } from './LastTaken';
@@ -40,7 +39,7 @@ export function NextDose({
   const [settling, setSettling] = useState(false);
 
   const next = nextDoseOf(doses, now);
-  const before = next && role === 'partner' && differentLastTime(next, plan.doses);
+  const before = next && differentLastTime(next, plan.doses);
   const instructions =
     next?.critical && plan.medications.find(({ id }) => id === next.medicationId)?.instructions;
 
@@ -64,9 +63,13 @@ export function NextDose({
     <>
       <LastTaken doses={doses} now={now} actions={actions} />
       {actions.prompts}
-      {next && before && <Banner text={words.newAmount(next.name, formats.amount(before))} />}
       {next && (
         <DoseCard dose={next} lead={leadOf(next)}>
+          {before && (
+            <Text strong colour="onAccent">
+              {words.newAmount(next.name, formats.amount(before))}
+            </Text>
+          )}
           {alongside.map((dose) => (
             <Text key={dose.id} strong colour="onAccent">
               {words.also(`${dose.name} ${formats.amount(dose)}`)}

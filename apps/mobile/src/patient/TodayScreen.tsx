@@ -27,6 +27,7 @@ import { DayLines } from './lines';
 import { NextDose } from './NextDose';
 import { NextUpSection } from './NextUp';
 import { Notices, Unsent } from './Notices';
+import { OnHold } from './OnHold';
 import { PartnerNews } from './partners/PartnerNews';
 import { partnerWording } from './partners/wording';
 import { TodaysQuestionnaires } from './questionnaires/lists';
@@ -110,6 +111,7 @@ function Day({ plan, now }: { plan: Plan; now: Instant }): ReactNode {
         <Section title={formats.date(date)}>
           {isEmpty && <Empty text={words.nothingToday} />}
           <DayLines {...{ doses, events, date, now }} />
+          <OnHold plan={plan} date={date} />
         </Section>
       )}
       {tonight.length > 0 && (

@@ -57,7 +57,11 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   }, [newest]);
   if (waiting.length === 0) return null;
 
-  const changes = waiting.flatMap((update) => openChanges(update, now));
+  const open = waiting.flatMap((update) => openChanges(update, now));
+  // One drug's changes stand together.
+  const changes = [...new Set(open.map((one) => one.medicationId))].flatMap((id) =>
+    open.filter((one) => one.medicationId === id),
+  );
   const visits = waiting.flatMap((update) => openVisits(update, now));
   const hasChanged =
     changes.some(({ kind, was }) => kind !== 'start' || was) ||

@@ -29,7 +29,7 @@ const changeWording = catalogue({
     putOff: (amount: string, when: string) => `Do not start yet. It is now ${amount} ${when}`,
     extra: (amount: string, when: string) => `Added: ${amount} ${when}`,
     goesOn: (amount: string, when: string) => `Keep taking ${amount} ${when}`,
-    thenAsPlanned: ', then carry on as planned',
+    back: (amount: string, when: string) => `Back in your plan: ${amount} ${when}`,
     hold: (when: string) => `No dose ${when}`,
     end: (when: string) => `No more doses ${when}`,
     details: (when: string) => `New instructions ${when}`,
@@ -54,7 +54,7 @@ const changeWording = catalogue({
     putOff: (amount, when) => `No empieces todavía. Ahora es ${amount} ${when}`,
     extra: (amount, when) => `Se añade: ${amount} ${when}`,
     goesOn: (amount, when) => `Sigue con ${amount} ${when}`,
-    thenAsPlanned: ', y después sigue con tu plan',
+    back: (amount, when) => `Vuelve a tu plan: ${amount} ${when}`,
     hold: (when) => `Sin dosis ${when}`,
     end: (when) => `No hay más dosis ${when}`,
     details: (when) => `Nuevas instrucciones ${when}`,
@@ -90,7 +90,8 @@ export function useChangeText(
     if (until === null) return words.from(day);
     if (dateAt(until, formats.zone) !== dateAt(first, formats.zone))
       return words.between(day, dayOf(until));
-    return kind === 'hold' ? day : words.once(day);
+    // "Only" would end a drug that goes on after a hold.
+    return kind === 'hold' || (kind === 'extra' && change.until) ? day : words.once(day);
   }
 
   function textOf(change: Change): string {
@@ -114,12 +115,12 @@ export function useChangeText(
         return formerName === null ? words.details(when) : words.replaces(formerName, when);
       case 'start':
       case 'extra': {
-        // "Added" is for another time of day. Of whole days it would read as a second dose.
-        const told = kind === 'extra' && !times ? 'goesOn' : kind;
         const span = everyDays > 1 ? `${when}, ${words.every(everyDays)}` : when;
-        // Doses that a hold gives back end where the others go on, which is no end of the drug.
-        const after = told === 'goesOn' && change.until !== null ? words.thenAsPlanned : '';
-        return words[was ? 'putOff' : told](amount, span) + after + (times && words.alsoAt(times));
+        if (was) return words.putOff(amount, span);
+        if (kind === 'start') return words.start(amount, span);
+        if (times) return words.extra(amount, span) + words.alsoAt(times);
+        // "Added" is for another time of day. Of whole days it would read as a second dose.
+        return words[change.until === null ? 'goesOn' : 'back'](amount, span);
       }
       case 'interval': {
         const text = words.interval(words.every(everyDays), dayOf(dose.at));

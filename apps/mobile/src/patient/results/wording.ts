@@ -27,7 +27,7 @@ export const herResultWording = catalogue({
     openNow: 'Open it now',
     opened: 'The result that was waiting is now on this page. Your team will still call you.',
     noneWaiting: 'No result is waiting at the moment. All that you can read is on this page.',
-    pregnant: 'Your pregnancy',
+    pregnant: 'Pregnancy',
     age: (weeks: number, days: number) => `${weeks} weeks, ${days} ${days === 1 ? 'day' : 'days'}`,
     due: (date: string) => `Estimated due date: ${date}`,
     sorry: 'We are so sorry',
@@ -67,7 +67,7 @@ export const herResultWording = catalogue({
     opened: 'El resultado que esperaba ya está en esta página. Tu equipo te llamará igualmente.',
     noneWaiting:
       'Ahora mismo no hay ningún resultado esperando. Todo lo que puedes leer está en esta página.',
-    pregnant: 'Tu embarazo',
+    pregnant: 'Embarazo',
     age: (weeks, days) => `${weeks} semanas y ${days} ${days === 1 ? 'día' : 'días'}`,
     due: (date) => `Fecha probable de parto: ${date}`,
     sorry: 'Lo sentimos mucho',
