@@ -113,6 +113,6 @@ export async function addLog(
     role === 'patient' && reviseWaiting(db, patient.id, (update) => afterLog(update, after, now)),
   ]);
   if (!stored) throw invalidField('clientId', 'Already used for another dose');
-  if (after.critical && order.stoppedAt !== null) await holdBackTrigger(work, patient.id);
+  if (order.schedule.at) await holdBackTrigger(work, patient.id);
   return after;
 }

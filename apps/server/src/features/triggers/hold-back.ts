@@ -2,7 +2,7 @@ import { heldBack } from '@ivf/domain/triggers/given-up';
 import type { Work } from '../../platform/work';
 import { readDoses } from '../doses/store';
 
-/** Follows each change to a trigger's order, and each log on a critical dose that was stopped. */
+/** Follows each change to a trigger's order, and each log on its doses. */
 export async function holdBackTrigger({ db, now }: Work, patientId: string): Promise<void> {
   const [triggers, medications, doses] = await Promise.all([
     db.selectFrom('triggers').selectAll().where('patientId', '=', patientId).execute(),

@@ -284,3 +284,17 @@ test('no reminder asks for a second trigger while the first is in her, and it is
   await server.travel('2027-05-10 23:30');
   expect((await status()).reasons.join()).not.toContain('missed');
 });
+
+test('a drug that was dropped from the trigger, and taken all the same, does not cost her the repeat', async () => {
+  const { trigger, doses, log } = await newClinic();
+  await trigger('12 09:30', { medications: DUAL });
+  const [[hcg], [first]] = [await doses('hCG'), await doses('Leuprolide')];
+  await trigger('12 09:30', { medications: DUAL.slice(1) });
+  await server.travel('2027-05-10 21:32');
+  await log(hcg);
+  await log(first);
+  expect(await doses('Leuprolide')).toMatchObject([
+    { logState: 'taken' },
+    { scheduledAt: may('11 09:30'), withdrawnAt: null },
+  ]);
+});
