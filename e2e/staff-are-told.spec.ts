@@ -1,4 +1,5 @@
 import { createCycle } from '@ivf/contract/cycles';
+import { updateMedication } from '@ivf/contract/medications';
 import { recordMonitoring } from '@ivf/contract/monitoring';
 import { orderTrigger } from '@ivf/contract/triggers';
 import { at } from '../apps/server/test/harness';
@@ -149,4 +150,26 @@ test('a trigger that is put off asks about a lengthened drug whose time today ha
       (await doses()).find((one) => one.name === 'Ganirelix' && one.date === '2027-05-11'),
     )
     .toMatchObject({ withdrawnAt: null, dueUntil: at('2027-05-11 11:00') });
+});
+
+test('a nurse is told when a colleague’s change clears an amount that she typed', async ({
+  server,
+  desk,
+}) => {
+  const { patient, nurse, order } = await server.newClinic('2027-05-10 14:00');
+  const { id } = await order({ times: ['20:00'] });
+  const page = await desk.signIn(nurse);
+  await page.goto(`${server.url}/patients/${patient.userId}`);
+  await press(page, 'Afternoon update');
+  await fill(page, { 'Gonal-f (IU)': '375' });
+  await server.call(nurse, updateMedication, {
+    params: { id },
+    body: { baseVersion: 1, times: ['21:00'] },
+  });
+  await press(page, 'Show them');
+  await expect(shown(page, /Gonal-f was changed meanwhile/)).toBeVisible();
+  await press(page, 'Publish update');
+  await expect(page.getByRole('dialog', { name: 'Send these changes?' })).toContainText(
+    'was cleared',
+  );
 });

@@ -57,12 +57,18 @@ export function cautionsOfMove(applied: AppliedProtocol, records: Records, move:
     }
     return step ? [] : medication;
   });
-  const ordered = steps.flatMap((step) =>
-    step.step === 'prescribe'
-      ? cautionsOf({ rxcui: null, ...step.drug, schedule: step.schedule }, hers, today)
-      : [],
-  );
-  return [...ordered, ...leftByTrigger(applied, move), ...outOfStep(applied, move)];
+  const ordered = steps.flatMap((step) => {
+    if (step.step === 'prescribe')
+      return cautionsOf({ rxcui: null, ...step.drug, schedule: step.schedule }, hers, today);
+    if (step.step !== 'reschedule') return [];
+    // Only what the move brings about is asked.
+    const { medication, schedule } = step;
+    const known = cautionsOf(medication, records.medications, today, medication);
+    return cautionsOf({ ...medication, schedule }, hers, today, medication).filter(
+      (one) => !known.includes(one),
+    );
+  });
+  return [...new Set(ordered), ...leftByTrigger(applied, move), ...outOfStep(applied, move)];
 }
 
 /** What a doctor must confirm about a protocol's amounts before it is used for anyone. */

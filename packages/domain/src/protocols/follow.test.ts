@@ -465,3 +465,28 @@ test.each([
     [],
   ]);
 });
+
+test('an order that a move makes overlap another of the same drug is questioned', () => {
+  const applied = {
+    ...unapplied('Sample', templateOf({ drugs: [drugOf(on('start'), on('stimulation', -1))] })),
+    medicationIds: ['high'],
+  };
+  const order = (id, from, to) =>
+    medicationOf({ id, name: 'Drug', dose: 1, startDate: date(from), endDate: date(to) });
+  const asked = (lowFrom) =>
+    cautionsOfMove(
+      applied,
+      { medications: [order('high', 1, 11), order('low', lowFrom, 20)], doses: [], events: [] },
+      {
+        before: anchorsOf({ start: 1, stimulation: 12 }),
+        after: anchorsOf({ start: 1, stimulation: 14 }),
+        now: may('10 12:00'),
+        zone: 'UTC',
+      },
+    );
+  expect([asked(14), asked(12), asked(11)]).toEqual([
+    [],
+    ['She already has an order for Drug on these days.'],
+    [],
+  ]);
+});

@@ -43,11 +43,15 @@ interface Props {
 
 const STOP_REASON = 'Stopped after monitoring';
 
+const droppedText = (name: string): string =>
+  `${name} was changed meanwhile, so what you had entered for it was cleared. Check it, and your line for her.`;
+
 export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): ReactNode {
   const publish = useAction(publishUpdate);
   const formats = useFormats();
   const { device } = useConnection();
   const [adding, setAdding] = useState(false);
+  const [dropped, setDropped] = useState<string[]>([]);
   // She takes the drugs of every open cycle.
   const current = chart.plan.medications.filter((one) => needsDecision(one, chart.today));
   // Her decisions are about the orders that she saw, whatever a colleague has changed since.
@@ -85,6 +89,7 @@ export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): 
     });
     const review = reviewOf(body, medications, chart, formats);
     review.warnings.push(...overwrittenValues(typed, initial, typedValues(monitoring, today)));
+    review.warnings.push(...dropped.map(droppedText));
     if (
       review.lines.length + review.warnings.length > 0 &&
       !(await confirm({ title: 'Send these changes?', ...review, yes: 'Send to her' }))
@@ -95,9 +100,18 @@ export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): 
   });
   const { value: orders, onChange: setOrders } = form.field('orders');
 
-  /** Only her decisions about the orders that changed are dropped. */
+  /** Only her decisions about the orders that changed are dropped, and she is told which. */
   function catchUp(): void {
     const changed = current.filter((one) => !versions(medications).includes(versions([one])));
+    const lost = medications.filter(
+      (one) =>
+        !versions(current).includes(versions([one])) &&
+        Object.entries(undecided([one], chart)).some(
+          ([name, value]) =>
+            !name.startsWith('until') && form.values[name as keyof Decisions] !== value,
+        ),
+    );
+    setDropped([...dropped, ...lost.map(({ name }) => name)]);
     for (const [name, value] of Object.entries(undecided(changed, chart)))
       form.field(name as keyof Decisions).onChange(value);
     setMedications(current);
@@ -123,6 +137,7 @@ export function UpdateForm({ chart, cycleId, monitoring, onPublished }: Props): 
           action={<Button kind="quiet" label="Show them" onPress={catchUp} />}
         />
       )}
+      {dropped.length > 0 && <Banner tone="amber" text={dropped.map(droppedText).join('\n')} />}
       <Section
         title="Medications"
         action={<Button kind="quiet" icon="add" label="Add drug" onPress={() => setAdding(true)} />}

@@ -52,7 +52,7 @@ function editReview(edit: Edit, old: Medication, chart: Chart, formats: Formats)
         (step) =>
           `This drops the change to ${name} planned from ${formats.date(step.from)}: ${dosingText(dosingOf(step), unit, formats)}. To keep it, edit the order on her plan.`,
       ),
-      ...(redosed ? cautionsOf(edited, plan.medications, today, old) : []),
+      ...(redosed || edit.startDate ? cautionsOf(edited, plan.medications, today, old) : []),
       ...(edit.pastDoses && pastDosesOf({ ...edited, critical: false }, moment)?.mustAsk
         ? [`A dose of ${name} now is less than half the usual gap before the next.`]
         : []),
