@@ -177,3 +177,24 @@ test('a new order tells its steps and its end, and a held drug stays in sight', 
   await expect(shown(page, /Prednisone has a new amount. Last time it was 20/)).toBeVisible();
   await expectAccessible(page);
 });
+
+test('a step down from one order to another does not read as the end of the drug', async ({
+  server,
+  desk,
+}) => {
+  const { patient, nurse, cycle, usual, order } = await server.newClinic('2027-05-10 14:00');
+  const drug = { name: 'Leuprolide', unit: 'mg', times: ['20:00'] };
+  const { id } = await order({ ...drug, dose: 1 });
+  await server.call(nurse, updateMedication, {
+    params: { id },
+    body: { baseVersion: 1, endDate: '2027-05-10' },
+  });
+  await server.call(nurse, createMedication, {
+    params: { id: cycle.id },
+    body: { ...usual, ...drug, dose: 0.5, startDate: '2027-05-11' },
+  });
+  const page = await desk.signIn(patient);
+  await expect(shown(page, 'Take only 0.5 mg at 20:00 from tomorrow')).toBeVisible();
+  await expect(page.getByText(/No more doses/)).toHaveCount(0);
+  await expectAccessible(page);
+});

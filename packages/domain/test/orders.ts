@@ -16,7 +16,7 @@ export function at(moment: string) {
 }
 
 export function medicationOf(changes = {}) {
-  const { dose, times, startDate, endDate, doseAt, everyDays, steps, ...fields } = {
+  const { dose, times, startDate, endDate, doseAt, everyDays, steps, holds, ...fields } = {
     ...{ dose: 150, times: ['08:00'], startDate: '2027-05-10', endDate: '2027-05-15' },
     ...changes,
   };
@@ -26,7 +26,7 @@ export function medicationOf(changes = {}) {
     ...{ method: null, concentration: null, ifMissed: null },
     ...{ windowMin: 60, critical: false, callToday: false },
     ...{ status: 'active', stoppedAt: null, stopReason: null },
-    schedule: scheduleOf({ dose, times, startDate, endDate, doseAt, everyDays, steps }),
+    schedule: scheduleOf({ dose, times, startDate, endDate, doseAt, everyDays, steps, holds }),
     ...fields,
   };
 }

@@ -1,6 +1,7 @@
 import { pauseOf } from '@ivf/domain/doses/paused';
 import type { Dose } from '@ivf/domain/doses/records';
 import { stateAt } from '@ivf/domain/doses/state';
+import { underOtherOrders } from '@ivf/domain/orders/course';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import { catalogue } from '@ivf/domain/wording';
@@ -16,6 +17,8 @@ const wording = catalogue({
       `Your clinic has put ${name} on hold. Do not take the ${time} dose late.`,
     stopped: (name: string, time: string) =>
       `Your clinic stopped ${name}. Do not take the ${time} dose late.`,
+    replaced: (name: string, time: string) =>
+      `The ${time} dose of ${name} was from an earlier order. Do not take it late: follow your new order.`,
     missed: (name: string, time: string, advice: string) =>
       `${name} (${time}) is not logged. If you missed it, your clinic says: ${advice}`,
   },
@@ -23,6 +26,8 @@ const wording = catalogue({
     held: (name, time) =>
       `Tu clínica ha puesto ${name} en pausa. No recuperes la dosis de las ${time}.`,
     stopped: (name, time) => `Tu clínica suspendió ${name}. No recuperes la dosis de las ${time}.`,
+    replaced: (name, time) =>
+      `La dosis de ${name} de las ${time} era de una indicación anterior. No la recuperes: sigue la nueva.`,
     missed: (name, time, advice) =>
       `${name} (${time}) no está registrada. Si la olvidaste, tu clínica indica: ${advice}`,
   },
@@ -45,6 +50,8 @@ export function AfterAMiss({
   if (!order || (state !== 'missed' && state !== 'skipped')) return null;
   const pause = pauseOf(order, now, plan.timezone);
   const time = formats.time(dose.scheduledAt);
+  const next = underOtherOrders(dose, plan.doses).find((one) => one.scheduledAt > dose.scheduledAt);
+  if (pause && next) return <Banner text={words.replaced(dose.name, time)} />;
   if (pause) return <Banner tone="amber" text={words[pause](dose.name, time)} />;
   return (
     state === 'missed' &&

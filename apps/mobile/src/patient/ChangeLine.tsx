@@ -1,12 +1,12 @@
 import { isAhead } from '@ivf/domain/doses/standing';
 import { stateAt } from '@ivf/domain/doses/state';
-import type { Medication, Segment } from '@ivf/domain/orders/records';
-import { regimenOf, segmentsFrom } from '@ivf/domain/orders/schedule';
+import { courseFrom, type CourseStep, underOtherOrders } from '@ivf/domain/orders/course';
+import type { Medication } from '@ivf/domain/orders/records';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
 import { instantAt } from '@ivf/domain/time/zones';
-import { doseTold } from '@ivf/domain/updates/confirming';
+import { doseTold, givenInstead } from '@ivf/domain/updates/confirming';
 import type { Change } from '@ivf/domain/updates/records';
 import { catalogue } from '@ivf/domain/wording';
 import type { ReactNode } from 'react';
@@ -18,10 +18,12 @@ import { useChangeText } from '../ui/useChangeText';
 import { triggerWording } from './trigger/wording';
 import { patientWording } from './wording';
 
-const changeWording = catalogue({
+const lineWording = catalogue({
   en: {
     starting: (when: string) => `Starting ${when}`,
     firstLeftOut: (when: string) => `The first dose to leave out: ${when}`,
+    inPlaceOf: (amount: string, time: string) =>
+      `Leave out the earlier order: ${amount} at ${time}`,
     leftOut: (when: string) => `The dose to leave out: ${when}`,
     orderedAgain: 'That was an earlier order. You have another for the same drug: follow that one.',
     timesADay: (count: number, times: string) => `${count} times a day: ${times}`,
@@ -35,6 +37,7 @@ const changeWording = catalogue({
   es: {
     starting: (when) => `A partir del ${when}`,
     firstLeftOut: (when) => `La primera dosis que no toca: ${when}`,
+    inPlaceOf: (amount, time) => `Omite la indicación anterior: ${amount} a las ${time}`,
     leftOut: (when) => `La dosis que no toca: ${when}`,
     orderedAgain: 'Esa era una indicación anterior. Tienes otra del mismo medicamento: sigue esa.',
     timesADay: (count, times) => `${count} veces al día: ${times}`,
@@ -46,6 +49,9 @@ const changeWording = catalogue({
   },
 });
 
+/** One that does not apply is left empty. */
+export type Hints = (string | false | null | undefined)[];
+
 export function UpdateLine({
   title,
   text,
@@ -54,11 +60,11 @@ export function UpdateLine({
 }: {
   title: string;
   text: string;
-  hints: unknown[];
+  hints: Hints;
   /** The clinic's own words, such as how to mix it. */
   instructions?: string | null;
 }): ReactNode {
-  const hint = hints.filter((one) => typeof one === 'string').join('\n');
+  const hint = hints.filter(Boolean).join('\n');
   return (
     <Stack gap="none">
       <Text strong>{title}</Text>
@@ -81,12 +87,12 @@ interface Props {
 
 /** One change, as it stands now: she may have taken its dose before she read it. */
 export function ChangeLine({ change, plan, now, isRepeat }: Props): ReactNode {
-  const words = useWording(changeWording);
+  const words = useWording(lineWording);
   const dosing = useWording(patientWording);
   const trigger = useWording(triggerWording);
   const formats = useFormats('own');
-  const { title, text } = useChangeText('own', now)(change);
-  const { kind, medicationId, name, dose: told, was } = change;
+  const { title, text } = useChangeText('own', now, plan.doses)(change);
+  const { kind, medicationId, dose: told, was } = change;
   const dose = doseTold(change, plan.doses);
   const takenAt = dose?.logState === 'taken' && dose.loggedAt && formats.moment(dose.loggedAt);
   const plainly = (said: string, ...hints: string[]): ReactNode => (
@@ -95,20 +101,23 @@ export function ChangeLine({ change, plan, now, isRepeat }: Props): ReactNode {
 
   if (!told || kind === 'stop') {
     // "Do not take any more" must not stand beside another order for the same drug.
-    const isOrderedAgain = plan.doses.some((one) => one.name === name && isAhead(one, now));
+    const isOrderedAgain = underOtherOrders(change, plan.doses).some((one) => isAhead(one, now));
     return plainly(isOrderedAgain ? words.orderedAgain : text);
   }
-  if (kind === 'end' || kind === 'hold')
+  if (kind === 'end' || kind === 'hold') {
+    if (givenInstead(change, plan.doses, now).length > 0)
+      return plainly(text, words.inPlaceOf(formats.amount(told), formats.time(told.at)));
     return plainly(
       text,
       words[change.until === told.at ? 'leftOut' : 'firstLeftOut'](formats.beside(told.at)),
     );
+  }
 
   const medication = plan.medications.find(({ id }) => id === medicationId);
   const instructions = ['start', 'details', 'trigger'].includes(kind)
     ? medication?.instructions
     : null;
-  const line = (said: string, ...hints: unknown[]): ReactNode => (
+  const line = (said: string, ...hints: Hints): ReactNode => (
     <UpdateLine title={title} text={said} hints={hints} instructions={instructions} />
   );
   if (kind === 'trigger') {
@@ -118,26 +127,27 @@ export function ChangeLine({ change, plan, now, isRepeat }: Props): ReactNode {
     return line(
       text,
       isRepeat && trigger.repeat,
-      was && trigger.moved(formats.beside(was.at)),
+      was && was.at !== told.at && trigger.moved(formats.beside(was.at)),
+      was && formats.amount(was) !== formats.amount(told) && trigger.redosed(formats.amount(was)),
       state,
     );
   }
 
   /** What a new order asks beyond its first dose. */
-  function courseOf({ schedule, unit }: Medication, from: PlainDate): unknown[] {
-    const amountsOf = ({ from: date, amounts }: Segment): string =>
+  function courseOf({ schedule, unit }: Medication, from: PlainDate): Hints {
+    const amountsOf = ({ date, amounts }: CourseStep): string =>
       amounts
         .map(
           (one) =>
             `${formats.time(instantAt(date, one.time, plan.timezone))} (${formats.amount({ ...one, unit })})`,
         )
         .join(', ');
-    const [first, ...later] = segmentsFrom(schedule, from);
-    const { endDate } = regimenOf(schedule);
+    const { steps, lastDay } = courseFrom(schedule, from);
+    const [first, ...later] = steps;
     return [
       first && first.amounts.length > 1 && words.timesADay(first.amounts.length, amountsOf(first)),
-      ...later.map((step) => words.step(formats.date(step.from), amountsOf(step))),
-      endDate && words.lastDay(formats.date(endDate)),
+      ...later.map((step) => words.step(formats.date(step.date), amountsOf(step))),
+      lastDay && words.lastDay(formats.date(lastDay)),
     ];
   }
   const timing =

@@ -1,7 +1,7 @@
 import { maySnooze } from '@ivf/domain/doses/questions';
 import type { PlanDose } from '@ivf/domain/doses/records';
 import { isAhead } from '@ivf/domain/doses/standing';
-import { differentLastTime } from '@ivf/domain/partners/news';
+import { differentLastTime } from '@ivf/domain/orders/course';
 import type { Plan } from '@ivf/domain/plans/records';
 import { nextDoseOf } from '@ivf/domain/plans/today';
 import type { Instant } from '@ivf/domain/time/instants';

@@ -1,4 +1,4 @@
-import { holdOver, isFinished } from '@ivf/domain/orders/schedule';
+import { heldOn } from '@ivf/domain/orders/course';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { PlainDate } from '@ivf/domain/time/dates';
 import { catalogue } from '@ivf/domain/wording';
@@ -17,19 +17,14 @@ const wording = catalogue({
 export function OnHold({ plan, date }: { plan: Plan; date: PlainDate }): ReactNode {
   const words = useWording(wording);
   const formats = useFormats();
-  return plan.medications.map(({ id, name, status, schedule }) => {
-    const hold = status === 'active' && !isFinished(schedule, date) && holdOver(schedule, date);
-    return (
-      hold && (
-        <Line key={id}>
-          <Stack gap="none" grow>
-            <Text strong colour="muted">
-              {name}
-            </Text>
-            <Hint>{words.held(formats.date(hold.to))}</Hint>
-          </Stack>
-        </Line>
-      )
-    );
-  });
+  return heldOn(plan, date).map(({ id, name, to }) => (
+    <Line key={id}>
+      <Stack gap="none" grow>
+        <Text strong colour="muted">
+          {name}
+        </Text>
+        <Hint>{words.held(formats.date(to))}</Hint>
+      </Stack>
+    </Line>
+  ));
 }

@@ -15,7 +15,7 @@ import { Banner } from '../ui/notices';
 import { Text } from '../ui/Text';
 import { radius, space, useColours } from '../ui/theme';
 import { useVisitText } from '../ui/useVisitText';
-import { ChangeLine, UpdateLine } from './ChangeLine';
+import { ChangeLine, type Hints, UpdateLine } from './ChangeLine';
 import { PickTheTime } from './trigger/PickTheTime';
 import { patientWording } from './wording';
 
@@ -39,6 +39,9 @@ const updateWording = catalogue({
 /** A tap that was meant for what she had read must not confirm what has just arrived. */
 const READING_MS = 1000;
 
+/** A trigger's injections stay in order of time, whatever their drugs. */
+const topicOf = ({ kind, name }: Change): string => (kind === 'trigger' ? kind : name);
+
 /** What her clinic has told her, above all else on Today until she confirms it. */
 export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   const words = useWording(updateWording);
@@ -58,9 +61,11 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   if (waiting.length === 0) return null;
 
   const open = waiting.flatMap((update) => openChanges(update, now));
-  // One drug's changes stand together.
-  const changes = [...new Set(open.map((one) => one.medicationId))].flatMap((id) =>
-    open.filter((one) => one.medicationId === id),
+  // One drug's changes stand together, after its start.
+  const changes = [...new Set(open.map(topicOf))].flatMap((topic) =>
+    open
+      .filter((one) => topicOf(one) === topic)
+      .sort((one, other) => Number(other.kind === 'start') - Number(one.kind === 'start')),
   );
   const visits = waiting.flatMap((update) => openVisits(update, now));
   const hasChanged =
@@ -78,7 +83,7 @@ export function UpdateCard({ plan }: { plan: Plan }): ReactNode {
   const triggerAt = earliest(injections);
   const repeats = injections.filter((at) => at !== triggerAt);
 
-  function aboutVisit({ eventId, at }: VisitChange): unknown[] {
+  function aboutVisit({ eventId, at }: VisitChange): Hints {
     const event = at ? plan.events.find(({ id }) => id === eventId) : undefined;
     return [event?.location, event?.preparation, event?.instructions];
   }

@@ -47,7 +47,12 @@ export function useDoseActions(doses: readonly Dose[]): DoseActions {
     const otherAt = takenTooClose(dose, doses, at)?.loggedAt;
     const lines = [
       ...(otherAt ? [words.tooSoon(formats.moment(otherAt))] : []),
-      ...(isEarly(dose, at) ? [words.early(formats.moment(dose.scheduledAt))] : []),
+      ...(isEarly(dose, at)
+        ? [
+            words.early(formats.moment(dose.scheduledAt)),
+            ...(dose.critical ? [words.critical] : []),
+          ]
+        : []),
     ];
     return lines.length > 0
       ? [{ title: otherAt ? words.tooSoonTitle : words.earlyTitle, lines, yes: words.tookIt }]

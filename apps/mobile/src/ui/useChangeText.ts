@@ -1,6 +1,8 @@
+import type { PlanDose } from '@ivf/domain/doses/records';
 import { addDays } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
 import { dateAt, wallClock } from '@ivf/domain/time/zones';
+import { givenInstead } from '@ivf/domain/updates/confirming';
 import type { Change, ChangeKind } from '@ivf/domain/updates/records';
 import { stopNotice } from '@ivf/domain/updates/notice';
 import { catalogue } from '@ivf/domain/wording';
@@ -30,6 +32,9 @@ const changeWording = catalogue({
     extra: (amount: string, when: string) => `Added: ${amount} ${when}`,
     goesOn: (amount: string, when: string) => `Keep taking ${amount} ${when}`,
     back: (amount: string, when: string) => `Back in your plan: ${amount} ${when}`,
+    through: (day: string) => `through ${day}`,
+    only: (doses: string, when: string) => `Take only ${doses} ${when}`,
+    at: (amount: string, time: string) => `${amount} at ${time}`,
     hold: (when: string) => `No dose ${when}`,
     end: (when: string) => `No more doses ${when}`,
     details: (when: string) => `New instructions ${when}`,
@@ -55,6 +60,9 @@ const changeWording = catalogue({
     extra: (amount, when) => `Se añade: ${amount} ${when}`,
     goesOn: (amount, when) => `Sigue con ${amount} ${when}`,
     back: (amount, when) => `Vuelve a tu plan: ${amount} ${when}`,
+    through: (day) => `hasta ${day}, inclusive`,
+    only: (doses, when) => `Toma solo ${doses} ${when}`,
+    at: (amount, time) => `${amount} a las ${time}`,
     hold: (when) => `Sin dosis ${when}`,
     end: (when) => `No hay más dosis ${when}`,
     details: (when) => `Nuevas instrucciones ${when}`,
@@ -70,6 +78,8 @@ const TO_TAKE: ChangeKind[] = ['start', 'amount', 'extra', 'trigger'];
 export function useChangeText(
   clock: 'clinic' | 'own',
   now: Instant,
+  /** Hers, by which the end of one order is not told as the end of its drug. */
+  doses: readonly PlanDose[],
 ): (change: Change) => { title: string; text: string } {
   const words = useWording(changeWording);
   const stopped = useWording(stopNotice);
@@ -92,6 +102,13 @@ export function useChangeText(
       return words.between(day, dayOf(until));
     // "Only" would end a drug that goes on after a hold.
     return kind === 'hold' || (kind === 'extra' && change.until) ? day : words.once(day);
+  }
+
+  function instead(change: Change, when: string): string | null {
+    const left = givenInstead(change, doses, now).map((one) =>
+      words.at(formats.amount(one), formats.time(one.scheduledAt)),
+    );
+    return left.length > 0 ? words.only(left.join(', '), when) : null;
   }
 
   function textOf(change: Change): string {
@@ -120,16 +137,18 @@ export function useChangeText(
         if (kind === 'start') return words.start(amount, span);
         if (times) return words.extra(amount, span) + words.alsoAt(times);
         // "Added" is for another time of day. Of whole days it would read as a second dose.
-        return words[change.until === null ? 'goesOn' : 'back'](amount, span);
+        if (change.until !== null) return words.back(amount, span);
+        const isOneDay = change.lastAt && dayOf(change.lastAt) === dayOf(dose.at);
+        return words.goesOn(amount, isOneDay ? words.through(dayOf(dose.at)) : span);
       }
       case 'interval': {
         const text = words.interval(words.every(everyDays), dayOf(dose.at));
         return was && was.at < dose.at ? `${words.hold(dayOf(was.at))}. ${text}` : text;
       }
       case 'hold':
-        return times ? words.leaveOut(times, when) : words.hold(when);
+        return times ? words.leaveOut(times, when) : (instead(change, when) ?? words.hold(when));
       case 'end':
-        return words.end(when);
+        return instead(change, when) ?? words.end(when);
     }
   }
 

@@ -1,19 +1,6 @@
 import { expect, test } from 'vitest';
-import { at, course } from '../../test/orders';
-import { calledOff, differentLastTime, movedCritical } from './news';
-
-test('a partner is told of a new amount at its first dose alone', () => {
-  const order = course({ times: ['08:00', '20:00'], doseAt: { '20:00': 75 } });
-  order.edit({ doseAt: { '08:00': 100 } }, at('05-10 12:00'));
-  const doses = order.doses().slice(0, 5);
-  expect(doses.map((dose) => differentLastTime(dose, doses)?.dose ?? null)).toEqual([
-    null,
-    null,
-    150,
-    null,
-    null,
-  ]);
-});
+import { at, course, medicationOf } from '../../test/orders';
+import { calledOff, movedCritical } from './news';
 
 const offAt = (order, moment, medications = []) =>
   calledOff({ doses: order.doses(), medications }, at(moment)).map(
@@ -61,4 +48,21 @@ test('only a critical dose that is still ahead and has a new time has moved', ()
   expect(moved({ critical: true }, { dose: 75 })).toEqual([]);
   expect(moved({ critical: true, endDate: null }, { times: ['22:00'] })).toHaveLength(1);
   expect(moved({}, { times: ['22:00'] })).toEqual([]);
+});
+
+test('an end that was set long before is told for two days, and a hold for as long as it lasts', () => {
+  const told = (edit, now) => {
+    const order = course({ endDate: null });
+    order.edit(edit, at('05-10 12:00'));
+    return offAt(order, now, [{ id: 'other' }, medicationOf({ endDate: null, ...edit })]).length;
+  };
+  const ended = { endDate: '2027-05-15' };
+  const held = { holds: [{ from: '2027-05-11', to: '2027-05-25' }] };
+  expect([
+    told(ended, '05-17 07:00'),
+    told(ended, '05-18 07:00'),
+    told(held, '05-20 07:00'),
+    told({ ...held, endDate: '2027-05-20' }, '05-19 07:00'),
+    told({ everyDays: 2 }, '05-21 07:00'),
+  ]).toEqual([1, 0, 1, 1, 0]);
 });

@@ -1,40 +1,33 @@
 import type { PlanDose } from '../doses/records';
 import { isAhead, isOnPlan } from '../doses/standing';
 import { isOver } from '../doses/state';
+import { holdOver, regimenOf } from '../orders/schedule';
 import type { Plan } from '../plans/records';
+import { addDays } from '../time/dates';
 import { DAY_MIN, type Instant, minutesBetween } from '../time/instants';
 
 // Her card of changes is hers to confirm. A partner reads what has changed from the doses themselves.
 
-/** The dose that this one follows at its time of day, if that was of another amount. */
-export function differentLastTime(
-  dose: PlanDose,
-  doses: readonly PlanDose[],
-): PlanDose | undefined {
-  const last = doses.findLast(
-    (one) =>
-      one.medicationId === dose.medicationId &&
-      one.slot === dose.slot &&
-      one.date < dose.date &&
-      isOnPlan(one),
-  );
-  return last && (last.dose !== dose.dose || last.unit !== dose.unit) ? last : undefined;
-}
-
 const firstOfEach = (doses: PlanDose[]): PlanDose[] =>
   doses.filter((dose) => doses.find(({ name }) => name === dose.name) === dose);
 
-/** A partner who gives a drug by habit has to hear of its stop, but not for weeks. */
-const STOP_IS_NEWS_MIN = 2 * DAY_MIN;
+/** A partner who gives a drug by habit has to hear of its stop or end, but not for weeks. A hold is news while it lasts. */
+const NEWS_DAYS = 2;
 
 /** For each drug, the next dose within a day that the clinic has taken off the plan. */
 export function calledOff(
   { doses, medications }: Pick<Plan, 'doses' | 'medications'>,
   now: Instant,
 ): PlanDose[] {
-  const isNews = ({ medicationId }: PlanDose): boolean => {
-    const stoppedAt = medications.find(({ id }) => id === medicationId)?.stoppedAt;
-    return !stoppedAt || minutesBetween(stoppedAt, now) < STOP_IS_NEWS_MIN;
+  const isNews = ({ medicationId, date, withdrawnAt }: PlanDose): boolean => {
+    if (withdrawnAt === null) return false;
+    if (minutesBetween(withdrawnAt, now) < NEWS_DAYS * DAY_MIN) return true;
+    const order = medications.find(({ id }) => id === medicationId);
+    if (order?.status !== 'active') return false;
+    const { endDate } = regimenOf(order.schedule);
+    return endDate !== null && date > endDate
+      ? date <= addDays(endDate, NEWS_DAYS)
+      : holdOver(order.schedule, date) !== undefined;
   };
   const near = doses.filter(
     (dose) => !isOver(dose, now) && minutesBetween(now, dose.scheduledAt) < DAY_MIN,

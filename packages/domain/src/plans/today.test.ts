@@ -97,3 +97,9 @@ test('a waiting update and a critical dose that is due or has gone wrong must no
     ['new', `wrong ${trigger.id}`],
   ]);
 });
+
+test('last night’s missed trigger is gone once staff have dealt with it', () => {
+  const [dose] = course({ times: ['21:30'], critical: true }).doses();
+  const listed = (reviewedAt) => today([{ ...dose, reviewedAt }], '05-11 07:00').doses.length;
+  expect([null, at('05-10 23:00')].map(listed)).toEqual([1, 0]);
+});

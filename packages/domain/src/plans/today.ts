@@ -44,11 +44,11 @@ export function todayOf<D extends Dose>(
         open.has(event.cycleId) && event.status !== 'cancelled' && dateAt(event.at, zone) === day,
     );
   const isTonight = (dose: Dose): boolean => dose.date === nextDate && dose.scheduledAt < dawn;
-  // One that she logs after midnight stays in sight, so that she can undo it.
+  // One that she logs after midnight stays in sight, so that she can undo it. A missed critical one stays by its review instead.
   const lingers = (dose: Dose): boolean =>
     isLogged(dose)
       ? dose.loggedAt !== null && dose.loggedAt >= midnight
-      : !isOver(dose, addMinutes(now, -MISSED_STAYS_MIN));
+      : !isOver(dose, dose.critical ? now : addMinutes(now, -MISSED_STAYS_MIN));
   const next = doses.find((dose) => isAhead(dose, now));
   const firstAt = next?.date === nextDate && !isTonight(next) ? next.scheduledAt : null;
   return {

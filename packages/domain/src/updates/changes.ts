@@ -187,8 +187,10 @@ function editsOf(old: Course, course: Course, moment: Moment): Change[] {
 
 function triggerOf({ medication, doses: [dose] }: Course, old: Course | undefined): Change[] {
   if (!dose) return [];
-  const moved = old?.doses.find(({ scheduledAt }) => scheduledAt !== dose.scheduledAt);
-  return [{ ...changeOf('trigger', medication, dose), was: shown(moved), until: dose.scheduledAt }];
+  const was = old?.doses.find(
+    (one) => one.scheduledAt !== dose.scheduledAt || amountOf(one) !== amountOf(dose),
+  );
+  return [{ ...changeOf('trigger', medication, dose), was: shown(was), until: dose.scheduledAt }];
 }
 
 function changesOf(old: Course | undefined, course: Course, moment: Moment): Change[] {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { doseOf, may, takenDose } from '../../test/records';
 import { isPressing, NOTICE_KINDS } from '../notices/records';
-import { afterLog, doseTold, isWaiting, unconfirmedConcerns } from './confirming';
+import { afterLog, doseTold, givenInstead, isWaiting, unconfirmedConcerns } from './confirming';
 import { noticeOf } from './notice';
 import { CHANGE_KINDS } from './records';
 import * as restating from './restating';
@@ -111,4 +111,24 @@ test('a change finds its dose although she logged that by its old time', () => {
   ];
   const told = (dose) => doseTold({ medicationId: 'fsh', dose }, doses)?.id;
   expect([told({ at: may('10 23:00') }), told(null)]).toEqual(['10 21:30', undefined]);
+});
+
+test('the end of one order knows what another gives of the same drug that day', () => {
+  const other = { medicationId: 'lower' };
+  const doses = [
+    doseOf('10 20:00'),
+    doseOf('10 21:00', other),
+    takenDose('11 08:00', other),
+    doseOf('11 20:00', { withdrawnAt: may('10 14:00') }),
+    doseOf('11 21:00', other),
+  ];
+  const instead = (dose) =>
+    givenInstead({ medicationId: 'fsh', name: 'Gonal-f', dose }, doses, may('10 14:00')).map(
+      ({ id }) => id,
+    );
+  expect([
+    instead({ at: may('11 20:00') }),
+    instead({ at: may('11 21:00') }),
+    instead(null),
+  ]).toEqual([['11 21:00'], [], []]);
 });

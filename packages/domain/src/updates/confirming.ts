@@ -1,6 +1,7 @@
 import { currentTerms } from '../doses/outcome';
 import type { Dose, PlanDose } from '../doses/records';
-import { isOnPlan } from '../doses/standing';
+import { isAhead, isOnPlan } from '../doses/standing';
+import { underOtherOrders } from '../orders/course';
 import type { Concern } from '../status/concern';
 import { addMinutes, DAY_MIN, type Instant } from '../time/instants';
 import type { Change, ChangeKind, SentChange, Update } from './records';
@@ -47,6 +48,17 @@ export function doseTold(
       one.medicationId === medicationId &&
       currentTerms(one).scheduledAt === dose?.at &&
       isOnPlan(one),
+  );
+}
+
+/** What other orders still ask of the same drug on the day of the first dose that a hold or an end takes away. */
+export function givenInstead(change: Change, doses: readonly PlanDose[], now: Instant): PlanDose[] {
+  const gone = doses.find(
+    ({ medicationId, scheduledAt }) =>
+      medicationId === change.medicationId && scheduledAt === change.dose?.at,
+  );
+  return underOtherOrders(change, doses).filter(
+    (dose) => dose.date === gone?.date && isAhead(dose, now),
   );
 }
 

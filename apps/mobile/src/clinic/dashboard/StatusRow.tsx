@@ -52,7 +52,7 @@ export const StatusRow = memo(function StatusRow(props: Props): ReactNode {
   const mark = recordNumber ? `No. ${recordNumber}` : dateOfBirth && bornOn(dateOfBirth);
   const name = (
     <Row wrap gap="none" style={COLUMNS.name}>
-      <Text size={tabular ? 'small' : 'body'} strong>
+      <Text size={tabular ? 'small' : 'body'} strong style={{ maxWidth: '100%' }}>
         {displayName}
       </Text>
       {mark && <Hint>{mark}</Hint>}

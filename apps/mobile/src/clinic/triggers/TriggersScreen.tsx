@@ -53,10 +53,12 @@ function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): Rea
         {doses.length === 0 ? (
           <Hint>Stopped or held back</Hint>
         ) : (
-          <Badge
-            tone={confirmed ? 'green' : 'amber'}
-            word={confirmed ? 'Time confirmed' : 'Time not confirmed'}
-          />
+          doses.some(({ logState }) => logState !== 'taken') && (
+            <Badge
+              tone={confirmed ? 'green' : 'amber'}
+              word={confirmed ? 'Time confirmed' : 'Time not confirmed'}
+            />
+          )
         )}
       </Row>
       {red && (

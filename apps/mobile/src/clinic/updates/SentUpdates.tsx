@@ -1,3 +1,4 @@
+import { getPatientPlan } from '@ivf/contract/plan';
 import { confirmByPhone, listUpdates } from '@ivf/contract/updates';
 import { isClinician } from '@ivf/domain/people';
 import { earliest } from '@ivf/domain/time/instants';
@@ -5,7 +6,7 @@ import { hasOpenChanges, isWaiting, openChanges } from '@ivf/domain/updates/conf
 import type { TrackedUpdate } from '@ivf/domain/updates/records';
 import { openVisits } from '@ivf/domain/updates/visits';
 import type { ReactNode } from 'react';
-import { useAction, useList } from '../../data/queries';
+import { useAction, useList, useRoute } from '../../data/queries';
 import { useUser } from '../../data/session';
 import { useNow } from '../../data/useNow';
 import { Button } from '../../ui/Button';
@@ -41,7 +42,13 @@ function stageOf(
   };
 }
 
-function UpdateLine({ update }: { update: TrackedUpdate }): ReactNode {
+function UpdateLine({
+  update,
+  patientId,
+}: {
+  update: TrackedUpdate;
+  patientId: string;
+}): ReactNode {
   const formats = useFormats();
   const now = useNow();
   const { role } = useUser();
@@ -49,8 +56,9 @@ function UpdateLine({ update }: { update: TrackedUpdate }): ReactNode {
   const [confirm, dialog] = useConfirm();
   const { id, changes, visits, message, closedAt, recordedByName, publishedAt, authorName } =
     update;
+  const doses = useRoute(getPatientPlan, { params: { id: patientId } }).data?.doses ?? [];
   // "Tonight" is only true on the day.
-  const textOf = useChangeText('clinic', isWaiting(update, now) ? now : publishedAt);
+  const textOf = useChangeText('clinic', isWaiting(update, now) ? now : publishedAt, doses);
   const visitText = useVisitText('clinic');
   const open = [...openChanges(update, now), ...openVisits(update, now)];
   const deadline = earliest(open.map((change) => change.deadline));
@@ -115,7 +123,7 @@ export function WaitingUpdates({ patientId }: { patientId: string }): ReactNode 
     waiting.length > 0 && (
       <Section>
         {waiting.reverse().map((update) => (
-          <UpdateLine key={update.id} update={update} />
+          <UpdateLine key={update.id} update={update} patientId={patientId} />
         ))}
       </Section>
     )
@@ -132,7 +140,7 @@ export function UpdateHistory({ patientId }: { patientId: string }): ReactNode {
           <Empty text="Nothing yet. Every change to her medications or visits appears here." />
         )}
         {list.data?.map((update) => (
-          <UpdateLine key={update.id} update={update} />
+          <UpdateLine key={update.id} update={update} patientId={patientId} />
         ))}
       </Section>
       {list.hasNextPage && (

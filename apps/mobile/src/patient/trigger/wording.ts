@@ -15,6 +15,7 @@ export const triggerWording = catalogue({
     pick: 'To confirm, pick the time of your trigger',
     pickFirst: 'To confirm, pick the time of your first trigger injection',
     moved: (when: string) => `This has moved. The old time was ${when}.`,
+    redosed: (was: string) => `The amount has changed. It was ${was}.`,
     wrong: (when: string) => `That is not the time. Your trigger is ${when}.`,
   },
   es: {
@@ -31,6 +32,7 @@ export const triggerWording = catalogue({
     pick: 'Para confirmar, elige la hora de tu inyección',
     pickFirst: 'Para confirmar, elige la hora de tu primera inyección',
     moved: (when) => `Ha cambiado. La hora anterior era el ${when}.`,
+    redosed: (was) => `La cantidad ha cambiado. Antes era ${was}.`,
     wrong: (when) => `Esa no es la hora. Tu inyección es ${when}.`,
   },
 });

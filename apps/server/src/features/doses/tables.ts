@@ -1,6 +1,12 @@
 import type { Dose, DoseLog, Terms } from '@ivf/domain/doses/records';
 import type { Generated, JSONColumnType } from 'kysely';
-import { CALLER_ID, IS_AT_HOME, IS_CLINICIAN, OF_PATIENT, protect } from '../../platform/database/row-security';
+import {
+  CALLER_ID,
+  IS_AT_HOME,
+  IS_CLINICIAN,
+  OF_PATIENT,
+  protect,
+} from '../../platform/database/row-security';
 import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 import { OF_CYCLE, PLAN_ACCESS, READERS } from '../plans/tables';

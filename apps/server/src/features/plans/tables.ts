@@ -1,6 +1,13 @@
 import type { ClinicEvent, Cycle, NurseNote } from '@ivf/domain/plans/records';
 import type { Generated, JSONColumnType } from 'kysely';
-import { IS_AT_HOME, IS_CLINICIAN, IS_HERS, IS_STAFF, OF_PATIENT, protect } from '../../platform/database/row-security';
+import {
+  IS_AT_HOME,
+  IS_CLINICIAN,
+  IS_HERS,
+  IS_STAFF,
+  OF_PATIENT,
+  protect,
+} from '../../platform/database/row-security';
 import type { OfPatient } from '../../platform/database/tables';
 import type { Migration } from '../../platform/feature';
 
