@@ -194,7 +194,13 @@ test('a step down from one order to another does not read as the end of the drug
     body: { ...usual, ...drug, dose: 0.5, startDate: '2027-05-11' },
   });
   const page = await desk.signIn(patient);
-  await expect(shown(page, 'Take only 0.5 mg at 20:00 from tomorrow')).toBeVisible();
-  await expect(page.getByText(/No more doses/)).toHaveCount(0);
+  const told =
+    'Follow your order for 0.5 mg at 20:00. The earlier one, for 1 mg at 20:00, does not';
+  await expect(shown(page, told)).toBeVisible();
   await expectAccessible(page);
+  await desk.travel('2027-05-11 20:02');
+  await press(page, 'Mark as taken');
+  await expect(shown(page, /Leuprolide taken/)).toBeVisible();
+  await expect(shown(page, told)).toBeVisible();
+  await expect(page.getByText(/No more doses/)).toHaveCount(0);
 });

@@ -2,6 +2,7 @@ import { pauseOf } from '@ivf/domain/doses/paused';
 import type { Dose } from '@ivf/domain/doses/records';
 import { stateAt } from '@ivf/domain/doses/state';
 import { underOtherOrders } from '@ivf/domain/orders/course';
+import { holdOver } from '@ivf/domain/orders/schedule';
 import type { Plan } from '@ivf/domain/plans/records';
 import type { Instant } from '@ivf/domain/time/instants';
 import { catalogue } from '@ivf/domain/wording';
@@ -50,8 +51,13 @@ export function AfterAMiss({
   if (!order || (state !== 'missed' && state !== 'skipped')) return null;
   const pause = pauseOf(order, now, plan.timezone);
   const time = formats.time(dose.scheduledAt);
-  const next = underOtherOrders(dose, plan.doses).find((one) => one.scheduledAt > dose.scheduledAt);
-  if (pause && next) return <Banner text={words.replaced(dose.name, time)} />;
+  // A held order is still hers, unless another gives the drug in its place.
+  const isReplaced = underOtherOrders(dose, plan.doses).some(
+    (one) =>
+      one.scheduledAt > dose.scheduledAt &&
+      (pause === 'stopped' || holdOver(order.schedule, one.date)),
+  );
+  if (pause && isReplaced) return <Banner text={words.replaced(dose.name, time)} />;
   if (pause) return <Banner tone="amber" text={words[pause](dose.name, time)} />;
   return (
     state === 'missed' &&

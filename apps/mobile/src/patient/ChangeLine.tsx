@@ -22,8 +22,6 @@ const lineWording = catalogue({
   en: {
     starting: (when: string) => `Starting ${when}`,
     firstLeftOut: (when: string) => `The first dose to leave out: ${when}`,
-    inPlaceOf: (amount: string, time: string) =>
-      `Leave out the earlier order: ${amount} at ${time}`,
     leftOut: (when: string) => `The dose to leave out: ${when}`,
     orderedAgain: 'That was an earlier order. You have another for the same drug: follow that one.',
     timesADay: (count: number, times: string) => `${count} times a day: ${times}`,
@@ -37,7 +35,6 @@ const lineWording = catalogue({
   es: {
     starting: (when) => `A partir del ${when}`,
     firstLeftOut: (when) => `La primera dosis que no toca: ${when}`,
-    inPlaceOf: (amount, time) => `Omite la indicación anterior: ${amount} a las ${time}`,
     leftOut: (when) => `La dosis que no toca: ${when}`,
     orderedAgain: 'Esa era una indicación anterior. Tienes otra del mismo medicamento: sigue esa.',
     timesADay: (count, times) => `${count} veces al día: ${times}`,
@@ -105,8 +102,7 @@ export function ChangeLine({ change, plan, now, isRepeat }: Props): ReactNode {
     return plainly(isOrderedAgain ? words.orderedAgain : text);
   }
   if (kind === 'end' || kind === 'hold') {
-    if (givenInstead(change, plan.doses, now).length > 0)
-      return plainly(text, words.inPlaceOf(formats.amount(told), formats.time(told.at)));
+    if (givenInstead(change, plan.doses).length > 0) return plainly(text);
     return plainly(
       text,
       words[change.until === told.at ? 'leftOut' : 'firstLeftOut'](formats.beside(told.at)),

@@ -3,7 +3,7 @@ import { addDays } from '@ivf/domain/time/dates';
 import type { Instant } from '@ivf/domain/time/instants';
 import { dateAt, wallClock } from '@ivf/domain/time/zones';
 import { givenInstead } from '@ivf/domain/updates/confirming';
-import type { Change, ChangeKind } from '@ivf/domain/updates/records';
+import type { Change, ChangeKind, Portion } from '@ivf/domain/updates/records';
 import { stopNotice } from '@ivf/domain/updates/notice';
 import { catalogue } from '@ivf/domain/wording';
 import { useFormats } from './formats';
@@ -33,7 +33,8 @@ const changeWording = catalogue({
     goesOn: (amount: string, when: string) => `Keep taking ${amount} ${when}`,
     back: (amount: string, when: string) => `Back in your plan: ${amount} ${when}`,
     through: (day: string) => `through ${day}`,
-    only: (doses: string, when: string) => `Take only ${doses} ${when}`,
+    instead: (old: string, when: string, other: string) =>
+      `Follow your order for ${other}. The earlier one, for ${old}, does not apply ${when}.`,
     at: (amount: string, time: string) => `${amount} at ${time}`,
     hold: (when: string) => `No dose ${when}`,
     end: (when: string) => `No more doses ${when}`,
@@ -61,7 +62,8 @@ const changeWording = catalogue({
     goesOn: (amount, when) => `Sigue con ${amount} ${when}`,
     back: (amount, when) => `Vuelve a tu plan: ${amount} ${when}`,
     through: (day) => `hasta ${day}, inclusive`,
-    only: (doses, when) => `Toma solo ${doses} ${when}`,
+    instead: (old, when, other) =>
+      `Sigue la indicación de ${other}. La anterior, de ${old}, no se aplica ${when}.`,
     at: (amount, time) => `${amount} a las ${time}`,
     hold: (when) => `Sin dosis ${when}`,
     end: (when) => `No hay más dosis ${when}`,
@@ -104,11 +106,11 @@ export function useChangeText(
     return kind === 'hold' || (kind === 'extra' && change.until) ? day : words.once(day);
   }
 
-  function instead(change: Change, when: string): string | null {
-    const left = givenInstead(change, doses, now).map((one) =>
-      words.at(formats.amount(one), formats.time(one.scheduledAt)),
-    );
-    return left.length > 0 ? words.only(left.join(', '), when) : null;
+  function instead(change: Change, gone: Portion & { at: Instant }, when: string): string | null {
+    const say = (one: Portion, at: Instant): string =>
+      words.at(formats.amount(one), formats.time(at));
+    const others = givenInstead(change, doses).map((one) => say(one, one.scheduledAt));
+    return others.length > 0 ? words.instead(say(gone, gone.at), when, others.join(', ')) : null;
   }
 
   function textOf(change: Change): string {
@@ -146,9 +148,11 @@ export function useChangeText(
         return was && was.at < dose.at ? `${words.hold(dayOf(was.at))}. ${text}` : text;
       }
       case 'hold':
-        return times ? words.leaveOut(times, when) : (instead(change, when) ?? words.hold(when));
+        return times
+          ? words.leaveOut(times, when)
+          : (instead(change, dose, when) ?? words.hold(when));
       case 'end':
-        return instead(change, when) ?? words.end(when);
+        return instead(change, dose, when) ?? words.end(when);
     }
   }
 

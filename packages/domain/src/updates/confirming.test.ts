@@ -123,12 +123,10 @@ test('the end of one order knows what another gives of the same drug that day', 
     doseOf('11 21:00', other),
   ];
   const instead = (dose) =>
-    givenInstead({ medicationId: 'fsh', name: 'Gonal-f', dose }, doses, may('10 14:00')).map(
-      ({ id }) => id,
-    );
+    givenInstead({ medicationId: 'fsh', name: 'Gonal-f', dose }, doses).map(({ id }) => id);
   expect([
     instead({ at: may('11 20:00') }),
     instead({ at: may('11 21:00') }),
     instead(null),
-  ]).toEqual([['11 21:00'], [], []]);
+  ]).toEqual([['11 08:00', '11 21:00'], [], []]);
 });

@@ -1,6 +1,6 @@
 import { currentTerms } from '../doses/outcome';
 import type { Dose, PlanDose } from '../doses/records';
-import { isAhead, isOnPlan } from '../doses/standing';
+import { isOnPlan } from '../doses/standing';
 import { underOtherOrders } from '../orders/course';
 import type { Concern } from '../status/concern';
 import { addMinutes, DAY_MIN, type Instant } from '../time/instants';
@@ -51,15 +51,13 @@ export function doseTold(
   );
 }
 
-/** What other orders still ask of the same drug on the day of the first dose that a hold or an end takes away. */
-export function givenInstead(change: Change, doses: readonly PlanDose[], now: Instant): PlanDose[] {
+/** What other orders give of the same drug, taken yet or not, on the day of the first dose that a hold or an end takes away. */
+export function givenInstead(change: Change, doses: readonly PlanDose[]): PlanDose[] {
   const gone = doses.find(
     ({ medicationId, scheduledAt }) =>
       medicationId === change.medicationId && scheduledAt === change.dose?.at,
   );
-  return underOtherOrders(change, doses).filter(
-    (dose) => dose.date === gone?.date && isAhead(dose, now),
-  );
+  return underOtherOrders(change, doses).filter((dose) => dose.date === gone?.date);
 }
 
 /** Whether Today shows it. */
