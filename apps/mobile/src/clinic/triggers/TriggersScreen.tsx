@@ -53,7 +53,7 @@ function Account({ trigger, now }: { trigger: NightTrigger; now: Instant }): Rea
         {doses.length === 0 ? (
           <Hint>Stopped or held back</Hint>
         ) : (
-          doses.some(({ logState }) => logState !== 'taken') && (
+          (confirmed || doses.some(({ logState }) => logState !== 'taken')) && (
             <Badge
               tone={confirmed ? 'green' : 'amber'}
               word={confirmed ? 'Time confirmed' : 'Time not confirmed'}
